@@ -1,0 +1,29 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+// Imports run downward only: a layer may use those listed after it.
+const LAYERS = ["components", "hooks", "services", "store", "database", "device", "domain", "theme"];
+
+// The barrel files of these packages would add megabytes to the phone bundles.
+const BARRELS = [
+  { name: "lucide-react-native", message: "Import lucide-react-native/icons/<name>.", allowTypeImports: true },
+  { name: "date-fns", message: "Import date-fns/<function>." },
+];
+
+function importsBelow(layer, index) {
+  const above = LAYERS.slice(0, index).map((name) => `**/${name}/**`);
+  const impure = layer === "domain" ? ["react", "react-native*", "expo*", "drizzle-orm*"] : [];
+  const patterns = [{ group: ["**/app/**", ...above, ...impure], message: "Imports run downward only." }];
+  return { files: [`src/${layer}/**`], rules: { "no-restricted-imports": ["error", { paths: BARRELS, patterns }] } };
+}
+
+module.exports = defineConfig([
+  { ignores: ["dist/", "drizzle/", ".expo/", "android/", "ios/", "test-results/"] },
+  expo,
+  { rules: { "no-restricted-imports": ["error", { paths: BARRELS }] } },
+  { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+  { files: ["*.js", "scripts/**"], languageOptions: { globals: { __dirname: "readonly" } } },
+  // Jest's module mocks and resets work through require.
+  { files: ["test/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  ...LAYERS.map(importsBelow),
+]);

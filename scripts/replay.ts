@@ -1,0 +1,76 @@
+// Feeds GPS traces through the app's recorder and database: npm run -s replay -- FILE...
+import { readFileSync } from "node:fs";
+import Papa from "papaparse";
+import { openRepository } from "@/database/repository";
+import { rootCause } from "@/domain/errors";
+import { workingSpans } from "@/domain/mission";
+import { measureRoute } from "@/domain/route/measure";
+import { nodeSqlite } from "./nodeSqlite";
+
+const ACCURACY_WHEN_BLANK_M = 10;
+const MISSION = "replayed";
+
+function readTrace(file: string) {
+  const { data } = Papa.parse<Record<string, string | undefined>>(readFileSync(file, "utf8"), {
+    header: true,
+    skipEmptyLines: "greedy",
+    transformHeader: (name) => name.trim(),
+    transform: (value) => value.trim(),
+  });
+  return data.map((row, index) => {
+    const number = (column: string) => {
+      const value = Number(row[column] || NaN);
+      if (Number.isNaN(value)) throw new Error(`${file}, row ${index + 1}: ${column} is "${row[column] ?? ""}", not a number`);
+      return value;
+    };
+    return {
+      t: number("t"),
+      lat: number("lat"),
+      lng: number("lng"),
+      accuracyM: row.accuracyM ? number("accuracyM") : ACCURACY_WHEN_BLANK_M,
+      speedMps: row.speedMps ? number("speedMps") : null,
+      event: row.event,
+    };
+  });
+}
+
+async function replay(file: string) {
+  const rows = readTrace(file);
+  if (!rows[0]) throw new Error(`${file} has no rows`);
+  const driver = nodeSqlite();
+  const { clients, vehicles, missions, routes, close } = await openRepository(driver);
+  await clients.save({ id: "client", name: "Client", notes: null });
+  await vehicles.save({ id: "vehicle", name: "Vehicle", plate: null, unit: "km" });
+  let now = rows[0].t;
+  await missions.start({
+    ...{ id: MISSION, clientId: "client", vehicleId: "vehicle", startAt: now, startOdometer: 0 },
+    ...{ startLabel: "Start", startLat: null, startLng: null, notes: null },
+  });
+  for (const row of rows) {
+    now = Math.max(now, row.t);
+    if (row.event === "pause") await missions.pause(MISSION, row.t);
+    if (row.event === "resume") await missions.resume(MISSION, row.t);
+    await routes.record([row], now);
+  }
+  await missions.end({ id: MISSION, now, endAt: null, endOdometer: null, endLabel: null, endLat: null, endLng: null });
+
+  const mission = await missions.detail(MISSION);
+  if (!mission) throw new Error("The mission was not stored");
+  const points = await routes.points(MISSION);
+  const { gaps } = measureRoute(points, workingSpans({ ...mission, endAt: now }, mission.pauses));
+  const size = await driver.prepare(
+    "select (select total(length(points)) from routes) + (select total(length(route_preview)) from missions)",
+  );
+  const bytes = (await size.rows([]))[0]?.[0];
+  await close();
+  return { distanceM: Math.round(mission.gpsDistanceM * 10) / 10, points: points.length, bytes, gaps: gaps.length };
+}
+
+async function main() {
+  for (const file of process.argv.slice(2)) console.log(JSON.stringify(await replay(file)));
+}
+
+main().catch((error: unknown) => {
+  console.error(rootCause(error));
+  process.exitCode = 1;
+});

@@ -1,0 +1,97 @@
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface SqlStatement {
+  rows(params: SqlValue[]): Promise<unknown[][]>;
+  finalize(): Promise<void>;
+}
+
+/** One SQLite connection: expo-sqlite in the app, better-sqlite3 on Node. */
+export interface SqlDriver {
+  exec(sql: string): Promise<void>;
+  prepare(sql: string): Promise<SqlStatement>;
+  close(): Promise<void>;
+}
+
+/** Drizzle, plus plain SQL for bulk paths where building the query would cost more than running it. */
+export type Db = SqliteRemoteDatabase & { rows(sql: string, params?: SqlValue[]): Promise<unknown[][]> };
+
+export interface Connection {
+  /** Runs the work alone on the connection. */
+  read<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Runs the work alone on the connection, as one transaction. */
+  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const MAX_CACHED_STATEMENTS = 200;
+
+export function connect(driver: SqlDriver): Connection {
+  const statements = new Map<string, SqlStatement>();
+
+  async function discard(sql: string) {
+    const statement = statements.get(sql);
+    statements.delete(sql);
+    // Finalizing repeats the statement's last error, which its caller already has.
+    await statement?.finalize().catch(() => {});
+  }
+
+  async function rows(sql: string, params: SqlValue[] = []) {
+    let statement = statements.get(sql);
+    if (!statement) {
+      const [oldest] = statements.keys();
+      if (oldest && statements.size >= MAX_CACHED_STATEMENTS) await discard(oldest);
+      statement = await driver.prepare(sql);
+      statements.set(sql, statement);
+    }
+    try {
+      return await statement.rows(params);
+    } catch (error) {
+      await discard(sql);
+      throw error;
+    }
+  }
+
+  const orm = drizzle(
+    async (sql, params, method) => {
+      const found = await rows(sql, params);
+      // For `get`, Drizzle wants the row itself, and undefined where there is none.
+      return { rows: method === "get" ? (found[0] as unknown[]) : found };
+    },
+    // This driver reads `casing` from its third argument only.
+    undefined,
+    { casing: "snake_case" },
+  );
+  const db: Db = Object.assign(orm, { rows });
+
+  // Reads queue too: anything run inside another's transaction would be rolled back with it.
+  let queue: Promise<unknown> = Promise.resolve();
+  function read<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+    const result = queue.then(() => work(db));
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    read,
+    write: (work) =>
+      read(async () => {
+        await driver.exec("BEGIN IMMEDIATE");
+        try {
+          const result = await work(db);
+          await driver.exec("COMMIT");
+          return result;
+        } catch (error) {
+          // After some faults, such as a full disk, SQLite has rolled back already.
+          await driver.exec("ROLLBACK").catch(() => {});
+          throw error;
+        }
+      }),
+    close: () =>
+      read(async () => {
+        for (const sql of [...statements.keys()]) await discard(sql);
+        await driver.close();
+      }),
+  };
+}

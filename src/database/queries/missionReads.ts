@@ -1,0 +1,132 @@
+import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from "drizzle-orm";
+import type { Day } from "@/domain/calendar";
+import { RuleError } from "@/domain/errors";
+import type { Span } from "@/domain/mission";
+import type { MoneyTotals } from "@/domain/money";
+import type { Mission, MissionDetail, MissionSummary, MoneyKind, Pause } from "@/domain/records";
+import type { Db } from "../connection";
+import { activityNotes, clients, isOpen, missions, pauses, stops, transactions, vehicles } from "../schema";
+import { selectNamedTransactions, sumOfKind, sumTransactions } from "./transactions";
+
+export const HISTORY_PAGE_SIZE = 20;
+const RECENT_COUNT = 3;
+
+export type HistoryCursor = Pick<Mission, "startAt" | "id">;
+
+export const isCompleted = eq(missions.status, "completed");
+
+const linkedSum = (kind: MoneyKind): SQL<number> =>
+  sql`(select ${sumOfKind(kind)} from ${transactions} where ${transactions.missionId} = ${missions.id})`;
+
+const summaryColumns = {
+  ...getTableColumns(missions),
+  clientName: clients.name,
+  vehicleName: vehicles.name,
+  odometerUnit: vehicles.unit,
+  incomeCents: linkedSum("income"),
+  expenseCents: linkedSum("expense"),
+  stopCount: sql<number>`(select count(*) from ${stops} where ${stops.missionId} = ${missions.id})`,
+};
+
+export function selectSummaries(db: Db) {
+  return db
+    .select(summaryColumns)
+    .from(missions)
+    .innerJoin(clients, eq(clients.id, missions.clientId))
+    .innerJoin(vehicles, eq(vehicles.id, missions.vehicleId));
+}
+
+export async function findOpenMission(db: Db): Promise<Mission | null> {
+  return (await db.select().from(missions).where(isOpen).get()) ?? null;
+}
+
+export async function requireMission(db: Db, id: string): Promise<MissionSummary> {
+  const mission = await selectSummaries(db).where(eq(missions.id, id)).get();
+  if (!mission) throw new RuleError("That mission no longer exists.");
+  return mission;
+}
+
+export function listPauses(db: Db, missionId: string): Promise<Pause[]> {
+  return db
+    .select({ startAt: pauses.startAt, endAt: pauses.endAt })
+    .from(pauses)
+    .where(eq(pauses.missionId, missionId))
+    .orderBy(pauses.startAt);
+}
+
+async function detailWhere(db: Db, where: SQL): Promise<MissionDetail | null> {
+  const mission = await selectSummaries(db).where(where).get();
+  if (!mission) return null;
+  const { id } = mission;
+  return {
+    ...mission,
+    pauses: await listPauses(db, id),
+    stops: await db.select().from(stops).where(eq(stops.missionId, id)).orderBy(stops.seq),
+    activityNotes: await db
+      .select()
+      .from(activityNotes)
+      .where(eq(activityNotes.missionId, id))
+      .orderBy(activityNotes.writtenAt),
+    transactions: await selectNamedTransactions(db)
+      .where(eq(transactions.missionId, id))
+      .orderBy(transactions.createdAt),
+  };
+}
+
+const newestFirst = [desc(missions.startAt), desc(missions.id)];
+
+/** Finished missions, newest first. Paging by key keeps a page as cheap in year five as on day one. */
+function history(db: Db, after?: HistoryCursor, limit = HISTORY_PAGE_SIZE): Promise<MissionSummary[]> {
+  const older = after && sql`(${missions.startAt}, ${missions.id}) < (${after.startAt}, ${after.id})`;
+  return selectSummaries(db)
+    .where(and(isCompleted, older))
+    .orderBy(...newestFirst)
+    .limit(limit);
+}
+
+/** Missions of these days, the open one included, newest first. */
+function onDays(db: Db, { from, to }: { from: Day; to: Day }): Promise<MissionSummary[]> {
+  return selectSummaries(db)
+    .where(between(missions.day, from, to))
+    .orderBy(desc(missions.day), ...newestFirst);
+}
+
+export interface Dashboard extends MoneyTotals {
+  distanceM: number;
+  durationMs: number;
+  missionCount: number;
+  recent: MissionSummary[];
+}
+
+async function dashboard(db: Db, day: Day): Promise<Dashboard> {
+  const [driven = { distanceM: 0, durationMs: 0, missionCount: 0 }] = await db
+    .select({
+      distanceM: sql<number>`total(${missions.distanceM})`,
+      durationMs: sql<number>`total(${missions.durationMs})`,
+      missionCount: sql<number>`count(*)`,
+    })
+    .from(missions)
+    .where(and(eq(missions.day, day), isCompleted));
+  const money = await sumTransactions(db, eq(transactions.date, day));
+  return { ...driven, ...money, recent: await history(db, undefined, RECENT_COUNT) };
+}
+
+/** Another mission that shares time with the span; its hours would count twice. */
+async function overlapping(db: Db, span: Span, exceptId: string): Promise<MissionSummary | null> {
+  const stillRunning = gt(sql`coalesce(${missions.endAt}, ${span.endAt})`, span.startAt);
+  const found = await selectSummaries(db)
+    .where(and(lt(missions.startAt, span.endAt), stillRunning, ne(missions.id, exceptId)))
+    .orderBy(...newestFirst)
+    .limit(1)
+    .get();
+  return found ?? null;
+}
+
+export const missionReads = {
+  open: (db: Db) => detailWhere(db, isOpen),
+  detail: (db: Db, id: string) => detailWhere(db, eq(missions.id, id)),
+  history,
+  onDays,
+  dashboard,
+  overlapping,
+};

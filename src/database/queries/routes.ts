@@ -1,0 +1,32 @@
+import { eq } from "drizzle-orm";
+import type { Span } from "@/domain/mission";
+import type { RouteFigures } from "@/domain/records";
+import type { RoutePoint } from "@/domain/route/fix";
+import { packPoints, unpackPoints } from "@/domain/route/packing";
+import { summariseRoute } from "@/domain/route/summary";
+import type { Db } from "../connection";
+import { routeChunks, routes } from "../schema";
+import { recordedPoints, recordFixes, routeProgress } from "./routeRecording";
+
+async function sealedPoints(db: Db, missionId: string): Promise<RoutePoint[] | undefined> {
+  const row = await db.select({ points: routes.points }).from(routes).where(eq(routes.missionId, missionId)).get();
+  return row && unpackPoints(row.points);
+}
+
+/** Every stored point of a mission, open or finished, in time order. */
+async function points(db: Db, missionId: string): Promise<RoutePoint[]> {
+  return (await sealedPoints(db, missionId)) ?? recordedPoints(db, missionId);
+}
+
+/** Packs the recording into one row, if that is still to do, and measures the route over these spans. */
+export async function sealRoute(db: Db, missionId: string, spans: readonly Span[]): Promise<RouteFigures> {
+  let route = await sealedPoints(db, missionId);
+  if (!route) {
+    route = await recordedPoints(db, missionId);
+    if (route.length > 0) await db.insert(routes).values({ missionId, points: packPoints(route) });
+    await db.delete(routeChunks).where(eq(routeChunks.missionId, missionId));
+  }
+  return summariseRoute(route, spans);
+}
+
+export const routeQueries = { reads: { points, progress: routeProgress }, writes: { record: recordFixes } };

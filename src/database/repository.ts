@@ -1,0 +1,56 @@
+import { connect, type Connection, type Db, type SqlDriver } from "./connection";
+import { migrate } from "./migrate";
+import { activityQueries } from "./queries/activity";
+import { clientQueries } from "./queries/clients";
+import { missionQueries } from "./queries/missions";
+import { routeQueries } from "./queries/routes";
+import { settingsQueries } from "./queries/settings";
+import { sourceQueries } from "./queries/sources";
+import { transactionQueries } from "./queries/transactions";
+import { vehicleQueries } from "./queries/vehicles";
+
+type Queries = Record<string, (db: Db, ...args: never[]) => Promise<unknown>>;
+
+type Bound<Subject> = {
+  [Name in keyof Subject]: Subject[Name] extends (db: Db, ...args: infer Args) => infer Result
+    ? (...args: Args) => Result
+    : never;
+};
+
+/** Every read and write of the app, by subject. Each write runs as one transaction. */
+export const SUBJECTS = {
+  activity: activityQueries,
+  clients: clientQueries,
+  missions: missionQueries,
+  routes: routeQueries,
+  settings: settingsQueries,
+  sources: sourceQueries,
+  transactions: transactionQueries,
+  vehicles: vehicleQueries,
+} satisfies Record<string, { reads: Queries; writes: Queries }>;
+
+type Subjects = typeof SUBJECTS;
+
+export type Repository = {
+  [Name in keyof Subjects]: Bound<Subjects[Name]["reads"] & Subjects[Name]["writes"]>;
+} & { close(): Promise<void> };
+
+function bind(queries: Queries, run: Connection["read"]) {
+  return Object.entries(queries).map(([name, query]) => [name, (...args: never[]) => run((db) => query(db, ...args))]);
+}
+
+/** A database that fails to open is closed and left as it is, never replaced. */
+export async function openRepository(driver: SqlDriver): Promise<Repository> {
+  const connection = connect(driver);
+  try {
+    await migrate(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  const subjects = Object.entries(SUBJECTS).map(([name, { reads, writes }]) => [
+    name,
+    Object.fromEntries([...bind(reads, connection.read), ...bind(writes, connection.write)]),
+  ]);
+  return { ...Object.fromEntries(subjects), close: connection.close };
+}

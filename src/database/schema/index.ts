@@ -1,0 +1,4 @@
+export * from "./missions";
+export * from "./money";
+export * from "./routes";
+export * from "./setup";

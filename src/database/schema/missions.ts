@@ -1,0 +1,98 @@
+import { sql } from "drizzle-orm";
+import { check, index, integer, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
+import { MISSION_STATUSES, STOP_STATUSES } from "@/domain/records";
+import { flag, oneOf } from "./columns";
+import { clients, vehicles } from "./setup";
+
+/** Written out, since SQLite uses a partial index only for the very same expression. */
+export const isOpen = sql.raw("status <> 'completed'");
+
+export const missions = sqliteTable(
+  "missions",
+  {
+    id: text().primaryKey(),
+    clientId: text()
+      .notNull()
+      .references(() => clients.id),
+    vehicleId: text()
+      .notNull()
+      .references(() => vehicles.id),
+    status: text({ enum: MISSION_STATUSES }).notNull(),
+    day: text().notNull(),
+    startAt: integer().notNull(),
+    endAt: integer(),
+    utcOffsetMin: integer().notNull(),
+    clockChangeAt: integer(),
+    clockShiftMin: integer().notNull().default(0),
+    pausedMs: integer().notNull().default(0),
+    durationMs: integer().notNull().default(0),
+    startOdometer: real().notNull(),
+    endOdometer: real(),
+    distanceM: real().notNull().default(0),
+    gpsDistanceM: real().notNull().default(0),
+    movingMs: integer().notNull().default(0),
+    standingMs: integer().notNull().default(0),
+    enteredLater: flag(),
+    startLabel: text(),
+    startLat: real(),
+    startLng: real(),
+    endLabel: text(),
+    endLat: real(),
+    endLng: real(),
+    routePreview: text(),
+    notes: text(),
+  },
+  (table) => [
+    uniqueIndex("one_open_mission")
+      .on(sql`(${isOpen})`)
+      .where(isOpen),
+    index("missions_by_start").on(table.startAt, table.id),
+    index("missions_by_day").on(table.day),
+    index("missions_by_vehicle").on(table.vehicleId, table.startAt),
+    index("missions_by_client").on(table.clientId, table.day),
+    check("mission_status", oneOf(table.status, MISSION_STATUSES)),
+    check("completed_has_end", sql`(${table.status} = 'completed') = (${table.endAt} is not null)`),
+    check("end_after_start", sql`${table.endAt} >= ${table.startAt}`),
+    check("odometer_order", sql`${table.startOdometer} >= 0 and ${table.endOdometer} >= ${table.startOdometer}`),
+  ],
+);
+
+/** The column by which a record belongs to a mission and is deleted with it. */
+export const ownedByMission = () =>
+  text()
+    .notNull()
+    .references(() => missions.id, { onDelete: "cascade" });
+
+export const pauses = sqliteTable(
+  "pauses",
+  { missionId: ownedByMission(), startAt: integer().notNull(), endAt: integer() },
+  (table) => [
+    index("pauses_by_mission").on(table.missionId, table.startAt),
+    check("pause_order", sql`${table.endAt} >= ${table.startAt}`),
+  ],
+);
+
+export const stops = sqliteTable(
+  "stops",
+  {
+    id: text().primaryKey(),
+    missionId: ownedByMission(),
+    seq: integer().notNull(),
+    label: text().notNull(),
+    lat: real(),
+    lng: real(),
+    arrivedAt: integer().notNull(),
+    status: text({ enum: STOP_STATUSES }).notNull(),
+    note: text(),
+  },
+  (table) => [
+    uniqueIndex("stops_in_order").on(table.missionId, table.seq),
+    check("stop_status", oneOf(table.status, STOP_STATUSES)),
+  ],
+);
+
+export const activityNotes = sqliteTable(
+  "activity_notes",
+  { id: text().primaryKey(), missionId: ownedByMission(), writtenAt: integer().notNull(), text: text().notNull() },
+  (table) => [index("notes_by_mission").on(table.missionId, table.writtenAt)],
+);

@@ -1,0 +1,40 @@
+import { sql } from "drizzle-orm";
+import { check, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { UNITS } from "@/domain/units";
+import { flag, oneOf } from "./columns";
+
+export const clients = sqliteTable("clients", {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  notes: text(),
+  createdAt: integer().notNull(),
+  deleted: flag(),
+});
+
+export const vehicles = sqliteTable(
+  "vehicles",
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    plate: text(),
+    unit: text({ enum: UNITS }).notNull(),
+    lastOdometer: real().notNull().default(0),
+    lastOdometerDay: text(),
+    archived: flag(),
+  },
+  (table) => [check("vehicle_unit", oneOf(table.unit, UNITS))],
+);
+
+/** At most one row; until it exists, the defaults apply. */
+export const settings = sqliteTable(
+  "settings",
+  {
+    id: integer().primaryKey(),
+    unit: text({ enum: UNITS }).notNull(),
+    currency: text().notNull(),
+    plusMode: flag(),
+    mapTiles: flag(true),
+    lastExportAt: integer(),
+  },
+  (table) => [check("one_settings_row", sql`${table.id} = 1`), check("settings_unit", oneOf(table.unit, UNITS))],
+);

@@ -1,0 +1,59 @@
+import { format } from "date-fns/format";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+
+/** "2026-03-08". Days and months are strings, never instants, so no time zone can move them. */
+export type Day = string;
+/** "2026-03" */
+export type Month = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Minutes east of UTC on the phone's clock at that instant. */
+export function utcOffsetAt(instant: number): number {
+  return 0 - new Date(instant).getTimezoneOffset();
+}
+
+export function dayAt(instant: number, utcOffsetMin = utcOffsetAt(instant)): Day {
+  return new Date(instant + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+export const today = (): Day => dayAt(Date.now());
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export function shiftMonth(month: Month, count: number): Month {
+  const date = new Date(`${month}-01T00:00:00Z`);
+  date.setUTCMonth(date.getUTCMonth() + count);
+  return date.toISOString().slice(0, 7);
+}
+
+/** Noon on the phone's clock: the one hour that no clock change pushes into another day. */
+export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
+
+/** The first and last day, both included. */
+export function monthRange(month: Month): { from: Day; to: Day } {
+  const from = `${month}-01`;
+  return { from, to: `${month}-${getDaysInMonth(noonOf(from))}` };
+}
+
+export const formatDay = (day: Day, pattern = "EEE, MMM d"): string => format(noonOf(day), pattern);
+
+export const formatFullDay = (day: Day): string => formatDay(day, "EEE, MMM d, yyyy");
+
+export const formatMonth = (month: Month, pattern = "MMMM yyyy"): string => formatDay(`${month}-01`, pattern);
+
+const twoDigits = (value: number) => String(value).padStart(2, "0");
+
+/** "2:05": hours and minutes, to the nearest minute. */
+export function formatDuration(ms: number): string {
+  const minutes = Math.round(ms / MINUTE_MS);
+  return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+}
+
+/** "2:05:09" */
+export function formatStopwatch(ms: number): string {
+  const seconds = Math.floor(ms / 1000);
+  return `${Math.floor(seconds / 3600)}:${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+}

@@ -1,0 +1,38 @@
+export interface NumberMarks {
+  group: string;
+  decimal: string;
+}
+
+let phoneMarks: NumberMarks | undefined;
+
+/** How the phone's locale writes numbers. iOS has no `formatToParts`, so a sample is read. */
+export function localeMarks(): NumberMarks {
+  if (!phoneMarks) {
+    const marks = (1234567.5).toLocaleString().match(/[.,'’\s]/g) ?? [];
+    phoneMarks = { group: marks.at(-2) ?? ",", decimal: marks.at(-1) ?? "." };
+  }
+  return phoneMarks;
+}
+
+/** Shown where a divisor is zero. */
+export const NO_VALUE = "—";
+
+export const ratio = (value: number, divisor: number): number | null => (divisor > 0 ? value / divisor : null);
+
+export function formatNumber(value: number, decimals = 0): string {
+  const { group, decimal } = localeMarks();
+  const scaled = Math.round(Math.abs(value) * 10 ** decimals);
+  const digits = String(scaled).padStart(decimals + 1, "0");
+  const whole = digits.slice(0, digits.length - decimals).replace(/\B(?=(\d{3})+$)/g, group);
+  const sign = value < 0 && scaled > 0 ? "−" : "";
+  return sign + whole + (decimals > 0 ? decimal + digits.slice(-decimals) : "");
+}
+
+/** A number as it is put into a text field: no grouping, so that it reads back the same. */
+export function editableNumber(value: number, decimals?: number): string {
+  return (decimals === undefined ? String(value) : value.toFixed(decimals)).replace(".", localeMarks().decimal);
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
+}

@@ -1,0 +1,142 @@
+// The stored records. Instants (`…At`) are epoch milliseconds.
+import type { Day } from "./calendar";
+import type { MissionClock } from "./missionClock";
+import type { Unit } from "./units";
+
+export const MISSION_STATUSES = ["active", "paused", "completed"] as const;
+export const STOP_STATUSES = ["pending", "done", "failed"] as const;
+export const MONEY_KINDS = ["income", "expense"] as const;
+
+export type MissionStatus = (typeof MISSION_STATUSES)[number];
+export type StopStatus = (typeof STOP_STATUSES)[number];
+export type MoneyKind = (typeof MONEY_KINDS)[number];
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface Client {
+  id: string;
+  name: string;
+  notes: string | null;
+  createdAt: number;
+  deleted: boolean;
+}
+
+export interface Vehicle {
+  id: string;
+  name: string;
+  plate: string | null;
+  /** The unit that its odometer reads in. */
+  unit: Unit;
+  lastOdometer: number;
+  /** Null until the vehicle has finished a mission. */
+  lastOdometerDay: Day | null;
+  archived: boolean;
+}
+
+/** What is kept of a finished route, so that lists and totals never read its points. */
+export interface RouteFigures {
+  gpsDistanceM: number;
+  movingMs: number;
+  standingMs: number;
+  /** A tiny outline for thumbnails; null where there is no line to draw. */
+  routePreview: string | null;
+}
+
+/** While a mission is open, its duration, distance and route figures are still zero. */
+export interface Mission extends MissionClock, RouteFigures {
+  id: string;
+  clientId: string;
+  vehicleId: string;
+  status: MissionStatus;
+  /** The local day on which it started. */
+  day: Day;
+  startAt: number;
+  endAt: number | null;
+  pausedMs: number;
+  durationMs: number;
+  startOdometer: number;
+  endOdometer: number | null;
+  /** Reported mileage: by odometer where there is an end reading, otherwise by GPS. */
+  distanceM: number;
+  startLabel: string | null;
+  startLat: number | null;
+  startLng: number | null;
+  endLabel: string | null;
+  endLat: number | null;
+  endLng: number | null;
+  notes: string | null;
+  enteredLater: boolean;
+}
+
+export interface Pause {
+  startAt: number;
+  /** Null while the pause lasts. */
+  endAt: number | null;
+}
+
+export interface Stop {
+  id: string;
+  missionId: string;
+  seq: number;
+  label: string;
+  lat: number | null;
+  lng: number | null;
+  arrivedAt: number;
+  status: StopStatus;
+  note: string | null;
+}
+
+export interface ActivityNote {
+  id: string;
+  missionId: string;
+  writtenAt: number;
+  text: string;
+}
+
+export interface Source {
+  id: string;
+  kind: MoneyKind;
+  name: string;
+  archived: boolean;
+}
+
+export interface Transaction {
+  id: string;
+  kind: MoneyKind;
+  amountCents: number;
+  date: Day;
+  sourceId: string;
+  missionId: string | null;
+  note: string | null;
+  createdAt: number;
+}
+
+export type NamedTransaction = Transaction & { sourceName: string };
+
+export interface Settings {
+  unit: Unit;
+  currency: string;
+  plusMode: boolean;
+  mapTiles: boolean;
+  lastExportAt: number | null;
+}
+
+/** A mission as lists show it. */
+export interface MissionSummary extends Mission {
+  clientName: string;
+  vehicleName: string;
+  odometerUnit: Unit;
+  incomeCents: number;
+  expenseCents: number;
+  stopCount: number;
+}
+
+export interface MissionDetail extends MissionSummary {
+  pauses: Pause[];
+  stops: Stop[];
+  activityNotes: ActivityNote[];
+  transactions: NamedTransaction[];
+}

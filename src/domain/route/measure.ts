@@ -1,0 +1,81 @@
+import { MINUTE_MS } from "../calendar";
+import type { Span } from "../mission";
+import { MAX_ACCURACY_M, type RoutePoint } from "./fix";
+import { haversineM } from "./geometry";
+
+export const MIN_STEP_M = 10;
+export const GAP_MS = 2 * MINUTE_MS;
+const MOVING_M_PER_MS = 0.5 / 1000;
+
+/** The running sum of steps of 10 m or more, each measured from the last counted point. */
+export interface Meter {
+  distanceM: number;
+  counted: RoutePoint | null;
+}
+
+/** Returns how far the point is from the last counted one. */
+export function count(meter: Meter, point: RoutePoint): number {
+  if (point.accuracyM > MAX_ACCURACY_M) return 0;
+  const stepM = meter.counted ? haversineM(meter.counted, point) : 0;
+  if (!meter.counted || stepM >= MIN_STEP_M) {
+    meter.distanceM += stepM;
+    meter.counted = point;
+  }
+  return stepM;
+}
+
+/** The points of each unpaused stretch. Points outside them stay stored, but count for nothing. */
+export function pointsBySpan(points: readonly RoutePoint[], spans: readonly Span[]): RoutePoint[][] {
+  let next = 0;
+  return spans.map(({ startAt, endAt }) => {
+    while ((points[next]?.t ?? Infinity) < startAt) next++;
+    const first = next;
+    while ((points[next]?.t ?? Infinity) <= endAt) next++;
+    return points.slice(first, next);
+  });
+}
+
+export interface RouteMeasure {
+  gpsDistanceM: number;
+  movingMs: number;
+  standingMs: number;
+  /** Unpaused stretches of over two minutes with no usable fix. */
+  gaps: Span[];
+}
+
+export function measureRoute(
+  points: readonly RoutePoint[],
+  spans: readonly Span[],
+  onPoint?: (point: RoutePoint, distanceM: number) => void,
+): RouteMeasure {
+  const meter: Meter = { distanceM: 0, counted: null };
+  const gaps: Span[] = [];
+  const time = { movingMs: 0, standingMs: 0 };
+  const legs = pointsBySpan(points, spans);
+
+  spans.forEach((span, index) => {
+    meter.counted = null;
+    let previous: RoutePoint | undefined;
+    for (const point of legs[index] ?? []) {
+      const isCountedPrevious = meter.counted === previous;
+      const stepM = count(meter, point);
+      onPoint?.(point, meter.distanceM);
+      const startAt = previous?.t ?? span.startAt;
+      const elapsedMs = point.t - startAt;
+      if (elapsedMs > GAP_MS) gaps.push({ startAt, endAt: point.t });
+      else if (previous) {
+        const movedM = isCountedPrevious ? stepM : haversineM(previous, point);
+        time[movedM >= elapsedMs * MOVING_M_PER_MS ? "movingMs" : "standingMs"] += elapsedMs;
+      }
+      previous = point;
+    }
+    const startAt = previous?.t ?? span.startAt;
+    if (span.endAt - startAt > GAP_MS) gaps.push({ startAt, endAt: span.endAt });
+  });
+  return { gpsDistanceM: meter.distanceM, ...time, gaps };
+}
+
+/** The share of a mission's unpaused time that its route accounts for. */
+export function coveredShare(mission: { movingMs: number; standingMs: number; durationMs: number }): number {
+  return mission.durationMs > 0 ? (mission.movingMs + mission.standingMs) / mission.durationMs : 0;
+}

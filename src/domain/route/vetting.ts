@@ -1,0 +1,116 @@
+// Tells true fixes from false ones. A fix that jumps is held back until what follows shows which it was.
+import { MINUTE_MS } from "../calendar";
+import { type Fix, isDriving } from "./fix";
+import { haversineM } from "./geometry";
+
+const TOP_SPEED_MPS = 70;
+const ACCELERATION_MPS2 = 2.5;
+const JUMP_M = { driving: 75, standing: 30 };
+/** A false position sticks or flickers; a true one travels on. */
+const PROOF_M = 50;
+const PROOF_AFTER_IMPOSSIBLE_JUMP_MS = 30_000;
+/** Longer than a phone stays stuck in a tunnel. */
+const MAX_DOUBT_MS = 10 * MINUTE_MS;
+const MAX_RUNS = 4;
+const STANDING_SAMPLE_MS = 5000;
+
+/** Fixes that follow from each other without a jump. */
+type Run = [Fix, ...Fix[]];
+
+export interface Vetting {
+  trusted: Fix | null;
+  doubted: Run[];
+}
+
+export const newVetting = (): Vetting => ({ trusted: null, doubted: [] });
+
+const lastOf = (run: Run): Fix => run[run.length - 1] ?? run[0];
+
+function isReachable(from: Fix, to: Fix): boolean {
+  const seconds = (to.t - from.t) / 1000;
+  // A speed of 0 says nothing: some phones report it whenever they don't know.
+  const reported = from.speedMps && to.speedMps ? Math.max(from.speedMps, to.speedMps) : Infinity;
+  const speed = Math.min(TOP_SPEED_MPS, reported * 1.3 + ACCELERATION_MPS2 * seconds);
+  return haversineM(from, to) <= speed * seconds + from.accuracyM + to.accuracyM + 10;
+}
+
+function followsOn(from: Fix, to: Fix): boolean {
+  return haversineM(from, to) <= JUMP_M[isDriving(to) ? "driving" : "standing"] && isReachable(from, to);
+}
+
+function isProven(run: Run, trusted: Fix | null): boolean {
+  const lastedMs = lastOf(run).t - run[0].t;
+  const neededMs = !trusted || isReachable(trusted, run[0]) ? 0 : PROOF_AFTER_IMPOSSIBLE_JUMP_MS;
+  return lastedMs > MAX_DOUBT_MS || (lastedMs >= neededMs && haversineM(run[0], lastOf(run)) >= PROOF_M);
+}
+
+/** Trusts the proven run, and the doubted ones before it that lie on a way the vehicle could have taken. */
+function settle(state: Vetting, proven: Run): Fix[] {
+  const passed: Fix[] = [];
+  for (const run of state.doubted) {
+    const before = state.trusted;
+    const [first, last, next] = [run[0], lastOf(run), proven[0]];
+    const isOnTheWay =
+      before !== null && haversineM(before, first) + haversineM(last, next) <= 1.2 * haversineM(before, next);
+    const fits = (!before || isReachable(before, first)) && (isOnTheWay || isReachable(last, next));
+    if (run === proven || fits) {
+      passed.push(...run);
+      state.trusted = last;
+    }
+  }
+  state.doubted = [];
+  return passed;
+}
+
+/** The doubted run that the fix carries on; those after it were false. */
+function runContinuedBy(state: Vetting, fix: Fix): Run | undefined {
+  for (let index = state.doubted.length - 1; index >= 0; index--) {
+    const run = state.doubted[index];
+    if (run && followsOn(lastOf(run), fix)) {
+      state.doubted.length = index + 1;
+      return run;
+    }
+  }
+  return undefined;
+}
+
+/** Takes the next fix in time, and returns the fixes that can now be trusted. */
+export function vet(state: Vetting, fix: Fix): Fix[] {
+  const latest = state.doubted.at(-1);
+  const isReachableFromLatest = latest !== undefined && isReachable(lastOf(latest), fix);
+  // Driving out and back is a dead-end street; only a standing phone's round trip is drift.
+  const drivesOn = isReachableFromLatest && isDriving(fix) && isDriving(lastOf(latest));
+  let run = drivesOn ? latest : runContinuedBy(state, fix);
+  if (!run && state.trusted && followsOn(state.trusted, fix)) {
+    state.doubted = [];
+    state.trusted = fix;
+    return [fix];
+  }
+  // With fixes far apart in time, every step is a jump.
+  if (!run && isReachableFromLatest && haversineM(lastOf(latest), fix) < TOP_SPEED_MPS * 30) {
+    const comesBack = state.trusted && haversineM(state.trusted, fix) < haversineM(lastOf(latest), fix);
+    if (!comesBack) run = latest;
+  }
+
+  if (!run) {
+    state.doubted.push([fix]);
+    if (state.doubted.length <= MAX_RUNS) return [];
+    if (!state.trusted || isReachable(state.trusted, fix)) return settle(state, state.doubted[MAX_RUNS] ?? [fix]);
+    state.doubted.splice(1, 1);
+    return [];
+  }
+  const beforeLast = run.at(-2);
+  if (beforeLast && !isDriving(lastOf(run)) && fix.t - beforeLast.t < STANDING_SAMPLE_MS) run.pop();
+  run.push(fix);
+  return isProven(run, state.trusted) ? settle(state, run) : [];
+}
+
+/** The best guess at the doubted fixes, for when no more will come. */
+export function finishVetting(state: Vetting): Fix[] {
+  const { trusted, doubted } = state;
+  const likeliest = trusted
+    ? doubted.filter((run) => isReachable(trusted, run[0])).at(-1)
+    : [...doubted].sort((one, other) => other.length - one.length)[0];
+  state.doubted = likeliest ? doubted.slice(0, doubted.indexOf(likeliest) + 1) : [];
+  return likeliest ? settle(state, likeliest) : [];
+}

@@ -1,0 +1,61 @@
+import { RuleError } from "./errors";
+import { MAX_AMOUNT_CENTS } from "./money";
+import { formatNumber, localeMarks } from "./numberFormat";
+
+export const MAX_ODOMETER = 9_999_999;
+const MAX_TYPED_LENGTH = 40;
+
+const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+// Groups of three, or India's groups of two before the last, then decimals behind another mark.
+const GROUPED = /^((?!0\D)\d{1,3}([., '])(?:(?:\d{3}\2)*|(?:\d{2}\2)*)\d{3})(?:(?!\2)[.,](\d*))?$/;
+const CURRENCY_SIGN = "(?:[A-Z]{0,3}[$¢£¥₠-⃀]|[A-Z]{3})";
+const AROUND_AMOUNT = new RegExp(`^${CURRENCY_SIGN}|${CURRENCY_SIGN}$`, "g");
+
+/** Turns the digits and marks of other keyboards into ASCII. */
+function toAscii(text: string): string {
+  if (text.length > MAX_TYPED_LENGTH) throw new RuleError("That is too long to be a number.");
+  return text
+    .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[٫．]/g, ".")
+    .replace(/，/g, ",")
+    .replace(/[’٬]/g, "'")
+    .replace(/[\u200e\u200f]/g, "")
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+/** Reads digits straight into hundredths, never through a float. `marksThousands` settles "1,250". */
+function readHundredths(text: string, noun: string, marksThousands: (mark: string) => boolean): number {
+  if (text === "") throw new RuleError(`Enter the ${noun}.`);
+  if (/^[-−–]|-$/.test(text)) throw new RuleError(`The ${noun} can't be negative.`);
+  const plain = PLAIN.exec(text);
+  const grouped = GROUPED.exec(text);
+  const isGrouped = grouped && (!plain || marksThousands(grouped[2] ?? ""));
+  const [whole = "", decimals = ""] = isGrouped ? [grouped[1], grouped[3]] : [plain?.[1], plain?.[2]];
+  if (whole + decimals === "") throw new RuleError(`The ${noun} must be a number: digits and one decimal mark.`);
+  if (decimals.length > 2) throw new RuleError(`The ${noun} can have at most two decimals.`);
+  return Number(whole.replace(/\D/g, "") + decimals.padEnd(2, "0"));
+}
+
+export function readAmountCents(typed: string, { currency = "", groupMark = localeMarks().group } = {}): number {
+  let text = toAscii(typed).replace(AROUND_AMOUNT, "");
+  if (/^[^\d.,-]/.test(currency)) {
+    if (text.startsWith(currency)) text = text.slice(currency.length);
+    else if (text.endsWith(currency)) text = text.slice(0, -currency.length);
+  }
+  const cents = readHundredths(text.trim() || typed.trim(), "amount", (mark) => mark === groupMark);
+  if (cents === 0) throw new RuleError("The amount must be more than zero.");
+  if (cents > MAX_AMOUNT_CENTS) {
+    throw new RuleError(`The amount can be at most ${formatNumber(MAX_AMOUNT_CENTS / 100, 2)}.`);
+  }
+  return cents;
+}
+
+/** An odometer never shows three decimals, so a mark before three digits always groups thousands. */
+export function readOdometer(typed: string): number {
+  const reading = readHundredths(toAscii(typed), "odometer reading", () => true) / 100;
+  if (reading > MAX_ODOMETER) {
+    throw new RuleError(`The odometer reading can be at most ${formatNumber(MAX_ODOMETER)}.`);
+  }
+  return reading;
+}
