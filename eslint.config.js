@@ -6,7 +6,11 @@ const LAYERS = ["components", "hooks", "services", "store", "database", "device"
 
 // The barrel files of these packages would add megabytes to the phone bundles.
 const BARRELS = [
-  { name: "lucide-react-native", message: "Import lucide-react-native/icons/<name>.", allowTypeImports: true },
+  {
+    name: "lucide-react-native",
+    message: "Import lucide-react-native/icons/<name>.",
+    allowTypeImports: true,
+  },
   { name: "date-fns", message: "Import date-fns/<function>." },
 ];
 
@@ -14,7 +18,10 @@ function importsBelow(layer, index) {
   const above = LAYERS.slice(0, index).map((name) => `**/${name}/**`);
   const impure = layer === "domain" ? ["react", "react-native*", "expo*", "drizzle-orm*"] : [];
   const patterns = [{ group: ["**/app/**", ...above, ...impure], message: "Imports run downward only." }];
-  return { files: [`src/${layer}/**`], rules: { "no-restricted-imports": ["error", { paths: BARRELS, patterns }] } };
+  return {
+    files: [`src/${layer}/**`],
+    rules: { "no-restricted-imports": ["error", { paths: BARRELS, patterns }] },
+  };
 }
 
 module.exports = defineConfig([

@@ -5,6 +5,7 @@ import { openRepository } from "@/database/repository";
 import { rootCause } from "@/domain/errors";
 import { workingSpans } from "@/domain/mission";
 import { measureRoute } from "@/domain/route/measure";
+import { recordBatch } from "@/services/recording/recorder";
 import { nodeSqlite } from "./nodeSqlite";
 
 const ACCURACY_WHEN_BLANK_M = 10;
@@ -20,7 +21,8 @@ function readTrace(file: string) {
   return data.map((row, index) => {
     const number = (column: string) => {
       const value = Number(row[column] || NaN);
-      if (Number.isNaN(value)) throw new Error(`${file}, row ${index + 1}: ${column} is "${row[column] ?? ""}", not a number`);
+      if (Number.isNaN(value))
+        throw new Error(`${file}, row ${index + 1}: ${column} is "${row[column] ?? ""}", not a number`);
       return value;
     };
     return {
@@ -38,7 +40,8 @@ async function replay(file: string) {
   const rows = readTrace(file);
   if (!rows[0]) throw new Error(`${file} has no rows`);
   const driver = nodeSqlite();
-  const { clients, vehicles, missions, routes, close } = await openRepository(driver);
+  const repository = await openRepository(driver);
+  const { clients, vehicles, missions, routes, close } = repository;
   await clients.save({ id: "client", name: "Client", notes: null });
   await vehicles.save({ id: "vehicle", name: "Vehicle", plate: null, unit: "km" });
   let now = rows[0].t;
@@ -50,9 +53,17 @@ async function replay(file: string) {
     now = Math.max(now, row.t);
     if (row.event === "pause") await missions.pause(MISSION, row.t);
     if (row.event === "resume") await missions.resume(MISSION, row.t);
-    await routes.record([row], now);
+    await recordBatch(repository, [row], now);
   }
-  await missions.end({ id: MISSION, now, endAt: null, endOdometer: null, endLabel: null, endLat: null, endLng: null });
+  await missions.end({
+    id: MISSION,
+    now,
+    endAt: null,
+    endOdometer: null,
+    endLabel: null,
+    endLat: null,
+    endLng: null,
+  });
 
   const mission = await missions.detail(MISSION);
   if (!mission) throw new Error("The mission was not stored");
@@ -63,7 +74,12 @@ async function replay(file: string) {
   );
   const bytes = (await size.rows([]))[0]?.[0];
   await close();
-  return { distanceM: Math.round(mission.gpsDistanceM * 10) / 10, points: points.length, bytes, gaps: gaps.length };
+  return {
+    distanceM: Math.round(mission.gpsDistanceM * 10) / 10,
+    points: points.length,
+    bytes,
+    gaps: gaps.length,
+  };
 }
 
 async function main() {

@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { createQueue } from "@/domain/queue";
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -15,7 +16,8 @@ export interface SqlDriver {
 }
 
 /** Drizzle, plus plain SQL for bulk paths where building the query would cost more than running it. */
-export type Db = SqliteRemoteDatabase & { rows(sql: string, params?: SqlValue[]): Promise<unknown[][]> };
+export type Db = SqliteRemoteDatabase &
+  Pick<SqlDriver, "exec"> & { rows(sql: string, params?: SqlValue[]): Promise<unknown[][]> };
 
 export interface Connection {
   /** Runs the work alone on the connection. */
@@ -63,15 +65,11 @@ export function connect(driver: SqlDriver): Connection {
     undefined,
     { casing: "snake_case" },
   );
-  const db: Db = Object.assign(orm, { rows });
+  const db: Db = Object.assign(orm, { rows, exec: driver.exec });
 
   // Reads queue too: anything run inside another's transaction would be rolled back with it.
-  let queue: Promise<unknown> = Promise.resolve();
-  function read<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
-    const result = queue.then(() => work(db));
-    queue = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createQueue();
+  const read: Connection["read"] = (work) => inTurn(() => work(db));
 
   return {
     read,

@@ -1,11 +1,13 @@
 import { connect, type Connection, type Db, type SqlDriver } from "./connection";
 import { migrate } from "./migrate";
 import { activityQueries } from "./queries/activity";
+import { backupQueries } from "./queries/backup";
 import { clientQueries } from "./queries/clients";
 import { missionQueries } from "./queries/missions";
 import { routeQueries } from "./queries/routes";
 import { settingsQueries } from "./queries/settings";
 import { sourceQueries } from "./queries/sources";
+import { statsQueries } from "./queries/stats";
 import { transactionQueries } from "./queries/transactions";
 import { vehicleQueries } from "./queries/vehicles";
 
@@ -20,11 +22,13 @@ type Bound<Subject> = {
 /** Every read and write of the app, by subject. Each write runs as one transaction. */
 export const SUBJECTS = {
   activity: activityQueries,
+  backup: backupQueries,
   clients: clientQueries,
   missions: missionQueries,
   routes: routeQueries,
   settings: settingsQueries,
   sources: sourceQueries,
+  stats: statsQueries,
   transactions: transactionQueries,
   vehicles: vehicleQueries,
 } satisfies Record<string, { reads: Queries; writes: Queries }>;
@@ -33,24 +37,29 @@ type Subjects = typeof SUBJECTS;
 
 export type Repository = {
   [Name in keyof Subjects]: Bound<Subjects[Name]["reads"] & Subjects[Name]["writes"]>;
-} & { close(): Promise<void> };
+} & {
+  /** True if this opening created the database. */
+  isNew: boolean;
+  close(): Promise<void>;
+};
 
 function bind(queries: Queries, run: Connection["read"]) {
-  return Object.entries(queries).map(([name, query]) => [name, (...args: never[]) => run((db) => query(db, ...args))]);
+  return Object.entries(queries).map(([name, query]) => [
+    name,
+    (...args: never[]) => run((db) => query(db, ...args)),
+  ]);
 }
 
 /** A database that fails to open is closed and left as it is, never replaced. */
 export async function openRepository(driver: SqlDriver): Promise<Repository> {
   const connection = connect(driver);
-  try {
-    await migrate(connection);
-  } catch (error) {
+  const versionFound = await migrate(connection).catch(async (error: unknown) => {
     await connection.close();
     throw error;
-  }
+  });
   const subjects = Object.entries(SUBJECTS).map(([name, { reads, writes }]) => [
     name,
     Object.fromEntries([...bind(reads, connection.read), ...bind(writes, connection.write)]),
   ]);
-  return { ...Object.fromEntries(subjects), close: connection.close };
+  return { ...Object.fromEntries(subjects), isNew: versionFound === 0, close: connection.close };
 }

@@ -6,9 +6,14 @@ export type Day = string;
 /** "2026-03" */
 export type Month = string;
 
+/** Dates outside these years are slips of the picker, and would hide a record from every month in use. */
+export const YEARS = { first: 1970, last: 2099 };
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+const twoDigits = (value: number) => String(value).padStart(2, "0");
 
 /** Minutes east of UTC on the phone's clock at that instant. */
 export function utcOffsetAt(instant: number): number {
@@ -19,7 +24,15 @@ export function dayAt(instant: number, utcOffsetMin = utcOffsetAt(instant)): Day
   return new Date(instant + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 10);
 }
 
+export function isDay(text: string): boolean {
+  const year = Number(text.slice(0, 4));
+  const instant = Date.parse(text);
+  return year >= YEARS.first && year <= YEARS.last && !Number.isNaN(instant) && dayAt(instant, 0) === text;
+}
+
 export const today = (): Day => dayAt(Date.now());
+
+export const shiftDay = (day: Day, count: number): Day => dayAt(Date.parse(day) + count * DAY_MS, 0);
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
@@ -33,18 +46,35 @@ export function shiftMonth(month: Month, count: number): Month {
 export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
 /** The first and last day, both included. */
-export function monthRange(month: Month): { from: Day; to: Day } {
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export function monthRange(month: Month): DayRange {
   const from = `${month}-01`;
   return { from, to: `${month}-${getDaysInMonth(noonOf(from))}` };
 }
+
+export function daysOf(month: Month): Day[] {
+  const count = Number(monthRange(month).to.slice(8));
+  return Array.from({ length: count }, (_, index) => `${month}-${twoDigits(index + 1)}`);
+}
+
+/** The twelve months that end with this one. */
+export const yearUpTo = (month: Month): Month[] =>
+  Array.from({ length: 12 }, (_, index) => shiftMonth(month, index - 11));
+
+export const yearRangeUpTo = (month: Month): DayRange => ({
+  from: `${shiftMonth(month, -11)}-01`,
+  to: monthRange(month).to,
+});
 
 export const formatDay = (day: Day, pattern = "EEE, MMM d"): string => format(noonOf(day), pattern);
 
 export const formatFullDay = (day: Day): string => formatDay(day, "EEE, MMM d, yyyy");
 
 export const formatMonth = (month: Month, pattern = "MMMM yyyy"): string => formatDay(`${month}-01`, pattern);
-
-const twoDigits = (value: number) => String(value).padStart(2, "0");
 
 /** "2:05": hours and minutes, to the nearest minute. */
 export function formatDuration(ms: number): string {

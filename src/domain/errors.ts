@@ -17,5 +17,7 @@ export function rootCause(error: unknown): string {
 }
 
 export function failureMessage(error: unknown): string {
-  return error instanceof RuleError ? error.message : `Couldn't save, so nothing was changed: ${rootCause(error)}`;
+  return error instanceof RuleError
+    ? error.message
+    : `Couldn't save, so nothing was changed: ${rootCause(error)}`;
 }

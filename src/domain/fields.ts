@@ -1,5 +1,6 @@
 // Each input's rules, declared once for the forms and for import.
 import * as z from "zod/mini";
+import { isDay, YEARS } from "./calendar";
 import { RuleError } from "./errors";
 import { readAmountCents, readOdometer } from "./typedNumber";
 
@@ -68,10 +69,12 @@ export const fields = {
   noteText: requiredText("note", TEXT_LIMITS.note),
   note: optionalText("note", TEXT_LIMITS.note),
   currency: requiredText("currency symbol", TEXT_LIMITS.currency),
+  day: z.string().check(z.refine(isDay, `The date must be a day from ${YEARS.first} to ${YEARS.last}.`)),
   odometer: typed(readOdometer),
   optionalOdometer: typed(unlessBlank(readOdometer)),
   amountCents: (currency: string) => typed((text) => readAmountCents(text, { currency })),
-  optionalAmountCents: (currency: string) => typed(unlessBlank((text) => readAmountCents(text, { currency }))),
+  optionalAmountCents: (currency: string) =>
+    typed(unlessBlank((text) => readAmountCents(text, { currency }))),
 };
 
 /** Names that differ only in case would look like one entry in a picker. */

@@ -1,3 +1,4 @@
+import { DAY_MS, YEARS } from "./calendar";
 import { RuleError } from "./errors";
 import type { Pause } from "./records";
 import { METRES_PER, type Unit } from "./units";
@@ -56,10 +57,21 @@ export function missionTotals(
 }
 
 export function checkReadings(readings: Readings): void {
-  if ((odometerDistance(readings) ?? 0) < 0) throw new RuleError("End reading is below start.", "endOdometer");
+  if ((odometerDistance(readings) ?? 0) < 0)
+    throw new RuleError("End reading is below start.", "endOdometer");
 }
 
 export function checkTimes({ startAt, endAt }: Span, now: number): void {
+  if (startAt < Date.UTC(YEARS.first, 0) + DAY_MS)
+    throw new RuleError(`The start is before ${YEARS.first}.`, "startAt");
   if (endAt < startAt) throw new RuleError("The end time is before the start.", "endAt");
   if (endAt > now) throw new RuleError("The end time is in the future.", "endAt");
+}
+
+/** A place's label or, failing that, its coordinates. */
+export function placeText(label: string | null, lat: number | null, lng: number | null): string {
+  if (label !== null || lat === null || lng === null) return label ?? "";
+  const degrees = (value: number, sides: string) =>
+    `${Math.abs(value).toFixed(4)}°${sides.charAt(value < 0 ? 1 : 0)}`;
+  return `${degrees(lat, "NS")} ${degrees(lng, "EW")}`;
 }

@@ -9,7 +9,11 @@ export interface MissionClock {
 }
 
 /** Reads the phone's time zone for a clock change between the two instants. */
-export function clockBetween(startAt: number, endAt: number, utcOffsetMin = utcOffsetAt(startAt)): MissionClock {
+export function clockBetween(
+  startAt: number,
+  endAt: number,
+  utcOffsetMin = utcOffsetAt(startAt),
+): MissionClock {
   const before = utcOffsetAt(startAt);
   const clockShiftMin = utcOffsetAt(endAt) - before;
   if (clockShiftMin === 0) return { utcOffsetMin, clockChangeAt: null, clockShiftMin };

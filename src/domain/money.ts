@@ -1,4 +1,6 @@
-import { formatNumber, NO_VALUE } from "./numberFormat";
+import { HOUR_MS } from "./calendar";
+import { formatNumber, NO_VALUE, ratio } from "./numberFormat";
+import { inUnit, type Unit } from "./units";
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
 
@@ -9,12 +11,21 @@ export interface MoneyTotals {
 
 export const netCents = (totals: MoneyTotals): number => totals.incomeCents - totals.expenseCents;
 
-/** "−$1,250.00". Rates may hold a fraction of a cent, and are null where their divisor is zero. */
-export function formatMoney(cents: number | null, currency: string, decimals = 2): string {
-  if (cents === null) return NO_VALUE;
-  const rounded = Math.sign(cents) * Math.round(Math.abs(cents));
+export const perHour = (value: number, durationMs: number): number | null =>
+  ratio(value, durationMs / HOUR_MS);
+
+export const perDistance = (cents: number, metres: number, unit: Unit): number | null =>
+  ratio(cents, inUnit(metres, unit));
+
+export function withCurrency(number: string, currency: string): string {
   const symbol = /[a-z]$/i.test(currency) ? `${currency}\u00a0` : currency;
-  return formatNumber(rounded / 100, decimals).replace(/^−?/, (sign) => sign + symbol);
+  return number.replace(/^−?/, (sign) => sign + symbol);
+}
+
+/** "−$1,250.00". Rates may hold a fraction of a cent, and are null where their divisor is zero. */
+export function formatMoney(cents: number | null, currency: string): string {
+  if (cents === null) return NO_VALUE;
+  return withCurrency(formatNumber((Math.sign(cents) * Math.round(Math.abs(cents))) / 100, 2), currency);
 }
 
 /** Offered until the driver has sources of their own; each is stored when first used. */

@@ -17,7 +17,8 @@ export function localeMarks(): NumberMarks {
 /** Shown where a divisor is zero. */
 export const NO_VALUE = "—";
 
-export const ratio = (value: number, divisor: number): number | null => (divisor > 0 ? value / divisor : null);
+export const ratio = (value: number, divisor: number): number | null =>
+  divisor > 0 ? value / divisor : null;
 
 export function formatNumber(value: number, decimals = 0): string {
   const { group, decimal } = localeMarks();
@@ -30,9 +31,15 @@ export function formatNumber(value: number, decimals = 0): string {
 
 /** A number as it is put into a text field: no grouping, so that it reads back the same. */
 export function editableNumber(value: number, decimals?: number): string {
-  return (decimals === undefined ? String(value) : value.toFixed(decimals)).replace(".", localeMarks().decimal);
+  return (decimals === undefined ? String(value) : value.toFixed(decimals)).replace(
+    ".",
+    localeMarks().decimal,
+  );
 }
 
 export function countOf(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
+
+export const formatShare = (share: number | null): string =>
+  share === null ? NO_VALUE : `${formatNumber(share * 100)}%`;

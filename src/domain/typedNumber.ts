@@ -32,12 +32,16 @@ function readHundredths(text: string, noun: string, marksThousands: (mark: strin
   const grouped = GROUPED.exec(text);
   const isGrouped = grouped && (!plain || marksThousands(grouped[2] ?? ""));
   const [whole = "", decimals = ""] = isGrouped ? [grouped[1], grouped[3]] : [plain?.[1], plain?.[2]];
-  if (whole + decimals === "") throw new RuleError(`The ${noun} must be a number: digits and one decimal mark.`);
+  if (whole + decimals === "")
+    throw new RuleError(`The ${noun} must be a number: digits and one decimal mark.`);
   if (decimals.length > 2) throw new RuleError(`The ${noun} can have at most two decimals.`);
   return Number(whole.replace(/\D/g, "") + decimals.padEnd(2, "0"));
 }
 
-export function readAmountCents(typed: string, { currency = "", groupMark = localeMarks().group } = {}): number {
+export function readAmountCents(
+  typed: string,
+  { currency = "", groupMark = localeMarks().group } = {},
+): number {
   let text = toAscii(typed).replace(AROUND_AMOUNT, "");
   if (/^[^\d.,-]/.test(currency)) {
     if (text.startsWith(currency)) text = text.slice(currency.length);

@@ -3,13 +3,16 @@ import type { ActivityNote, Coordinates, Stop, StopStatus } from "@/domain/recor
 import type { Db } from "../connection";
 import { activityNotes, stops } from "../schema";
 
-/** Adds a stop at the end of the mission's list, or changes the label and note of the one with that id. */
-async function saveStop(db: Db, stop: Pick<Stop, "id" | "missionId" | "label" | "note" | "arrivedAt">): Promise<void> {
+/** Adds a stop at the end of the mission's list, or changes the one with that id. */
+async function saveStop(db: Db, stop: Omit<Stop, "seq" | "lat" | "lng">): Promise<void> {
   const seq = sql`(select coalesce(max(seq), 0) + 1 from stops where mission_id = ${stop.missionId})`;
   await db
     .insert(stops)
-    .values({ ...stop, seq, status: "pending" })
-    .onConflictDoUpdate({ target: stops.id, set: { label: stop.label, note: stop.note } });
+    .values({ ...stop, seq })
+    .onConflictDoUpdate({
+      target: stops.id,
+      set: { label: stop.label, note: stop.note, status: stop.status },
+    });
 }
 
 async function locateStop(db: Db, id: string, { lat, lng }: Coordinates): Promise<void> {

@@ -1,15 +1,15 @@
 import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from "drizzle-orm";
-import type { Day } from "@/domain/calendar";
+import type { DayRange } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
+import type { LoggedMission } from "@/domain/mileageLog";
 import type { Span } from "@/domain/mission";
-import type { MoneyTotals } from "@/domain/money";
 import type { Mission, MissionDetail, MissionSummary, MoneyKind, Pause } from "@/domain/records";
 import type { Db } from "../connection";
 import { activityNotes, clients, isOpen, missions, pauses, stops, transactions, vehicles } from "../schema";
-import { selectNamedTransactions, sumOfKind, sumTransactions } from "./transactions";
+import { byMission } from "./byMission";
+import { selectNamedTransactions, sumOfKind } from "./transactions";
 
 export const HISTORY_PAGE_SIZE = 20;
-const RECENT_COUNT = 3;
 
 export type HistoryCursor = Pick<Mission, "startAt" | "id">;
 
@@ -73,10 +73,10 @@ async function detailWhere(db: Db, where: SQL): Promise<MissionDetail | null> {
   };
 }
 
-const newestFirst = [desc(missions.startAt), desc(missions.id)];
+export const newestFirst = [desc(missions.startAt), desc(missions.id)];
 
 /** Finished missions, newest first. Paging by key keeps a page as cheap in year five as on day one. */
-function history(db: Db, after?: HistoryCursor, limit = HISTORY_PAGE_SIZE): Promise<MissionSummary[]> {
+export function history(db: Db, after?: HistoryCursor, limit = HISTORY_PAGE_SIZE): Promise<MissionSummary[]> {
   const older = after && sql`(${missions.startAt}, ${missions.id}) < (${after.startAt}, ${after.id})`;
   return selectSummaries(db)
     .where(and(isCompleted, older))
@@ -85,30 +85,24 @@ function history(db: Db, after?: HistoryCursor, limit = HISTORY_PAGE_SIZE): Prom
 }
 
 /** Missions of these days, the open one included, newest first. */
-function onDays(db: Db, { from, to }: { from: Day; to: Day }): Promise<MissionSummary[]> {
+function onDays(db: Db, { from, to }: DayRange): Promise<MissionSummary[]> {
   return selectSummaries(db)
     .where(between(missions.day, from, to))
     .orderBy(desc(missions.day), ...newestFirst);
 }
 
-export interface Dashboard extends MoneyTotals {
-  distanceM: number;
-  durationMs: number;
-  missionCount: number;
-  recent: MissionSummary[];
-}
-
-async function dashboard(db: Db, day: Day): Promise<Dashboard> {
-  const [driven = { distanceM: 0, durationMs: 0, missionCount: 0 }] = await db
-    .select({
-      distanceM: sql<number>`total(${missions.distanceM})`,
-      durationMs: sql<number>`total(${missions.durationMs})`,
-      missionCount: sql<number>`count(*)`,
-    })
+/** The finished missions of these days, oldest first, each with its stops in order. */
+async function logbook(db: Db, { from, to }: DayRange): Promise<LoggedMission[]> {
+  const where = and(between(missions.day, from, to), isCompleted);
+  const labels = await db
+    .select({ missionId: stops.missionId, label: stops.label, status: stops.status })
     .from(missions)
-    .where(and(eq(missions.day, day), isCompleted));
-  const money = await sumTransactions(db, eq(transactions.date, day));
-  return { ...driven, ...money, recent: await history(db, undefined, RECENT_COUNT) };
+    .innerJoin(stops, eq(stops.missionId, missions.id))
+    .where(where)
+    .orderBy(stops.seq);
+  const stopsOf = byMission(labels);
+  const logged = await selectSummaries(db).where(where).orderBy(missions.day, missions.startAt);
+  return logged.map((mission) => ({ ...mission, stops: stopsOf(mission.id) }));
 }
 
 /** Another mission that shares time with the span; its hours would count twice. */
@@ -127,6 +121,6 @@ export const missionReads = {
   detail: (db: Db, id: string) => detailWhere(db, eq(missions.id, id)),
   history,
   onDays,
-  dashboard,
+  logbook,
   overlapping,
 };

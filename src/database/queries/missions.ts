@@ -51,7 +51,9 @@ async function start(db: Db, input: MissionStart): Promise<void> {
 async function pause(db: Db, id: string, now: number): Promise<void> {
   const mission = await requireMission(db, id);
   if (mission.status !== "active") return;
-  await db.insert(pauses).values({ missionId: id, startAt: notBefore(now, mission, await listPauses(db, id)) });
+  await db
+    .insert(pauses)
+    .values({ missionId: id, startAt: notBefore(now, mission, await listPauses(db, id)) });
   await db.update(missions).set({ status: "paused" }).where(eq(missions.id, id));
 }
 
@@ -71,7 +73,11 @@ async function resume(db: Db, id: string, now: number): Promise<void> {
 }
 
 /** Applies the change, and works out again every figure that follows from times, readings and route. */
-async function complete(db: Db, before: Mission, change: Partial<Mission> & Pick<Span, "endAt">): Promise<void> {
+async function complete(
+  db: Db,
+  before: Mission,
+  change: Partial<Mission> & Pick<Span, "endAt">,
+): Promise<void> {
   const changed = { ...before, ...change };
   checkReadings(changed);
   const { id, startAt, endAt } = changed;
@@ -94,7 +100,8 @@ async function complete(db: Db, before: Mission, change: Partial<Mission> & Pick
     .update(missions)
     .set(missionTotals({ ...changed, ...timed }, known, odometerUnit))
     .where(eq(missions.id, id));
-  for (const vehicleId of new Set([before.vehicleId, changed.vehicleId])) await refreshLastOdometer(db, vehicleId);
+  for (const vehicleId of new Set([before.vehicleId, changed.vehicleId]))
+    await refreshLastOdometer(db, vehicleId);
 }
 
 async function end(db: Db, { now, endAt, income, ...change }: MissionEnd): Promise<void> {
@@ -117,7 +124,13 @@ async function saveFinished(db: Db, input: FinishedMission, now: number): Promis
     stored ??
     (await db
       .insert(missions)
-      .values({ ...input, ...begun(input.startAt), endAt: input.startAt, status: "completed", enteredLater: true })
+      .values({
+        ...input,
+        ...begun(input.startAt),
+        endAt: input.startAt,
+        status: "completed",
+        enteredLater: true,
+      })
       .returning()
       .get());
   await complete(db, before, input);
@@ -131,4 +144,7 @@ async function remove(db: Db, id: string, money: "delete" | "unlink"): Promise<v
   await refreshLastOdometer(db, mission.vehicleId);
 }
 
-export const missionQueries = { reads: missionReads, writes: { start, pause, resume, end, saveFinished, remove } };
+export const missionQueries = {
+  reads: missionReads,
+  writes: { start, pause, resume, end, saveFinished, remove },
+};

@@ -28,10 +28,13 @@ async function trackerBefore(db: Db, missionId: string, t = Number.MAX_SAFE_INTE
   return { tracker: json ? (JSON.parse(json) as Tracker) : newTracker(), lastFixAt: lastFixAt ?? null };
 }
 
-/** Removes the chunks that a fix at `t` would change, the last one always, and returns their fixes. */
+/**
+ * Removes the chunks that a fix at `t` would change, the last one always, and returns their fixes.
+ * An imported chunk has points but no fixes to make them from again, so it stays.
+ */
 async function reopenChunks(db: Db, missionId: string, t: number): Promise<Fix[]> {
   const rows = await db.rows(
-    `delete from route_chunks where mission_id = ?
+    `delete from route_chunks where mission_id = ? and fixes_json <> '[]'
      and last_fix_at >= min(?, (select max(last_fix_at) from route_chunks where mission_id = ?))
      returning fixes_json`,
     [missionId, t, missionId],
@@ -46,10 +49,14 @@ export async function routeProgress(db: Db, missionId: string): Promise<RoutePro
 }
 
 /**
- * Adds a batch of fixes to the open mission; null if there is none. The route depends only on the set of
- * fixes, not on their order, their batches or how often each arrives.
+ * Adds a batch of fixes to the open mission, and returns null unless that is active. The route depends only on
+ * the set of fixes, not on their order, their batches or how often each arrives.
  */
-export async function recordFixes(db: Db, batch: readonly RawFix[], now: number): Promise<RouteProgress | null> {
+export async function recordFixes(
+  db: Db,
+  batch: readonly RawFix[],
+  now: number,
+): Promise<RouteProgress | null> {
   const mission = await findOpenMission(db);
   if (!mission) return null;
   const spans = workingSpans({ ...mission, endAt: Infinity }, await listPauses(db, mission.id));
@@ -60,8 +67,10 @@ export async function recordFixes(db: Db, batch: readonly RawFix[], now: number)
   if (arrived.length > 0) {
     const earliest = arrived.reduce((t, fix) => Math.min(t, fix.t), Infinity);
     const known = await reopenChunks(db, mission.id, earliest);
-    const fixes = [...new Map([...arrived, ...known].map((fix) => [fix.t, fix])).values()].sort((a, b) => a.t - b.t);
-    const { tracker } = await trackerBefore(db, mission.id);
+    const { tracker, lastFixAt } = await trackerBefore(db, mission.id);
+    const fixes = [...new Map([...arrived, ...known].map((fix) => [fix.t, fix])).values()]
+      .filter((fix) => fix.t > (lastFixAt ?? 0))
+      .sort((one, other) => one.t - other.t);
     for (let first = 0; first < fixes.length; first += FIXES_PER_CHUNK) {
       const chunk = fixes.slice(first, first + FIXES_PER_CHUNK);
       const points = packPoints(track(tracker, chunk, spans));
@@ -74,12 +83,14 @@ export async function recordFixes(db: Db, batch: readonly RawFix[], now: number)
       ]);
     }
   }
-  return routeProgress(db, mission.id);
+  return mission.status === "active" ? routeProgress(db, mission.id) : null;
 }
 
 export async function recordedPoints(db: Db, missionId: string): Promise<RoutePoint[]> {
   const points: RoutePoint[] = [];
-  const rows = await db.rows("select points from route_chunks where mission_id = ? order by last_fix_at", [missionId]);
+  const rows = await db.rows("select points from route_chunks where mission_id = ? order by last_fix_at", [
+    missionId,
+  ]);
   for (const [packed] of rows) unpackPoints(packed as Uint8Array, points);
   return points.concat(finishTracking((await trackerBefore(db, missionId)).tracker));
 }

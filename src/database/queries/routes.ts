@@ -9,7 +9,11 @@ import { routeChunks, routes } from "../schema";
 import { recordedPoints, recordFixes, routeProgress } from "./routeRecording";
 
 async function sealedPoints(db: Db, missionId: string): Promise<RoutePoint[] | undefined> {
-  const row = await db.select({ points: routes.points }).from(routes).where(eq(routes.missionId, missionId)).get();
+  const row = await db
+    .select({ points: routes.points })
+    .from(routes)
+    .where(eq(routes.missionId, missionId))
+    .get();
   return row && unpackPoints(row.points);
 }
 

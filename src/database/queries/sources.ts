@@ -26,7 +26,10 @@ async function setArchived(db: Db, id: string, archived: boolean): Promise<void>
 }
 
 /** The id of the source with that name, which is created as `candidate` if there is none. */
-export async function findOrCreateSource(db: Db, candidate: Pick<Source, "id" | "kind" | "name">): Promise<string> {
+export async function findOrCreateSource(
+  db: Db,
+  candidate: Pick<Source, "id" | "kind" | "name">,
+): Promise<string> {
   const known = (await listOfKind(db, candidate.kind)).find(({ name }) => sameName(name, candidate.name));
   if (!known) await db.insert(sources).values(candidate);
   return known?.id ?? candidate.id;

@@ -31,7 +31,10 @@ export function selectNamedTransactions(db: Db) {
 }
 
 export async function sumTransactions(db: Db, where: SQL | undefined): Promise<MoneyTotals> {
-  const [totals = { incomeCents: 0, expenseCents: 0 }] = await db.select(moneyTotals).from(transactions).where(where);
+  const [totals = { incomeCents: 0, expenseCents: 0 }] = await db
+    .select(moneyTotals)
+    .from(transactions)
+    .where(where);
   return totals;
 }
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
 import { RuleError } from "@/domain/errors";
 import type { Vehicle } from "@/domain/records";
-import { METRES_PER } from "@/domain/units";
+import { METRES_PER, type Unit } from "@/domain/units";
 import type { Db } from "../connection";
 import { missions, vehicles } from "../schema";
 import { findOpenMission } from "./missionReads";
@@ -18,12 +18,16 @@ async function save(db: Db, vehicle: Pick<Vehicle, "id" | "name" | "plate" | "un
   checkNameIsFree(vehicle, known, "vehicle");
   await db.insert(vehicles).values(vehicle).onConflictDoUpdate({ target: vehicles.id, set: vehicle });
   const unitBefore = known.find(({ id }) => id === vehicle.id)?.unit;
-  if (unitBefore && unitBefore !== vehicle.unit) {
-    await db
-      .update(missions)
-      .set({ distanceM: sql`round(${missions.distanceM} / ${METRES_PER[unitBefore]}, 2) * ${METRES_PER[vehicle.unit]}` })
-      .where(and(eq(missions.vehicleId, vehicle.id), isNotNull(missions.endOdometer)));
-  }
+  if (unitBefore) await rereadOdometer(db, vehicle.id, unitBefore, vehicle.unit);
+}
+
+/** Corrects the distances of a vehicle's missions whose readings were taken to be in another unit. */
+export async function rereadOdometer(db: Db, vehicleId: string, assumed: Unit, real: Unit): Promise<void> {
+  if (assumed === real) return;
+  await db
+    .update(missions)
+    .set({ distanceM: sql`round(${missions.distanceM} / ${METRES_PER[assumed]}, 2) * ${METRES_PER[real]}` })
+    .where(and(eq(missions.vehicleId, vehicleId), isNotNull(missions.endOdometer)));
 }
 
 async function setArchived(db: Db, id: string, archived: boolean): Promise<void> {

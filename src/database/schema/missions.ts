@@ -53,7 +53,10 @@ export const missions = sqliteTable(
     check("mission_status", oneOf(table.status, MISSION_STATUSES)),
     check("completed_has_end", sql`(${table.status} = 'completed') = (${table.endAt} is not null)`),
     check("end_after_start", sql`${table.endAt} >= ${table.startAt}`),
-    check("odometer_order", sql`${table.startOdometer} >= 0 and ${table.endOdometer} >= ${table.startOdometer}`),
+    check(
+      "odometer_order",
+      sql`${table.startOdometer} >= 0 and ${table.endOdometer} >= ${table.startOdometer}`,
+    ),
   ],
 );
 
@@ -93,6 +96,11 @@ export const stops = sqliteTable(
 
 export const activityNotes = sqliteTable(
   "activity_notes",
-  { id: text().primaryKey(), missionId: ownedByMission(), writtenAt: integer().notNull(), text: text().notNull() },
+  {
+    id: text().primaryKey(),
+    missionId: ownedByMission(),
+    writtenAt: integer().notNull(),
+    text: text().notNull(),
+  },
   (table) => [index("notes_by_mission").on(table.missionId, table.writtenAt)],
 );

@@ -38,6 +38,9 @@ export const transactions = sqliteTable(
     index("transactions_by_date").on(table.date, table.createdAt),
     index("transactions_by_mission").on(table.missionId, table.kind, table.amountCents),
     index("transactions_by_entry").on(table.kind, table.createdAt),
-    check("amount_range", sql`${table.amountCents} > 0 and ${table.amountCents} <= ${sql.raw(String(MAX_AMOUNT_CENTS))}`),
+    check(
+      "amount_range",
+      sql`${table.amountCents} > 0 and ${table.amountCents} <= ${sql.raw(String(MAX_AMOUNT_CENTS))}`,
+    ),
   ],
 );

@@ -36,5 +36,8 @@ export const settings = sqliteTable(
     mapTiles: flag(true),
     lastExportAt: integer(),
   },
-  (table) => [check("one_settings_row", sql`${table.id} = 1`), check("settings_unit", oneOf(table.unit, UNITS))],
+  (table) => [
+    check("one_settings_row", sql`${table.id} = 1`),
+    check("settings_unit", oneOf(table.unit, UNITS)),
+  ],
 );

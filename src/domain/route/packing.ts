@@ -30,7 +30,8 @@ export function visitPoints(packed: Uint8Array, visit: PointVisitor): void {
   if (packed.length === 0) return;
   const pbf = new Pbf(packed);
   const end = packed.length;
-  if (pbf.readVarint() !== POINTS_KEY || pbf.readVarint() !== end - pbf.pos) throw new Error("Not a packed route");
+  if (pbf.readVarint() !== POINTS_KEY || pbf.readVarint() !== end - pbf.pos)
+    throw new Error("Not a packed route");
   let [t, lat, lng, accuracyM] = [0, 0, 0, 0];
   while (pbf.pos < end) {
     t += pbf.readSVarint();

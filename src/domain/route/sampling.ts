@@ -20,7 +20,10 @@ export const newSampling = (): Sampling => ({ stored: null, passed: [] });
 /** The slower and the less exact a fix, the farther it must be before it counts as movement. */
 function movementNeededM(stored: RoutePoint, fix: Fix): number {
   if (isDriving(fix)) return Math.max(EVERY_M, 1.5 * fix.accuracyM);
-  return Math.max(fix.speedMps === null ? EVERY_M : LEAVING_M, 2.5 * Math.max(stored.accuracyM, fix.accuracyM));
+  return Math.max(
+    fix.speedMps === null ? EVERY_M : LEAVING_M,
+    2.5 * Math.max(stored.accuracyM, fix.accuracyM),
+  );
 }
 
 /** The passed fix at which the road bent most, where a straight line would cut a corner or a dead end. */
@@ -56,7 +59,8 @@ export function finishSampling(state: Sampling): RoutePoint[] {
   const { stored, passed } = state;
   const latest = passed.at(-1);
   if (!stored || !latest) return [];
-  const hasDriven = passed.some(isDriving) && haversineM(stored, latest) >= Math.max(MIN_STEP_M, latest.accuracyM);
+  const hasDriven =
+    passed.some(isDriving) && haversineM(stored, latest) >= Math.max(MIN_STEP_M, latest.accuracyM);
   return hasDriven ? storeMovement(state, stored, latest) : [store(state, latest.t, stored)];
 }
 
@@ -68,7 +72,8 @@ export function sample(state: Sampling, fix: Fix): RoutePoint[] {
   const { stored } = state;
   if (!stored) return [store(state, fix.t, fix)];
   state.passed.push(fix);
-  if (haversineM(stored, fix) >= movementNeededM(stored, fix)) points.push(...storeMovement(state, stored, fix));
+  if (haversineM(stored, fix) >= movementNeededM(stored, fix))
+    points.push(...storeMovement(state, stored, fix));
   else if (fix.t - stored.t >= EVERY_MS) points.push(...finishSampling(state));
   return points;
 }

@@ -1,7 +1,7 @@
 // Turns fixes into route points. Its whole state is plain JSON, so recording resumes after any restart.
 import type { Span } from "../mission";
 import type { Fix, RoutePoint } from "./fix";
-import { count, type Meter } from "./measure";
+import { count, type Meter, pointsBySpan } from "./measure";
 import { finishSampling, newSampling, sample, type Sampling } from "./sampling";
 import { finishVetting, newVetting, vet, type Vetting } from "./vetting";
 
@@ -14,7 +14,12 @@ export interface Tracker {
 }
 
 export function newTracker(): Tracker {
-  return { spanStartAt: null, vetting: newVetting(), sampling: newSampling(), meter: { distanceM: 0, counted: null } };
+  return {
+    spanStartAt: null,
+    vetting: newVetting(),
+    sampling: newSampling(),
+    meter: { distanceM: 0, counted: null },
+  };
 }
 
 export function spanAt(spans: readonly Span[], t: number): Span | undefined {
@@ -24,6 +29,17 @@ export function spanAt(spans: readonly Span[], t: number): Span | undefined {
 function counted(tracker: Tracker, points: RoutePoint[]): RoutePoint[] {
   for (const point of points) count(tracker.meter, point);
   return points;
+}
+
+/** A tracker that carries on after stored points whose fixes are gone. */
+export function trackerAfter(points: readonly RoutePoint[], spans: readonly Span[]): Tracker {
+  const tracker = newTracker();
+  pointsBySpan(points, spans).forEach((leg, index) => {
+    tracker.spanStartAt = spans[index]?.startAt ?? null;
+    tracker.meter.counted = null;
+    tracker.sampling.stored = counted(tracker, leg).at(-1) ?? null;
+  });
+  return tracker;
 }
 
 /** The points still held back, as they stand if the stretch ends here. The tracker then starts afresh. */
@@ -45,7 +61,8 @@ export function track(tracker: Tracker, fixes: readonly Fix[], spans: readonly S
       points.push(...finishTracking(tracker));
       tracker.spanStartAt = span.startAt;
     }
-    for (const trusted of vet(tracker.vetting, fix)) points.push(...counted(tracker, sample(tracker.sampling, trusted)));
+    for (const trusted of vet(tracker.vetting, fix))
+      points.push(...counted(tracker, sample(tracker.sampling, trusted)));
   }
   return points;
 }

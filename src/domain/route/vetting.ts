@@ -95,7 +95,8 @@ export function vet(state: Vetting, fix: Fix): Fix[] {
   if (!run) {
     state.doubted.push([fix]);
     if (state.doubted.length <= MAX_RUNS) return [];
-    if (!state.trusted || isReachable(state.trusted, fix)) return settle(state, state.doubted[MAX_RUNS] ?? [fix]);
+    if (!state.trusted || isReachable(state.trusted, fix))
+      return settle(state, state.doubted[MAX_RUNS] ?? [fix]);
     state.doubted.splice(1, 1);
     return [];
   }

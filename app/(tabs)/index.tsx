@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { ActiveMissionCard } from "@/components/mission/ActiveMissionCard";
+import { MissionRow } from "@/components/mission/MissionRow";
+import { QuickActions, withFeedback } from "@/components/mission/QuickActions";
+import { TodayCard } from "@/components/mission/TodayCard";
+import { FirstSteps, SampleOffer } from "@/components/setup/FirstSteps";
+import { useIsSample } from "@/components/shell/SampleBanner";
+import { TabScreen } from "@/components/shell/TabScreen";
+import { Button } from "@/components/ui/Button";
+import { SectionTitle } from "@/components/ui/Card";
+import { FlagIcon, PlayIcon } from "@/components/ui/icons";
+import { Scroll } from "@/components/ui/Screen";
+import { formatDay } from "@/domain/calendar";
+import { useOpenMission } from "@/hooks/reads";
+import { useRead } from "@/hooks/records";
+import { useMissionChoices } from "@/hooks/useMissionChoices";
+import { useToday } from "@/hooks/useNow";
+
+export default function Dashboard() {
+  const day = useToday();
+  const isSample = useIsSample();
+  const mission = useOpenMission();
+  const choices = useMissionChoices();
+  const totals = useRead(["dashboard", day], ({ stats }) => stats.dashboard(day), { keepPrevious: true });
+  if (mission === undefined || !choices || !totals) return null;
+
+  const isSetUp = choices.clients.length > 0 && choices.vehicles.length > 0;
+  const footer = (
+    <>
+      <QuickActions mission={mission} last="vault" />
+      <View className="flex-row gap-2">
+        <Button
+          kind="primary"
+          large
+          grow
+          icon={mission ? undefined : PlayIcon}
+          label="Start Mission"
+          disabled={mission !== null}
+          onPress={withFeedback(() => router.navigate("/mission/start"))}
+        />
+        {mission && (
+          <Button
+            kind="danger"
+            large
+            grow
+            icon={FlagIcon}
+            label="End Mission"
+            onPress={withFeedback(() => router.navigate("/mission/end"))}
+          />
+        )}
+      </View>
+    </>
+  );
+  return (
+    <TabScreen title="Today" subtitle={formatDay(day, "EEEE, MMMM d")} footer={footer}>
+      <Scroll>
+        {mission && <ActiveMissionCard mission={mission} />}
+        {!mission && !isSetUp && <FirstSteps choices={choices} />}
+        {!mission && !isSample && totals.recent.length === 0 && <SampleOffer />}
+        {!mission && <TodayCard totals={totals} />}
+        {totals.recent.length > 0 && <SectionTitle title="Recent missions" />}
+        {totals.recent.map((recent) => (
+          <MissionRow key={recent.id} mission={recent} />
+        ))}
+      </Scroll>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { KIND_OPTIONS } from "@/components/money/kinds";
+import { MonthHeader } from "@/components/money/MonthHeader";
+import { SourceFilter } from "@/components/money/SourceFilter";
+import { SwipeToDelete } from "@/components/money/SwipeToDelete";
+import { TransactionRow } from "@/components/money/TransactionRow";
+import { TabScreen } from "@/components/shell/TabScreen";
+import { Button } from "@/components/ui/Button";
+import { Tiles } from "@/components/ui/Card";
+import { Segments } from "@/components/ui/Choices";
+import { PlusIcon, WalletIcon } from "@/components/ui/icons";
+import { EmptyState } from "@/components/ui/Notice";
+import { List } from "@/components/ui/Screen";
+import { formatDay } from "@/domain/calendar";
+import { netCents } from "@/domain/money";
+import type { MoneyKind } from "@/domain/records";
+import { useRead } from "@/hooks/records";
+import { useDeleteTransaction } from "@/hooks/useDeleteTransaction";
+import { useFormat } from "@/hooks/useFormat";
+import { useMonth } from "@/store/month";
+import { METRIC_TONES } from "@/theme/tokens";
+
+const TYPES = [{ value: undefined, label: "All" }, ...KIND_OPTIONS];
+
+export default function Money() {
+  const { money } = useFormat();
+  const deleteTransaction = useDeleteTransaction();
+  const [narrowing, narrow] = useState<{ kind?: MoneyKind; sourceId?: string }>({});
+  const filter = { month: useMonth(), ...narrowing };
+  const page = useRead(["money", filter], ({ transactions }) => transactions.month(filter), {
+    keepPrevious: true,
+  });
+  const isNarrowed = Boolean(filter.kind ?? filter.sourceId);
+
+  const add = (
+    <Button
+      kind="primary"
+      large
+      icon={PlusIcon}
+      label="Add transaction"
+      onPress={() => router.navigate("/transaction")}
+    />
+  );
+  const header = page && (
+    <>
+      <MonthHeader total={money(netCents(page))} caption={isNarrowed ? "Net, filtered" : "Net"} />
+      <Tiles
+        tiles={[
+          { label: "Income", value: money(page.incomeCents), tone: METRIC_TONES.income },
+          { label: "Expenses", value: money(page.expenseCents), tone: METRIC_TONES.expense },
+        ]}
+      />
+      <View className="gap-2">
+        <Segments label="Type" options={TYPES} value={filter.kind} onChange={(kind) => narrow({ kind })} />
+        <SourceFilter
+          kind={filter.kind}
+          sourceId={filter.sourceId}
+          onChange={(sourceId) => narrow({ kind: filter.kind, sourceId })}
+        />
+      </View>
+    </>
+  );
+  return (
+    <TabScreen title="Money" footer={add}>
+      {page && (
+        <List
+          data={page.rows}
+          header={header}
+          initialNumToRender={5}
+          renderItem={({ item }) => (
+            <SwipeToDelete onDelete={() => deleteTransaction(item)}>
+              <TransactionRow transaction={item} when={formatDay(item.date)} />
+            </SwipeToDelete>
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon={WalletIcon}
+              title={isNarrowed ? "Nothing matches" : "No transactions this month"}
+              message={isNarrowed ? "Try another type, source or month." : "Add what you earned or spent."}
+            />
+          }
+        />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
+import { MissionFacts } from "@/components/mission/MissionFacts";
+import { NoMission } from "@/components/mission/NoMission";
+import { OutcomeTiles } from "@/components/mission/OutcomeTiles";
+import { Timeline } from "@/components/mission/Timeline";
+import { RouteReplay } from "@/components/route/RouteReplay";
+import { Button, RoundButton } from "@/components/ui/Button";
+import { CARD } from "@/components/ui/Card";
+import { PencilIcon, PlusIcon, TrashIcon } from "@/components/ui/icons";
+import { goBack, Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { formatFullDay } from "@/domain/calendar";
+import { useMission } from "@/hooks/reads";
+import { useDeleteMission } from "@/hooks/useDeleteMission";
+import { useLastPresent } from "@/hooks/useLastPresent";
+
+export default function MissionDetail() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const mission = useLastPresent(useMission(id));
+  const deleteMission = useDeleteMission();
+  if (!mission) return mission === null && <NoMission />;
+  if (mission.status !== "completed") return <Redirect href="/mission/active" />;
+
+  const actions = (
+    <>
+      <RoundButton
+        label="Edit mission"
+        icon={PencilIcon}
+        onPress={() => router.navigate({ pathname: "/mission/edit", params: { id } })}
+      />
+      <RoundButton
+        label="Delete mission"
+        icon={TrashIcon}
+        onPress={async () => (await deleteMission(mission)) && goBack()}
+      />
+    </>
+  );
+  return (
+    <Screen title="Mission" actions={actions}>
+      <Timeline mission={mission}>
+        <View className={`${CARD} overflow-hidden`}>
+          <RouteReplay mission={mission} />
+          <View className="gap-2 p-4">
+            <View className="mb-2">
+              <Text variant="heading">{mission.clientName}</Text>
+              <Text variant="small" tone="soft">
+                {formatFullDay(mission.day) + (mission.enteredLater ? " · entered later" : "")}
+              </Text>
+            </View>
+            <OutcomeTiles outcome={mission} />
+          </View>
+        </View>
+        <MissionFacts mission={mission} />
+        <Button
+          icon={PlusIcon}
+          label="Add income or expense"
+          onPress={() => router.navigate({ pathname: "/transaction", params: { missionId: id } })}
+        />
+      </Timeline>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+import { FinishedMissionForm } from "@/components/mission/FinishedMissionForm";
+import { useMission } from "@/hooks/reads";
+import { useMissionChoices } from "@/hooks/useMissionChoices";
+
+/** Edits the mission `id`, or adds a past one. */
+export default function EditMission() {
+  const edited = useMission(useLocalSearchParams<{ id?: string }>().id ?? "");
+  const choices = useMissionChoices();
+  return choices && edited !== undefined && <FinishedMissionForm edited={edited} choices={choices} />;
+}

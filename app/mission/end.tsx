@@ -1,0 +1,12 @@
+import { EndForm } from "@/components/mission/EndForm";
+import { NoMission } from "@/components/mission/NoMission";
+import { useOpenMission } from "@/hooks/reads";
+import { useLastPresent } from "@/hooks/useLastPresent";
+import { useSourceChoices } from "@/hooks/useSourceChoices";
+
+export default function EndMission() {
+  const mission = useLastPresent(useOpenMission());
+  const sources = useSourceChoices();
+  if (mission === null) return <NoMission />;
+  return mission && sources && <EndForm mission={mission} sources={sources} />;
+}

@@ -1,0 +1,14 @@
+import { StartForm } from "@/components/mission/StartForm";
+import { RealRecordsOnly } from "@/components/shell/RealRecordsOnly";
+import { useOpenMission } from "@/hooks/reads";
+import { useMissionChoices } from "@/hooks/useMissionChoices";
+
+export default function StartMission() {
+  const choices = useMissionChoices();
+  const running = useOpenMission();
+  return (
+    <RealRecordsOnly title="Start Mission">
+      {choices && <StartForm choices={choices} isBlocked={Boolean(running)} />}
+    </RealRecordsOnly>
+  );
+}

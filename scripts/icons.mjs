@@ -1,0 +1,22 @@
+// Draws the icon, splash and favicon from assets/mark.svg: node scripts/icons.mjs
+import { chromium } from "@playwright/test";
+import { readFileSync } from "node:fs";
+import { findChromium } from "./chromium.js";
+
+const mark = readFileSync("assets/mark.svg", "utf8");
+const PICTURES = [
+  { name: "icon", size: 1024, zoom: 1.25, background: "#000" },
+  { name: "favicon", size: 64, zoom: 1.5, background: "#000" },
+  // Also Android's adaptive icon, whose mask may cut everything outside the middle two thirds.
+  { name: "splash", size: 1024, zoom: 0.9, background: "transparent" },
+];
+
+const browser = await chromium.launch({ executablePath: findChromium() });
+for (const { name, size, zoom, background } of PICTURES) {
+  const page = await browser.newPage({ viewport: { width: size, height: size } });
+  await page.setContent(
+    `<body style="margin:0;overflow:hidden;background:${background}"><div style="scale:${zoom}">${mark}</div>`,
+  );
+  await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+}
+await browser.close();

@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+import { Button } from "../ui/Button";
+import { RouteIcon } from "../ui/icons";
+import { EmptyState } from "../ui/Notice";
+import { Screen } from "../ui/Screen";
+
+export function NoMission() {
+  return (
+    <Screen title="Mission">
+      <EmptyState icon={RouteIcon} title="No mission here" message="It has ended or was deleted.">
+        <Button kind="primary" label="Back to Home" onPress={() => router.dismissTo("/")} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { Pressable, View } from "react-native";
+import { tapFeedback } from "@/device/haptics";
+import type { MissionDetail, MoneyKind } from "@/domain/records";
+import { useSourceChoices } from "@/hooks/useSourceChoices";
+import { openSheet } from "@/store/overlays";
+import { METRIC_TONES, type Tone } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+import { KINDS } from "../money/kinds";
+import { QuickMoneySheet } from "../money/QuickMoneySheet";
+import { type Icon, KeyRoundIcon, MapPinIcon, NotebookPenIcon } from "../ui/icons";
+import { Text } from "../ui/Text";
+import { NoteSheet } from "./NoteSheet";
+import { StopSheet } from "./StopSheet";
+
+export const withFeedback = (action: () => unknown) => (): void => {
+  tapFeedback();
+  action();
+};
+
+interface QuickActionProps {
+  label: string;
+  icon: Icon;
+  tone: Tone;
+  onPress(): void;
+}
+
+function QuickAction({ label, icon: Glyph, tone, onPress }: QuickActionProps) {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={withFeedback(onPress)}
+      className="min-h-16 flex-1 items-center justify-center gap-1 rounded-button border border-line bg-raised active:bg-line"
+    >
+      <Glyph size={22} color={palette[tone]} />
+      <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label.replace("Add ", "")}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** The row under the driver's thumb. Its last button opens the vault, or adds a note to the mission. */
+export function QuickActions({ mission, last }: { mission: MissionDetail | null; last: "vault" | "note" }) {
+  const sources = useSourceChoices();
+  const addMoney = (kind: MoneyKind) =>
+    sources && openSheet(<QuickMoneySheet kind={kind} sources={sources} mission={mission} />);
+  const addStop = () =>
+    mission
+      ? openSheet(<StopSheet missionId={mission.id} nextSeq={(mission.stops.at(-1)?.seq ?? 0) + 1} />)
+      : router.navigate("/mission/start");
+  return (
+    <View className="flex-row gap-2">
+      <QuickAction label="Add Stop" icon={MapPinIcon} tone="warning" onPress={addStop} />
+      <QuickAction
+        label="Add Income"
+        icon={KINDS.income.icon}
+        tone={METRIC_TONES.income}
+        onPress={() => addMoney("income")}
+      />
+      <QuickAction
+        label="Add Expense"
+        icon={KINDS.expense.icon}
+        tone={METRIC_TONES.expense}
+        onPress={() => addMoney("expense")}
+      />
+      {last === "note" && mission ? (
+        <QuickAction
+          label="Add Note"
+          icon={NotebookPenIcon}
+          tone="violet"
+          onPress={() => openSheet(<NoteSheet missionId={mission.id} />)}
+        />
+      ) : (
+        <QuickAction
+          label="Vault"
+          icon={KeyRoundIcon}
+          tone="violet"
+          onPress={() => router.navigate("/vault")}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { Pressable, View } from "react-native";
+import { formatMonth, type Month, shiftMonth } from "@/domain/calendar";
+import { chooseMonth, useMonth } from "@/store/month";
+import { closeSheet, openSheet } from "@/store/overlays";
+import { usePalette } from "@/theme/usePalette";
+import { Chip } from "../ui/Choices";
+import { Figure } from "../ui/Figure";
+import { ChevronDownIcon } from "../ui/icons";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+import { Stepper } from "../ui/Stepper";
+
+function MonthSheet({ month }: { month: Month }) {
+  const [january, setJanuary] = useState(`${month.slice(0, 4)}-01`);
+  function choose(chosen: Month) {
+    chooseMonth(chosen);
+    closeSheet();
+  }
+  return (
+    <Sheet title="Choose a month">
+      <Stepper noun="year" onStep={(step) => setJanuary(shiftMonth(january, 12 * step))}>
+        <Text variant="heading">{january.slice(0, 4)}</Text>
+      </Stepper>
+      <View role="radiogroup" aria-label="Month" className="flex-row flex-wrap gap-2">
+        {Array.from({ length: 12 }, (_, index) => shiftMonth(january, index)).map((option) => (
+          <View key={option} className="grow basis-1/4">
+            <Chip
+              label={formatMonth(option, "MMM")}
+              checked={option === month}
+              onPress={() => choose(option)}
+            />
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+/** The month that Money and Stats share, above its total. */
+export function MonthHeader({ total, caption }: { total: string; caption: string }) {
+  const palette = usePalette();
+  const month = useMonth();
+  return (
+    <View>
+      <Pressable
+        role="button"
+        onPress={() => openSheet(<MonthSheet month={month} />)}
+        className="min-h-12 justify-center self-center active:opacity-60"
+      >
+        <View className="flex-row items-center gap-1.5 rounded-full border border-hairline bg-raised px-4 py-2.5">
+          <Text variant="label" tone="ink">
+            {formatMonth(month)}
+          </Text>
+          <ChevronDownIcon size={14} color={palette.soft} />
+        </View>
+      </Pressable>
+      <Stepper noun="month" onStep={(step) => chooseMonth(shiftMonth(month, step))}>
+        <Figure variant="hero" insetPt={104}>
+          {total}
+        </Figure>
+      </Stepper>
+      <Text variant="label" className="text-center">
+        {caption}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import * as z from "zod/mini";
+import { newId } from "@/device/ids";
+import { formatDay, today } from "@/domain/calendar";
+import { fields } from "@/domain/fields";
+import type { Mission, MoneyKind } from "@/domain/records";
+import { useWrite } from "@/hooks/records";
+import { useEntryForm } from "@/hooks/useEntryForm";
+import { useFormat } from "@/hooks/useFormat";
+import { useRecordId } from "@/hooks/useRecordId";
+import type { SourceChoices } from "@/hooks/useSourceChoices";
+import { closeSheet } from "@/store/overlays";
+import { FormText } from "../ui/FormFields";
+import { FormSheet } from "../ui/Sheet";
+import { SourceField } from "./SourceField";
+
+interface QuickMoneyProps {
+  kind: MoneyKind;
+  sources: SourceChoices;
+  mission: Pick<Mission, "id" | "day"> | null;
+}
+
+/** An amount and Save: dated and linked by the running mission, if there is one. */
+export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
+  const write = useWrite();
+  const { currency } = useFormat();
+  const id = useRecordId();
+  const date = mission?.day ?? today();
+  const { control, status } = useEntryForm({
+    schema: z.object({
+      amountCents: fields.amountCents(currency),
+      sourceName: fields.sourceName,
+      note: fields.note,
+    }),
+    initial: { amountCents: "", sourceName: sources[kind].preselected, note: "" },
+    save: (values) =>
+      write(({ transactions }) =>
+        transactions.save({
+          ...values,
+          id,
+          kind,
+          date,
+          missionId: mission?.id ?? null,
+          newSourceId: newId(),
+        }),
+      ),
+    onSaved: closeSheet,
+  });
+  return (
+    <FormSheet title={`Add ${kind}`} status={status} saveLabel={`Save ${kind}`}>
+      <FormText
+        control={control}
+        name="amountCents"
+        kind="number"
+        label="Amount"
+        placeholder={`${currency}0.00`}
+        hint={date === today() ? undefined : `Dated ${formatDay(date)}, the mission's day.`}
+        autoFocus
+        onSubmitEditing={status.submit}
+      />
+      <SourceField control={control} name="sourceName" names={sources[kind].names} />
+      <FormText control={control} name="note" label="Note (optional)" />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,9 @@
+import { MONEY_KINDS, type MoneyKind } from "@/domain/records";
+import { ArrowDownLeftIcon, ArrowUpRightIcon } from "../ui/icons";
+
+export const KINDS = {
+  income: { label: "Income", icon: ArrowDownLeftIcon, sign: "+" },
+  expense: { label: "Expense", icon: ArrowUpRightIcon, sign: "−" },
+} satisfies Record<MoneyKind, unknown>;
+
+export const KIND_OPTIONS = MONEY_KINDS.map((value) => ({ value, label: KINDS[value].label }));

@@ -1,0 +1,87 @@
+import { useEffect, useMemo, useState } from "react";
+import { View } from "react-native";
+import { Scrubber } from "@/device/Scrubber";
+import { workingSpans } from "@/domain/mission";
+import { timeOn } from "@/domain/missionClock";
+import { formatNumber, NO_VALUE } from "@/domain/numberFormat";
+import type { MissionDetail } from "@/domain/records";
+import { drawRoute, playbackOf } from "@/domain/route/drawing";
+import { inUnit } from "@/domain/units";
+import { useRoutePoints } from "@/hooks/reads";
+import { useFormat } from "@/hooks/useFormat";
+import { RoundButton } from "../ui/Button";
+import { PauseIcon, PlayIcon } from "../ui/icons";
+import { Text } from "../ui/Text";
+import { GapList } from "./GapList";
+import { RouteMap } from "./RouteMap";
+
+const MAP_HEIGHT = 260;
+const FRAME_MS = 50;
+const REPLAY_MS = 30_000;
+
+function usePlayhead() {
+  const [{ share, isPlaying }, set] = useState({ share: 0, isPlaying: false });
+  useEffect(() => {
+    if (!isPlaying) return;
+    const advance = (from: number) => Math.min(1, from + FRAME_MS / REPLAY_MS);
+    const timer = setInterval(
+      () => set((now) => ({ share: advance(now.share), isPlaying: now.share < 1 })),
+      FRAME_MS,
+    );
+    return () => clearInterval(timer);
+  }, [isPlaying]);
+  return {
+    share,
+    isPlaying,
+    toggle: () => set({ share: share < 1 ? share : 0, isPlaying: !isPlaying }),
+    seek: (to: number) => set({ share: to, isPlaying: false }),
+  };
+}
+
+export function RouteReplay({ mission }: { mission: MissionDetail }) {
+  const { unit, distance } = useFormat();
+  const points = useRoutePoints(mission.id);
+  const { share, isPlaying, toggle, seek } = usePlayhead();
+  const route = useMemo(() => {
+    const spans = workingSpans(
+      { startAt: mission.startAt, endAt: mission.endAt ?? Infinity },
+      mission.pauses,
+    );
+    return points && { drawing: drawRoute(points, spans), playback: playbackOf(points, spans) };
+  }, [points, mission.startAt, mission.endAt, mission.pauses]);
+  if (!route) return <View className="bg-raised" style={{ height: mission.routePreview ? MAP_HEIGHT : 0 }} />;
+
+  const moment = route.playback.at(share);
+  const speed =
+    typeof moment?.speedMps === "number" ? formatNumber(inUnit(moment.speedMps * 3600, unit)) : NO_VALUE;
+  const readout =
+    moment &&
+    `${timeOn(mission, moment.t)} · ${speed} ${unit === "mi" ? "mph" : "km/h"} · ${distance(moment.distanceM)}`;
+  return (
+    <>
+      <RouteMap
+        mission={mission}
+        drawing={route.drawing}
+        marker={share > 0 ? moment : null}
+        height={MAP_HEIGHT}
+        emptyMessage="No route was recorded."
+      />
+      {readout && (
+        <View className="border-b border-hairline">
+          <View className="flex-row items-center gap-2 pl-2 pr-4 pt-1">
+            <RoundButton
+              label={isPlaying ? "Pause replay" : "Play replay"}
+              icon={isPlaying ? PauseIcon : PlayIcon}
+              onPress={toggle}
+            />
+            <Scrubber label="Replay position" value={share} valueText={readout} onChange={seek} />
+          </View>
+          <Text variant="smallStrong" tone="soft" className="pb-2 text-center">
+            {readout}
+          </Text>
+          <GapList clock={mission} gaps={route.playback.gaps} />
+        </View>
+      )}
+    </>
+  );
+}

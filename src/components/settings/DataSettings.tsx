@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { dayAt, formatFullDay } from "@/domain/calendar";
+import { useAction, useSettings } from "@/hooks/records";
+import { wipeEverything } from "@/services/wipe";
+import { confirm, openSheet, showToast } from "@/store/overlays";
+import { SectionTitle } from "../ui/Card";
+import { DownloadIcon, FileTextIcon, TrashIcon } from "../ui/icons";
+import { Row } from "../ui/Row";
+import { MileageLogSheet } from "./MileageLogSheet";
+
+export const lastExportText = (at: number | null): string =>
+  at === null ? "Never exported" : `Last export: ${formatFullDay(dayAt(at))}`;
+
+export function DataSettings() {
+  const act = useAction();
+  const lastExport = lastExportText(useSettings().lastExportAt);
+
+  async function askAndWipe() {
+    const message = `Every mission, route, transaction and vault entry on this phone is deleted for good, with the PIN and the settings. ${lastExport}.`;
+    const isSure = await confirm({
+      title: "Wipe all data?",
+      message,
+      label: "Wipe everything",
+      isDestructive: true,
+    });
+    if (!isSure || !(await act(wipeEverything))) return;
+    router.dismissTo("/");
+    showToast("All data was wiped");
+  }
+
+  return (
+    <>
+      <SectionTitle title="Your data" />
+      <Row
+        title="Mileage log"
+        detail="A spreadsheet for tax or billing"
+        icon={FileTextIcon}
+        tone="info"
+        onPress={() => openSheet(<MileageLogSheet />)}
+      />
+      <Row
+        title="Export and import"
+        detail={lastExport}
+        icon={DownloadIcon}
+        tone="info"
+        onPress={() => router.navigate("/backup")}
+      />
+      <Row title="Wipe all data" icon={TrashIcon} tone="danger" onPress={askAndWipe} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { showFailure, useSettings } from "@/hooks/records";
+import type { MissionChoices } from "@/hooks/useMissionChoices";
+import { enterSample } from "@/services/sample";
+import { openSheet } from "@/store/overlays";
+import { Button } from "../ui/Button";
+import { CARD } from "../ui/Card";
+import { CarIcon, CheckIcon, RouteIcon, SparklesIcon, UsersIcon } from "../ui/icons";
+import { EmptyState } from "../ui/Notice";
+import { ClientSheet } from "./ClientSheet";
+import { VehicleSheet } from "./VehicleSheet";
+import { View } from "react-native";
+
+export function FirstSteps({ choices }: { choices: MissionChoices }) {
+  const [vehicle, client] = [choices.vehicles[0], choices.clients[0]];
+  return (
+    <View className={`${CARD} px-2`}>
+      <EmptyState
+        icon={RouteIcon}
+        title="Add a vehicle and client to start"
+        message="Everything stays on this phone. There is no account."
+      >
+        <Button
+          kind={vehicle ? "secondary" : "primary"}
+          icon={vehicle ? CheckIcon : CarIcon}
+          label={vehicle?.name ?? "Add vehicle"}
+          onPress={() => openSheet(<VehicleSheet vehicle={vehicle} />)}
+        />
+        <Button
+          kind={client ? "secondary" : "primary"}
+          icon={client ? CheckIcon : UsersIcon}
+          label={client?.name ?? "Add client"}
+          onPress={() => openSheet(<ClientSheet client={client} />)}
+        />
+      </EmptyState>
+    </View>
+  );
+}
+
+export function SampleOffer() {
+  const settings = useSettings();
+  const [isBusy, setBusy] = useState(false);
+  function enter() {
+    if (isBusy) return;
+    setBusy(true);
+    enterSample(settings)
+      .catch(showFailure)
+      .finally(() => setBusy(false));
+  }
+  return (
+    <Button
+      kind="link"
+      icon={SparklesIcon}
+      label="Look around with sample data"
+      busy={isBusy}
+      onPress={enter}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { openSheet } from "@/store/overlays";
+import type { Tone } from "@/theme/tokens";
+import { Button } from "../ui/Button";
+import { type Icon, PlusIcon } from "../ui/icons";
+import { EmptyState } from "../ui/Notice";
+import { Row } from "../ui/Row";
+import { List, Screen } from "../ui/Screen";
+
+interface SetupListProps<Item> {
+  title: string;
+  noun: string;
+  icon: Icon;
+  emptyMessage: string;
+  items: Item[] | undefined;
+  details(item: Item): (string | null | false)[];
+  tone?(item: Item): Tone;
+  /** The sheet that edits the item, or adds one. */
+  sheet(item?: Item): ReactElement;
+}
+
+export function SetupList<Item extends { id: string; name: string; archived?: boolean }>(
+  props: SetupListProps<Item>,
+) {
+  const { title, noun, icon, emptyMessage, items, details, tone, sheet } = props;
+  const add = (
+    <Button kind="primary" large icon={PlusIcon} label={`Add ${noun}`} onPress={() => openSheet(sheet())} />
+  );
+  return (
+    <Screen title={title} footer={add}>
+      {items && (
+        <List
+          data={items}
+          ListEmptyComponent={<EmptyState icon={icon} title={`No ${noun}s yet`} message={emptyMessage} />}
+          renderItem={({ item }) => (
+            <Row
+              title={item.name}
+              detail={[item.archived && "Archived", ...details(item)].filter(Boolean).join(" · ")}
+              icon={icon}
+              tone={item.archived ? "soft" : (tone?.(item) ?? "gain")}
+              onPress={() => openSheet(sheet(item))}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

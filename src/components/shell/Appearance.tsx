@@ -1,0 +1,37 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
+import { paperTheme } from "@/theme/paperTheme";
+import { MAX_CONTENT_WIDTH } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+
+/** Follows the system's dark or light setting, and keeps a phone's width on anything wider. */
+export function Appearance({ children }: { children: ReactNode }) {
+  const palette = usePalette();
+  const themes = useMemo(() => {
+    const paper = paperTheme(palette);
+    const base = paper.dark ? DarkTheme : DefaultTheme;
+    const colors = {
+      ...base.colors,
+      background: palette.canvas,
+      card: palette.canvas,
+      border: palette.hairline,
+    };
+    return { paper, navigation: { ...base, colors } };
+  }, [palette]);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.canvas }}>
+      <StatusBar style="auto" />
+      <PaperThemeProvider theme={themes.paper}>
+        <ThemeProvider value={themes.navigation}>
+          <View className="w-full flex-1 self-center overflow-hidden" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
+            {children}
+          </View>
+        </ThemeProvider>
+      </PaperThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,80 @@
+import { usePathname } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, View } from "react-native";
+import { Dialog, Snackbar } from "react-native-paper";
+import { closeSheet, hideToast, useOverlays } from "@/store/overlays";
+import { RADII } from "@/theme/tokens";
+import { Button } from "../ui/Button";
+import { Text } from "../ui/Text";
+
+const TOAST_MS = 6000;
+/** Clears the tab bar and a row of buttons. */
+const TOAST_LIFT = 136;
+
+function SheetHost() {
+  const pathname = usePathname();
+  useEffect(closeSheet, [pathname]);
+  return useOverlays((state) => state.sheet);
+}
+
+function QuestionHost() {
+  const question = useOverlays((state) => state.question);
+  useEffect(() => void (question && Keyboard.dismiss()), [question]);
+  if (!question) return null;
+  const cancel = () => question.settle(null);
+  return (
+    <Dialog visible onDismiss={cancel} style={{ borderRadius: RADII.sheet }}>
+      <View role="alertdialog" aria-label={question.title} className="gap-2 px-5 pb-5">
+        <Text variant="heading" role="heading">
+          {question.title}
+        </Text>
+        <Text tone="soft" className="mb-3">
+          {question.message}
+        </Text>
+        {question.answers.map((answer) => (
+          <Button
+            key={answer.label}
+            label={answer.label}
+            kind={answer.isDestructive ? "danger" : "primary"}
+            onPress={() => question.settle(answer)}
+          />
+        ))}
+        <Button label={question.cancelLabel ?? "Cancel"} onPress={cancel} />
+      </View>
+    </Dialog>
+  );
+}
+
+function ToastHost() {
+  const toast = useOverlays((state) => state.toast);
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={toast.serial}
+      visible
+      duration={TOAST_MS}
+      onDismiss={hideToast}
+      action={toast.action}
+      elevation={0}
+      wrapperStyle={{ bottom: TOAST_LIFT }}
+      style={{ borderRadius: RADII.button }}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+}
+
+/** Draws the sheet, question and toast above the screens, and hides what they cover from screen readers. */
+export function Overlays({ children }: { children: ReactNode }) {
+  const isCovered = useOverlays((state) => state.sheet !== null || state.question !== null);
+  return (
+    <>
+      <View aria-hidden={isCovered} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      <SheetHost />
+      <QuestionHost />
+      <ToastHost />
+    </>
+  );
+}

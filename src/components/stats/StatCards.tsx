@@ -1,0 +1,63 @@
+import { View } from "react-native";
+import { formatDuration } from "@/domain/calendar";
+import { netCents } from "@/domain/money";
+import { formatNumber } from "@/domain/numberFormat";
+import type { Totals } from "@/domain/stats/totals";
+import { useFormat } from "@/hooks/useFormat";
+import { METRIC_TONES } from "@/theme/tokens";
+import { Card, IconTile } from "../ui/Card";
+import { Figure } from "../ui/Figure";
+import {
+  BriefcaseIcon,
+  ClockIcon,
+  GaugeIcon,
+  TrendingDownIcon,
+  TrendingUpIcon,
+  WalletIcon,
+} from "../ui/icons";
+import { Text } from "../ui/Text";
+
+export function StatCards({ totals }: { totals: Totals }) {
+  const { money, distance } = useFormat();
+  const cards = [
+    { label: "Income", value: money(totals.incomeCents), icon: TrendingUpIcon, tone: METRIC_TONES.income },
+    {
+      label: "Expenses",
+      value: money(totals.expenseCents),
+      icon: TrendingDownIcon,
+      tone: METRIC_TONES.expense,
+    },
+    { label: "Net", value: money(netCents(totals)), icon: WalletIcon, tone: METRIC_TONES.net },
+    { label: "Distance", value: distance(totals.distanceM), icon: GaugeIcon, tone: METRIC_TONES.distance },
+    { label: "Hours", value: formatDuration(totals.durationMs), icon: ClockIcon, tone: METRIC_TONES.hours },
+    {
+      label: "Missions",
+      value: formatNumber(totals.missionCount),
+      icon: BriefcaseIcon,
+      tone: METRIC_TONES.missions,
+    },
+  ];
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {cards.map(({ label, value, icon, tone }) => (
+        <Card
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          className="grow basis-2/5"
+        >
+          <View className="flex-row items-center gap-2">
+            <IconTile icon={icon} tone={tone} size={28} />
+            <Text variant="label" maxFontSizeMultiplier={1.15}>
+              {label}
+            </Text>
+          </View>
+          <Figure variant="heading" columns={2} insetPt={40}>
+            {value}
+          </Figure>
+        </Card>
+      ))}
+    </View>
+  );
+}

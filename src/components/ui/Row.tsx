@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Switch } from "react-native-paper";
+import type { Tone } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+import { CARD, IconTile } from "./Card";
+import { ChevronRightIcon, type Icon } from "./icons";
+import { Text } from "./Text";
+
+interface RowProps {
+  title: string;
+  detail?: string | null;
+  icon?: Icon;
+  tone?: Tone;
+  /** In place of the icon. */
+  lead?: ReactNode;
+  /** Shown at the end of the tappable part, in place of the chevron. */
+  value?: ReactNode;
+  /** Buttons beside the tappable part. */
+  actions?: ReactNode;
+  onPress(): void;
+}
+
+export function Row({ title, detail, icon, tone, lead, value, actions, onPress }: RowProps) {
+  const palette = usePalette();
+  return (
+    <View className={`${CARD} flex-row items-center overflow-hidden`}>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        className="min-h-16 flex-1 flex-row items-center gap-3 p-3 active:bg-pressed"
+      >
+        {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="soft" numberOfLines={3}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ?? (!actions && <ChevronRightIcon size={18} color={palette.soft} />)}
+      </Pressable>
+      {actions && <View className="flex-row pr-2">{actions}</View>}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<RowProps, "title" | "detail" | "tone"> {
+  icon: Icon;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ title, detail, icon, tone, value, disabled, onChange }: SwitchRowProps) {
+  return (
+    <View className={`${CARD} min-h-16 flex-row items-center gap-3 p-3`}>
+      <IconTile icon={icon} tone={tone} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => disabled || onChange(!value)}
+        className="flex-1"
+      >
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" tone="soft">
+          {detail}
+        </Text>
+      </Pressable>
+      <Switch
+        accessibilityLabel={title}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        hitSlop={14}
+      />
+    </View>
+  );
+}

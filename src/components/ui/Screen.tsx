@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SampleBanner } from "../shell/SampleBanner";
+import { RoundButton } from "./Button";
+import { ChevronLeftIcon } from "./icons";
+import { Text } from "./Text";
+
+/** After a reload or a deep link there is nothing to go back to. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace("/"));
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A tab has no back button, and the tab bar keeps it clear of the home bar. */
+  isTab?: boolean;
+  actions?: ReactNode;
+  /** Fixed at the bottom, under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({ title, subtitle, isTab = false, actions, footer, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-canvas" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+        <SampleBanner />
+        <View className="min-h-16 flex-row items-center gap-1 px-3.5 py-1">
+          {!isTab && <RoundButton label="Back" icon={ChevronLeftIcon} onPress={goBack} />}
+          <View className="flex-1 px-1">
+            <Text
+              variant={isTab ? "title" : "heading"}
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {title}
+            </Text>
+            {subtitle && (
+              <Text variant="small" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {actions}
+        </View>
+        <View className="flex-1">{children}</View>
+        {footer && <View className="gap-2 border-t border-hairline px-4 py-2.5">{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const CONTENT = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
+
+export function Scroll({ gap = 12, children }: { gap?: number; children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[CONTENT, { gap }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A virtualised list with the screen's padding. `header` scrolls with it. */
+export function List<Item extends { id: string }>({
+  header,
+  ...props
+}: FlatListProps<Item> & { header?: ReactNode }) {
+  return (
+    <FlatList
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
+      windowSize={7}
+      contentContainerStyle={[CONTENT, { gap: 8 }]}
+      ListHeaderComponent={header ? <View className="gap-3 pb-1">{header}</View> : null}
+      {...props}
+    />
+  );
+}

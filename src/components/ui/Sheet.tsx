@@ -1,0 +1,101 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, Platform, Pressable, StyleSheet, TextInput, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { mayLeave } from "@/hooks/useEntryForm";
+import { closeSheet } from "@/store/overlays";
+import { RADII } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
+import { RoundButton } from "./Button";
+import { SaveButton, type SaveProps } from "./FormScreen";
+import { XIcon } from "./icons";
+import { Text } from "./Text";
+import { InputContext } from "./TextField";
+
+// The sheet's own input calls a function that react-native-web lacks.
+const SheetInput = Platform.OS === "web" ? TextInput : BottomSheetTextInput;
+const SLIDE = { duration: 180 };
+
+interface SheetProps {
+  title: string;
+  actions?: ReactNode;
+  /** Set while closing needs a question first; the sheet then can't be dragged away. */
+  onRequestClose?(): void;
+  children: ReactNode;
+}
+
+/** Shown with `openSheet`. */
+export function Sheet({ title, actions, onRequestClose, children }: SheetProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { backdrop } = useTheme().colors;
+  const close = onRequestClose ?? closeSheet;
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => (close(), true));
+    return () => subscription.remove();
+  }, [close]);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={close}
+        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + 8}
+        animationConfigs={SLIDE}
+        enablePanDownToClose={!onRequestClose}
+        onClose={closeSheet}
+        keyboardBlurBehavior="restore"
+        handleComponent={null}
+        backgroundComponent={null}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{
+            backgroundColor: palette.card,
+            borderTopLeftRadius: RADII.sheet,
+            borderTopRightRadius: RADII.sheet,
+          }}
+        >
+          <View className="gap-4 px-4 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+            <View className="-mb-3 h-1 w-9 self-center rounded-full bg-line" />
+            <View className="-mb-2 flex-row items-center">
+              <Text variant="heading" role="heading" className="flex-1">
+                {title}
+              </Text>
+              {actions}
+              <RoundButton label="Close" icon={XIcon} onPress={close} />
+            </View>
+            <InputContext value={SheetInput}>{children}</InputContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+export function FormSheet({
+  status,
+  saveLabel,
+  children,
+  ...sheet
+}: SaveProps & Omit<SheetProps, "onRequestClose">) {
+  async function askThenClose() {
+    if (await mayLeave(status)) closeSheet();
+  }
+  return (
+    <Sheet {...sheet} onRequestClose={status.hasUnsavedText() ? askThenClose : undefined}>
+      {children}
+      <SaveButton status={status} saveLabel={saveLabel} />
+    </Sheet>
+  );
+}

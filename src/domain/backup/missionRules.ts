@@ -1,0 +1,57 @@
+import { toByteArray } from "base64-js";
+import { RuleError } from "../errors";
+import { checkReadings, workedMs } from "../mission";
+import { MAX_ACCURACY_M } from "../route/fix";
+import { visitPoints } from "../route/packing";
+import type { Parsed, WholeMission } from "./format";
+
+function check(holds: boolean, otherwise: string): void {
+  if (!holds) throw new RuleError(otherwise);
+}
+
+function readRoute(base64: string): Uint8Array {
+  try {
+    if (/[^A-Za-z0-9+/=]/.test(base64)) throw new Error("Not base64");
+    const packed = toByteArray(base64);
+    let previous = 0;
+    visitPoints(packed, (t, lat, lng, accuracyM) => {
+      const isOnEarth = lat >= -90 && lat <= 90 && lng >= -180 && lng <= 180;
+      if (!(isOnEarth && t > previous && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M))
+        throw new Error("Impossible point");
+      previous = t;
+    });
+    return packed;
+  } catch {
+    throw new RuleError("Its route is damaged.");
+  }
+}
+
+/** Holds a mission of the right shape to the rules that the app's own missions keep. */
+export function checkedMission(mission: Parsed<"missions">): WholeMission {
+  const { status, startAt, endAt, pauses, stops } = mission;
+  check(
+    (status === "completed") === (endAt !== null),
+    "A mission has an end time if, and only if, it is completed.",
+  );
+  check(endAt === null || endAt >= startAt, "It ends before it starts.");
+  check(endAt !== null || mission.endOdometer === null, "It has an end reading but is not completed.");
+  checkReadings(mission);
+
+  const isInOrder = pauses.every(
+    (pause, index) =>
+      (pause.endAt ?? Infinity) >= pause.startAt &&
+      (pauses[index + 1]?.startAt ?? Infinity) >= (pause.endAt ?? Infinity),
+  );
+  check(isInOrder, "Its pauses overlap or are out of order.");
+  check(
+    (status === "paused") === (pauses.at(-1)?.endAt === null),
+    "Its last pause is open if, and only if, it is paused.",
+  );
+  const durationMs = workedMs({ startAt, endAt: endAt ?? startAt }, pauses);
+  check(
+    mission.movingMs + mission.standingMs <= durationMs,
+    "Its moving and standing time are longer than the mission.",
+  );
+  check(new Set(stops.map(({ seq }) => seq)).size === stops.length, "Two of its stops have the same number.");
+  return { ...mission, route: mission.route ? readRoute(mission.route) : null };
+}

@@ -1,0 +1,88 @@
+import { fromByteArray } from "base64-js";
+import type { VaultEntry } from "../vault";
+import {
+  FORMAT,
+  type ListName,
+  type Parsed,
+  type RecordCounts,
+  type RecordLists,
+  VERSION,
+  type Written,
+} from "./format";
+
+/** The records of one moment, a page at a time. */
+export interface RecordPages {
+  counts: RecordCounts;
+  settings: Parsed<"settings">;
+  each<Name extends keyof RecordLists>(
+    list: Name,
+    take: (page: RecordLists[Name]) => Promise<void>,
+  ): Promise<void>;
+}
+
+const iso = (instant: number) => new Date(instant).toISOString();
+const isoOrNull = (instant: number | null) => (instant === null ? null : iso(instant));
+
+type Lists = RecordLists & { vault: VaultEntry[] };
+
+const WRITERS: { [Name in ListName]: (record: Lists[Name][number]) => Written<Name> } = {
+  clients: (client) => ({ ...client, createdAt: iso(client.createdAt) }),
+  vehicles: (vehicle) => vehicle,
+  sources: (source) => source,
+  missions: (mission) => ({
+    ...mission,
+    startAt: iso(mission.startAt),
+    endAt: isoOrNull(mission.endAt),
+    clockChangeAt: isoOrNull(mission.clockChangeAt),
+    pauses: mission.pauses.map(({ startAt, endAt }) => ({ startAt: iso(startAt), endAt: isoOrNull(endAt) })),
+    stops: mission.stops.map((stop) => ({ ...stop, arrivedAt: iso(stop.arrivedAt) })),
+    activityNotes: mission.activityNotes.map((note) => ({ ...note, writtenAt: iso(note.writtenAt) })),
+    route: mission.route && fromByteArray(mission.route),
+  }),
+  transactions: (transaction) => ({ ...transaction, createdAt: iso(transaction.createdAt) }),
+  vault: (entry) => ({ ...entry, updatedAt: iso(entry.updatedAt) }),
+};
+
+export interface WriteOptions {
+  exportedAt: number;
+  vault: VaultEntry[];
+  write(text: string): Promise<void>;
+  onProgress(share: number): void;
+}
+
+/** Writes the file a page at a time, one record a line. */
+export async function writeBackup(
+  records: RecordPages,
+  { exportedAt, vault, write, onProgress }: WriteOptions,
+): Promise<void> {
+  const { counts, settings } = records;
+  const header = {
+    format: FORMAT,
+    version: VERSION,
+    exportedAt: iso(exportedAt),
+    counts: { ...counts, vault: vault.length },
+    settings,
+  };
+  await write(JSON.stringify(header).slice(0, -1));
+
+  async function writeList<Name extends ListName>(
+    list: Name,
+    each: (take: (page: Lists[Name][number][]) => Promise<void>) => Promise<void>,
+  ) {
+    let written = 0;
+    await write(`,\n"${list}":[`);
+    await each(async (page) => {
+      await write(
+        page.map((record) => `${written++ ? "," : ""}\n${JSON.stringify(WRITERS[list](record))}`).join(""),
+      );
+      if (list === "missions") onProgress(written / counts.missions);
+    });
+    await write("]");
+  }
+
+  for (const list of ["clients", "vehicles", "sources", "missions", "transactions"] as const) {
+    await writeList(list, (take) => records.each(list, take));
+  }
+  await writeList("vault", (take) => take(vault));
+  await write("}\n");
+}

@@ -1,0 +1,73 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { useRef } from "react";
+import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
+import type { ZodMiniType } from "zod/mini";
+import { failureMessage, RuleError } from "@/domain/errors";
+import { confirm } from "@/store/overlays";
+
+interface EntryOptions<Typed, Values> {
+  schema: ZodMiniType<Values, Typed>;
+  initial: NoInfer<Typed>;
+  /** Resolves to false where the driver backed out of a question, and the form should stay. */
+  save(values: Values): Promise<boolean | void>;
+  onSaved(values: Values): void;
+}
+
+/** What a form's frame needs to know: see FormScreen and FormSheet. */
+export interface FormStatus {
+  submit(): void;
+  isSaving: boolean;
+  failure: string | undefined;
+  hasUnsavedText(): boolean;
+  /** Leaves without the question about unsaved text. */
+  leave(go: () => void): void;
+}
+
+/** A form that saves once however often Save is tapped, and keeps its text when saving fails. */
+export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOptions<Typed, Values>) {
+  const form = useForm<Typed, unknown, Values>({
+    resolver: standardSchemaResolver(options.schema),
+    defaultValues: options.initial as DefaultValues<Typed>,
+  });
+  const { isSubmitting, isDirty, errors } = form.formState;
+  const phase = useRef<"editing" | "saving" | "done">("editing");
+
+  async function trySaving(values: Values) {
+    try {
+      if ((await options.save(values)) === false) return;
+      phase.current = "done";
+      options.onSaved(values);
+    } catch (error) {
+      const field = error instanceof RuleError && error.field;
+      const at = field && field in options.initial ? (field as Path<Typed>) : "root";
+      form.setError(at, { message: failureMessage(error) }, { shouldFocus: true });
+    }
+  }
+
+  async function submit() {
+    if (phase.current !== "editing") return;
+    phase.current = "saving";
+    await form.handleSubmit(trySaving)();
+    if (phase.current === "saving") phase.current = "editing";
+  }
+
+  const status: FormStatus = {
+    submit: () => void submit(),
+    isSaving: isSubmitting,
+    failure: errors.root?.message,
+    hasUnsavedText: () => isDirty && phase.current === "editing",
+    leave(go) {
+      phase.current = "done";
+      go();
+    },
+  };
+  return { ...form, status };
+}
+
+export async function mayLeave(status: FormStatus): Promise<boolean> {
+  const question = { title: "Discard changes?", message: "What you entered has not been saved." };
+  return (
+    !status.hasUnsavedText() ||
+    confirm({ ...question, label: "Discard", isDestructive: true, cancelLabel: "Keep editing" })
+  );
+}

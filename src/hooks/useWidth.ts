@@ -1,0 +1,7 @@
+import { useWindowDimensions } from "react-native";
+import { MAX_CONTENT_WIDTH } from "@/theme/tokens";
+
+/** The content's width less an inset. Known before layout, so a chart or map draws in the first frame. */
+export function useWidth(insetPt: number): number {
+  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - insetPt;
+}

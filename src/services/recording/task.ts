@@ -1,0 +1,4 @@
+import { defineBackgroundTask } from "@/device/backgroundLocation";
+import { receiveFixes } from "./reconcile";
+
+defineBackgroundTask(receiveFixes);

@@ -1,0 +1,37 @@
+import { openRepository } from "@/database/repository";
+import { openSqlite } from "@/device/sqlite";
+import { monthOf, shiftDay, today } from "@/domain/calendar";
+import type { Settings } from "@/domain/records";
+import { generateWork } from "@/domain/sample/work";
+import { chooseMonth } from "@/store/month";
+import { useSample } from "@/store/sample";
+
+const FOURTEEN_MONTHS = 350;
+const POINTS_PER_MISSION = 600;
+
+/** Opens a database in memory, so the sample can't touch the real records and leaves nothing behind. */
+export async function enterSample({ unit, currency, mapTiles }: Settings): Promise<void> {
+  const repository = await openRepository(await openSqlite(":memory:"));
+  const lastDay = shiftDay(today(), -1);
+  await repository.backup.replaceAll({
+    async fill(insert) {
+      for (const batch of generateWork({
+        seed: 1,
+        missionCount: FOURTEEN_MONTHS,
+        pointsPerMission: POINTS_PER_MISSION,
+        lastDay,
+      }))
+        await insert(batch);
+      await insert({ settings: { unit, currency, mapTiles, plusMode: true } });
+    },
+  });
+  chooseMonth(monthOf(lastDay));
+  useSample.setState({ repository });
+}
+
+export async function leaveSample(): Promise<void> {
+  const { repository } = useSample.getState();
+  useSample.setState({ repository: null });
+  chooseMonth(monthOf(today()));
+  await repository?.close();
+}

@@ -1,0 +1,19 @@
+import { create } from "zustand";
+import { readFlag, writeFlag } from "@/device/flags";
+import { type Month, monthOf, today } from "@/domain/calendar";
+
+const useChosenMonth = create<{ month: Month | null }>(() => ({ month: null }));
+
+/** The month that Money and Stats show. */
+export const useMonth = (): Month => useChosenMonth((state) => state.month) ?? monthOf(today());
+
+export function chooseMonth(month: Month): void {
+  // The present month is remembered as "now", so the app moves on when the calendar does.
+  const chosen = month === monthOf(today()) ? null : month;
+  useChosenMonth.setState({ month: chosen });
+  writeFlag("month", chosen ?? "").catch(() => {});
+}
+
+export async function restoreMonth(): Promise<void> {
+  useChosenMonth.setState({ month: (await readFlag("month").catch(() => null)) || null });
+}
