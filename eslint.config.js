@@ -1,5 +1,6 @@
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
 
 // Imports run downward only: a layer may use those listed after it.
 const LAYERS = ["components", "hooks", "services", "store", "database", "device", "domain", "theme"];
@@ -27,10 +28,26 @@ function importsBelow(layer, index) {
 module.exports = defineConfig([
   { ignores: ["dist/", "drizzle/", ".expo/", "android/", "ios/", "test-results/"] },
   expo,
-  { rules: { "no-restricted-imports": ["error", { paths: BARRELS }] } },
+  {
+    rules: {
+      "no-restricted-imports": ["error", { paths: BARRELS }],
+      "import/order": [
+        "error",
+        {
+          alphabetize: { order: "asc", caseInsensitive: true },
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+        },
+      ],
+    },
+    settings: { "import/internal-regex": "^@/" },
+  },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
-  { files: ["*.js", "scripts/**"], languageOptions: { globals: { __dirname: "readonly" } } },
-  // Jest's module mocks and resets work through require.
-  { files: ["test/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  { files: ["*.js", "scripts/**"], languageOptions: { globals: globals.node } },
+  {
+    files: ["test/**"],
+    languageOptions: {
+      globals: { ...globals.jest, ...globals.node, setTimeZone: "readonly", forgetAppModules: "readonly" },
+    },
+  },
   ...LAYERS.map(importsBelow),
 ]);

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { TransactionForm } from "@/components/money/TransactionForm";
-import { goBack } from "@/components/ui/Screen";
 import { type Day, monthOf, today } from "@/domain/calendar";
+import { goBack } from "@/hooks/navigation";
+import { useSourceChoices } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
-import { useSourceChoices } from "@/hooks/useSourceChoices";
 import { chooseMonth } from "@/store/month";
 
 /** Edits the transaction `id`, or adds one: to the mission `missionId` if given, else to the running one. */

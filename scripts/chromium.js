@@ -1,6 +1,6 @@
-const { chromium } = require("@playwright/test");
 const { existsSync } = require("node:fs");
 const { delimiter, join } = require("node:path");
+const { chromium } = require("@playwright/test");
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 

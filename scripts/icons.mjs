@@ -1,6 +1,6 @@
 // Draws the icon, splash and favicon from assets/mark.svg: node scripts/icons.mjs
-import { chromium } from "@playwright/test";
 import { readFileSync } from "node:fs";
+import { chromium } from "@playwright/test";
 import { findChromium } from "./chromium.js";
 
 const mark = readFileSync("assets/mark.svg", "utf8");

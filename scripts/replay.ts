@@ -6,6 +6,7 @@ import { rootCause } from "@/domain/errors";
 import { workingSpans } from "@/domain/mission";
 import { measureRoute } from "@/domain/route/measure";
 import { recordBatch } from "@/services/recording/recorder";
+import { missionEnd, missionStart } from "../bench/driving";
 import { nodeSqlite } from "./nodeSqlite";
 
 const ACCURACY_WHEN_BLANK_M = 10;
@@ -45,25 +46,14 @@ async function replay(file: string) {
   await clients.save({ id: "client", name: "Client", notes: null });
   await vehicles.save({ id: "vehicle", name: "Vehicle", plate: null, unit: "km" });
   let now = rows[0].t;
-  await missions.start({
-    ...{ id: MISSION, clientId: "client", vehicleId: "vehicle", startAt: now, startOdometer: 0 },
-    ...{ startLabel: "Start", startLat: null, startLng: null, notes: null },
-  });
+  await missions.start(missionStart(MISSION, now, await missions.choices()));
   for (const row of rows) {
     now = Math.max(now, row.t);
     if (row.event === "pause") await missions.pause(MISSION, row.t);
     if (row.event === "resume") await missions.resume(MISSION, row.t);
     await recordBatch(repository, [row], now);
   }
-  await missions.end({
-    id: MISSION,
-    now,
-    endAt: null,
-    endOdometer: null,
-    endLabel: null,
-    endLat: null,
-    endLng: null,
-  });
+  await missions.end(missionEnd(MISSION, now));
 
   const mission = await missions.detail(MISSION);
   if (!mission) throw new Error("The mission was not stored");

@@ -1,8 +1,8 @@
 // Runs a TypeScript entry on Node with the app's own modules: node scripts/run.mjs ENTRY [ARGS]
-import { buildSync } from "esbuild";
 import { mkdirSync, rmSync } from "node:fs";
 import { createRequire } from "node:module";
 import { resolve } from "node:path";
+import { buildSync } from "esbuild";
 
 const [entry] = process.argv.splice(2, 1);
 const folder = resolve("node_modules/.cache/run");

@@ -12,9 +12,8 @@ import { SectionTitle } from "@/components/ui/Card";
 import { FlagIcon, PlayIcon } from "@/components/ui/icons";
 import { Scroll } from "@/components/ui/Screen";
 import { formatDay } from "@/domain/calendar";
-import { useOpenMission } from "@/hooks/reads";
+import { useOpenMission, useMissionChoices } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
-import { useMissionChoices } from "@/hooks/useMissionChoices";
 import { useToday } from "@/hooks/useNow";
 
 export default function Dashboard() {

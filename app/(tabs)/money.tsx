@@ -1,33 +1,27 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
-import { KIND_OPTIONS } from "@/components/money/kinds";
+import { MoneyFilters, type Narrowing } from "@/components/money/MoneyFilters";
 import { MonthHeader } from "@/components/money/MonthHeader";
-import { SourceFilter } from "@/components/money/SourceFilter";
 import { SwipeToDelete } from "@/components/money/SwipeToDelete";
 import { TransactionRow } from "@/components/money/TransactionRow";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { Tiles } from "@/components/ui/Card";
-import { Segments } from "@/components/ui/Choices";
 import { PlusIcon, WalletIcon } from "@/components/ui/icons";
 import { EmptyState } from "@/components/ui/Notice";
 import { List } from "@/components/ui/Screen";
 import { formatDay } from "@/domain/calendar";
 import { netCents } from "@/domain/money";
-import type { MoneyKind } from "@/domain/records";
 import { useRead } from "@/hooks/records";
 import { useDeleteTransaction } from "@/hooks/useDeleteTransaction";
 import { useFormat } from "@/hooks/useFormat";
 import { useMonth } from "@/store/month";
 import { METRIC_TONES } from "@/theme/tokens";
 
-const TYPES = [{ value: undefined, label: "All" }, ...KIND_OPTIONS];
-
 export default function Money() {
   const { money } = useFormat();
   const deleteTransaction = useDeleteTransaction();
-  const [narrowing, narrow] = useState<{ kind?: MoneyKind; sourceId?: string }>({});
+  const [narrowing, narrow] = useState<Narrowing>({});
   const filter = { month: useMonth(), ...narrowing };
   const page = useRead(["money", filter], ({ transactions }) => transactions.month(filter), {
     keepPrevious: true,
@@ -52,14 +46,7 @@ export default function Money() {
           { label: "Expenses", value: money(page.expenseCents), tone: METRIC_TONES.expense },
         ]}
       />
-      <View className="gap-2">
-        <Segments label="Type" options={TYPES} value={filter.kind} onChange={(kind) => narrow({ kind })} />
-        <SourceFilter
-          kind={filter.kind}
-          sourceId={filter.sourceId}
-          onChange={(sourceId) => narrow({ kind: filter.kind, sourceId })}
-        />
-      </View>
+      <MoneyFilters value={narrowing} onChange={narrow} />
     </>
   );
   return (

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { FinishedMissionForm } from "@/components/mission/FinishedMissionForm";
-import { useMission } from "@/hooks/reads";
-import { useMissionChoices } from "@/hooks/useMissionChoices";
+import { useMission, useMissionChoices } from "@/hooks/reads";
 
 /** Edits the mission `id`, or adds a past one. */
 export default function EditMission() {

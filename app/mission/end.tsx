@@ -1,8 +1,7 @@
 import { EndForm } from "@/components/mission/EndForm";
 import { NoMission } from "@/components/mission/NoMission";
-import { useOpenMission } from "@/hooks/reads";
+import { useOpenMission, useSourceChoices } from "@/hooks/reads";
 import { useLastPresent } from "@/hooks/useLastPresent";
-import { useSourceChoices } from "@/hooks/useSourceChoices";
 
 export default function EndMission() {
   const mission = useLastPresent(useOpenMission());

@@ -1,7 +1,6 @@
 import { StartForm } from "@/components/mission/StartForm";
 import { RealRecordsOnly } from "@/components/shell/RealRecordsOnly";
-import { useOpenMission } from "@/hooks/reads";
-import { useMissionChoices } from "@/hooks/useMissionChoices";
+import { useOpenMission, useMissionChoices } from "@/hooks/reads";
 
 export default function StartMission() {
   const choices = useMissionChoices();

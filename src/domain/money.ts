@@ -27,9 +27,3 @@ export function formatMoney(cents: number | null, currency: string): string {
   if (cents === null) return NO_VALUE;
   return withCurrency(formatNumber((Math.sign(cents) * Math.round(Math.abs(cents))) / 100, 2), currency);
 }
-
-/** Offered until the driver has sources of their own; each is stored when first used. */
-export const SUGGESTED_SOURCES = {
-  income: ["Deliveries", "Tips", "Bonus"],
-  expense: ["Fuel", "Parking", "Tolls", "Maintenance"],
-} as const;

@@ -140,3 +140,11 @@ export interface MissionDetail extends MissionSummary {
   activityNotes: ActivityNote[];
   transactions: NamedTransaction[];
 }
+
+export interface MissionChoices {
+  clients: Client[];
+  vehicles: Vehicle[];
+  /** Preselected; empty where there is none to choose. */
+  clientId: string;
+  vehicleId: string;
+}

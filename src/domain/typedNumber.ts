@@ -8,7 +8,7 @@ const MAX_TYPED_LENGTH = 40;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of three, or India's groups of two before the last, then decimals behind another mark.
 const GROUPED = /^((?!0\D)\d{1,3}([., '])(?:(?:\d{3}\2)*|(?:\d{2}\2)*)\d{3})(?:(?!\2)[.,](\d*))?$/;
-const CURRENCY_SIGN = "(?:[A-Z]{0,3}[$¢£¥₠-⃀]|[A-Z]{3})";
+const CURRENCY_SIGN = "(?:[A-Z]{0,3}[$£¥₠-⃀]|[A-Z]{3})";
 const AROUND_AMOUNT = new RegExp(`^${CURRENCY_SIGN}|${CURRENCY_SIGN}$`, "g");
 
 /** Turns the digits and marks of other keyboards into ASCII. */
@@ -57,7 +57,8 @@ export function readAmountCents(
 
 /** An odometer never shows three decimals, so a mark before three digits always groups thousands. */
 export function readOdometer(typed: string): number {
-  const reading = readHundredths(toAscii(typed), "odometer reading", () => true) / 100;
+  const reading =
+    readHundredths(toAscii(typed).replace(/ ?(mi|km)$/i, ""), "odometer reading", () => true) / 100;
   if (reading > MAX_ODOMETER) {
     throw new RuleError(`The odometer reading can be at most ${formatNumber(MAX_ODOMETER)}.`);
   }

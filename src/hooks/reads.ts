@@ -8,6 +8,10 @@ export const useMission = (id: string) =>
 export const useClients = () => useRead(["clients"], (repository) => repository.clients.list());
 export const useVehicles = () => useRead(["vehicles"], (repository) => repository.vehicles.list());
 export const useSources = () => useRead(["sources"], (repository) => repository.sources.list());
+export const useMissionChoices = () =>
+  useRead(["missionChoices"], (repository) => repository.missions.choices());
+export const useSourceChoices = () =>
+  useRead(["sourceChoices"], (repository) => repository.sources.choices());
 
 /** A longer route costs more to draw and changes less to the eye, so it is read less often. */
 const refreshMs = (pointCount: number) => 2000 + 2 * pointCount;

@@ -1,8 +1,8 @@
 import { openRepository } from "@/database/repository";
 import { openSqlite } from "@/device/sqlite";
-import { monthOf, shiftDay, today } from "@/domain/calendar";
+import { monthOf, today } from "@/domain/calendar";
 import type { Settings } from "@/domain/records";
-import { generateWork } from "@/domain/sample/work";
+import { generateWork, lastWorkDay } from "@/domain/sample/work";
 import { chooseMonth } from "@/store/month";
 import { useSample } from "@/store/sample";
 
@@ -12,20 +12,20 @@ const POINTS_PER_MISSION = 600;
 /** Opens a database in memory, so the sample can't touch the real records and leaves nothing behind. */
 export async function enterSample({ unit, currency, mapTiles }: Settings): Promise<void> {
   const repository = await openRepository(await openSqlite(":memory:"));
-  const lastDay = shiftDay(today(), -1);
+  const now = Date.now();
   await repository.backup.replaceAll({
     async fill(insert) {
       for (const batch of generateWork({
         seed: 1,
         missionCount: FOURTEEN_MONTHS,
         pointsPerMission: POINTS_PER_MISSION,
-        lastDay,
+        now,
       }))
         await insert(batch);
       await insert({ settings: { unit, currency, mapTiles, plusMode: true } });
     },
   });
-  chooseMonth(monthOf(lastDay));
+  chooseMonth(monthOf(lastWorkDay(now)));
   useSample.setState({ repository });
 }
 

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -11,13 +10,14 @@ import { checkReadings, workedMs, workingSpans } from "@/domain/mission";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
 import { coveredShare, measureRoute } from "@/domain/route/measure";
+import type { SourceChoices } from "@/domain/sourceChoices";
 import { formatReading } from "@/domain/units";
+import { goHome } from "@/hooks/navigation";
 import { useRoutePoints } from "@/hooks/reads";
 import { useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
-import type { SourceChoices } from "@/hooks/useSourceChoices";
 import { showToast } from "@/store/overlays";
 import { SourceField } from "../money/SourceField";
 import { Button } from "../ui/Button";
@@ -118,7 +118,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
       );
     },
     onSaved() {
-      router.dismissTo("/");
+      goHome();
       showToast("Mission saved");
     },
   });

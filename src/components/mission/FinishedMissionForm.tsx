@@ -8,14 +8,13 @@ import { choice, fields } from "@/domain/fields";
 import { checkReadings } from "@/domain/mission";
 import { timeOn } from "@/domain/missionClock";
 import { editableNumber } from "@/domain/numberFormat";
-import type { Client, MissionDetail, Vehicle } from "@/domain/records";
+import type { Client, MissionDetail, Vehicle, MissionChoices } from "@/domain/records";
+import { goBack } from "@/hooks/navigation";
 import { useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
-import type { MissionChoices } from "@/hooks/useMissionChoices";
 import { useRecordId } from "@/hooks/useRecordId";
 import { FormInstant, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
-import { goBack } from "../ui/Screen";
 import { confirmDoubt } from "./confirmDoubt";
 import { PartyField } from "./PartyField";
 

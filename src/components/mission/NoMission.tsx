@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { goHome } from "@/hooks/navigation";
 import { Button } from "../ui/Button";
 import { RouteIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
@@ -8,7 +8,7 @@ export function NoMission() {
   return (
     <Screen title="Mission">
       <EmptyState icon={RouteIcon} title="No mission here" message="It has ended or was deleted.">
-        <Button kind="primary" label="Back to Home" onPress={() => router.dismissTo("/")} />
+        <Button kind="primary" label="Back to Home" onPress={goHome} />
       </EmptyState>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 import { tapFeedback } from "@/device/haptics";
 import type { MissionDetail, MoneyKind } from "@/domain/records";
-import { useSourceChoices } from "@/hooks/useSourceChoices";
+import { useSourceChoices } from "@/hooks/reads";
 import { openSheet } from "@/store/overlays";
 import { METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";

@@ -8,8 +8,8 @@ import { Chip } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
 import { ChevronDownIcon } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
 import { Stepper } from "../ui/Stepper";
+import { Text } from "../ui/Text";
 
 function MonthSheet({ month }: { month: Month }) {
   const [january, setJanuary] = useState(`${month.slice(0, 4)}-01`);

@@ -20,8 +20,8 @@ function pinsOf(mission: MissionDetail, { lines }: RouteDrawing): MapPin[] {
     const at = place(lat, lng);
     return at ? { ...at, id, tone: STOP_TONES[status], text: String(seq) } : [];
   });
-  if (end) pins.push({ lat: end.lat, lng: end.lng, id: "end", tone: "danger" });
-  if (start) pins.push({ lat: start.lat, lng: start.lng, id: "start", tone: "gain" });
+  if (end) pins.unshift({ lat: end.lat, lng: end.lng, id: "end", tone: "danger" });
+  if (start) pins.unshift({ lat: start.lat, lng: start.lng, id: "start", tone: "gain" });
   return pins;
 }
 

@@ -42,6 +42,8 @@ function Pin({ at, tone, text }: { at: PlanePoint } & Pick<MapPin, "tone" | "tex
   const palette = usePalette();
   return (
     <>
+      {/* The halo keeps the start and end in sight under a stop's pin. */}
+      {!text && <Circle cx={at.x} cy={at.y} r={16} fill={palette[tone]} fillOpacity={0.3} />}
       <Circle
         cx={at.x}
         cy={at.y}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { dayAt, formatFullDay } from "@/domain/calendar";
+import { goHome } from "@/hooks/navigation";
 import { useAction, useSettings } from "@/hooks/records";
 import { wipeEverything } from "@/services/wipe";
 import { confirm, openSheet, showToast } from "@/store/overlays";
@@ -24,7 +25,7 @@ export function DataSettings() {
       isDestructive: true,
     });
     if (!isSure || !(await act(wipeEverything))) return;
-    router.dismissTo("/");
+    goHome();
     showToast("All data was wiped");
   }
 

@@ -29,7 +29,7 @@ export function ExportCard() {
     openSheet(
       <PinSheet
         reason="The vault's entries will be readable by anyone who has the file."
-        use={async (pin) => share(await entriesWithPin(pin))}
+        check={async (pin) => share(await entriesWithPin(pin))}
       />,
     );
   return (

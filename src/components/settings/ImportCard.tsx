@@ -51,7 +51,7 @@ export function ImportCard() {
         openSheet(
           <PinSheet
             reason="The backup holds vault entries."
-            use={unlockWithPin}
+            check={unlockWithPin}
             onAccepted={() => restore(backup)}
           />,
         );

@@ -15,7 +15,7 @@ function switchBiometrics(isOn: boolean) {
   openSheet(
     <PinSheet
       reason="Any face or fingerprint that unlocks this phone will open the vault."
-      use={(pin) => setBiometrics({ isOn, pin })}
+      check={(pin) => setBiometrics({ isOn, pin })}
     />,
   );
 }

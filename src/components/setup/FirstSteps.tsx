@@ -1,6 +1,7 @@
 import { useState } from "react";
+import { View } from "react-native";
+import type { MissionChoices } from "@/domain/records";
 import { showFailure, useSettings } from "@/hooks/records";
-import type { MissionChoices } from "@/hooks/useMissionChoices";
 import { enterSample } from "@/services/sample";
 import { openSheet } from "@/store/overlays";
 import { Button } from "../ui/Button";
@@ -9,7 +10,6 @@ import { CarIcon, CheckIcon, RouteIcon, SparklesIcon, UsersIcon } from "../ui/ic
 import { EmptyState } from "../ui/Notice";
 import { ClientSheet } from "./ClientSheet";
 import { VehicleSheet } from "./VehicleSheet";
-import { View } from "react-native";
 
 export function FirstSteps({ choices }: { choices: MissionChoices }) {
   const [vehicle, client] = [choices.vehicles[0], choices.clients[0]];

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import { View } from "react-native";
+import { goHome } from "@/hooks/navigation";
 import { leaveSample } from "@/services/sample";
 import { useSample } from "@/store/sample";
 import { Button } from "../ui/Button";
@@ -8,7 +8,7 @@ import { Text } from "../ui/Text";
 export const useIsSample = (): boolean => useSample((state) => state.repository !== null);
 
 export function exitSample(): void {
-  router.dismissTo("/");
+  goHome();
   void leaveSample();
 }
 

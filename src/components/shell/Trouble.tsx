@@ -1,7 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { type ErrorBoundaryProps, router } from "expo-router";
+import { type ErrorBoundaryProps } from "expo-router";
 import { View } from "react-native";
 import { rootCause } from "@/domain/errors";
+import { goHome } from "@/hooks/navigation";
 import { Button } from "../ui/Button";
 import { TriangleAlertIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
@@ -36,7 +37,7 @@ export function ScreenTrouble({ error, retry }: ErrorBoundaryProps) {
       title="This screen ran into a problem"
       message={`${rootCause(error)}\nYour records are safe, and a running mission goes on.`}
       onRetry={tryAgain}
-      onLeave={() => (router.dismissTo("/"), void tryAgain())}
+      onLeave={() => (goHome(), void tryAgain())}
     />
   );
 }

@@ -121,12 +121,20 @@ export function ClientRanking({ month, efficiency }: { month: Month; efficiency:
             high={Math.max(0, ...values)}
             tone={criterion.tone}
           />
-          <Text variant="small" tone="soft">
+          <View className="flex-row flex-wrap gap-y-2">
             {Object.values<Criterion>(criteria)
               .filter((other) => other !== criterion)
-              .map(({ label, of, text }) => `${label} ${text(of(row.totals))}`.replace(/ /g, "\u00a0"))
-              .join(" · ")}
-          </Text>
+              .map(({ label, of, text }) => (
+                <View key={label} className="w-1/3">
+                  <Text variant="label" maxFontSizeMultiplier={1.1}>
+                    {label}
+                  </Text>
+                  <Text variant="small" maxFontSizeMultiplier={1.1}>
+                    {text(of(row.totals))}
+                  </Text>
+                </View>
+              ))}
+          </View>
         </Pressable>
       ))}
     </TitledCard>

@@ -51,7 +51,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       <Text variant="small" tone="soft" className="max-w-80 text-center">
         {message}
       </Text>
-      {children && <View className="mt-2 flex-row flex-wrap justify-center gap-2">{children}</View>}
+      {children && <View className="mt-2 w-full max-w-80 gap-2">{children}</View>}
     </View>
   );
 }

@@ -1,14 +1,11 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { goBack } from "@/hooks/navigation";
 import { SampleBanner } from "../shell/SampleBanner";
 import { RoundButton } from "./Button";
 import { ChevronLeftIcon } from "./icons";
 import { Text } from "./Text";
-
-/** After a reload or a deep link there is nothing to go back to. */
-export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace("/"));
 
 export interface ScreenProps {
   title: string;
@@ -27,7 +24,7 @@ export function Screen({ title, subtitle, isTab = false, actions, footer, childr
     <View className="flex-1 bg-canvas" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
         <SampleBanner />
-        <View className="min-h-16 flex-row items-center gap-1 px-3.5 py-1">
+        <View className="min-h-16 flex-row items-center gap-1 px-3.5 py-2">
           {!isTab && <RoundButton label="Back" icon={ChevronLeftIcon} onPress={goBack} />}
           <View className="flex-1 px-1">
             <Text

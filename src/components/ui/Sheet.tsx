@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet, TextInput, View } from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet, TextInput, View, type ViewStyle } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { mayLeave } from "@/hooks/useEntryForm";
-import { closeSheet } from "@/store/overlays";
+import { closeSheet, useOverlays } from "@/store/overlays";
 import { RADII } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { RoundButton } from "./Button";
@@ -15,6 +15,8 @@ import { InputContext } from "./TextField";
 
 // The sheet's own input calls a function that react-native-web lacks.
 const SheetInput = Platform.OS === "web" ? TextInput : BottomSheetTextInput;
+// A browser scrolls even a hidden overflow to show a focused field, which would leave the sheet floating.
+const NEVER_SCROLLED = Platform.select({ web: { overflow: "clip" } as unknown as ViewStyle });
 const SLIDE = { duration: 180 };
 
 interface SheetProps {
@@ -30,6 +32,7 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { backdrop } = useTheme().colors;
+  const isUnderQuestion = useOverlays((state) => state.question !== null);
   const close = onRequestClose ?? closeSheet;
 
   useEffect(() => {
@@ -39,7 +42,7 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
   }, [close]);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-label={title} aria-hidden={isUnderQuestion} style={StyleSheet.absoluteFill}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -51,6 +54,7 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={insets.top + 8}
+        containerStyle={NEVER_SCROLLED}
         animationConfigs={SLIDE}
         enablePanDownToClose={!onRequestClose}
         onClose={closeSheet}

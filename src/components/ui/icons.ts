@@ -12,13 +12,13 @@ export { default as ChevronLeftIcon } from "lucide-react-native/icons/chevron-le
 export { default as ChevronRightIcon } from "lucide-react-native/icons/chevron-right";
 export { default as ClockIcon } from "lucide-react-native/icons/clock";
 export { default as CopyIcon } from "lucide-react-native/icons/copy";
-export { default as DeleteIcon } from "lucide-react-native/icons/delete";
 export { default as DownloadIcon } from "lucide-react-native/icons/download";
 export { default as EyeIcon } from "lucide-react-native/icons/eye";
 export { default as EyeOffIcon } from "lucide-react-native/icons/eye-off";
 export { default as FileTextIcon } from "lucide-react-native/icons/file-text";
 export { default as FingerprintPatternIcon } from "lucide-react-native/icons/fingerprint-pattern";
 export { default as FlagIcon } from "lucide-react-native/icons/flag";
+export { default as FunnelIcon } from "lucide-react-native/icons/funnel";
 export { default as GaugeIcon } from "lucide-react-native/icons/gauge";
 export { default as HouseIcon } from "lucide-react-native/icons/house";
 export { default as InfoIcon } from "lucide-react-native/icons/info";

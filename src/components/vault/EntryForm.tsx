@@ -1,6 +1,7 @@
 import { useState } from "react";
 import * as z from "zod/mini";
 import { vaultFields } from "@/domain/vault";
+import { goBack } from "@/hooks/navigation";
 import { showFailure } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
@@ -10,7 +11,6 @@ import { RoundButton } from "../ui/Button";
 import { FormChoice, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
 import { CopyIcon, EyeIcon, EyeOffIcon, TrashIcon } from "../ui/icons";
-import { goBack } from "../ui/Screen";
 import { CATEGORY_OPTIONS, copyWithToast } from "./entryActions";
 
 const schema = z.object(vaultFields);

@@ -62,7 +62,13 @@ export function EntryList() {
         data={searchVault(entries, query)}
         header={
           entries.length > 0 && (
-            <TextField kind="private" label="Search" value={query} onChangeText={setQuery} />
+            <TextField
+              kind="private"
+              label="Search"
+              placeholder="Title, category or note"
+              value={query}
+              onChangeText={setQuery}
+            />
           )
         }
         renderItem={({ item }) => <EntryRow entry={item} />}

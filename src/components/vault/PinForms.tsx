@@ -9,12 +9,12 @@ import { Text } from "../ui/Text";
 
 const pinSchema = z.object({ pin: pinField });
 
-/** A form for the present PIN. `use` must check it. */
-export function usePinForm(use: (pin: string) => Promise<void>, onAccepted: () => void) {
+/** A form for the present PIN. `check` throws if it is wrong. */
+export function usePinForm(check: (pin: string) => Promise<void>, onAccepted: () => void) {
   const form = useEntryForm({
     schema: pinSchema,
     initial: { pin: "" },
-    save: ({ pin }): Promise<void> => use(pin).finally(() => form.resetField("pin")),
+    save: ({ pin }): Promise<void> => check(pin).finally(() => form.resetField("pin")),
     onSaved: onAccepted,
   });
   const field = (
@@ -33,12 +33,12 @@ export function usePinForm(use: (pin: string) => Promise<void>, onAccepted: () =
 
 interface PinSheetProps {
   reason: string;
-  use(pin: string): Promise<void>;
+  check(pin: string): Promise<void>;
   onAccepted?(): void;
 }
 
-export function PinSheet({ reason, use, onAccepted }: PinSheetProps) {
-  const { field, status } = usePinForm(use, () => {
+export function PinSheet({ reason, check, onAccepted }: PinSheetProps) {
+  const { field, status } = usePinForm(check, () => {
     closeSheet();
     onAccepted?.();
   });

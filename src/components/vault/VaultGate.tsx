@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { useNow } from "@/hooks/useNow";
 import { showFailure } from "@/hooks/records";
+import { useNow } from "@/hooks/useNow";
 import { useVaultSetup } from "@/hooks/useVaultSetup";
 import { eraseVault, lockOutMessage, unlockWithBiometrics, unlockWithPin } from "@/services/vault/access";
 import { confirm, openSheet } from "@/store/overlays";

@@ -2,8 +2,8 @@ import type { RecordBatch, WholeMission } from "@/domain/backup/format";
 import { dayAt } from "@/domain/calendar";
 import { RuleError, rootCause } from "@/domain/errors";
 import { missionTotals, workingSpans } from "@/domain/mission";
+import { importedChunk } from "@/domain/route/chunks";
 import { unpackPoints } from "@/domain/route/packing";
-import { trackerAfter } from "@/domain/route/tracker";
 import type { Db } from "../connection";
 import { insertRows } from "../insertRows";
 import {
@@ -54,16 +54,8 @@ async function scrub(db: Db): Promise<void> {
 async function insertRoute(db: Db, { id, route, endAt, startAt, pauses }: WholeMission): Promise<void> {
   if (!route?.length) return;
   if (endAt !== null) return insertRows(db, routes, [{ missionId: id, points: route }]);
-  const points = unpackPoints(route);
-  const tracker = trackerAfter(points, workingSpans({ startAt, endAt: Infinity }, pauses));
-  const chunk = {
-    missionId: id,
-    lastFixAt: points.at(-1)?.t ?? 0,
-    points: route,
-    trackerJson: JSON.stringify(tracker),
-    fixesJson: "[]",
-  };
-  await insertRows(db, routeChunks, [chunk]);
+  const chunk = importedChunk(unpackPoints(route), workingSpans({ startAt, endAt: Infinity }, pauses));
+  await insertRows(db, routeChunks, [{ ...chunk, missionId: id }]);
 }
 
 async function insertMissions(db: Db, whole: readonly WholeMission[]): Promise<void> {

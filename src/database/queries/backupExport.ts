@@ -85,8 +85,8 @@ async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): P
   }));
 }
 
-/** Lends the records to `use`. Nothing else runs on the connection meanwhile, so they are of one moment. */
-export async function readAll(db: Db, use: (records: RecordPages) => Promise<void>): Promise<void> {
+/** Lends the records to `write`. Nothing else runs on the connection meanwhile, so they are of one moment. */
+export async function readAll(db: Db, write: (records: RecordPages) => Promise<void>): Promise<void> {
   const { others } = PAGE_SIZES;
   const pagers: {
     [Name in keyof RecordLists]: (take: (page: RecordLists[Name]) => Promise<void>) => Promise<void>;
@@ -102,5 +102,5 @@ export async function readAll(db: Db, use: (records: RecordPages) => Promise<voi
     transactions: (take) => eachPage(db, transactions, others, take),
   };
   const { lastExportAt, ...settings } = await readSettings(db);
-  await use({ counts: await countRecords(db), settings, each: (list, take) => pagers[list](take) });
+  await write({ counts: await countRecords(db), settings, each: (list, take) => pagers[list](take) });
 }

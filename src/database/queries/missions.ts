@@ -3,13 +3,14 @@ import { dayAt } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
 import { checkReadings, checkTimes, missionTotals, type Span, workingSpans } from "@/domain/mission";
 import { clockBetween } from "@/domain/missionClock";
-import type { Mission, Pause } from "@/domain/records";
+import type { Mission, MissionChoices, Pause } from "@/domain/records";
 import type { Db } from "../connection";
 import { missions, pauses, transactions } from "../schema";
-import { findOpenMission, listPauses, missionReads, requireMission } from "./missionReads";
+import { clientQueries } from "./clients";
+import { findOpenMission, listPauses, missionReads, newestFirst, requireMission } from "./missionReads";
 import { sealRoute } from "./routes";
 import { saveTransaction, type TransactionInput } from "./transactions";
-import { refreshLastOdometer } from "./vehicles";
+import { refreshLastOdometer, vehicleQueries } from "./vehicles";
 
 type Parties = "id" | "clientId" | "vehicleId";
 
@@ -27,6 +28,26 @@ export interface MissionEnd extends Pick<Mission, "id" | "endOdometer" | "endLab
 
 export type FinishedMission = Span &
   Pick<Mission, Parties | "startOdometer" | "endOdometer" | "startLabel" | "endLabel" | "notes">;
+
+/** What a mission form offers, with the last mission's client and vehicle preselected. */
+async function choices(db: Db): Promise<MissionChoices> {
+  const clients = await clientQueries.reads.list(db);
+  const vehicles = (await vehicleQueries.reads.list(db)).filter(({ archived }) => !archived);
+  const last = await db
+    .select({ clientId: missions.clientId, vehicleId: missions.vehicleId })
+    .from(missions)
+    .orderBy(...newestFirst)
+    .limit(1)
+    .get();
+  const preselect = (records: readonly { id: string }[], lastId?: string) =>
+    (records.find(({ id }) => id === lastId) ?? records[0])?.id ?? "";
+  return {
+    clients,
+    vehicles,
+    clientId: preselect(clients, last?.clientId),
+    vehicleId: preselect(vehicles, last?.vehicleId),
+  };
+}
 
 /** `now`, but never before what the mission has already recorded: the phone's clock can be set back. */
 function notBefore(now: number, mission: Mission, known: readonly Pause[]): number {
@@ -145,6 +166,6 @@ async function remove(db: Db, id: string, money: "delete" | "unlink"): Promise<v
 }
 
 export const missionQueries = {
-  reads: missionReads,
+  reads: { ...missionReads, choices },
   writes: { start, pause, resume, end, saveFinished, remove },
 };

@@ -1,13 +1,30 @@
-import { eq } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 import { sameName } from "@/domain/fields";
 import type { MoneyKind, Source } from "@/domain/records";
+import { choicesOf, type SourceChoices } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
-import { sources } from "../schema";
+import { sources, transactions } from "../schema";
 import { alphabetically, checkNameIsFree } from "./names";
 
 /** Archived sources are included, last. */
 function list(db: Db): Promise<Source[]> {
   return db.select().from(sources).orderBy(sources.archived, alphabetically(sources.name));
+}
+
+/** What a money form offers, with the source that was used last preselected. */
+async function choices(db: Db): Promise<SourceChoices> {
+  const all = await list(db);
+  async function ofKind(kind: MoneyKind) {
+    const last = await db
+      .select({ sourceId: transactions.sourceId })
+      .from(transactions)
+      .where(eq(transactions.kind, kind))
+      .orderBy(desc(transactions.createdAt))
+      .limit(1)
+      .get();
+    return choicesOf(kind, all, last?.sourceId);
+  }
+  return { income: await ofKind("income"), expense: await ofKind("expense") };
 }
 
 const listOfKind = (db: Db, kind: MoneyKind) => db.select().from(sources).where(eq(sources.kind, kind));
@@ -35,4 +52,4 @@ export async function findOrCreateSource(
   return known?.id ?? candidate.id;
 }
 
-export const sourceQueries = { reads: { list }, writes: { save, setArchived } };
+export const sourceQueries = { reads: { list, choices }, writes: { save, setArchived } };

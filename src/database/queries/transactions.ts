@@ -57,17 +57,6 @@ async function get(db: Db, id: string): Promise<NamedTransaction | null> {
   return (await selectNamedTransactions(db).where(eq(transactions.id, id)).get()) ?? null;
 }
 
-async function lastSourceId(db: Db, kind: MoneyKind): Promise<string | null> {
-  const last = await db
-    .select({ sourceId: transactions.sourceId })
-    .from(transactions)
-    .where(eq(transactions.kind, kind))
-    .orderBy(desc(transactions.createdAt))
-    .limit(1)
-    .get();
-  return last?.sourceId ?? null;
-}
-
 export async function saveTransaction(db: Db, input: TransactionInput): Promise<void> {
   const { sourceName, newSourceId, ...values } = input;
   const sourceId = await findOrCreateSource(db, { id: newSourceId, kind: input.kind, name: sourceName });
@@ -91,6 +80,6 @@ async function restore(db: Db, transaction: Transaction): Promise<void> {
 }
 
 export const transactionQueries = {
-  reads: { month, get, lastSourceId },
+  reads: { month, get },
   writes: { save: saveTransaction, remove, restore },
 };

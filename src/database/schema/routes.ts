@@ -10,10 +10,7 @@ export const routes = sqliteTable("routes", {
   points: bytes().notNull(),
 });
 
-/**
- * The open mission's route, a minute or two a row. Each row keeps its fixes and the tracker's state after
- * them, so a late fix replays only the rows from its own time on.
- */
+/** The open mission's route; see domain/route/chunks.ts. */
 export const routeChunks = sqliteTable(
   "route_chunks",
   {

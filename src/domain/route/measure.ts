@@ -26,13 +26,7 @@ export function count(meter: Meter, point: RoutePoint): number {
 
 /** The points of each unpaused stretch. Points outside them stay stored, but count for nothing. */
 export function pointsBySpan(points: readonly RoutePoint[], spans: readonly Span[]): RoutePoint[][] {
-  let next = 0;
-  return spans.map(({ startAt, endAt }) => {
-    while ((points[next]?.t ?? Infinity) < startAt) next++;
-    const first = next;
-    while ((points[next]?.t ?? Infinity) <= endAt) next++;
-    return points.slice(first, next);
-  });
+  return spans.map(({ startAt, endAt }) => points.filter(({ t }) => t >= startAt && t <= endAt));
 }
 
 export interface RouteMeasure {

@@ -10,30 +10,30 @@ const LEAVING_M = 50;
 const TURN_M = 3;
 
 export interface Sampling {
-  stored: RoutePoint | null;
+  /** The latest point. It is handed over with the next one, since a turn just after it may take its place. */
+  held: RoutePoint | null;
+  isMoving: boolean;
   /** The fixes since that point. */
   passed: Fix[];
 }
 
-export const newSampling = (): Sampling => ({ stored: null, passed: [] });
+export const newSampling = (): Sampling => ({ held: null, isMoving: false, passed: [] });
 
 /** The slower and the less exact a fix, the farther it must be before it counts as movement. */
-function movementNeededM(stored: RoutePoint, fix: Fix): number {
+function movementNeededM(held: RoutePoint, fix: Fix): number {
   if (isDriving(fix)) return Math.max(EVERY_M, 1.5 * fix.accuracyM);
-  return Math.max(
-    fix.speedMps === null ? EVERY_M : LEAVING_M,
-    2.5 * Math.max(stored.accuracyM, fix.accuracyM),
-  );
+  return Math.max(fix.speedMps === null ? EVERY_M : LEAVING_M, 2.5 * Math.max(held.accuracyM, fix.accuracyM));
 }
 
 /** The passed fix at which the road bent most, where a straight line would cut a corner or a dead end. */
-function turnBefore(stored: RoutePoint, passed: readonly Fix[], fix: Fix): Fix | undefined {
+function turnBefore({ passed, isMoving }: Sampling, held: RoutePoint, fix: Fix): Fix | undefined {
   let turn: Fix | undefined;
   let widestM = 0;
   for (const candidate of passed) {
-    const offsetM = offsetFromStretchM(candidate, stored, fix);
-    const noiseM = isDriving(candidate) ? Math.max(TURN_M, candidate.accuracyM / 2) : 2 * candidate.accuracyM;
-    if (offsetM > Math.max(noiseM, widestM) && haversineM(stored, candidate) >= MIN_STEP_M) {
+    const offsetM = offsetFromStretchM(candidate, held, fix);
+    const isOnTheRoad = isDriving(candidate) || (isMoving && !candidate.speedMps);
+    const noiseM = isOnTheRoad ? Math.max(TURN_M, candidate.accuracyM / 2) : 2 * candidate.accuracyM;
+    if (offsetM > Math.max(noiseM, widestM)) {
       turn = candidate;
       widestM = offsetM;
     }
@@ -41,39 +41,52 @@ function turnBefore(stored: RoutePoint, passed: readonly Fix[], fix: Fix): Fix |
   return turn;
 }
 
-function store(state: Sampling, t: number, { lat, lng, accuracyM }: RoutePoint): RoutePoint {
-  state.stored = { t, lat, lng, accuracyM };
-  state.passed = state.passed.filter((fix) => fix.t > t);
-  return state.stored;
+/** Holds a new point, and returns the one that it releases. */
+function hold(state: Sampling, { t, lat, lng, accuracyM }: RoutePoint, isMoving: boolean): RoutePoint[] {
+  const released = state.held ? [state.held] : [];
+  Object.assign(state, {
+    held: { t, lat, lng, accuracyM },
+    isMoving,
+    passed: state.passed.filter((fix) => fix.t > t),
+  });
+  return released;
 }
 
-function storeMovement(state: Sampling, stored: RoutePoint, fix: Fix): RoutePoint[] {
-  const turn = turnBefore(stored, state.passed, fix);
-  if (!turn) return [store(state, fix.t, fix)];
-  const corner = store(state, turn.t, turn);
-  return haversineM(corner, fix) >= MIN_STEP_M ? [corner, store(state, fix.t, fix)] : [corner];
+function moveTo(state: Sampling, held: RoutePoint, fix: Fix): RoutePoint[] {
+  const turn = turnBefore(state, held, fix);
+  const isTooNear = turn !== undefined && haversineM(held, turn) < MIN_STEP_M;
+  if (!turn || (isTooNear && !state.isMoving)) return hold(state, fix, true);
+  // A step under 10 m would not count, so the turn replaces the point before it.
+  if (isTooNear) state.held = null;
+  const released = hold(state, turn, true);
+  return haversineM(turn, fix) >= MIN_STEP_M ? [...released, ...hold(state, fix, true)] : released;
 }
 
-/** Stores a point at the latest fix's time. While standing it repeats the held position, so drift adds nothing. */
-export function finishSampling(state: Sampling): RoutePoint[] {
-  const { stored, passed } = state;
+/** Makes a point at the latest fix's time. While standing it repeats the held position, so drift adds nothing. */
+function catchUp(state: Sampling): RoutePoint[] {
+  const { held, passed } = state;
   const latest = passed.at(-1);
-  if (!stored || !latest) return [];
+  if (!held || !latest) return [];
   const hasDriven =
-    passed.some(isDriving) && haversineM(stored, latest) >= Math.max(MIN_STEP_M, latest.accuracyM);
-  return hasDriven ? storeMovement(state, stored, latest) : [store(state, latest.t, stored)];
+    passed.some(isDriving) && haversineM(held, latest) >= Math.max(MIN_STEP_M, latest.accuracyM);
+  return hasDriven ? moveTo(state, held, latest) : hold(state, { ...held, t: latest.t }, false);
 }
 
-/** Takes the next trusted fix, and returns the points to store. */
+/** The last points, for when no more fixes will come. */
+export function finishSampling(state: Sampling): RoutePoint[] {
+  const released = catchUp(state);
+  return state.held ? [...released, state.held] : released;
+}
+
+/** Takes the next trusted fix, and returns the points that are now final. */
 export function sample(state: Sampling, fix: Fix): RoutePoint[] {
   const previous = state.passed.at(-1);
   // The last fix before a silence is kept, so that a gap begins where the signal was lost.
-  const points = previous && fix.t - previous.t > EVERY_MS ? finishSampling(state) : [];
-  const { stored } = state;
-  if (!stored) return [store(state, fix.t, fix)];
+  const points = previous && fix.t - previous.t > EVERY_MS ? catchUp(state) : [];
+  const { held } = state;
+  if (!held) return hold(state, fix, false);
   state.passed.push(fix);
-  if (haversineM(stored, fix) >= movementNeededM(stored, fix))
-    points.push(...storeMovement(state, stored, fix));
-  else if (fix.t - stored.t >= EVERY_MS) points.push(...finishSampling(state));
+  if (haversineM(held, fix) >= movementNeededM(held, fix)) points.push(...moveTo(state, held, fix));
+  else if (fix.t - held.t >= EVERY_MS) points.push(...catchUp(state));
   return points;
 }

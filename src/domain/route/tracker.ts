@@ -37,7 +37,7 @@ export function trackerAfter(points: readonly RoutePoint[], spans: readonly Span
   pointsBySpan(points, spans).forEach((leg, index) => {
     tracker.spanStartAt = spans[index]?.startAt ?? null;
     tracker.meter.counted = null;
-    tracker.sampling.stored = counted(tracker, leg).at(-1) ?? null;
+    counted(tracker, leg);
   });
   return tracker;
 }

@@ -74,6 +74,14 @@ function runContinuedBy(state: Vetting, fix: Fix): Run | undefined {
   return undefined;
 }
 
+/** A parked run can last minutes, so it keeps one fix in every few seconds, and its latest. */
+function extend(run: Run, fix: Fix): void {
+  const slotOf = ({ t }: Fix) => Math.floor((t - run[0].t) / STANDING_SAMPLE_MS);
+  const [beforeLast, last] = [run.at(-2), lastOf(run)];
+  if (beforeLast && !isDriving(last) && slotOf(last) === slotOf(beforeLast)) run.pop();
+  run.push(fix);
+}
+
 /** Takes the next fix in time, and returns the fixes that can now be trusted. */
 export function vet(state: Vetting, fix: Fix): Fix[] {
   const latest = state.doubted.at(-1);
@@ -86,10 +94,10 @@ export function vet(state: Vetting, fix: Fix): Fix[] {
     state.trusted = fix;
     return [fix];
   }
-  // With fixes far apart in time, every step is a jump.
-  if (!run && isReachableFromLatest && haversineM(lastOf(latest), fix) < TOP_SPEED_MPS * 30) {
-    const comesBack = state.trusted && haversineM(state.trusted, fix) < haversineM(lastOf(latest), fix);
-    if (!comesBack) run = latest;
+  // With fixes far apart in time, every step is a jump; a second one onward bears out the first.
+  if (!run && isReachableFromLatest && latest.length === 1) {
+    const before = state.doubted.at(-2)?.at(-1) ?? state.trusted;
+    if (before && haversineM(before, fix) >= haversineM(latest[0], fix)) run = latest;
   }
 
   if (!run) {
@@ -100,9 +108,7 @@ export function vet(state: Vetting, fix: Fix): Fix[] {
     state.doubted.splice(1, 1);
     return [];
   }
-  const beforeLast = run.at(-2);
-  if (beforeLast && !isDriving(lastOf(run)) && fix.t - beforeLast.t < STANDING_SAMPLE_MS) run.pop();
-  run.push(fix);
+  extend(run, fix);
   return isProven(run, state.trusted) ? settle(state, run) : [];
 }
 

@@ -6,7 +6,7 @@ import { type RoutePoint, toStoredDegrees } from "../route/fix";
 const DEPOT = { lat: 41.905, lng: -87.72 };
 const DEGREES_PER_METRE = { lat: 1 / 111_195, lng: 1 / 82_750 };
 const BLOCK_M = 200;
-const CITY_BLOCKS = 28;
+const ROUND_BLOCKS = 30;
 const TURNS_PER_LEG = 6;
 
 export type Random = () => number;
@@ -27,10 +27,8 @@ const coordinatesOf = (east: number, north: number): Coordinates => ({
   lng: toStoredDegrees(DEPOT.lng + east * DEGREES_PER_METRE.lng),
 });
 
-/** The corners on the way to a new address, reached within that time. */
-function leg(from: Waypoint, drivingMs: number, random: Random): Waypoint[] {
-  const address = () => Math.round((random() - 0.6) * CITY_BLOCKS * 2) * BLOCK_M;
-  const to = { east: address(), north: address() };
+/** The corners on the way to an address, reached within that time. */
+function leg(from: Waypoint, to: Omit<Waypoint, "t">, drivingMs: number, random: Random): Waypoint[] {
   const corners = [from];
   for (let turn = 0, at = from; turn < TURNS_PER_LEG; turn++) {
     const axis = turn % 2 ? "north" : "east";
@@ -80,6 +78,15 @@ export function makeDrive(
 ): Drive {
   const totalMs = spans.reduce((sum, span) => sum + span.endAt - span.startAt, 0);
   const drive: Drive = { points: [], stops: [] };
+  // The addresses lie roughly on a loop that leaves the depot and heads back towards it.
+  const heading = random() * 2 * Math.PI;
+  function nextAddress() {
+    const angle = heading + (2 * Math.PI * (drive.stops.length + 1)) / (stopCount + 2);
+    const reach = ROUND_BLOCKS * (0.5 + random());
+    const blocks = (side: (angle: number) => number) =>
+      Math.round(reach * side(angle) - ROUND_BLOCKS * side(heading));
+    return { east: blocks(Math.cos) * BLOCK_M, north: blocks(Math.sin) * BLOCK_M };
+  }
   let at = { t: 0, east: 0, north: 0 };
   for (const span of spans) {
     const share = (span.endAt - span.startAt) / totalMs;
@@ -88,7 +95,7 @@ export function makeDrive(
     at = { ...at, t: span.startAt };
     const waypoints = [at];
     for (let index = 1; index <= legs; index++) {
-      waypoints.push(...leg(at, legMs * 0.8, random));
+      waypoints.push(...leg(at, nextAddress(), legMs * 0.8, random));
       const arrival = waypoints.at(-1) ?? at;
       drive.stops.push({ ...coordinatesOf(arrival.east, arrival.north), arrivedAt: Math.round(arrival.t) });
       at = { ...arrival, t: span.startAt + index * legMs };

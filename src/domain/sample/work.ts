@@ -1,7 +1,7 @@
 // A believable courier's records from a seed, for the sample and the benchmarks. Every name is made up.
 import { randomLcg } from "d3-random";
 import type { RecordBatch, RecordLists, WholeMission } from "../backup/format";
-import { type Day, HOUR_MS, MINUTE_MS, noonOf, shiftDay } from "../calendar";
+import { type Day, dayAt, HOUR_MS, MINUTE_MS, noonOf, shiftDay } from "../calendar";
 import { workedMs, workingSpans } from "../mission";
 import { clockBetween } from "../missionClock";
 import type { MoneyKind } from "../records";
@@ -14,7 +14,8 @@ export interface WorkOptions {
   seed: number;
   missionCount: number;
   pointsPerMission: number;
-  lastDay: Day;
+  /** No mission ends after it. */
+  now: number;
 }
 
 const WORKING_DAY_SHARE = 300 / 365;
@@ -40,6 +41,9 @@ function idMaker(random: Random): () => string {
   return () => (hex() + hex() + hex() + hex()).replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 }
 
+/** Today, once enough of it has passed to hold a mission. */
+export const lastWorkDay = (now: number): Day => dayAt(now - 9 * HOUR_MS);
+
 function workingDays(count: number, lastDay: Day, random: Random): Day[] {
   const days: Day[] = [];
   for (let day = lastDay; days.length < count; day = shiftDay(day, -1)) {
@@ -48,7 +52,7 @@ function workingDays(count: number, lastDay: Day, random: Random): Day[] {
   return days.reverse();
 }
 
-function createCourier({ seed, pointsPerMission }: WorkOptions, firstDay: Day) {
+function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: Day) {
   const random = randomLcg(seed);
   const newId = idMaker(random);
   const pick = <Item>(items: readonly Item[]) => items[Math.floor(random() * items.length)] as Item;
@@ -62,9 +66,11 @@ function createCourier({ seed, pointsPerMission }: WorkOptions, firstDay: Day) {
   let odometer = 41_200;
 
   function drive(day: Day, client: (typeof clients)[number]): WholeMission {
-    const startAt =
+    const lengthMs = Math.round(around(340)) * MINUTE_MS;
+    const usualStartAt =
       noonOf(day).getTime() + Math.round((client.startHour - 12) * 60 + random() * 90) * MINUTE_MS;
-    const endAt = startAt + Math.round(around(340)) * MINUTE_MS;
+    const startAt = Math.min(usualStartAt, now - lengthMs);
+    const endAt = startAt + lengthMs;
     const pauses =
       random() < 0.6
         ? [{ startAt: startAt + 150 * MINUTE_MS, endAt: startAt + Math.round(around(25) + 150) * MINUTE_MS }]
@@ -151,8 +157,9 @@ function createCourier({ seed, pointsPerMission }: WorkOptions, firstDay: Day) {
 
 /** Yields a few weeks at a time, so that any length of history fits in memory. */
 export function* generateWork(options: WorkOptions): Generator<RecordBatch> {
-  const days = workingDays(options.missionCount, options.lastDay, randomLcg(options.seed));
-  const courier = createCourier(options, days[0] ?? options.lastDay);
+  const lastDay = lastWorkDay(options.now);
+  const days = workingDays(options.missionCount, lastDay, randomLcg(options.seed));
+  const courier = createCourier(options, days[0] ?? lastDay);
   yield courier.setup;
   for (let first = 0; first < days.length; first += MISSIONS_PER_BATCH) {
     const batch = { missions: [], transactions: [] };

@@ -1,7 +1,7 @@
 // Timers sleep while the app is in the background, so the deadline is stored and checked on every return.
+import { isInForeground } from "@/device/appState";
 import { writeClipboard } from "@/device/clipboard";
 import { readFlag, removeFlag, writeFlag } from "@/device/flags";
-import { isInForeground } from "@/device/appState";
 
 export const CLEAR_AFTER_MS = 30_000;
 

@@ -1,14 +1,18 @@
-import { sameName } from "@/domain/fields";
-import { SUGGESTED_SOURCES } from "@/domain/money";
-import type { MoneyKind, Source } from "@/domain/records";
-import { useRead } from "./records";
+import { sameName } from "./fields";
+import type { MoneyKind, Source } from "./records";
+
+/** Offered until the driver has sources of their own; each is stored when first used. */
+const SUGGESTED_SOURCES = {
+  income: ["Deliveries", "Tips", "Bonus"],
+  expense: ["Fuel", "Parking", "Tolls", "Maintenance"],
+};
 
 /** Once a driver has this many sources of a kind, the suggestions would only be in the way. */
 const ENOUGH_SOURCES = 4;
 
 export type SourceChoices = Record<MoneyKind, { names: string[]; preselected: string }>;
 
-function choicesOf(kind: MoneyKind, sources: readonly Source[], lastId: string | null) {
+export function choicesOf(kind: MoneyKind, sources: readonly Source[], lastId: string | undefined) {
   const known = sources.filter((source) => source.kind === kind);
   const inUse = known.filter((source) => !source.archived);
   const suggested = SUGGESTED_SOURCES[kind].filter(
@@ -19,14 +23,4 @@ function choicesOf(kind: MoneyKind, sources: readonly Source[], lastId: string |
     ...suggested.slice(0, Math.max(0, ENOUGH_SOURCES - inUse.length)),
   ];
   return { names, preselected: inUse.find(({ id }) => id === lastId)?.name ?? names[0] ?? "" };
-}
-
-export function useSourceChoices(): SourceChoices | undefined {
-  return useRead(["sourceChoices"], async ({ sources, transactions }) => {
-    const all = await sources.list();
-    return {
-      income: choicesOf("income", all, await transactions.lastSourceId("income")),
-      expense: choicesOf("expense", all, await transactions.lastSourceId("expense")),
-    };
-  });
 }

@@ -1,0 +1,126 @@
+// Visits every screen, checks it with axe and leaves its picture in test-results/screens.
+const { AxeBuilder } = require("@axe-core/playwright");
+const { expect, test } = require("./driver");
+
+const LOOKS = [
+  { colorScheme: "dark", viewport: { width: 320, height: 640 } },
+  { colorScheme: "light", viewport: { width: 430, height: 900 } },
+  ...(process.env.ALL_LOOKS
+    ? [
+        { colorScheme: "light", viewport: { width: 320, height: 640 } },
+        { colorScheme: "dark", viewport: { width: 430, height: 900 } },
+      ]
+    : []),
+];
+
+for (const look of LOOKS) {
+  const lookName = `${look.colorScheme}-${look.viewport.width}`;
+
+  async function inspect(page, name) {
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: `test-results/screens/${lookName}/${name}.png` });
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+    expect.soft(serious.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
+  }
+
+  test.describe(lookName, () => {
+    test.use(look);
+
+    test("the screens of a first day", async ({ page, driver }) => {
+      await driver.sees("Add a vehicle and client to start");
+      await inspect(page, "fresh");
+      await driver.tap("Add vehicle");
+      await inspect(page, "vehicle-sheet");
+      await driver.tap("Close");
+      await driver.setUp();
+      await driver.allowLocation();
+      await driver.tap("Start Mission");
+      await inspect(page, "start");
+      await driver.startAt("1000");
+      await driver.drive(5, "east");
+      await driver.addStop();
+      await driver.drive(4, "north");
+      await driver.tap("Add Income");
+      await driver.type("Amount", "86.50");
+      await inspect(page, "income-sheet");
+      await driver.save("Save income");
+      await driver.tap("Add Stop");
+      await inspect(page, "stop-sheet");
+      await driver.save("Save stop");
+      await driver.tap("Mark Stop 1 done");
+      await inspect(page, "active-list");
+      await page.getByRole("timer").last().scrollIntoViewIfNeeded();
+      await inspect(page, "active");
+      await driver.tap("Back");
+      await inspect(page, "home-running");
+      await driver.tap("End Mission");
+      await driver.type("End odometer", "4000");
+      await inspect(page, "end");
+      await driver.tap("Save mission");
+      await inspect(page, "question");
+      await driver.tap("Yes, it's right");
+      await driver.tap("Vault");
+      await driver.setPin("4821");
+      await driver.addSecret("Mill Road depot", "#4471");
+      await inspect(page, "vault");
+      await driver.tap(/^Mill Road depot/);
+      await inspect(page, "vault-entry");
+      await driver.tap("Back");
+      await driver.tap("Lock the vault");
+      await inspect(page, "vault-locked");
+      await driver.tap("Back");
+      await driver.tap("Settings");
+      await inspect(page, "settings");
+      await driver.tap(/^Mileage log/);
+      await inspect(page, "mileage-log");
+      await driver.tap("Close");
+      await driver.tap(/^Export and import/);
+      await inspect(page, "backup");
+    });
+
+    test("the screens of the sample", async ({ page, driver }) => {
+      await driver.tap("Look around with sample data");
+      await driver.sees("Recent missions");
+      await inspect(page, "home");
+      await driver.tab("History");
+      await inspect(page, "history");
+      await driver.tap(/Parcel Loop/);
+      await driver.field("Replay position").fill("0.4");
+      await inspect(page, "mission");
+      await driver.text("Activity").evaluate((title) => title.scrollIntoView({ block: "center" }));
+      await inspect(page, "mission-list");
+      await driver.tap("Edit mission");
+      await inspect(page, "mission-edit");
+      await driver.tap("Back");
+      await driver.tap("Back");
+      await driver.tab("Money");
+      await driver.tap("Previous month");
+      await inspect(page, "money");
+      await driver.tap("Add transaction");
+      await inspect(page, "transaction");
+      await driver.tap("Back");
+      await driver.tab("Stats");
+      await inspect(page, "stats");
+      await driver.choose("12 months");
+      await page.getByRole("img", { name: /^Net per hour by day/ }).click();
+      const charts = {
+        daily: "Daily net",
+        rates: /^What does an hour/,
+        year: "Am I getting better?",
+        hours: "When should I work?",
+        clients: "Who is worth it?",
+        time: "Where does my time go?",
+        sources: "Income by source",
+      };
+      for (const [name, title] of Object.entries(charts)) {
+        await driver.text(title).evaluate((heading) => heading.parentElement.parentElement.scrollIntoView());
+        await inspect(page, `stats-${name}`);
+      }
+      await driver.tap("See the records");
+      await inspect(page, "records");
+      await driver.tap("Exit sample");
+      await driver.sees("Add a vehicle and client to start");
+    });
+  });
+}

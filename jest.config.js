@@ -1,0 +1,40 @@
+const ES_MODULES =
+  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|lucide-react-native|pbf|d3-|internmap";
+
+const shared = {
+  runtime: "<rootDir>/test/support/runtime.js",
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULES}))`,
+    "/node_modules/@react-native/babel-preset/",
+    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+  ],
+  transform: { "\\.mjs$": "babel-jest" },
+  modulePathIgnorePatterns: ["<rootDir>/dist"],
+  moduleNameMapper: {
+    "\\.css$": "<rootDir>/test/support/empty.js",
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+  },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/test/{screens,device}/**/*.test.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.js"],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "rules",
+      transform: { "\\.m?[jt]s$": "babel-jest" },
+      testMatch: ["<rootDir>/test/{domain,database}/**/*.test.js"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

@@ -1,0 +1,218 @@
+import * as fc from "fast-check";
+import Papa from "papaparse";
+import { monthRange } from "@/domain/calendar";
+import { mileageLogCsv } from "@/domain/mileageLog";
+import { generateWork } from "@/domain/sample/work";
+import { importRecords } from "@/services/backup/transfer";
+import { exportText, importText } from "../support/backupFile";
+import { doRandomWork } from "../support/randomWork";
+import {
+  addClient,
+  addMission,
+  at,
+  driveNorth,
+  dump,
+  HOUR,
+  openTestRepository,
+  setUp,
+  startOf,
+  stopOf,
+} from "../support/records";
+
+/** An open mission's route is compared by its points, since its fixes are not exported. */
+async function everything(repository) {
+  const open = await repository.missions.open();
+  const { lastExportAt, ...settings } = await repository.settings.get();
+  return {
+    settings,
+    ...(await dump(repository, { without: ["route_chunks", "settings"] })),
+    soFar: open && (await repository.routes.points(open.id)),
+  };
+}
+
+test("export, wipe and import restore every record and every point exactly", async () => {
+  const property = fc.asyncProperty(fc.nat(), async (seed) => {
+    const repository = await openTestRepository();
+    await doRandomWork(repository, { seed, steps: 200, startAt: at("2026-03-05 08:00") });
+    const [before, file] = [await everything(repository), await exportText(repository)];
+    await repository.backup.removeAll();
+    expect(Object.values(await dump(repository)).flat()).toEqual([]);
+    await importText(repository, file);
+    expect(await everything(repository)).toEqual(before);
+  });
+  await fc.assert(property, { seed: 5, numRuns: 20, endOnFailure: true });
+});
+
+test("a running mission goes on recording after an import, and a repeated fix takes nothing away", async () => {
+  const repository = await setUp(await openTestRepository());
+  const startAt = at("2026-03-05 08:00");
+  await repository.missions.start(startOf({ startAt }));
+  await repository.routes.record(driveNorth(startAt, 200), startAt + HOUR);
+  await importText(repository, await exportText(repository));
+  expect((await repository.routes.record(driveNorth(startAt, 400), startAt + HOUR)).distanceM).toBeCloseTo(
+    6000,
+    -1,
+  );
+  expect(await repository.routes.points("mission")).toHaveLength(201);
+});
+
+describe("importing into a phone that has records", () => {
+  let file, wanted, repository, before;
+
+  beforeAll(async () => {
+    const source = await openTestRepository();
+    const work = generateWork({
+      seed: 7,
+      missionCount: 60,
+      pointsPerMission: 800,
+      now: at("2026-03-20 20:00"),
+    });
+    await source.backup.replaceAll({
+      fill: async (insert) => {
+        for (const batch of work) await insert(batch);
+      },
+    });
+    [file, wanted] = [await exportText(source), await everything(source)];
+  });
+
+  beforeEach(async () => {
+    repository = await setUp(await openTestRepository());
+    await addMission(repository, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
+    before = await dump(repository);
+  });
+
+  const reversed = (value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  function edited(change) {
+    const backup = JSON.parse(file);
+    change(backup);
+    return JSON.stringify(backup);
+  }
+
+  test.each([
+    ["indentation and CRLF", () => JSON.stringify(JSON.parse(file), null, "\t").replaceAll("\n", "\r\n")],
+    ["a byte-order mark", () => `\ufeff${file}`],
+    ["another key order", () => JSON.stringify(JSON.parse(file), (_, value) => reversed(value))],
+    ["escaped slashes", () => file.replaceAll("/", "\\/")],
+    [
+      "fields that this version doesn't know",
+      () => edited((backup) => Object.assign(backup.settings, { pinHash: null, biometricOn: true })),
+    ],
+  ])("a backup saved again with %s gives the same records", async (_, resave) => {
+    await importText(repository, resave());
+    expect(await everything(repository)).toEqual(wanted);
+  });
+
+  const spoilMission = (change) => () => edited((backup) => void Object.assign(backup.missions[10], change));
+  const spoilMoney = (change) => () => edited((backup) => void Object.assign(backup.transactions[2], change));
+  const RUNNING = { status: "active", endAt: null, endOdometer: null, movingMs: 0, standingMs: 0 };
+
+  test.each([
+    [
+      "mission no. 11 is not valid. “startOdometer” must be a number",
+      spoilMission({ startOdometer: "many" }),
+    ],
+    ["mission no. 11 is not valid. End reading is below start.", spoilMission({ endOdometer: 1 })],
+    [
+      "mission no. 11 is not valid. It ends before it starts.",
+      spoilMission({ endAt: "2001-01-01T00:00:00Z" }),
+    ],
+    ["“startAt” must be a time", spoilMission({ startAt: "2026-02-30T10:00:00Z" })],
+    ["“stops.0.id” must be text", spoilMission({ stops: [{}] })],
+    ["Its route is damaged", spoilMission({ route: "CgQBAgM=" })],
+    ["Its route is damaged", spoilMission({ route: "not base64!!" })],
+    ["Its last pause is open", spoilMission({ pauses: [{ startAt: "2026-02-01T10:00:00Z", endAt: null }] })],
+    ["mission no. 11 names a vehicle that is not in the file", spoilMission({ vehicleId: "gone" })],
+    ["transaction no. 3 names a mission that is not in the file", spoilMoney({ missionId: "gone" })],
+    [
+      "transaction no. 3 names a source that is not in the file, or is of the other type",
+      spoilMoney({ kind: "income" }),
+    ],
+    ["“amountCents” must be a number from 1 to 100000000", spoilMoney({ amountCents: 0 })],
+    ["“amountCents” must be a whole number", spoilMoney({ amountCents: 19.99 })],
+    ["The date must be a day", spoilMoney({ date: "2026-02-30" })],
+    [
+      "more than one running mission",
+      () =>
+        edited(({ missions }) => missions.slice(0, 2).forEach((mission) => Object.assign(mission, RUNNING))),
+    ],
+    [
+      "Two clients in the backup have the same id",
+      () => edited(({ clients }) => (clients[1].id = clients[0].id)),
+    ],
+    [
+      "gives 60 for missions, but it holds 61",
+      () =>
+        edited(({ missions }) => missions.push({ ...missions[0], id: "x", stops: [], activityNotes: [] })),
+    ],
+    ["no list of transactions", () => edited((backup) => (backup.transactions = 5))],
+    ["no “settings”", () => edited((backup) => delete backup.settings)],
+    ["is version 999", () => edited((backup) => (backup.version = 999))],
+    ["is version 999", () => '{"missions": [1], "version": 999, "format": "courier-mileage-tracker"}'],
+    ["cut short", () => file.slice(0, -40_000)],
+    ["cut short", () => file.trim().slice(0, -1)],
+    ["not a Courier Mileage backup", () => '{"version": 1, "name": "another app"}'],
+    ["not a backup, or is damaged", () => "Date,Miles\n"],
+    ["not a backup, or is damaged", () => file + file],
+    ["empty", () => ""],
+    ["nested more than 8 levels", () => `{"a":${"[".repeat(1e6)}`],
+    ["larger than 16 MB", () => `{"a":"${"x".repeat(20e6)}"}`],
+  ])("is refused, with every record unchanged: %s", async (cause, spoilt) => {
+    await expect(importText(repository, spoilt())).rejects.toMatchObject({
+      name: "RuleError",
+      message: expect.stringContaining(cause),
+    });
+    expect(await dump(repository)).toEqual(before);
+  });
+
+  test("a file past the size limit is refused before any of it is read", async () => {
+    const read = jest.fn();
+    await expect(importRecords(repository, { size: 2 ** 31, read })).rejects.toThrow("larger than 1 GB");
+    expect(read).not.toHaveBeenCalled();
+  });
+});
+
+test("the mileage log holds what a tax office asks for, and text stays text", async () => {
+  const repository = await setUp(await openTestRepository());
+  const names = ["=SUM(A1)", "<b>O'Neil</b>", "李 🚚", " @cmd", "-1+1\n=2"];
+  for (const [index, name] of names.entries()) {
+    await addClient(repository, name);
+    const day = `2026-03-1${index}`;
+    const byGps = index === 1 && {
+      endOdometer: null,
+      fixes: driveNorth(at(`${day} 09:00`), 200),
+      startLabel: null,
+      startLat: 41.9,
+      startLng: -87.7,
+    };
+    await addMission(repository, {
+      id: name,
+      clientId: name,
+      from: `${day} 09:00`,
+      to: `${day} 11:30`,
+      notes: name,
+      ...byGps,
+    });
+  }
+  await repository.activity.saveStop(stopOf({ missionId: names[0], label: "12 Mill Rd", status: "failed" }));
+
+  const csv = mileageLogCsv(await repository.missions.logbook(monthRange("2026-03")), "km");
+  const { data } = Papa.parse(csv, { header: true });
+  expect(csv[0]).toBe("\ufeff");
+  expect(data.map((row) => row.Client)).toEqual([
+    "'=SUM(A1)",
+    "<b>O'Neil</b>",
+    "李 🚚",
+    "' @cmd",
+    "'-1+1\n=2",
+  ]);
+  expect(Object.values(data[0]).join("|")).toBe(
+    "2026-03-10|09:00|2026-03-10|11:30|150|Van|'=SUM(A1)|Depot||1|12 Mill Rd (failed)|1000|1042|mi|67.59|km|odometer|no|'=SUM(A1)",
+  );
+  expect(data[1]).toMatchObject({
+    "Start place": "41.9000°N 87.7000°W",
+    "End odometer": "",
+    Distance: "3",
+    "Measured by": "GPS",
+  });
+});

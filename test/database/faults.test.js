@@ -1,0 +1,241 @@
+import { spawnSync } from "node:child_process";
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { openRepository, SUBJECTS } from "@/database/repository";
+import { monthRange, yearRangeUpTo } from "@/domain/calendar";
+import { rootCause } from "@/domain/errors";
+import { nodeSqlite } from "../../scripts/nodeSqlite";
+import { importText } from "../support/backupFile";
+import {
+  addMission,
+  at,
+  driveNorth,
+  dump,
+  endOf,
+  finishedOf,
+  HOUR,
+  moneyOf,
+  setUp,
+  startOf,
+  stopOf,
+  openTestRepository,
+} from "../support/records";
+
+const folder = mkdtempSync(join(tmpdir(), "courier-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const NOW = at("2026-03-20 12:00");
+
+/** A repository with a finished and a running mission, whose every statement passes `spy` first. */
+async function watched(spy) {
+  const driver = nodeSqlite();
+  const watcher = { isOn: false };
+  const see = (sql, params) => watcher.isOn && spy(sql, params);
+  const repository = await openRepository({
+    ...driver,
+    exec: async (sql) => (sql !== "ROLLBACK" && see(sql, []), driver.exec(sql)),
+    prepare: async (sql) => {
+      const statement = await driver.prepare(sql);
+      return { ...statement, rows: async (params) => (see(sql, params), statement.rows(params)) };
+    },
+  });
+  await setUp(repository);
+  await repository.clients.save({ id: "Idle", name: "Idle", notes: null });
+  await repository.vehicles.save({ id: "Spare", name: "Spare", plate: null, unit: "mi" });
+  await addMission(repository, {
+    id: "done",
+    from: "2026-03-19 09:00",
+    to: "2026-03-19 10:00",
+    fixes: driveNorth(at("2026-03-19 09:00"), 60),
+  });
+  await repository.transactions.save(
+    moneyOf(100, "2026-03-19", { id: "paid", newSourceId: "source", missionId: "done" }),
+  );
+  await repository.missions.start(startOf({ startAt: NOW - HOUR }));
+  await repository.routes.record(driveNorth(NOW - HOUR, 300), NOW);
+  await repository.activity.saveStop(stopOf());
+  await repository.activity.saveNote({ id: "note", missionId: "mission", writtenAt: NOW, text: "Note" });
+  const rows = async (sql, params = []) => (await driver.prepare(sql)).rows(params);
+  return { repository, watcher, rows };
+}
+
+const WRITES = {
+  "activity.saveStop": { args: [stopOf({ id: "new" })] },
+  "activity.locateStop": { args: ["stop", { lat: 1, lng: 2 }] },
+  "activity.markStop": { args: ["stop", "done"] },
+  "activity.removeStop": { args: ["stop"] },
+  "activity.saveNote": { args: [{ id: "new", missionId: "mission", writtenAt: NOW, text: "New" }] },
+  "activity.removeNote": { args: ["note"] },
+  "backup.replaceAll": {
+    args: [
+      {
+        fill: (insert) =>
+          insert({ vehicles: [{ id: "new", name: "New", plate: null, unit: "km", archived: false }] }),
+      },
+    ],
+  },
+  "backup.removeAll": { args: [] },
+  "clients.save": { args: [{ id: "new", name: "New", notes: null }] },
+  "clients.remove": { args: ["Idle"] },
+  "missions.start": {
+    args: [startOf({ id: "new" })],
+    first: ({ missions }) => missions.end(endOf({ now: NOW })),
+  },
+  "missions.pause": { args: ["mission", NOW] },
+  "missions.resume": { args: ["mission", NOW], first: ({ missions }) => missions.pause("mission", NOW - 1) },
+  "missions.end": {
+    args: [endOf({ now: NOW, endOdometer: 1050, income: moneyOf(900, "2026-03-20", { sourceName: "New" }) })],
+  },
+  "missions.saveFinished": {
+    args: [finishedOf({ id: "new", startAt: NOW - 3 * HOUR, endAt: NOW - 2 * HOUR }), NOW],
+  },
+  "missions.remove": { args: ["done", "delete"] },
+  "routes.record": { args: [driveNorth(NOW - HOUR, 600), NOW] },
+  "settings.update": { args: [{ unit: "km" }] },
+  "sources.save": { args: [{ id: "source", kind: "income", name: "Renamed" }] },
+  "sources.setArchived": { args: ["source", true] },
+  "transactions.save": { args: [moneyOf(-900, "2026-03-20")] },
+  "transactions.remove": { args: ["paid"] },
+  "transactions.restore": { args: [{ ...moneyOf(900, "2026-03-20"), sourceId: "source", createdAt: NOW }] },
+  "vehicles.save": { args: [{ id: "Van", name: "Van", plate: null, unit: "km" }] },
+  "vehicles.setArchived": { args: ["Spare", true] },
+};
+
+const allWrites = Object.entries(SUBJECTS).flatMap(([subject, { writes }]) =>
+  Object.keys(writes).map((name) => [subject, name]),
+);
+
+test.each(allWrites)("%s.%s saves nothing if any one of its statements fails", async (subject, name) => {
+  const { args, first } = WRITES[`${subject}.${name}`];
+  let untilFault;
+  const { repository, watcher, rows } = await watched(() => {
+    if (untilFault-- === 0) throw new Error("disk I/O error");
+  });
+  await first?.(repository);
+  const before = await dump({ rows });
+  watcher.isOn = true;
+  for (let statement = 0; ; statement++) {
+    untilFault = statement;
+    const failure = await repository[subject][name](...args).then(() => null, rootCause);
+    if (untilFault >= 0) break;
+    expect(failure).toBe("disk I/O error");
+    expect(await dump({ rows })).toEqual(before);
+  }
+  expect(await dump({ rows })).not.toEqual(before);
+});
+
+test("a write that is queued behind a failing one is kept", async () => {
+  const repository = await setUp(await openTestRepository());
+  const failing = repository.backup.replaceAll({
+    fill: () => new Promise((_, reject) => setTimeout(reject, 20, new Error("bad file"))),
+  });
+  await Promise.allSettled([failing, repository.transactions.save(moneyOf(500, "2026-03-20"))]);
+  expect(await repository.backup.counts()).toMatchObject({ clients: 1, transactions: 1 });
+});
+
+test("the screens' reads use indexes that are bounded by date or key, and never read a route", async () => {
+  const queries = [];
+  const { repository, watcher, rows } = await watched((sql, params) => queries.push([sql, params]));
+  const { missions, stats, transactions } = repository;
+  const range = monthRange("2026-03");
+  watcher.isOn = true;
+  await Promise.all([
+    ...[
+      missions.open(),
+      missions.detail("done"),
+      missions.history(),
+      missions.history({ startAt: NOW, id: "x" }),
+      missions.onDays(range),
+      missions.logbook(range),
+    ],
+    ...[
+      stats.dashboard("2026-03-20"),
+      stats.month("2026-03"),
+      stats.efficiency("2026-03"),
+      stats.hours(yearRangeUpTo("2026-03")),
+    ],
+    ...[{ clientId: "Acme" }, { sourceId: "source" }, { only: "unlinked" }, { hourOfWeek: 81 }].map(
+      (filter) => stats.records({ ...range, ...filter }),
+    ),
+    ...[
+      transactions.month({ month: "2026-03", kind: "income", sourceId: "source" }),
+      repository.sources.choices(),
+      missions.choices(),
+    ],
+  ]);
+  for (const [sql, params] of queries) {
+    const plan = (await rows(`explain query plan ${sql}`, params)).map((step) => step[3]);
+    const isUnbounded = (step) =>
+      /^SCAN (missions|transactions|stops|pauses|activity_notes)|\((kind|client_id|vehicle_id)=\?\)/.test(
+        step,
+      ) && !/one_open_mission/.test(step);
+    const isTopOfIndex = / limit /.test(sql) && !plan.some((step) => /TEMP B-TREE/.test(step));
+    expect({ sql, unbounded: isTopOfIndex ? [] : plan.filter(isUnbounded) }).toEqual({ sql, unbounded: [] });
+    expect(sql).not.toMatch(/\broutes\b|route_chunks/);
+  }
+});
+
+test("a process killed at random moments loses no acknowledged write", () => {
+  const run = spawnSync(process.execPath, ["scripts/run.mjs", "bench/main.ts", "kills", "6"], {
+    encoding: "utf8",
+  });
+  expect(run.stderr).toBe("");
+  expect(JSON.parse(run.stdout)).toMatchObject({ kills: 6, faults: [] });
+});
+
+test.each([
+  [
+    "from a newer release",
+    "newer version",
+    (file) => nodeSqlite(file).exec("PRAGMA user_version = 999; create table future (x)"),
+  ],
+  ["that is damaged", "not a database", (file) => writeFileSync(file, "x".repeat(9000))],
+])("a database %s is refused and left untouched", async (name, cause, make) => {
+  const file = join(folder, name);
+  await make(file);
+  const before = readFileSync(file);
+  expect(await openRepository(nodeSqlite(file)).catch(rootCause)).toContain(cause);
+  expect(readFileSync(file).equals(before)).toBe(true);
+});
+
+// The fixtures were written by version 1 and are never made again: every later release must open them.
+describe("version 1", () => {
+  const fixture = (name) => join(__dirname, "../fixtures", name);
+
+  async function expectWhole(repository) {
+    expect((await repository.stats.month("2026-03")).totals).toMatchObject({
+      incomeCents: 25_500,
+      expenseCents: 7500,
+      durationMs: 10 * HOUR,
+      missionCount: 3,
+    });
+    expect(await repository.missions.detail("1")).toMatchObject({
+      clientName: "A",
+      pausedMs: HOUR / 2,
+      stops: [{ label: "李 🚚", status: "failed" }],
+      activityNotes: [{ text: "Dog at the gate" }],
+    });
+    expect(await repository.routes.points("1")).toHaveLength(151);
+    expect(await repository.missions.open()).toMatchObject({ status: "paused" });
+    expect((await repository.routes.progress("running")).distanceM).toBeCloseTo(3000, -1);
+    await repository.missions.resume("running", at("2026-04-20 09:10"));
+    const more = driveNorth(at("2026-04-20 09:10"), 200, { fromM: 3000 });
+    expect((await repository.routes.record(more, at("2026-04-20 10:00"))).distanceM).toBeCloseTo(6000, -1);
+    expect(await repository.settings.get()).toMatchObject({ currency: "€", plusMode: true });
+  }
+
+  test("its database opens whole", async () => {
+    copyFileSync(fixture("version-1.db"), join(folder, "version-1.db"));
+    await expectWhole(await openTestRepository(join(folder, "version-1.db")));
+  });
+
+  test("its backup file imports whole", async () => {
+    const [repository, prepareVault] = [await openTestRepository(), jest.fn()];
+    await importText(repository, readFileSync(fixture("version-1.json")), { prepareVault });
+    await expectWhole(repository);
+    expect(prepareVault.mock.calls).toEqual([
+      [[expect.objectContaining({ title: "Depot gate", secret: "#4471" })]],
+    ]);
+  });
+});

@@ -1,0 +1,125 @@
+import * as fc from "fast-check";
+import { monthRange } from "@/domain/calendar";
+import { netCents } from "@/domain/money";
+import { doRandomWork } from "../support/randomWork";
+import { at, openTestRepository } from "../support/records";
+
+const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+const signed = ({ kind, amountCents }) => (kind === "income" ? amountCents : -amountCents);
+
+async function expectToMatch(repository, model) {
+  const open = model.missions.filter(({ endAt }) => endAt === null);
+  expect((await repository.missions.open())?.id).toBe(open[0]?.id);
+  expect((await repository.clients.list()).map(({ id }) => id).sort()).toEqual(
+    model.clients.flatMap(({ id, deleted }) => (deleted ? [] : id)).sort(),
+  );
+  expect(
+    await repository.rows("select count(*) from missions union all select count(*) from transactions"),
+  ).toEqual([[model.missions.length], [model.money.length]]);
+
+  for (const mission of model.missions) {
+    const { startAt, endAt, startOdometer, endOdometer, pauses } = mission;
+    const stored = await repository.missions.detail(mission.id);
+    expect(stored).toMatchObject({
+      startAt,
+      endAt,
+      startOdometer,
+      endOdometer,
+      clientName: mission.clientId,
+    });
+    expect(stored.stops.map(({ id, status }) => [id, status])).toEqual(
+      mission.stops.map(({ id, status }) => [id, status]),
+    );
+    expect(netCents(stored)).toBe(
+      sum(
+        model.money.filter(({ missionId }) => missionId === mission.id),
+        signed,
+      ),
+    );
+    if (endAt === null) continue;
+    const pausedMs = sum(pauses, (pause) =>
+      Math.max(0, Math.min(pause.endAt, endAt) - Math.max(pause.startAt, startAt)),
+    );
+    expect(stored).toMatchObject({ status: "completed", pausedMs, durationMs: endAt - startAt - pausedMs });
+    const unitM = model.vehicles.find(({ id }) => id === mission.vehicleId).unit === "km" ? 1000 : 1609.344;
+    expect(stored.distanceM).toBeCloseTo(
+      endOdometer === null ? stored.gpsDistanceM : (endOdometer - startOdometer) * unitM,
+      3,
+    );
+  }
+
+  for (const { id, lastOdometer } of await repository.vehicles.list()) {
+    const [latest] = model.missions
+      .filter((mission) => mission.vehicleId === id && mission.endAt !== null)
+      .sort((one, other) => other.startAt - one.startAt);
+    expect(lastOdometer).toBe(latest?.endOdometer ?? latest?.startOdometer ?? 0);
+  }
+}
+
+test("random sequences of all actions keep the spec's rules", async () => {
+  const property = fc.asyncProperty(fc.nat(), async (seed) => {
+    const repository = await openTestRepository();
+    await doRandomWork(repository, {
+      seed,
+      steps: 120,
+      startAt: at("2026-03-05 08:00"),
+      afterEach: (model) => expectToMatch(repository, model),
+    });
+    expect(await repository.rows("pragma foreign_key_check")).toEqual([]);
+  });
+  await fc.assert(property, { seed: 3, numRuns: 12, endOnFailure: true });
+});
+
+// Each start lies just before a clock change and a month's end; Lord Howe's clocks move by half an hour.
+test.each([
+  ["America/Chicago", "2026-10-29 08:00"],
+  ["Europe/Berlin", "2026-03-26 08:00"],
+  ["Australia/Lord_Howe", "2026-03-30 08:00"],
+  ["Asia/Kathmandu", "2026-12-28 08:00"],
+])(
+  "in %s, days, sources and clients add up to the month, and the grid holds the missions' hours",
+  async (zone, start) => {
+    setTimeZone(zone);
+    const property = fc.asyncProperty(fc.nat(), async (seed) => {
+      const repository = await openTestRepository();
+      const model = await doRandomWork(repository, { seed, steps: 260, startAt: at(start) });
+      for (const month of new Set(model.money.map(({ date }) => date.slice(0, 7)))) {
+        const net = sum(
+          model.money.filter(({ date }) => date.startsWith(month)),
+          signed,
+        );
+        const { totals, days, sources } = await repository.stats.month(month);
+        const { clients, hours, months, time } = await repository.stats.efficiency(month);
+        const parts = [
+          netCents(totals),
+          sum(days, netCents),
+          sum(sources, signed),
+          sum(clients, netCents) + netCents(hours.unlinked),
+          netCents(months.at(-1)),
+        ];
+        expect([...parts, netCents(await repository.transactions.month({ month }))]).toEqual(
+          Array(6).fill(net),
+        );
+
+        const missions = await repository.missions.logbook(monthRange(month));
+        const duration = ({ durationMs }) => durationMs;
+        const hourSums = [
+          totals.durationMs,
+          sum(hours.cells, duration),
+          sum(clients, duration),
+          time.movingMs + time.standingMs + time.unrecordedMs,
+        ];
+        expect(hourSums).toEqual(Array(4).fill(sum(missions, duration)));
+        expect(sum(hours.cells, (cell) => cell.netCents)).toBeCloseTo(
+          sum(missions.filter(duration), netCents),
+          3,
+        );
+        expect(time.stopCount).toBe(sum(missions, ({ stopCount }) => stopCount));
+        expect(time.failedStopCount).toBe(
+          missions.flatMap(({ stops }) => stops).filter(({ status }) => status === "failed").length,
+        );
+      }
+    });
+    await fc.assert(property, { seed: 4, numRuns: 6, endOnFailure: true });
+  },
+);

@@ -1,0 +1,207 @@
+import { Platform } from "react-native";
+import { emitFixes } from "../fakes/location";
+import { phone } from "../fakes/phone";
+import * as app from "../support/app";
+import { addMission, at, driveNorth, MINUTE, stopOf } from "../support/records";
+
+const { screen, sees, seesFigure, seesNo, tap } = app;
+const isAndroid = Platform.OS === "android";
+const isGpsOn = () => phone.task !== null || phone.watchers.size > 0;
+const withPlus = (records) => records.settings.update({ plusMode: true });
+
+const driveBehindAnotherApp = (seconds, fromM = 0) =>
+  app.switchAway(seconds * 1000, async () => {
+    const fixes = driveNorth(Date.now(), seconds, { fromM });
+    jest.setSystemTime(fixes.at(-1).t);
+    await emitFixes(fixes);
+  });
+
+test("turning Plus on explains each permission first, foreground before background, and starts no GPS", async () => {
+  await app.launchWith(undefined, "/settings");
+  await app.toggle("Plus mode", true);
+  sees("Use your location?");
+  expect(phone.prompts).toEqual([]);
+  await tap("Continue");
+  sees("Record behind other apps?");
+  expect(phone.prompts).toEqual(["foreground"]);
+  await tap("Continue");
+  expect(phone.prompts).toEqual(["foreground", "background", ...(isAndroid ? ["notification"] : [])]);
+  expect(isGpsOn()).toBe(false);
+});
+
+test("with Plus the route is recorded behind other apps; pause, Plus off and wipe each stop that", async () => {
+  app.allowLocation({ background: true });
+  await app.launchWith(withPlus);
+  await app.startMission();
+  sees("Searching for GPS…");
+  await driveBehindAnotherApp(600);
+  sees("Recording, also in the background");
+  seesFigure("So far: 5.6 mi");
+
+  await tap("Pause");
+  expect(isGpsOn()).toBe(false);
+  await tap("Resume", "Back", "Settings");
+  expect(phone.task).not.toBeNull();
+  await app.toggle("Plus mode", false);
+  expect([phone.task, phone.watchers.size]).toEqual([null, 1]);
+  await app.toggle("Plus mode", true);
+  expect([phone.task !== null, phone.watchers.size]).toEqual([true, 0]);
+  await tap("Wipe all data", "Wipe everything");
+  expect(isGpsOn()).toBe(false);
+});
+
+test.each([
+  ["without Plus", false, "granted"],
+  ["with background location refused", true, "denied"],
+])(
+  "%s, the route is recorded only while the app is open, and the gap is listed",
+  async (_, plusMode, background) => {
+    app.allowLocation();
+    phone.grants.background = background;
+    await app.launchWith((records) => records.settings.update({ plusMode }));
+    await app.startMission();
+    await app.drive(driveNorth(Date.now(), 120));
+    sees("Recording only while the app is open");
+    expect(screen.queryAllByText(/Allow location all the time/)).toHaveLength(plusMode ? 1 : 0);
+    await driveBehindAnotherApp(420, 1800);
+    await app.drive(driveNorth(Date.now(), 60, { fromM: 8100 }));
+    await app.endMission("1005.6");
+    expect(isGpsOn()).toBe(false);
+    await tap(/Acme/);
+    sees("No signal 09:02–09:09");
+    sees("30% of the time");
+    expect(screen.queryAllByRole("button", { name: "Battery settings" })).toHaveLength(
+      plusMode && isAndroid ? 1 : 0,
+    );
+  },
+);
+
+test.each([
+  ["location is denied", () => (phone.grants.foreground = "denied"), /^Location is denied/, "Open settings"],
+  [
+    "“Allow once” expires",
+    () => (phone.grants.foreground = "undetermined"),
+    /^Allow location to record/,
+    "Allow location",
+  ],
+  [
+    "only approximate location is left",
+    () => (phone.precise = false),
+    /^Only approximate location/,
+    "Open settings",
+  ],
+  [
+    "location is switched off",
+    () => (phone.locationOn = false),
+    /^Location is switched off/,
+    "Open settings",
+  ],
+  [
+    "background location is withdrawn",
+    () => (phone.grants.background = "denied"),
+    /only while the app is open\. Allow/,
+    "Open settings",
+  ],
+  ...(isAndroid
+    ? [
+        [
+          "notifications are blocked",
+          () => (phone.grants.notification = false),
+          /notification is hidden/,
+          "Open settings",
+        ],
+      ]
+    : []),
+])(
+  "when %s in mid-mission, a banner offers the fix, and recording resumes after it",
+  async (_, change, banner, fix) => {
+    app.allowLocation({ background: true });
+    await app.launchWith(withPlus);
+    await app.startMission();
+    seesNo(banner);
+    await app.switchAway(MINUTE, change);
+    sees(banner);
+    await tap(fix);
+    if (fix === "Open settings") expect(phone.openedSettings).toHaveLength(1);
+    else await tap("Continue");
+
+    await app.switchAway(MINUTE, () => {
+      Object.assign(phone, { precise: true, locationOn: true });
+      app.allowLocation({ background: true });
+    });
+    seesNo(banner);
+    await driveBehindAnotherApp(600);
+    seesFigure("So far: 5.6 mi");
+  },
+);
+
+test("a task that is registered but silent is started again, and the silence is shown", async () => {
+  app.allowLocation({ background: true });
+  await app.launchWith(withPlus);
+  await app.startMission();
+  phone.task.isSubscribed = false;
+  await app.wait(65_000);
+  expect(phone.task.isSubscribed).toBe(true);
+  await app.wait(2 * MINUTE);
+  sees("No GPS fix for 3 min");
+});
+
+test("after a reboot, opening the app starts the recording again", async () => {
+  app.allowLocation({ background: true });
+  await app.launchWith(withPlus);
+  await app.startMission();
+  await driveBehindAnotherApp(300);
+  phone.task.isSubscribed = false;
+  await app.relaunch();
+  seesFigure("So far: 2.8 mi");
+  await driveBehindAnotherApp(300, 4500);
+  seesFigure("So far: 5.6 mi");
+});
+
+test("fixes that can't be saved raise a banner, and are saved once there is room", async () => {
+  app.allowLocation({ background: true });
+  await app.launchWith(withPlus);
+  await app.startMission();
+  phone.failingSql = /insert into route_chunks/;
+  await driveBehindAnotherApp(600);
+  sees("The route can't be saved: database or disk is full");
+  phone.failingSql = null;
+  await app.drive(driveNorth(Date.now(), 2, { fromM: 9000 }));
+  seesNo(/can't be saved/);
+  seesFigure("So far: 5.6 mi");
+});
+
+describe("Mission Detail", () => {
+  const open = (settings) =>
+    app.launchWith(async (records) => {
+      await records.settings.update(settings);
+      await addMission(records, {
+        from: "2026-03-15 09:00",
+        to: "2026-03-15 09:10",
+        fixes: driveNorth(at("2026-03-15 09:00"), 600),
+      });
+      await records.activity.saveStop(stopOf({ status: "failed" }));
+      await records.activity.locateStop("stop", { lat: 41.93, lng: -87.7 });
+    }, "/mission/mission");
+
+  test("plays, pauses and scrubs, with the time, speed and distance at the marker", async () => {
+    await open({ unit: "km" });
+    await app.fire(app.field("Replay position"), "valueChange", 0.5);
+    sees("09:05 · 54 km/h · 4.5 km");
+    await tap("Play replay");
+    await app.wait(6000);
+    await tap("Pause replay");
+    await app.wait(6000);
+    sees(/^09:07 · 5\d km\/h · 6.3 km$/);
+  });
+
+  test.each([true, false])(
+    "with map tiles %s, uses the native map only where it is wanted and won't crash",
+    async (mapTiles) => {
+      await open({ mapTiles });
+      const isNative = mapTiles && !isAndroid;
+      expect(screen.queryAllByTestId("marker")).toHaveLength(isNative ? 3 : 0);
+      expect(screen.queryAllByLabelText("Map of the route and its stops")).toHaveLength(isNative ? 0 : 1);
+    },
+  );
+});

@@ -1,0 +1,249 @@
+import { rmSync } from "node:fs";
+import { join } from "node:path";
+import { filesOnPhone } from "../fakes/files";
+import { killProcess, phone } from "../fakes/phone";
+import * as app from "../support/app";
+import { addMission, at, driveNorth, MINUTE } from "../support/records";
+
+const { button, field, screen, sees, seesNo, tap, type } = app;
+const PIN = "4821";
+const storedEntries = () => require("@/store/vault").useVault.getState().entries;
+
+beforeEach(async () => {
+  await app.launchWith((records) =>
+    addMission(records, {
+      from: "2026-03-10 09:00",
+      to: "2026-03-10 11:00",
+      fixes: driveNorth(at("2026-03-10 09:00"), 60),
+    }),
+  );
+  await tap("Vault");
+  await app.setPin(PIN);
+  await app.addSecret("Depot gate", "#4471", "Behind the café");
+});
+
+async function expectOpens(pin = PIN) {
+  await app.relaunch("/vault");
+  await app.enterPin(pin);
+  sees("Depot gate");
+}
+
+describe("the vault", () => {
+  test("searches, masks, reveals, edits and deletes, and keeps long entries whole", async () => {
+    await app.addSecret("Portal", " pass 🚚 ", "李🚚".repeat(900));
+    await expectOpens();
+    expect(phone.isCaptureBlocked).toBe(true);
+    await type("Search", "CAFE");
+    seesNo(/Portal|#4471/);
+    await tap("Reveal Depot gate");
+    sees("#4471");
+    await type("Search", "port");
+    await tap(/^Portal/);
+    expect(field("Secret").props).toMatchObject({ secureTextEntry: true, value: " pass 🚚 " });
+    expect(field("Note (optional)").props.value).toBe("李🚚".repeat(900));
+    await tap("Reveal secret");
+    expect(field("Secret").props.secureTextEntry).toBe(false);
+    await tap("Delete entry", "Delete", "Back");
+    expect([storedEntries().length, phone.keychain.size, phone.isCaptureBlocked]).toEqual([1, 3, false]);
+  });
+
+  test("leaves nothing in SQLite or AsyncStorage, and keeps the PIN as a salted hash", async () => {
+    await tap("Copy Depot gate", "Lock the vault");
+    expect(JSON.stringify([filesOnPhone(), [...phone.flags], storedEntries()])).not.toMatch(
+      /Depot gate|#4471|Behind the caf/,
+    );
+    const { pinSalt, pinHash } = JSON.parse(phone.keychain.get("vault.pin"));
+    expect(pinHash).toBe(
+      require("node:crypto")
+        .createHash("sha256")
+        .update(pinSalt + PIN)
+        .digest("hex"),
+    );
+  });
+
+  test("can't be reached by a deep link while locked", async () => {
+    await app.relaunch(`/vault/entry?id=${storedEntries()[0].id}`);
+    expect(screen.queryByLabelText("Secret")).toBeNull();
+    await app.enterPin(PIN);
+    expect(field("Title")).toHaveDisplayValue("Depot gate");
+  });
+
+  test("stays open for a short switch; after a minute it is locked and the clipboard cleared", async () => {
+    await app.switchAway(59_000);
+    await tap("Copy Depot gate");
+    await app.switchAway(MINUTE);
+    sees("Locked");
+    expect([phone.clipboard, storedEntries()]).toEqual(["", null]);
+  });
+
+  test("clears a copied secret on the next launch if the app was killed", async () => {
+    await tap("Copy Depot gate");
+    jest.setSystemTime(Date.now() + MINUTE);
+    await app.relaunch();
+    expect(phone.clipboard).toBe("");
+  });
+
+  test("counts wrong PINs across restarts, and stays locked out after one", async () => {
+    for (let tries = 0; tries < 5; tries++) {
+      if (tries % 3 === 0) await app.relaunch("/vault");
+      await app.enterPin("0000");
+    }
+    jest.setSystemTime(Date.now() + 2 * MINUTE);
+    await app.relaunch("/vault");
+    sees("Too many wrong PINs. The vault is locked for 3 minutes.");
+    await expect(require("@/services/vault/access").unlockWithPin(PIN)).rejects.toThrow("Too many");
+  });
+
+  test("needs the current PIN to change it or to turn biometrics on, and falls back to the PIN", async () => {
+    phone.biometrics.enrolled = true;
+    await tap("Back", "Settings", "Change the PIN");
+    for (const label of ["Current PIN", "New PIN", "New PIN again"]) await type(label, "999999");
+    await tap("Save PIN");
+    sees("Wrong PIN. 4 tries left.");
+    await type("Current PIN", PIN);
+    await tap("Save PIN");
+    await app.toggle("Face or fingerprint", true);
+    await app.enterPin("999999", "Confirm");
+    await app.relaunch("/vault");
+    sees("Depot gate");
+    phone.biometrics.recognises = false;
+    await expectOpens("999999");
+  });
+
+  test("is erased by a forgotten PIN, and by nothing less", async () => {
+    await tap("Lock the vault", "Forgot the PIN?", "Erase vault");
+    await app.setPin("1111");
+    sees("No entries yet");
+  });
+
+  test.each(["vault.pin", "vault.a.0"])(
+    "doesn't open to a new PIN when the phone has lost %s",
+    async (key) => {
+      phone.keychain.delete(key);
+      await app.relaunch("/vault");
+      if (key !== "vault.pin") await app.enterPin(PIN);
+      sees("The vault can't be read");
+      await tap("Erase and start again", "Erase vault");
+      expect(phone.keychain.size).toBe(0);
+    },
+  );
+
+  test("keeps its entries when a save fails halfway", async () => {
+    phone.keychainFailsOn = /\.1$/;
+    await app.addSecret("Long", "x", "y".repeat(2000));
+    sees(/^Couldn't save/);
+    expect(field("Title")).toHaveDisplayValue("Long");
+    await expectOpens();
+  });
+
+  test.each([
+    ["is purged after a reinstall", true, 0],
+    ["is kept if only the database is missing", false, 3],
+  ])("%s", async (_, areFlagsGone, keysLeft) => {
+    killProcess();
+    rmSync(join(phone.folder, "records.db"));
+    if (areFlagsGone) phone.flags.clear();
+    await app.relaunch();
+    expect(phone.keychain.size).toBe(keysLeft);
+  });
+});
+
+describe("export, import and wipe", () => {
+  const openBackup = () => tap("Settings", /^Export and import/);
+  beforeEach(() => tap("Back"));
+
+  async function importFile(text) {
+    phone.fileToPick = text;
+    await tap("Import a backup", "Replace");
+  }
+
+  test("the vault is exported only when ticked, with the PIN, and never its hash", async () => {
+    await openBackup();
+    await tap("Export all data");
+    await app.toggle("Include vault", true);
+    await tap("Export all data");
+    await app.enterPin("0000", "Confirm");
+    expect(phone.shared).toHaveLength(1);
+    await app.enterPin(PIN, "Confirm");
+    expect(phone.shared.map(({ text }) => JSON.parse(text).vault.length)).toEqual([0, 1]);
+    expect(phone.shared[1].text).not.toMatch(/pinHash|pinSalt|biometric/);
+
+    await app.relaunch("/backup");
+    await importFile(phone.shared[1].text.replace("#4471", "#0000"));
+    sees("The backup holds vault entries.");
+    await app.enterPin(PIN, "Confirm");
+    expect(storedEntries()).toMatchObject([{ secret: "#0000" }]);
+
+    await app.relaunch("/settings");
+    await tap("Wipe all data", "Wipe everything");
+    await openBackup();
+    await importFile(phone.shared[1].text);
+    for (const label of ["New PIN", "New PIN again"]) await type(label, "1111");
+    await tap("Save PIN");
+    await expectOpens("1111");
+  });
+
+  test.each([null, "another hash"])(
+    "a backup with pinHash %j leaves the vault behind the present PIN",
+    async (pinHash) => {
+      await openBackup();
+      await tap("Export all data");
+      const backup = JSON.parse(phone.shared[0].text);
+      await importFile(
+        JSON.stringify({ ...backup, pinHash, settings: { ...backup.settings, pinHash, biometricOn: true } }),
+      );
+      sees("Backup imported");
+      await expectOpens();
+    },
+  );
+
+  test("a bad file shows its cause, changes nothing and leaves no copy", async () => {
+    await openBackup();
+    await tap("Export all data");
+    await importFile(phone.shared[0].text.slice(0, -30));
+    sees("The file is cut short.");
+    expect(filesOnPhone().filter(({ name }) => name.includes("picked"))).toEqual([]);
+    await tap("Back", "Back");
+    sees(/42.0 mi/);
+  });
+
+  test("if storage fills during an export there is an error, and no partial file", async () => {
+    phone.freeBytes = 600;
+    await openBackup();
+    await tap("Export all data");
+    sees("The export failed, and no file was made: No space left on device");
+    sees("Never exported");
+    expect([phone.shared, filesOnPhone().filter(({ name }) => name.endsWith(".json"))]).toEqual([[], []]);
+    expect(button("Export all data")).toBeEnabled();
+  });
+
+  test("the mileage log is shared for a month or a year", async () => {
+    await tap("Settings", /^Mileage log/, "Next month", "Share CSV");
+    sees("There are no finished missions in that period.");
+    await app.choose("A year");
+    await tap("Share CSV");
+    expect(phone.shared).toEqual([
+      {
+        name: "mileage-log-2026.csv",
+        text: expect.stringContaining('"Acme","Depot","",0,"",1000,1042,"mi",42,"mi","odometer"'),
+      },
+    ]);
+  });
+
+  test("a wipe leaves no record, route, secret, PIN, flag or cached export", async () => {
+    await tap("Vault", "Copy Depot gate", "Back");
+    await app.openTab("Money");
+    await tap("Previous month");
+    await openBackup();
+    await tap("Export all data", "Back", "Wipe all data", "Wipe everything");
+    expect([phone.keychain.size, phone.flags.size, phone.clipboard, storedEntries()]).toEqual([
+      0,
+      0,
+      "",
+      null,
+    ]);
+    expect(
+      filesOnPhone().filter(({ name, text }) => name.startsWith("cache") || /Acme|Depot/.test(text)),
+    ).toEqual([]);
+  });
+});
