@@ -6,13 +6,13 @@ import { useSourceChoices } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
 import { chooseMonth } from "@/store/month";
 
-/** Edits the transaction `id`, or adds one: to the mission `missionId` if given, else to the running one. */
+/** Edits the transaction `id`, or adds one, linked to the mission `missionId` if given. */
 export default function TransactionScreen() {
-  const { id = "", missionId } = useLocalSearchParams<{ id?: string; missionId?: string }>();
+  const { id = "", missionId = "" } = useLocalSearchParams<{ id?: string; missionId?: string }>();
   const sources = useSourceChoices();
   const loaded = useRead(["transactionForm", id, missionId], async ({ transactions, missions }) => ({
     edited: await transactions.get(id),
-    mission: await (missionId ? missions.detail(missionId) : missions.open()),
+    mission: await missions.detail(missionId),
   }));
   if (!loaded || !sources) return null;
 

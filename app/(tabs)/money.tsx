@@ -1,31 +1,29 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
+import { LedgerRow } from "@/components/money/LedgerRow";
 import { MoneyFilters, type Narrowing } from "@/components/money/MoneyFilters";
 import { MonthHeader } from "@/components/money/MonthHeader";
-import { SwipeToDelete } from "@/components/money/SwipeToDelete";
-import { TransactionRow } from "@/components/money/TransactionRow";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { Tiles } from "@/components/ui/Card";
 import { PlusIcon, WalletIcon } from "@/components/ui/icons";
 import { EmptyState } from "@/components/ui/Notice";
 import { List } from "@/components/ui/Screen";
-import { formatDay } from "@/domain/calendar";
 import { netCents } from "@/domain/money";
 import { useRead } from "@/hooks/records";
-import { useDeleteTransaction } from "@/hooks/useDeleteTransaction";
 import { useFormat } from "@/hooks/useFormat";
 import { useMonth } from "@/store/month";
 import { METRIC_TONES } from "@/theme/tokens";
 
 export default function Money() {
   const { money } = useFormat();
-  const deleteTransaction = useDeleteTransaction();
   const [narrowing, narrow] = useState<Narrowing>({});
   const filter = { month: useMonth(), ...narrowing };
   const page = useRead(["money", filter], ({ transactions }) => transactions.month(filter), {
     keepPrevious: true,
   });
+  // The totals paint first; the rows follow.
+  const rows = useDeferredValue(page?.rows);
   const isNarrowed = Boolean(filter.kind ?? filter.sourceId);
 
   const add = (
@@ -53,20 +51,18 @@ export default function Money() {
     <TabScreen title="Money" footer={add}>
       {page && (
         <List
-          data={page.rows}
+          data={rows}
           header={header}
           initialNumToRender={5}
-          renderItem={({ item }) => (
-            <SwipeToDelete onDelete={() => deleteTransaction(item)}>
-              <TransactionRow transaction={item} when={formatDay(item.date)} />
-            </SwipeToDelete>
-          )}
+          renderItem={({ item }) => <LedgerRow transaction={item} />}
           ListEmptyComponent={
-            <EmptyState
-              icon={WalletIcon}
-              title={isNarrowed ? "Nothing matches" : "No transactions this month"}
-              message={isNarrowed ? "Try another type, source or month." : "Add what you earned or spent."}
-            />
+            rows && (
+              <EmptyState
+                icon={WalletIcon}
+                title={isNarrowed ? "Nothing matches" : "No transactions this month"}
+                message={isNarrowed ? "Try another type, source or month." : "Add what you earned or spent."}
+              />
+            )
           }
         />
       )}

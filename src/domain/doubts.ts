@@ -1,9 +1,14 @@
 // Entries that are allowed but look like slips, each as the question to put to the driver.
+import { formatDay, formatDuration, HOUR_MS } from "./calendar";
 import { BIG_JUMP_UNITS, odometerDistance, type Readings } from "./mission";
+import { timeOn } from "./missionClock";
 import { formatNumber } from "./numberFormat";
+import type { MissionSummary } from "./records";
 import { formatDistance, formatReading, inUnit, type Unit } from "./units";
 
 export const WELL_COVERED_SHARE = 0.9;
+/** Any longer, and the driver probably forgot to end it or picked the wrong day. */
+export const LONGEST_DAY_MS = 16 * HOUR_MS;
 const MISMATCH = { share: 0.1, units: 2 };
 
 export interface Doubt {
@@ -40,6 +45,23 @@ export function doubtAboutReadings(readings: Readings, unit: Unit, route?: Recor
     title: "Check the reading",
     message: `The odometer gives ${byOdometer}, but the recorded route is ${formatDistance(route.gpsDistanceM, unit)}.`,
   };
+}
+
+export function doubtAboutDuration(durationMs: number): Doubt | null {
+  if (durationMs <= LONGEST_DAY_MS) return null;
+  return {
+    title: "That long?",
+    message: `The mission would count as ${formatDuration(durationMs)} hours of work. Check its start and end.`,
+  };
+}
+
+export function doubtAboutOverlap(other: MissionSummary | null): Doubt | null {
+  return (
+    other && {
+      title: "Two missions at once?",
+      message: `These times overlap the mission for ${other.clientName} that began ${formatDay(other.day)} at ${timeOn(other, other.startAt)}. The shared hours would count twice.`,
+    }
+  );
 }
 
 export function suggestedReading(startOdometer: number, gpsDistanceM: number, unit: Unit): number | null {

@@ -1,6 +1,14 @@
 // Screens read through React Query and write through `useWrite`; SQLite stays the only truth.
-import { focusManager, keepPreviousData, QueryClient, useQuery, useQueryClient } from "@tanstack/react-query";
-import { createContext, useCallback, useContext } from "react";
+import {
+  focusManager,
+  keepPreviousData,
+  type Query,
+  QueryClient,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { NavigationContext } from "expo-router/react-navigation";
+import { createContext, useCallback, useContext, useEffect, useState } from "react";
 import type { Repository } from "@/database/repository";
 import { onAppState } from "@/device/appState";
 import { failureMessage } from "@/domain/errors";
@@ -30,6 +38,23 @@ function provided<Value>(value: Value | null): Value {
 export const useRepository = (): Repository => provided(useContext(RepositoryContext));
 export const useSettings = (): Settings => provided(useContext(SettingsContext));
 
+/**
+ * Query options for a screen: while another is on top, a write only marks its reads stale, and they run again
+ * when it comes back. The screen doesn't redraw for this, as it would with `useIsFocused`.
+ */
+export function useWhileShown() {
+  const navigation = useContext(NavigationContext);
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const predicate = ({ state }: Query) => state.isInvalidated || state.data === undefined;
+    return navigation?.addListener(
+      "focus",
+      () => void queryClient.refetchQueries({ predicate, type: "active" }, { cancelRefetch: false }),
+    );
+  }, [navigation, queryClient]);
+  return { enabled: () => navigation?.isFocused() ?? true };
+}
+
 /** Undefined while it loads. With `keepPrevious`, the last key's result stays up meanwhile. */
 export function useRead<Data>(
   key: readonly unknown[],
@@ -37,8 +62,17 @@ export function useRead<Data>(
   { keepPrevious = false } = {},
 ): Data | undefined {
   const repository = useRepository();
+  const queryClient = useQueryClient();
+  // A form takes its first values once, so it must not start from what a hidden screen left stale.
+  const [startedStale] = useState(() => queryClient.getQueryState(key)?.isInvalidated);
   const placeholderData = keepPrevious ? keepPreviousData : undefined;
-  return useQuery({ queryKey: key, queryFn: () => read(repository), placeholderData }).data;
+  const query = useQuery({
+    queryKey: key,
+    queryFn: () => read(repository),
+    placeholderData,
+    ...useWhileShown(),
+  });
+  return startedStale && !query.isFetchedAfterMount && !keepPrevious ? undefined : query.data;
 }
 
 /** Routes are large and no edit changes their points, so writes leave them be. */
@@ -46,7 +80,7 @@ export const ROUTE_KEY = "route";
 
 export type Write = (work: (repository: Repository) => Promise<unknown>) => Promise<void>;
 
-/** Runs a write, then brings every screen up to date. A failure is the caller's to show. */
+/** Runs a write, then brings what is on screen up to date. A failure is the caller's to show. */
 export function useWrite(): Write {
   const repository = useRepository();
   const queryClient = useQueryClient();
@@ -55,8 +89,7 @@ export function useWrite(): Write {
       try {
         await work(repository);
       } finally {
-        // Dropped, not marked stale: a form opened later must never start from old values.
-        queryClient.removeQueries({ type: "inactive" });
+        queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
         await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== ROUTE_KEY });
       }
     },

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { HISTORY_PAGE_SIZE, type HistoryCursor } from "@/database/queries/missionReads";
-import { useRepository } from "./records";
+import { useRepository, useWhileShown } from "./records";
 
 export function useHistory() {
   const repository = useRepository();
@@ -9,6 +9,7 @@ export function useHistory() {
     queryKey: ["history"],
     queryFn: ({ pageParam }) => repository.missions.history(pageParam),
     initialPageParam: undefined as HistoryCursor | undefined,
+    ...useWhileShown(),
     getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
   });
   const missions = useMemo(() => data?.pages.flat(), [data]);

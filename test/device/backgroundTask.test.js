@@ -125,7 +125,8 @@ test.each([20, 21])("%i racing pauses and resumes leave the GPS as the last one 
 });
 
 test("the entry file defines the task before the router loads", () => {
-  jest.doMock("expo-router/entry", () => expect(phone.definedTasks.size).toBe(1));
+  let tasksWhenRouterLoads;
+  jest.doMock("expo-router/entry", () => (tasksWhenRouterLoads = phone.definedTasks.size));
   require("../../index");
-  expect.assertions(1);
+  expect(tasksWhenRouterLoads).toBe(1);
 });

@@ -224,11 +224,15 @@ test("History adds a forgotten mission, corrects it and deletes it, keeping its 
   await openTab("History");
   await tap("Add a past mission");
   await app.pickDate("Start date", at("2026-03-15 10:00"));
-  await app.pickDate("End date", at("2026-03-15 14:00"));
+  await app.pickDate("End date", at("2026-03-16 08:00"));
   await type("Start odometer", "1042");
   await tap("Save");
   sees(/this mission has no route to measure/);
   await type("End odometer", "1100");
+  await tap("Save");
+  sees(/^The mission would count as 22:00 hours/);
+  await tap("Go back");
+  await app.pickDate("End date", at("2026-03-15 14:00"));
   await tap("Save");
   sees("Two missions at once?");
   await tap("Go back");
@@ -249,6 +253,15 @@ test("History adds a forgotten mission, corrects it and deletes it, keeping its 
   seesNo(/entered later/);
   await openTab("Money");
   sees("+$70.00");
+});
+
+test("moving a forgotten mission to another day moves its end too", async () => {
+  const repository = await app.launchWith(undefined, "/mission/edit");
+  await app.pickDate("Start date", at("2026-03-10 08:00"));
+  await type("Start odometer", "1");
+  await type("End odometer", "2");
+  await tap("Save");
+  expect(await repository.missions.history()).toMatchObject([{ day: "2026-03-10", durationMs: HOUR }]);
 });
 
 test("a database that can't be opened is not replaced, and opens on a second try", async () => {

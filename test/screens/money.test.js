@@ -1,4 +1,5 @@
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { act } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
 import { addMission, at, moneyOf } from "../support/records";
@@ -14,10 +15,17 @@ beforeEach(async () => {
       [800, "2026-03-03", "Tips"],
       [-3000, "2026-03-04", "Fuel"],
     ]) {
-      await records.transactions.save(moneyOf(cents, date, { sourceName }));
+      await records.transactions.save(moneyOf(cents, date, { id: sourceName, sourceName }));
     }
   }, "/money");
 });
+
+async function swipe(id, translationX) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe ${id}`), [{ translationX }, { translationX }]),
+  );
+  await app.settle();
+}
 
 const amounts = () => screen.queryAllByText(/^[+−]\$/).map((text) => text.props.children);
 
@@ -48,7 +56,9 @@ test("an expense is added with a date and a mission, and shows in its month", as
 });
 
 test("a swipe deletes and Undo brings it back; the form deletes without a swipe", async () => {
-  await app.fire(screen.UNSAFE_getAllByType(Swipeable)[0], "swipeableWillOpen");
+  await swipe("Fuel", -40);
+  expect(amounts()).toHaveLength(3);
+  await swipe("Fuel", -150);
   expect(amounts()).toEqual(["+$8.00", "+$120.00"]);
   await tap("Undo");
   expect(amounts()).toEqual(["−$30.00", "+$8.00", "+$120.00"]);

@@ -59,8 +59,8 @@ test("the worked example shows its figures", async () => {
     sees(`Net per hour: ${rate}`);
   }
 
-  expect(button(/^A\s?\$29.00/)).toHaveTextContent(/Net\$145.00/);
-  expect(button(/^B\s?\$18.00/)).toHaveTextContent(/Net\$90.00/);
+  expect(button("A")).toHaveTextContent(/^A\$29.00.*Net\$145.00/);
+  expect(button("B")).toHaveTextContent(/^B\$18.00.*Net\$90.00/);
   expect(button(/^Not linked to a mission/)).toHaveTextContent(/Net−\$55.00/);
 
   const grid = {};
@@ -93,7 +93,7 @@ test("a bar, a slice, a cell and a client each lead to the records behind them",
   const ways = [
     [() => touch(/^Net by day/, 0, 50), "See the records", "1 mission · 2 transactions"],
     [() => touch(/^Expenses by source/, 400, 50), "See the records", "2 transactions"],
-    [() => {}, /^A\s?\$29.00/, "2 missions · 3 transactions"],
+    [() => {}, "A", "2 missions · 3 transactions"],
     [() => {}, /^Not linked/, "1 transaction"],
   ];
   for (const [select, link, found] of ways) {
@@ -116,6 +116,18 @@ test("figures are current straight after an edit, and the month is remembered", 
   seesFigure("Net per hour: $23.00");
   await app.relaunch("/stats");
   sees("March 2026");
+});
+
+test("a tab that was hidden catches up with a new month and with what was saved meanwhile", async () => {
+  await openStats(addWorkedExample);
+  await openTab("Money");
+  await tap("Previous month");
+  await openTab("Stats");
+  seesFigure("Net: $180.00");
+  await openTab("Money");
+  await tap(/^Fuel/, "Delete transaction");
+  await openTab("Stats");
+  seesFigure("Net: $200.00");
 });
 
 test("rates show their change, clients can be ranked, and unlinked money and an outlier are named", async () => {

@@ -39,7 +39,10 @@ export async function launchWith(prepare, initialUrl) {
 }
 
 export function kill() {
+  // Clearing the timers also rewinds the clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   killProcess();
   forgetAppModules();
 }

@@ -25,12 +25,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom
 
 fakeReactNative(require("react-native"));
 
-// Swipeable says this only under Jest, which loads its precompiled build.
-const KNOWN_NOISE = /Some of the callbacks in the gesture are worklets/;
-
-afterEach(() =>
-  expect(console.error.mock.calls.filter(([message]) => !KNOWN_NOISE.test(message))).toEqual([]),
-);
+afterEach(() => expect(console.error.mock.calls).toEqual([]));
 
 beforeEach(() => {
   jest
@@ -39,7 +34,6 @@ beforeEach(() => {
     .mockImplementation(() => {});
   setTimeZone("America/Chicago");
   jest.useFakeTimers({ now: new Date("2026-03-16T09:00:00-05:00") });
-  jest.clearAllTimers();
   forgetAppModules();
   newPhone();
 });

@@ -3,8 +3,13 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod/mini";
 import { newId } from "@/device/ids";
-import { HOUR_MS } from "@/domain/calendar";
-import { type Doubt, doubtAboutReadings, suggestedReading, WELL_COVERED_SHARE } from "@/domain/doubts";
+import {
+  type Doubt,
+  doubtAboutReadings,
+  LONGEST_DAY_MS,
+  suggestedReading,
+  WELL_COVERED_SHARE,
+} from "@/domain/doubts";
 import { fields } from "@/domain/fields";
 import { checkReadings, workedMs, workingSpans } from "@/domain/mission";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
@@ -21,7 +26,7 @@ import { useNow } from "@/hooks/useNow";
 import { showToast } from "@/store/overlays";
 import { SourceField } from "../money/SourceField";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
+import { CARD } from "../ui/Card";
 import { FormInstant, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
 import { ClockIcon, GaugeIcon } from "../ui/icons";
@@ -29,9 +34,6 @@ import { Banner } from "../ui/Notice";
 import { confirmDoubt } from "./confirmDoubt";
 import { OutcomeTiles } from "./OutcomeTiles";
 import { PlaceField, usePlace } from "./PlaceField";
-
-/** Longer than a working day: the driver probably forgot to end it. */
-const FORGOTTEN_MS = 16 * HOUR_MS;
 
 function endSchema(amountCents: ReturnType<typeof fields.optionalAmountCents>) {
   const entries = {
@@ -142,7 +144,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
 
   return (
     <FormScreen title="End Mission" subtitle={mission.clientName} status={status} saveLabel="Save mission">
-      {ending.durationMs > FORGOTTEN_MS && (
+      {ending.durationMs > LONGEST_DAY_MS && (
         <Banner message="This mission has run for a long time. If you forgot to end it, set an earlier end time below." />
       )}
       <View className="gap-2">
@@ -163,9 +165,9 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
           />
         )}
       </View>
-      <Card className="gap-2">
+      <View className={`${CARD} gap-2 p-3`}>
         <OutcomeTiles outcome={outcome} />
-      </Card>
+      </View>
       <FormText
         control={control}
         name="amountCents"

@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
-import { formatDay, HOUR_MS, utcOffsetAt } from "@/domain/calendar";
-import { doubtAboutReadings } from "@/domain/doubts";
+import { HOUR_MS, utcOffsetAt } from "@/domain/calendar";
+import { doubtAboutDuration, doubtAboutOverlap, doubtAboutReadings } from "@/domain/doubts";
 import { RuleError } from "@/domain/errors";
 import { choice, fields } from "@/domain/fields";
-import { checkReadings } from "@/domain/mission";
-import { timeOn } from "@/domain/missionClock";
+import { checkReadings, workedMs } from "@/domain/mission";
 import { editableNumber } from "@/domain/numberFormat";
 import type { Client, MissionDetail, Vehicle, MissionChoices } from "@/domain/records";
 import { goBack } from "@/hooks/navigation";
@@ -63,7 +62,19 @@ export function FinishedMissionForm({
   );
   const unitOf = (vehicleId: string) => vehicles.find((vehicle) => vehicle.id === vehicleId)?.unit;
 
-  const { control, status } = useEntryForm({
+  /** Only what was changed is questioned. */
+  async function doubtsAbout(values: z.output<typeof schema>) {
+    const isReread =
+      values.startOdometer !== edited?.startOdometer || values.endOdometer !== edited.endOdometer;
+    const isRetimed = values.startAt !== edited?.startAt || values.endAt !== edited.endAt;
+    return [
+      isReread ? doubtAboutReadings(values, unitOf(values.vehicleId) ?? "mi") : null,
+      isRetimed ? doubtAboutDuration(workedMs(values, edited?.pauses ?? [])) : null,
+      isRetimed ? doubtAboutOverlap(await repository.missions.overlapping(values, id)) : null,
+    ];
+  }
+
+  const { control, status, getValues, setValue } = useEntryForm({
     schema,
     initial: {
       clientId: edited?.clientId ?? choices.clientId,
@@ -84,20 +95,9 @@ export function FinishedMissionForm({
         );
       }
       checkReadings(values);
-      const isReread =
-        values.startOdometer !== edited?.startOdometer || values.endOdometer !== edited.endOdometer;
-      if (isReread && !(await confirmDoubt(doubtAboutReadings(values, unitOf(values.vehicleId) ?? "mi"))))
-        return false;
-      const isRetimed = values.startAt !== edited?.startAt || values.endAt !== edited.endAt;
-      const other = isRetimed ? await repository.missions.overlapping(values, id) : null;
-      const overlap = other && {
-        title: "Two missions at once?",
-        message: `These times overlap the mission for ${other.clientName} that began ${formatDay(other.day)} at ${timeOn(other, other.startAt)}. The shared hours would count twice.`,
-      };
-      return (
-        (await confirmDoubt(overlap, "Save anyway")) &&
-        write(({ missions }) => missions.saveFinished({ ...values, id }, Date.now()))
-      );
+      for (const doubt of await doubtsAbout(values))
+        if (!(await confirmDoubt(doubt, "Save anyway"))) return false;
+      return write(({ missions }) => missions.saveFinished({ ...values, id }, Date.now()));
     },
     onSaved: goBack,
   });
@@ -112,7 +112,13 @@ export function FinishedMissionForm({
     >
       <PartyField control={control} name="clientId" party="client" choices={clients} />
       <PartyField control={control} name="vehicleId" party="vehicle" choices={vehicles} />
-      <FormInstant control={control} name="startAt" label="Start" aheadMin={aheadMin} />
+      <FormInstant
+        control={control}
+        name="startAt"
+        label="Start"
+        aheadMin={aheadMin}
+        onDayMoved={edited ? undefined : (byMs) => setValue("endAt", getValues("endAt") + byMs)}
+      />
       <FormInstant control={control} name="endAt" label="End" aheadMin={aheadMin} />
       <FormText control={control} name="startOdometer" kind="number" label="Start odometer" suffix={unit} />
       <FormText control={control} name="endOdometer" kind="number" label="End odometer" suffix={unit} />

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import * as z from "zod/mini";
 import { newId } from "@/device/ids";
 import { formatDay, today } from "@/domain/calendar";
@@ -9,7 +10,9 @@ import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
 import { useRecordId } from "@/hooks/useRecordId";
 import { closeSheet } from "@/store/overlays";
+import { RoundButton } from "../ui/Button";
 import { FormText } from "../ui/FormFields";
+import { NotebookPenIcon } from "../ui/icons";
 import { FormSheet } from "../ui/Sheet";
 import { SourceField } from "./SourceField";
 
@@ -24,6 +27,8 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
   const write = useWrite();
   const { currency } = useFormat();
   const id = useRecordId();
+  // Folded away, so that Save stays above the keypad on a small phone.
+  const [hasNote, setHasNote] = useState(false);
   const date = mission?.day ?? today();
   const { control, status } = useEntryForm({
     schema: z.object({
@@ -46,7 +51,14 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
     onSaved: closeSheet,
   });
   return (
-    <FormSheet title={`Add ${kind}`} status={status} saveLabel={`Save ${kind}`}>
+    <FormSheet
+      title={`Add ${kind}`}
+      status={status}
+      saveLabel={`Save ${kind}`}
+      actions={
+        !hasNote && <RoundButton label="Add a note" icon={NotebookPenIcon} onPress={() => setHasNote(true)} />
+      }
+    >
       <FormText
         control={control}
         name="amountCents"
@@ -58,7 +70,7 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
         onSubmitEditing={status.submit}
       />
       <SourceField control={control} name="sourceName" names={sources[kind].names} />
-      <FormText control={control} name="note" label="Note (optional)" />
+      {hasNote && <FormText control={control} name="note" label="Note (optional)" autoFocus />}
     </FormSheet>
   );
 }

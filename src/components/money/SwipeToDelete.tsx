@@ -1,26 +1,55 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { usePalette } from "@/theme/usePalette";
 import { TrashIcon } from "../ui/icons";
 
-/** `onDelete` resolves to whether it worked; if not, the row slides back. */
-export function SwipeToDelete({ onDelete, children }: { onDelete(): Promise<boolean>; children: ReactNode }) {
+const DELETING_PT = 96;
+
+interface SwipeProps {
+  testID: string;
+  onDelete(): Promise<unknown>;
+  children: ReactNode;
+}
+
+/** One gesture a row: gesture-handler's Swipeable costs several times as much to mount. */
+export function SwipeToDelete({ testID, onDelete, children }: SwipeProps) {
   const palette = usePalette();
-  const row = useRef<SwipeableMethods>(null);
-  const bin = () => (
-    <View aria-hidden className="ml-2 w-24 items-center justify-center rounded-card bg-danger">
-      <TrashIcon size={22} color={palette.canvas} />
-    </View>
+  const [isSwiping, setSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId(testID)
+        .runOnJS(true)
+        .activeOffsetX(-16)
+        .failOffsetY([-12, 12])
+        .onStart(() => setSwiping(true))
+        .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+        .onEnd(({ translationX }, wasCompleted) => {
+          const isDeleting = wasCompleted && translationX < -DELETING_PT;
+          void Promise.resolve(isDeleting && onDelete()).then(() => {
+            offset.set(withTiming(0));
+            setSwiping(false);
+          });
+        }),
+    [testID, offset, onDelete],
   );
   return (
-    <Swipeable
-      ref={row}
-      renderRightActions={bin}
-      rightThreshold={72}
-      onSwipeableWillOpen={async () => (await onDelete()) || row.current?.close()}
-    >
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        {isSwiping && (
+          <View aria-hidden className="absolute inset-0 items-end justify-center rounded-card bg-danger pr-8">
+            <TrashIcon size={22} color={palette.canvas} />
+          </View>
+        )}
+        {/* A browser would take the end of the drag for a tap on the row. */}
+        <Animated.View style={[slide, { pointerEvents: isSwiping ? "none" : "auto" }]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 import { RADII, type Tone } from "@/theme/tokens";
@@ -10,6 +11,22 @@ const KINDS = {
   danger: { fill: "raised", ink: "danger" },
   link: { fill: null, ink: "gain" },
 } as const;
+
+const SPINNER_AFTER_MS = 400;
+
+/** Most work ends at once, and a spinner would only flicker and take time from it. */
+function useIsSlow(isBusy = false): boolean {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!isBusy) return;
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [isBusy]);
+  return isSlow;
+}
 
 interface ButtonProps {
   label: string;
@@ -34,6 +51,7 @@ export function Button({
   busy,
 }: ButtonProps) {
   const palette = usePalette();
+  const isSlow = useIsSlow(busy);
   const { fill, ink } = KINDS[kind];
   return (
     <PaperButton
@@ -41,7 +59,7 @@ export function Button({
       compact
       onPress={onPress}
       disabled={disabled}
-      loading={busy}
+      loading={isSlow}
       accessibilityLabel={label}
       buttonColor={fill ? palette[fill] : undefined}
       textColor={palette[ink]}

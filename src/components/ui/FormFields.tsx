@@ -73,6 +73,7 @@ interface FormInstantProps {
   label: string;
   /** How far the clock to show is ahead of the phone's, for a mission driven in another time zone. */
   aheadMin?: number;
+  onDayMoved?(byMs: number): void;
 }
 
 export function FormInstant<Typed extends FieldValues, Values>({
@@ -80,6 +81,7 @@ export function FormInstant<Typed extends FieldValues, Values>({
   name,
   label,
   aheadMin = 0,
+  onDayMoved,
 }: Bound<Typed, Values, number | null> & FormInstantProps) {
   const { field, fieldState } = useController({ control, name });
   const aheadMs = aheadMin * MINUTE_MS;
@@ -88,11 +90,15 @@ export function FormInstant<Typed extends FieldValues, Values>({
     // The pickers show no seconds, so none are kept.
     onChange: (date: Date) => field.onChange(Math.floor(date.getTime() / MINUTE_MS) * MINUTE_MS - aheadMs),
   };
+  function pickDay(date: Date) {
+    picker.onChange(date);
+    onDayMoved?.(Math.round((date.getTime() - picker.value.getTime()) / MINUTE_MS) * MINUTE_MS);
+  }
   return (
     <Labelled label={label} error={fieldState.error?.message}>
       <View className="flex-row gap-2">
         <View className="flex-[3]">
-          <DatePicker mode="date" label={`${label} date`} {...picker} />
+          <DatePicker mode="date" label={`${label} date`} value={picker.value} onChange={pickDay} />
         </View>
         <View className="flex-[2]">
           <DatePicker mode="time" label={`${label} time`} {...picker} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
+import { useFieldInView } from "@/hooks/useFieldInView";
 import { SampleBanner } from "../shell/SampleBanner";
 import { RoundButton } from "./Button";
 import { ChevronLeftIcon } from "./icons";
@@ -53,9 +54,12 @@ export function Screen({ title, subtitle, isTab = false, actions, footer, childr
 const CONTENT = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
 
 export function Scroll({ gap = 12, children }: { gap?: number; children: ReactNode }) {
+  const { scroller, content, ...handlers } = useFieldInView();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[CONTENT, { gap }]}>
-      {children}
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" scrollEventThrottle={100} {...handlers}>
+      <View ref={content} collapsable={false} style={[CONTENT, { gap }]}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -70,7 +74,8 @@ export function List<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
-      windowSize={7}
+      windowSize={5}
+      maxToRenderPerBatch={4}
       contentContainerStyle={[CONTENT, { gap: 8 }]}
       ListHeaderComponent={header ? <View className="gap-3 pb-1">{header}</View> : null}
       {...props}

@@ -4,8 +4,8 @@ import { RuleError, rootCause } from "@/domain/errors";
 import { missionTotals, workingSpans } from "@/domain/mission";
 import { importedChunk } from "@/domain/route/chunks";
 import { unpackPoints } from "@/domain/route/packing";
+import { insertRows } from "../bulkRows";
 import type { Db } from "../connection";
-import { insertRows } from "../insertRows";
 import {
   activityNotes,
   clients,

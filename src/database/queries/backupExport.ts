@@ -1,8 +1,9 @@
-import { count, getTableColumns, gt, inArray, sql } from "drizzle-orm";
-import type { AnySQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import { count, getTableName } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { RecordCounts, RecordLists, WholeMission } from "@/domain/backup/format";
 import type { RecordPages } from "@/domain/backup/writer";
 import { packPoints } from "@/domain/route/packing";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import {
   activityNotes,
@@ -37,40 +38,19 @@ async function eachPage<Table extends SQLiteTable>(
   size: number,
   take: (rows: Table["$inferSelect"][]) => Promise<void>,
 ) {
-  const rowid = sql<number>`rowid`;
-  const columns: Record<string, AnySQLiteColumn> = getTableColumns(table);
-  const page = db
-    .select({ rowid, row: columns })
-    .from(table as SQLiteTable)
-    .where(gt(rowid, sql.placeholder("after")))
-    .orderBy(rowid)
-    .limit(size)
-    .prepare();
-  for (
-    let rows = await page.all({ after: 0 });
-    rows.length > 0;
-    rows = await page.all({ after: rows.at(-1)?.rowid })
-  ) {
-    await take(rows.map(({ row }) => row));
+  const lastRowid = Number((await db.rows(`select max(rowid) from "${getTableName(table)}"`))[0]?.[0]);
+  for (let after = 0; after < lastRowid; after += size) {
+    await take(await selectRows(db, table, "where rowid > ? and rowid <= ?", [after, after + size]));
   }
 }
 
 async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): Promise<WholeMission[]> {
-  const ids = page.map(({ id }) => id);
-  const pausesOf = byMission(
-    await db
-      .select()
-      .from(pauses)
-      .where(inArray(pauses.missionId, ids))
-      .orderBy(pauses.missionId, pauses.startAt),
-  );
-  const stopsOf = byMission(
-    await db.select().from(stops).where(inArray(stops.missionId, ids)).orderBy(stops.missionId, stops.seq),
-  );
-  const notesOf = byMission(
-    await db.select().from(activityNotes).where(inArray(activityNotes.missionId, ids)),
-  );
-  const routeOf = byMission(await db.select().from(routes).where(inArray(routes.missionId, ids)));
+  const ids = [JSON.stringify(page.map(({ id }) => id))];
+  const ofPage = "where mission_id in (select value from json_each(?)) order by mission_id";
+  const pausesOf = byMission(await selectRows(db, pauses, `${ofPage}, start_at`, ids));
+  const stopsOf = byMission(await selectRows(db, stops, `${ofPage}, seq`, ids));
+  const notesOf = byMission(await selectRows(db, activityNotes, ofPage, ids));
+  const routeOf = byMission(await selectRows(db, routes, ofPage, ids));
   const open = page.find(({ status }) => status !== "completed");
   const soFar = open ? await recordedPoints(db, open.id) : [];
   return page.map(({ day, pausedMs, durationMs, distanceM, ...mission }) => ({

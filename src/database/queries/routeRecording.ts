@@ -5,8 +5,8 @@ import { type Checkpoint, NO_FIXES, trackChunks, trackerAt } from "@/domain/rout
 import { type RawFix, type RoutePoint, usableFix } from "@/domain/route/fix";
 import { unpackPoints } from "@/domain/route/packing";
 import { finishTracking, spanAt } from "@/domain/route/tracker";
+import { insertRows } from "../bulkRows";
 import type { Db } from "../connection";
-import { insertRows } from "../insertRows";
 import { routeChunks } from "../schema";
 import { findOpenMission, listPauses } from "./missionReads";
 

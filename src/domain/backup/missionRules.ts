@@ -1,4 +1,4 @@
-import { toByteArray } from "base64-js";
+import { fromBase64 } from "../base64";
 import { RuleError } from "../errors";
 import { checkReadings, workedMs } from "../mission";
 import { MAX_ACCURACY_M } from "../route/fix";
@@ -11,8 +11,7 @@ function check(holds: boolean, otherwise: string): void {
 
 function readRoute(base64: string): Uint8Array {
   try {
-    if (/[^A-Za-z0-9+/=]/.test(base64)) throw new Error("Not base64");
-    const packed = toByteArray(base64);
+    const packed = fromBase64(base64);
     let previous = 0;
     visitPoints(packed, (t, lat, lng, accuracyM) => {
       const isOnEarth = lat >= -90 && lat <= 90 && lng >= -180 && lng <= 180;

@@ -1,4 +1,4 @@
-import { fromByteArray } from "base64-js";
+import { toBase64 } from "../base64";
 import type { VaultEntry } from "../vault";
 import {
   FORMAT,
@@ -7,6 +7,7 @@ import {
   type RecordCounts,
   type RecordLists,
   VERSION,
+  type WholeMission,
   type Written,
 } from "./format";
 
@@ -25,11 +26,10 @@ const isoOrNull = (instant: number | null) => (instant === null ? null : iso(ins
 
 type Lists = RecordLists & { vault: VaultEntry[] };
 
-const WRITERS: { [Name in ListName]: (record: Lists[Name][number]) => Written<Name> } = {
-  clients: (client) => ({ ...client, createdAt: iso(client.createdAt) }),
-  vehicles: (vehicle) => vehicle,
-  sources: (source) => source,
-  missions: (mission) => ({
+const json = <Name extends ListName>(record: Written<Name>) => JSON.stringify(record);
+
+function missionJson({ route, ...mission }: WholeMission): string {
+  const written: Omit<Written<"missions">, "route"> = {
     ...mission,
     startAt: iso(mission.startAt),
     endAt: isoOrNull(mission.endAt),
@@ -37,10 +37,19 @@ const WRITERS: { [Name in ListName]: (record: Lists[Name][number]) => Written<Na
     pauses: mission.pauses.map(({ startAt, endAt }) => ({ startAt: iso(startAt), endAt: isoOrNull(endAt) })),
     stops: mission.stops.map((stop) => ({ ...stop, arrivedAt: iso(stop.arrivedAt) })),
     activityNotes: mission.activityNotes.map((note) => ({ ...note, writtenAt: iso(note.writtenAt) })),
-    route: mission.route && fromByteArray(mission.route),
-  }),
-  transactions: (transaction) => ({ ...transaction, createdAt: iso(transaction.createdAt) }),
-  vault: (entry) => ({ ...entry, updatedAt: iso(entry.updatedAt) }),
+  };
+  // Routes are four fifths of the file, and base64 needs no escaping.
+  return `${JSON.stringify(written).slice(0, -1)},"route":${route ? `"${toBase64(route)}"` : null}}`;
+}
+
+const WRITERS: { [Name in ListName]: (record: Lists[Name][number]) => string } = {
+  clients: (client) => json<"clients">({ ...client, createdAt: iso(client.createdAt) }),
+  vehicles: json<"vehicles">,
+  sources: json<"sources">,
+  missions: missionJson,
+  transactions: (transaction) =>
+    json<"transactions">({ ...transaction, createdAt: iso(transaction.createdAt) }),
+  vault: (entry) => json<"vault">({ ...entry, updatedAt: iso(entry.updatedAt) }),
 };
 
 export interface WriteOptions {
@@ -72,9 +81,7 @@ export async function writeBackup(
     let written = 0;
     await write(`,\n"${list}":[`);
     await each(async (page) => {
-      await write(
-        page.map((record) => `${written++ ? "," : ""}\n${JSON.stringify(WRITERS[list](record))}`).join(""),
-      );
+      await write(page.map((record) => `${written++ ? "," : ""}\n${WRITERS[list](record)}`).join(""));
       if (list === "missions") onProgress(written / counts.missions);
     });
     await write("]");

@@ -4,7 +4,7 @@ import type { Span } from "../mission";
 import type { Coordinates } from "../records";
 import type { RoutePoint } from "./fix";
 import { boundsOf, degreesEast, haversineM, planeAround } from "./geometry";
-import { GAP_MS, measureRoute, pointsBySpan } from "./measure";
+import { firstIndexWhere, GAP_MS, measureRoute, pointsBySpan } from "./measure";
 
 export interface RouteDrawing {
   /** Unbroken stretches. A pause or a gap starts a new one. */
@@ -68,13 +68,11 @@ export function playbackOf(points: readonly RoutePoint[], spans: readonly Span[]
 
   function at(share: number): Moment | null {
     const playedMs = share * (frames.at(-1)?.playedMs ?? 0);
-    let [low, high] = [0, frames.length - 1];
-    while (high - low > 1) {
-      const middle = (low + high) >> 1;
-      if ((frames[middle]?.playedMs ?? 0) <= playedMs) low = middle;
-      else high = middle;
-    }
-    const [from, to] = [frames[low], frames[high]];
+    const next = Math.min(
+      frames.length - 1,
+      firstIndexWhere(frames, (frame) => frame.playedMs > playedMs),
+    );
+    const [from, to] = [frames[Math.max(0, next - 1)], frames[next]];
     if (!from || !to) return null;
     const stepMs = to.playedMs - from.playedMs;
     const part = stepMs > 0 ? (playedMs - from.playedMs) / stepMs : 1;

@@ -24,9 +24,26 @@ export function count(meter: Meter, point: RoutePoint): number {
   return stepM;
 }
 
+/** Binary search in a list where the test, once true, stays true. The list's length if it never is. */
+export function firstIndexWhere<Item>(items: readonly Item[], test: (item: Item) => boolean): number {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (test(items[middle] as Item)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** The points of each unpaused stretch. Points outside them stay stored, but count for nothing. */
 export function pointsBySpan(points: readonly RoutePoint[], spans: readonly Span[]): RoutePoint[][] {
-  return spans.map(({ startAt, endAt }) => points.filter(({ t }) => t >= startAt && t <= endAt));
+  const countWhile = (holds: (t: number) => boolean) => firstIndexWhere(points, ({ t }) => !holds(t));
+  return spans.map(({ startAt, endAt }) =>
+    points.slice(
+      countWhile((t) => t < startAt),
+      countWhile((t) => t <= endAt),
+    ),
+  );
 }
 
 export interface RouteMeasure {

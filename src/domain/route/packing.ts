@@ -23,6 +23,9 @@ export function packPoints(points: readonly RoutePoint[]): Uint8Array {
   return pbf.finish().slice();
 }
 
+/** Zigzag decoding. pbf's own takes a floating-point remainder, which triples the time of reading a route. */
+const signed = (zigzag: number) => (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
+
 type PointVisitor = (t: number, lat: number, lng: number, accuracyM: number) => void;
 
 /** Walks a packed route without building its points. Throws if the bytes are not one. */
@@ -34,10 +37,10 @@ export function visitPoints(packed: Uint8Array, visit: PointVisitor): void {
     throw new Error("Not a packed route");
   let [t, lat, lng, accuracyM] = [0, 0, 0, 0];
   while (pbf.pos < end) {
-    t += pbf.readSVarint();
-    lat += pbf.readSVarint();
-    lng += pbf.readSVarint();
-    accuracyM += pbf.readSVarint();
+    t += signed(pbf.readVarint());
+    lat += signed(pbf.readVarint());
+    lng += signed(pbf.readVarint());
+    accuracyM += signed(pbf.readVarint());
     visit(t, lat / STEPS_PER_DEGREE, lng / STEPS_PER_DEGREE, accuracyM);
   }
   if (pbf.pos !== end) throw new Error("A packed route is cut short");

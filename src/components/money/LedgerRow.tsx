@@ -1,0 +1,15 @@
+import { memo } from "react";
+import { formatDay } from "@/domain/calendar";
+import type { NamedTransaction } from "@/domain/records";
+import { useDeleteTransaction } from "@/hooks/useDeleteTransaction";
+import { SwipeToDelete } from "./SwipeToDelete";
+import { TransactionRow } from "./TransactionRow";
+
+export const LedgerRow = memo(function LedgerRow({ transaction }: { transaction: NamedTransaction }) {
+  const deleteTransaction = useDeleteTransaction();
+  return (
+    <SwipeToDelete testID={`swipe ${transaction.id}`} onDelete={() => deleteTransaction(transaction)}>
+      <TransactionRow transaction={transaction} when={formatDay(transaction.date)} />
+    </SwipeToDelete>
+  );
+});

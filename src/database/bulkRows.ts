@@ -1,0 +1,62 @@
+// Whole rows in bulk. Drizzle's builder and row mapper are several times slower than SQLite at this.
+import { getTableColumns, getTableName } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Db, SqlValue } from "./connection";
+
+/** Halved as needed, so that any number of rows reuses a handful of prepared statements. */
+const MAX_ROWS_PER_STATEMENT = 128;
+
+function layoutOf(table: SQLiteTable) {
+  const columns = Object.entries(getTableColumns(table));
+  return {
+    name: `"${getTableName(table)}"`,
+    keys: columns.map(([key]) => key),
+    names: columns.map(([key]) => `"${toSnakeCase(key)}"`).join(),
+    isFlag: columns.map(([, column]) => column.dataType === "boolean"),
+  };
+}
+
+const layouts = new Map<SQLiteTable, ReturnType<typeof layoutOf>>();
+
+function layout(table: SQLiteTable) {
+  const known = layouts.get(table) ?? layoutOf(table);
+  layouts.set(table, known);
+  return known;
+}
+
+export async function insertRows<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table["$inferSelect"][],
+): Promise<void> {
+  const { name, keys, names } = layout(table);
+  const slots = `(${keys.map(() => "?").join()})`;
+  let size = MAX_ROWS_PER_STATEMENT;
+  for (let done = 0; done < rows.length; done += size) {
+    while (size > rows.length - done) size /= 2;
+    const params: SqlValue[] = [];
+    for (const row of rows.slice(done, done + size)) {
+      for (const key of keys) {
+        const value = row[key] as SqlValue | boolean;
+        params.push(typeof value === "boolean" ? Number(value) : value);
+      }
+    }
+    await db.rows(`insert into ${name} (${names}) values ${Array<string>(size).fill(slots).join()}`, params);
+  }
+}
+
+/** `clause` is the SQL that follows the table's name. */
+export async function selectRows<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  clause: string,
+  params: SqlValue[],
+): Promise<Table["$inferSelect"][]> {
+  const { name, keys, names, isFlag } = layout(table);
+  return (await db.rows(`select ${names} from ${name} ${clause}`, params)).map((values) => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, index) => (row[key] = isFlag[index] ? values[index] === 1 : values[index]));
+    return row;
+  });
+}
