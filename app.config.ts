@@ -26,7 +26,7 @@ const config: ExpoConfig = {
       "SYSTEM_ALERT_WINDOW",
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: "single", favicon: "./assets/favicon.png" },
+  web: { output: "single" },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-sqlite",

@@ -82,7 +82,10 @@ function driverOn(page, context) {
 const test = base.extend({
   driver: async ({ page, context, baseURL }, run) => {
     const faults = [];
-    page.on("console", (message) => message.type() === "error" && faults.push(message.text()));
+    page.on(
+      "console",
+      (message) => message.type() === "error" && faults.push(`${message.text()} ${message.location().url}`),
+    );
     page.on("pageerror", (error) => faults.push(String(error)));
     context.on(
       "request",

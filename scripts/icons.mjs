@@ -1,4 +1,4 @@
-// Draws the icon, splash and favicon from assets/mark.svg: node scripts/icons.mjs
+// Draws the icon and the splash from assets/mark.svg: node scripts/icons.mjs
 import { readFileSync } from "node:fs";
 import { chromium } from "@playwright/test";
 import { findChromium } from "./chromium.js";
@@ -6,7 +6,6 @@ import { findChromium } from "./chromium.js";
 const mark = readFileSync("assets/mark.svg", "utf8");
 const PICTURES = [
   { name: "icon", size: 1024, zoom: 1.25, background: "#000" },
-  { name: "favicon", size: 64, zoom: 1.5, background: "#000" },
   // Also Android's adaptive icon, whose mask may cut everything outside the middle two thirds.
   { name: "splash", size: 1024, zoom: 0.9, background: "transparent" },
 ];

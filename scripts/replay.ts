@@ -12,13 +12,21 @@ import { nodeSqlite } from "./nodeSqlite";
 const ACCURACY_WHEN_BLANK_M = 10;
 const MISSION = "replayed";
 
+const COLUMNS = ["t", "lat", "lng", "accuracyM", "speedMps"];
+const plain = (name: string) => name.toLowerCase().replace(/[^a-z]/g, "");
+
 function readTrace(file: string) {
-  const { data } = Papa.parse<Record<string, string | undefined>>(readFileSync(file, "utf8"), {
-    header: true,
-    skipEmptyLines: "greedy",
-    transformHeader: (name) => name.trim(),
-    transform: (value) => value.trim(),
-  });
+  const { data, meta } = Papa.parse<Record<string, string | undefined>>(
+    readFileSync(file, "utf8").replace(/\r\n?/g, "\n"),
+    {
+      header: true,
+      skipEmptyLines: "greedy",
+      transformHeader: (name) => COLUMNS.find((column) => plain(column) === plain(name)) ?? plain(name),
+      transform: (value) => value.trim(),
+    },
+  );
+  const missing = COLUMNS.find((column) => !meta.fields?.includes(column));
+  if (missing) throw new Error(`${file} has no column named ${missing} in its first line`);
   return data.map((row, index) => {
     const number = (column: string) => {
       const value = Number(row[column] || NaN);
@@ -32,7 +40,7 @@ function readTrace(file: string) {
       lng: number("lng"),
       accuracyM: row.accuracyM ? number("accuracyM") : ACCURACY_WHEN_BLANK_M,
       speedMps: row.speedMps ? number("speedMps") : null,
-      event: row.event,
+      event: row.event?.toLowerCase(),
     };
   });
 }

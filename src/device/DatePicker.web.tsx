@@ -22,7 +22,7 @@ export function DatePicker({ mode, label, value, onChange }: DatePickerProps) {
       value={text}
       onChange={(event) => pick(event.target.value)}
       style={{ colorScheme }}
-      className="min-h-12 w-full rounded-button border border-line bg-raised px-3 font-sans text-body text-ink"
+      className="min-h-12 w-full rounded-button border border-line bg-raised px-2 font-sans text-small text-ink"
     />
   );
 }

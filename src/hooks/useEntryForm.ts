@@ -1,6 +1,12 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRef } from "react";
-import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  useForm,
+} from "react-hook-form";
 import type { ZodMiniType } from "zod/mini";
 import { failureMessage, RuleError } from "@/domain/errors";
 import { confirm } from "@/store/overlays";
@@ -23,10 +29,25 @@ export interface FormStatus {
   leave(go: () => void): void;
 }
 
+// @hookform/resolvers does the same, but makes Metro bundle react-hook-form twice.
+function resolverFor<Typed extends FieldValues, Values>(
+  schema: ZodMiniType<Values, Typed>,
+): Resolver<Typed, unknown, Values> {
+  return (typed) => {
+    const result = schema.safeParse(typed);
+    if (result.success) return { values: result.data, errors: {} };
+    // Reversed, so that each field shows its first fault.
+    const faults = result.error.issues
+      .map(({ path, code, message }) => [path[0], { type: code, message }])
+      .reverse();
+    return { values: {}, errors: Object.fromEntries(faults) as FieldErrors<Typed> };
+  };
+}
+
 /** A form that saves once however often Save is tapped, and keeps its text when saving fails. */
 export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOptions<Typed, Values>) {
   const form = useForm<Typed, unknown, Values>({
-    resolver: standardSchemaResolver(options.schema),
+    resolver: resolverFor(options.schema),
     defaultValues: options.initial as DefaultValues<Typed>,
   });
   const { isSubmitting, isDirty, errors } = form.formState;

@@ -1,11 +1,13 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import type { MD3Theme } from "react-native-paper";
 import { type Palette, PALETTES, RADII, tint } from "./tokens";
 
-export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette === PALETTES.dark ? MD3DarkTheme : MD3LightTheme;
+/** `base` is Paper's default theme. Importing that by name would bundle every Paper component. */
+export function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
+  const dark = palette === PALETTES.dark;
   const { card, raised } = palette;
   return {
     ...base,
+    dark,
     roundness: RADII.button / 4,
     colors: {
       ...base.colors,
@@ -24,7 +26,7 @@ export function paperTheme(palette: Palette): MD3Theme {
       backdrop: tint(PALETTES.dark.canvas, 0.6),
       inverseSurface: palette.ink,
       inverseOnSurface: palette.canvas,
-      inversePrimary: palette === PALETTES.dark ? PALETTES.light.gain : PALETTES.dark.gain,
+      inversePrimary: dark ? PALETTES.light.gain : PALETTES.dark.gain,
       elevation: {
         level0: "transparent",
         level1: card,

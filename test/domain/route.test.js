@@ -151,6 +151,13 @@ test.each([
   expectWithin(record(driveNorth(T0, 400).map(spoil)).gpsDistanceM, 6000, 0.01);
 });
 
+test("reflections that push the position a street's width sideways every 40 s add under a tenth", () => {
+  const pushed = driveNorth(T0, 800, { speedMps: 8 }).map((fix, index) =>
+    index % 20 > 16 ? { ...fix, lng: fix.lng + 0.0004 } : fix,
+  );
+  expectWithin(record(pushed).gpsDistanceM, 6400, 0.1);
+});
+
 test("a parked phone that jumps about, and a walk to the door, add nothing", () => {
   const jumps = Array.from({ length: 900 }, (_, index) =>
     fixAt(second(index * 2), index % 60 > 40 && index % 60 < 50 ? 90 : 0, 0, { accuracyM: 15 }),

@@ -69,7 +69,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const write = useWrite();
   const place = usePlace();
   const now = useNow(20_000);
-  const { currency, distance } = useFormat();
+  const { money, currency, distance } = useFormat();
   const { id, startOdometer, odometerUnit } = mission;
   const income = fields.optionalAmountCents(currency);
 
@@ -173,7 +173,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
         name="amountCents"
         kind="number"
         label="Income to add (optional)"
-        placeholder={`${currency}0.00`}
+        placeholder={money(0)}
       />
       {typedIncome !== "" && <SourceField control={control} name="sourceName" names={sources.income.names} />}
       <PlaceField control={control} name="endLabel" label="End location (optional)" place={place} />

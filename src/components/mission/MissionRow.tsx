@@ -1,16 +1,13 @@
 import { router } from "expo-router";
 import { memo } from "react";
-import { View } from "react-native";
 import { formatDay, formatDuration } from "@/domain/calendar";
 import { netCents, perHour } from "@/domain/money";
 import type { MissionSummary } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
 import { RouteThumbnail } from "../route/RouteThumbnail";
 import { Row } from "../ui/Row";
-import { Text } from "../ui/Text";
 
-export const openMission = (id: string): void =>
-  router.navigate({ pathname: "/mission/[id]", params: { id } });
+const openMission = (id: string): void => router.navigate({ pathname: "/mission/[id]", params: { id } });
 
 export const MissionRow = memo(function MissionRow({ mission }: { mission: MissionSummary }) {
   const { money, distance } = useFormat();
@@ -20,27 +17,13 @@ export const MissionRow = memo(function MissionRow({ mission }: { mission: Missi
     formatDay(mission.day, isThisYear ? undefined : "MMM d, yyyy") +
     (mission.enteredLater ? " · entered later" : "");
   const driven = `${formatDuration(mission.durationMs)} h · ${distance(mission.distanceM)}${mission.endOdometer === null ? " by GPS" : ""}`;
+  const rate = net === 0 ? "" : ` · ${money(perHour(net, mission.durationMs))}/h`;
   return (
     <Row
       title={mission.clientName}
-      detail={`${day}\n${driven}`}
+      detail={`${day}\n${driven}${rate}`}
       lead={<RouteThumbnail preview={mission.routePreview} />}
-      value={
-        <View className="items-end">
-          <Text
-            variant="strong"
-            tone={net < 0 ? "danger" : net > 0 ? "gain" : "soft"}
-            maxFontSizeMultiplier={1.3}
-          >
-            {money(net)}
-          </Text>
-          {net !== 0 && (
-            <Text variant="small" tone="soft" maxFontSizeMultiplier={1.3}>
-              {money(perHour(net, mission.durationMs))}/h
-            </Text>
-          )}
-        </View>
-      }
+      value={{ text: money(net), tone: net < 0 ? "danger" : net > 0 ? "gain" : "soft" }}
       onPress={() => openMission(mission.id)}
     />
   );

@@ -9,7 +9,9 @@ export const LedgerRow = memo(function LedgerRow({ transaction }: { transaction:
   const deleteTransaction = useDeleteTransaction();
   return (
     <SwipeToDelete testID={`swipe ${transaction.id}`} onDelete={() => deleteTransaction(transaction)}>
-      <TransactionRow transaction={transaction} when={formatDay(transaction.date)} />
+      {(isSwiping) => (
+        <TransactionRow transaction={transaction} when={formatDay(transaction.date)} disabled={isSwiping} />
+      )}
     </SwipeToDelete>
   );
 });

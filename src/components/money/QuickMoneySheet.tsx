@@ -25,7 +25,7 @@ interface QuickMoneyProps {
 /** An amount and Save: dated and linked by the running mission, if there is one. */
 export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
   const write = useWrite();
-  const { currency } = useFormat();
+  const { money, currency } = useFormat();
   const id = useRecordId();
   // Folded away, so that Save stays above the keypad on a small phone.
   const [hasNote, setHasNote] = useState(false);
@@ -64,7 +64,7 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
         name="amountCents"
         kind="number"
         label="Amount"
-        placeholder={`${currency}0.00`}
+        placeholder={money(0)}
         hint={date === today() ? undefined : `Dated ${formatDay(date)}, the mission's day.`}
         autoFocus
         onSubmitEditing={status.submit}

@@ -6,11 +6,13 @@ import { usePalette } from "@/theme/usePalette";
 import { TrashIcon } from "../ui/icons";
 
 const DELETING_PT = 96;
+const SLIDE_BACK_MS = 200;
 
 interface SwipeProps {
   testID: string;
   onDelete(): Promise<unknown>;
-  children: ReactNode;
+  /** A browser would take the end of a swipe for a tap, so the row should ignore taps meanwhile. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 /** One gesture a row: gesture-handler's Swipeable costs several times as much to mount. */
@@ -31,8 +33,8 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeProps) {
         .onEnd(({ translationX }, wasCompleted) => {
           const isDeleting = wasCompleted && translationX < -DELETING_PT;
           void Promise.resolve(isDeleting && onDelete()).then(() => {
-            offset.set(withTiming(0));
-            setSwiping(false);
+            offset.set(withTiming(0, { duration: SLIDE_BACK_MS }));
+            setTimeout(() => setSwiping(false), SLIDE_BACK_MS);
           });
         }),
     [testID, offset, onDelete],
@@ -45,10 +47,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeProps) {
             <TrashIcon size={22} color={palette.canvas} />
           </View>
         )}
-        {/* A browser would take the end of the drag for a tap on the row. */}
-        <Animated.View style={[slide, { pointerEvents: isSwiping ? "none" : "auto" }]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={slide}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -51,7 +51,7 @@ interface TransactionFormProps {
 export function TransactionForm({ edited, sources, defaults, onSaved }: TransactionFormProps) {
   const write = useWrite();
   const deleteTransaction = useDeleteTransaction();
-  const { currency } = useFormat();
+  const { money, currency } = useFormat();
   const id = useRecordId(edited);
   const { control, status, setValue } = useEntryForm({
     schema: z.object({
@@ -102,7 +102,7 @@ export function TransactionForm({ edited, sources, defaults, onSaved }: Transact
         name="amountCents"
         kind="number"
         label="Amount"
-        placeholder={`${currency}0.00`}
+        placeholder={money(0)}
         autoFocus={!edited}
       />
       <SourceField key={kind} control={control} name="sourceName" names={sources[kind].names} />

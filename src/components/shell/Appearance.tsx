@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
+import { ThemeProvider as PaperThemeProvider, useTheme } from "react-native-paper";
 import { paperTheme } from "@/theme/paperTheme";
 import { MAX_CONTENT_WIDTH } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -11,8 +11,9 @@ import { usePalette } from "@/theme/usePalette";
 /** Follows the system's dark or light setting, and keeps a phone's width on anything wider. */
 export function Appearance({ children }: { children: ReactNode }) {
   const palette = usePalette();
+  const paperDefault = useTheme();
   const themes = useMemo(() => {
-    const paper = paperTheme(palette);
+    const paper = paperTheme(paperDefault, palette);
     const base = paper.dark ? DarkTheme : DefaultTheme;
     const colors = {
       ...base.colors,
@@ -21,7 +22,7 @@ export function Appearance({ children }: { children: ReactNode }) {
       border: palette.hairline,
     };
     return { paper, navigation: { ...base, colors } };
-  }, [palette]);
+  }, [paperDefault, palette]);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.canvas }}>
       <StatusBar style="auto" />

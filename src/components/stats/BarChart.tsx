@@ -98,7 +98,9 @@ export function BarChart({ periods, by, measure, overall }: BarChartProps) {
     records: period.range(selected.key),
   };
   const notes = [
-    overall && line !== null && `Dashed line: ${overall.name}, ${measure.text(overall.value)}.`,
+    overall &&
+      line !== null &&
+      `${axis.isOffScale(line) ? "Off the scale" : "Dashed line"}: ${overall.name}, ${measure.text(overall.value)}.`,
     ...offScale.map(
       ({ totals, value }) => `Off the scale: ${period.title(totals.key)}, ${measure.text(value)}.`,
     ),

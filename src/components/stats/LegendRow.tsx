@@ -29,7 +29,7 @@ export function LegendRow({ badge, tone, name, share, value, onPress }: LegendRo
           {badge}
         </Text>
       </View>
-      <Text variant="small" numberOfLines={2} className="flex-1">
+      <Text variant="small" className="flex-1 py-1">
         {name}
       </Text>
       <Text variant="small" tone="soft" maxFontSizeMultiplier={1.2}>

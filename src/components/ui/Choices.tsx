@@ -36,7 +36,7 @@ export function Chip({ label, onPress, icon, checked }: ChipProps) {
       className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-button border px-3.5 active:opacity-60 ${checked ? "border-ink bg-ink" : "border-line bg-raised"}`}
     >
       {Glyph && <Glyph size={16} color={palette[tone]} strokeWidth={2.6} />}
-      <Text variant="smallStrong" tone={tone} numberOfLines={1} className="shrink">
+      <Text variant="smallStrong" tone={tone} numberOfLines={2} className="shrink py-1">
         {label}
       </Text>
     </Pressable>

@@ -97,10 +97,10 @@ export function FormInstant<Typed extends FieldValues, Values>({
   return (
     <Labelled label={label} error={fieldState.error?.message}>
       <View className="flex-row gap-2">
-        <View className="flex-[3]">
+        <View className="flex-[5]">
           <DatePicker mode="date" label={`${label} date`} value={picker.value} onChange={pickDay} />
         </View>
-        <View className="flex-[2]">
+        <View className="flex-[4]">
           <DatePicker mode="time" label={`${label} time`} {...picker} />
         </View>
       </View>

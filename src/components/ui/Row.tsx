@@ -14,44 +14,52 @@ interface RowProps {
   tone?: Tone;
   /** In place of the icon. */
   lead?: ReactNode;
-  /** Shown at the end of the tappable part, in place of the chevron. */
-  value?: ReactNode;
+  /** Shown beside the title, in place of the chevron. */
+  value?: { text: string; tone: Tone };
   /** Buttons beside the tappable part. */
   actions?: ReactNode;
+  disabled?: boolean;
   onPress(): void;
 }
 
-export function Row({ title, detail, icon, tone, lead, value, actions, onPress }: RowProps) {
+export function Row({ title, detail, icon, tone, lead, value, actions, disabled, onPress }: RowProps) {
   const palette = usePalette();
   return (
     <View className={`${CARD} flex-row items-center overflow-hidden`}>
       <Pressable
         role="button"
+        disabled={disabled}
         onPress={onPress}
         className="min-h-16 flex-1 flex-row items-center gap-3 p-3 active:bg-pressed"
       >
         {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
+          <View className="flex-row gap-2">
+            <Text variant="strong" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            {value && (
+              <Text variant="strong" tone={value.tone} maxFontSizeMultiplier={1.3}>
+                {value.text}
+              </Text>
+            )}
+          </View>
           {detail ? (
-            <Text variant="small" tone="soft" numberOfLines={3}>
+            <Text variant="small" tone="soft" numberOfLines={4}>
               {detail}
             </Text>
           ) : null}
         </View>
-        {value ?? (!actions && <ChevronRightIcon size={18} color={palette.soft} />)}
+        {!value && !actions && <ChevronRightIcon size={18} color={palette.soft} />}
       </Pressable>
       {actions && <View className="flex-row pr-2">{actions}</View>}
     </View>
   );
 }
 
-interface SwitchRowProps extends Pick<RowProps, "title" | "detail" | "tone"> {
+interface SwitchRowProps extends Pick<RowProps, "title" | "detail" | "tone" | "disabled"> {
   icon: Icon;
   value: boolean;
-  disabled?: boolean;
   onChange(value: boolean): void;
 }
 

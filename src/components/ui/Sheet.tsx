@@ -1,8 +1,9 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet, TextInput, View, type ViewStyle } from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SheetInput } from "@/device/SheetInput";
 import { mayLeave } from "@/hooks/useEntryForm";
 import { closeSheet, useOverlays } from "@/store/overlays";
 import { RADII } from "@/theme/tokens";
@@ -13,10 +14,6 @@ import { XIcon } from "./icons";
 import { Text } from "./Text";
 import { InputContext } from "./TextField";
 
-// The sheet's own input calls a function that react-native-web lacks.
-const SheetInput = Platform.OS === "web" ? TextInput : BottomSheetTextInput;
-// A browser scrolls even a hidden overflow to show a focused field, which would leave the sheet floating.
-const NEVER_SCROLLED = Platform.select({ web: { overflow: "clip" } as unknown as ViewStyle });
 const SLIDE = { duration: 180 };
 
 interface SheetProps {
@@ -54,7 +51,6 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={insets.top + 8}
-        containerStyle={NEVER_SCROLLED}
         animationConfigs={SLIDE}
         enablePanDownToClose={!onRequestClose}
         onClose={closeSheet}

@@ -34,7 +34,6 @@ export { default as PauseIcon } from "lucide-react-native/icons/pause";
 export { default as PencilIcon } from "lucide-react-native/icons/pencil";
 export { default as PlayIcon } from "lucide-react-native/icons/play";
 export { default as PlusIcon } from "lucide-react-native/icons/plus";
-export { default as ReceiptIcon } from "lucide-react-native/icons/receipt";
 export { default as RouteIcon } from "lucide-react-native/icons/route";
 export { default as SettingsIcon } from "lucide-react-native/icons/settings";
 export { default as SparklesIcon } from "lucide-react-native/icons/sparkles";

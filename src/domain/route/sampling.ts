@@ -8,6 +8,7 @@ const EVERY_M = 25;
 /** A phone that reports walking pace must leave the parking place by this much. */
 const LEAVING_M = 50;
 const TURN_M = 3;
+const SPEED_SLACK = { factor: 1.2, metres: 5 };
 
 export interface Sampling {
   /** The latest point. It is handed over with the next one, since a turn just after it may take its place. */
@@ -25,15 +26,33 @@ function movementNeededM(held: RoutePoint, fix: Fix): number {
   return Math.max(fix.speedMps === null ? EVERY_M : LEAVING_M, 2.5 * Math.max(held.accuracyM, fix.accuracyM));
 }
 
+/**
+ * The most that the vehicle can have covered since the held point, going by the reported speeds. These come from
+ * the Doppler shift, and stay true while reflections off buildings push the position sideways.
+ */
+function reachM({ passed }: Sampling, held: RoutePoint): number {
+  let [metres, t, before] = [0, held.t, 0];
+  for (const fix of passed) {
+    metres += (Math.max(before, fix.speedMps ?? Infinity) * (fix.t - t)) / 1000;
+    [t, before] = [fix.t, fix.speedMps ?? 0];
+  }
+  return passed.some(isDriving) ? metres * SPEED_SLACK.factor + SPEED_SLACK.metres : Infinity;
+}
+
 /** The passed fix at which the road bent most, where a straight line would cut a corner or a dead end. */
-function turnBefore({ passed, isMoving }: Sampling, held: RoutePoint, fix: Fix): Fix | undefined {
+function turnBefore(state: Sampling, held: RoutePoint, fix: Fix): Fix | undefined {
+  const { passed, isMoving } = state;
+  const longestWayM = reachM(state, held);
   let turn: Fix | undefined;
   let widestM = 0;
   for (const candidate of passed) {
     const offsetM = offsetFromStretchM(candidate, held, fix);
     const isOnTheRoad = isDriving(candidate) || (isMoving && !candidate.speedMps);
     const noiseM = isOnTheRoad ? Math.max(TURN_M, candidate.accuracyM / 2) : 2 * candidate.accuracyM;
-    if (offsetM > Math.max(noiseM, widestM)) {
+    if (
+      offsetM > Math.max(noiseM, widestM) &&
+      haversineM(held, candidate) + haversineM(candidate, fix) <= longestWayM
+    ) {
       turn = candidate;
       widestM = offsetM;
     }
@@ -86,7 +105,9 @@ export function sample(state: Sampling, fix: Fix): RoutePoint[] {
   const { held } = state;
   if (!held) return hold(state, fix, false);
   state.passed.push(fix);
-  if (haversineM(held, fix) >= movementNeededM(held, fix)) points.push(...moveTo(state, held, fix));
+  const movedM = haversineM(held, fix);
+  if (movedM >= movementNeededM(held, fix) && movedM <= reachM(state, held))
+    points.push(...moveTo(state, held, fix));
   else if (fix.t - held.t >= EVERY_MS) points.push(...catchUp(state));
   return points;
 }
