@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { ActiveMissionCard } from "@/components/mission/ActiveMissionCard";
 import { MissionRow } from "@/components/mission/MissionRow";
-import { QuickActions, withFeedback } from "@/components/mission/QuickActions";
+import { EndMissionButton, QuickActions, withFeedback } from "@/components/mission/QuickActions";
 import { TodayCard } from "@/components/mission/TodayCard";
 import { FirstSteps, SampleOffer } from "@/components/setup/FirstSteps";
 import { useIsSample } from "@/components/shell/SampleBanner";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { SectionTitle } from "@/components/ui/Card";
-import { FlagIcon, PlayIcon } from "@/components/ui/icons";
+import { PlayIcon } from "@/components/ui/icons";
 import { Scroll } from "@/components/ui/Screen";
 import { formatDay } from "@/domain/calendar";
 import { useOpenMission, useMissionChoices } from "@/hooks/reads";
@@ -38,16 +38,7 @@ export default function Dashboard() {
           disabled={mission !== null}
           onPress={withFeedback(() => router.navigate("/mission/start"))}
         />
-        {mission && (
-          <Button
-            kind="danger"
-            large
-            grow
-            icon={FlagIcon}
-            label="End Mission"
-            onPress={withFeedback(() => router.navigate("/mission/end"))}
-          />
-        )}
+        {mission && <EndMissionButton />}
       </View>
     </>
   );

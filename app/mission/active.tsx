@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { LiveTiles, Stopwatch } from "@/components/mission/LiveFigures";
 import { NoMission } from "@/components/mission/NoMission";
-import { QuickActions, withFeedback } from "@/components/mission/QuickActions";
+import { EndMissionButton, QuickActions, withFeedback } from "@/components/mission/QuickActions";
 import { Timeline } from "@/components/mission/Timeline";
 import { LocationBanner } from "@/components/recording/LocationBanner";
 import { RecordingStatus } from "@/components/recording/RecordingStatus";
 import { LiveRoute } from "@/components/route/LiveRoute";
 import { Button, RoundButton } from "@/components/ui/Button";
-import { FlagIcon, KeyRoundIcon, PauseIcon, PlayIcon } from "@/components/ui/icons";
+import { KeyRoundIcon, PauseIcon, PlayIcon } from "@/components/ui/icons";
 import { Screen } from "@/components/ui/Screen";
 import { useOpenMission } from "@/hooks/reads";
 import { useAction } from "@/hooks/records";
@@ -33,14 +33,7 @@ export default function ActiveMission() {
           label={isPaused ? "Resume" : "Pause"}
           onPress={withFeedback(togglePause)}
         />
-        <Button
-          kind="danger"
-          large
-          grow
-          icon={FlagIcon}
-          label="End Mission"
-          onPress={withFeedback(() => router.navigate("/mission/end"))}
-        />
+        <EndMissionButton />
       </View>
     </>
   );

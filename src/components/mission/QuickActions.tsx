@@ -8,7 +8,8 @@ import { METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { KINDS } from "../money/kinds";
 import { QuickMoneySheet } from "../money/QuickMoneySheet";
-import { type Icon, KeyRoundIcon, MapPinIcon, NotebookPenIcon } from "../ui/icons";
+import { Button } from "../ui/Button";
+import { FlagIcon, type Icon, KeyRoundIcon, MapPinIcon, NotebookPenIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
 import { NoteSheet } from "./NoteSheet";
 import { StopSheet } from "./StopSheet";
@@ -17,6 +18,19 @@ export const withFeedback = (action: () => unknown) => (): void => {
   tapFeedback();
   action();
 };
+
+export function EndMissionButton() {
+  return (
+    <Button
+      kind="danger"
+      large
+      grow
+      icon={FlagIcon}
+      label="End Mission"
+      onPress={withFeedback(() => router.navigate("/mission/end"))}
+    />
+  );
+}
 
 interface QuickActionProps {
   label: string;

@@ -51,6 +51,9 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
         accessibilityRole={null}
         accessibilityLabel={null}
         topInset={insets.top + 8}
+        // Over-drag pads the sheet below the screen, where a browser can scroll to it.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         animationConfigs={SLIDE}
         enablePanDownToClose={!onRequestClose}
         onClose={closeSheet}
