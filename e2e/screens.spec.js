@@ -85,7 +85,7 @@ for (const look of LOOKS) {
       await inspect(page, "home");
       await driver.tab("History");
       await inspect(page, "history");
-      await driver.tap(/Parcel Loop/);
+      await driver.tap(/ mi · /);
       await driver.field("Replay position").fill("0.4");
       await inspect(page, "mission");
       await driver.text("Activity").evaluate((title) => title.scrollIntoView({ block: "center" }));
