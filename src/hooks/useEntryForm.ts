@@ -76,7 +76,7 @@ export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOp
     submit: () => void submit(),
     isSaving: isSubmitting,
     failure: errors.root?.message,
-    hasUnsavedText: () => isDirty && phase.current === "editing",
+    hasUnsavedText: () => isDirty && phase.current !== "done",
     leave(go) {
       phase.current = "done";
       go();
