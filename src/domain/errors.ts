@@ -16,8 +16,6 @@ export function rootCause(error: unknown): string {
   return "message" in error ? String(error.message) : String(error);
 }
 
-export function failureMessage(error: unknown): string {
-  return error instanceof RuleError
-    ? error.message
-    : `Couldn't save, so nothing was changed: ${rootCause(error)}`;
+export function failureMessage(error: unknown, whatFailed = "Couldn't save, so nothing was changed"): string {
+  return error instanceof RuleError ? error.message : `${whatFailed}: ${rootCause(error)}`;
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { RuleError, rootCause } from "@/domain/errors";
+import { failureMessage } from "@/domain/errors";
 
 /** Long work behind a button: one run at a time, with its progress and its failure. */
 export function useTask(whenItFails: string) {
@@ -18,7 +18,7 @@ export function useTask(whenItFails: string) {
       setState({});
     } catch (error) {
       setState({
-        failure: error instanceof RuleError ? error.message : `${whenItFails}: ${rootCause(error)}`,
+        failure: failureMessage(error, whenItFails),
       });
     }
     isRunning.current = false;

@@ -13,7 +13,10 @@ export const HISTORY_PAGE_SIZE = 20;
 
 export type HistoryCursor = Pick<Mission, "startAt" | "id">;
 
-export const isCompleted = eq(missions.status, "completed");
+const isCompleted = eq(missions.status, "completed");
+
+/** The finished missions of these days. */
+export const driven = ({ from, to }: DayRange) => and(between(missions.day, from, to), isCompleted);
 
 const linkedSum = (kind: MoneyKind): SQL<number> =>
   sql`(select ${sumOfKind(kind)} from ${transactions} where ${transactions.missionId} = ${missions.id})`;
@@ -92,8 +95,8 @@ function onDays(db: Db, { from, to }: DayRange): Promise<MissionSummary[]> {
 }
 
 /** The finished missions of these days, oldest first, each with its stops in order. */
-async function logbook(db: Db, { from, to }: DayRange): Promise<LoggedMission[]> {
-  const where = and(between(missions.day, from, to), isCompleted);
+async function logbook(db: Db, range: DayRange): Promise<LoggedMission[]> {
+  const where = driven(range);
   const labels = await db
     .select({ missionId: stops.missionId, label: stops.label, status: stops.status })
     .from(missions)

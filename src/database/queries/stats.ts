@@ -23,13 +23,12 @@ import {
 } from "@/domain/stats/totals";
 import type { Db } from "../connection";
 import { clients, missions, sources, stops, transactions } from "../schema";
-import { history, isCompleted, newestFirst, selectSummaries } from "./missionReads";
+import { driven, history, newestFirst, selectSummaries } from "./missionReads";
 import { moneyTotals, selectNamedTransactions, sumTransactions } from "./transactions";
 
 const RECENT_COUNT = 3;
 
 const dated = ({ from, to }: DayRange) => between(transactions.date, from, to);
-const driven = ({ from, to }: DayRange) => and(between(missions.day, from, to), isCompleted);
 // The plus keeps SQLite on the date index; the index by mission spans all years.
 const isUnlinked = isNull(sql`+${transactions.missionId}`);
 const total = (value: SQL | object) => sql<number>`total(${value})`;
