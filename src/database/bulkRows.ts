@@ -7,6 +7,8 @@ import type { Db, SqlValue } from "./connection";
 /** Halved as needed, so that any number of rows reuses a handful of prepared statements. */
 const MAX_ROWS_PER_STATEMENT = 128;
 
+const repeated = (times: number, sql: string) => Array<string>(times).fill(sql).join();
+
 function layoutOf(table: SQLiteTable) {
   const columns = Object.entries(getTableColumns(table));
   return {
@@ -14,6 +16,8 @@ function layoutOf(table: SQLiteTable) {
     keys: columns.map(([key]) => key),
     names: columns.map(([key]) => `"${toSnakeCase(key)}"`).join(),
     isFlag: columns.map(([, column]) => column.dataType === "boolean"),
+    /** By number of rows. */
+    inserts: {} as Record<number, string>,
   };
 }
 
@@ -30,8 +34,7 @@ export async function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table["$inferSelect"][],
 ): Promise<void> {
-  const { name, keys, names } = layout(table);
-  const slots = `(${keys.map(() => "?").join()})`;
+  const { name, keys, names, inserts } = layout(table);
   let size = MAX_ROWS_PER_STATEMENT;
   for (let done = 0; done < rows.length; done += size) {
     while (size > rows.length - done) size /= 2;
@@ -42,7 +45,10 @@ export async function insertRows<Table extends SQLiteTable>(
         params.push(typeof value === "boolean" ? Number(value) : value);
       }
     }
-    await db.rows(`insert into ${name} (${names}) values ${Array<string>(size).fill(slots).join()}`, params);
+    // "or fail" spares SQLite a journal for each statement; the transaction is rolled back anyway.
+    const sql = (inserts[size] ??=
+      `insert or fail into ${name} (${names}) values ${repeated(size, `(${repeated(keys.length, "?")})`)}`);
+    await db.rows(sql, params);
   }
 }
 

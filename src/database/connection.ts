@@ -19,11 +19,19 @@ export interface SqlDriver {
 export type Db = SqliteRemoteDatabase &
   Pick<SqlDriver, "exec"> & { rows(sql: string, params?: SqlValue[]): Promise<unknown[][]> };
 
+const WRITE_MODES = {
+  /** The write-ahead log makes a small write, such as a fix, one sync of the disk. */
+  records: "PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL",
+  /** For whole tables, which the log would write twice. Nothing cascades, and the work checks its own keys. */
+  tables: "PRAGMA foreign_keys = OFF; PRAGMA journal_mode = DELETE",
+};
+export type WriteMode = keyof typeof WRITE_MODES;
+
 export interface Connection {
   /** Runs the work alone on the connection. */
   read<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs the work alone on the connection, as one transaction. */
-  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (db: Db) => Promise<Result>, mode?: WriteMode): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -70,11 +78,18 @@ export function connect(driver: SqlDriver): Connection {
   // Reads queue too: anything run inside another's transaction would be rolled back with it.
   const inTurn = createQueue();
   const read: Connection["read"] = (work) => inTurn(() => work(db));
+  let modeInForce: WriteMode | undefined;
 
   return {
     read,
-    write: (work) =>
+    write: (work, mode = "records") =>
       read(async () => {
+        // Set before the write that needs it rather than restored after one, so no fault can leave the wrong one.
+        if (mode !== modeInForce) {
+          modeInForce = undefined;
+          await driver.exec(WRITE_MODES[mode]);
+          modeInForce = mode;
+        }
         await driver.exec("BEGIN IMMEDIATE");
         try {
           const result = await work(db);

@@ -1,4 +1,4 @@
-import { connect, type Connection, type Db, type SqlDriver } from "./connection";
+import { connect, type Connection, type Db, type SqlDriver, type WriteMode } from "./connection";
 import { migrate } from "./migrate";
 import { activityQueries } from "./queries/activity";
 import { backupQueries } from "./queries/backup";
@@ -13,8 +13,14 @@ import { vehicleQueries } from "./queries/vehicles";
 
 type Queries = Record<string, (db: Db, ...args: never[]) => Promise<unknown>>;
 
-type Bound<Subject> = {
-  [Name in keyof Subject]: Subject[Name] extends (db: Db, ...args: infer Args) => infer Result
+interface Subject {
+  reads: Queries;
+  writes: Queries;
+  writeMode?: WriteMode;
+}
+
+type Bound<Named> = {
+  [Name in keyof Named]: Named[Name] extends (db: Db, ...args: infer Args) => infer Result
     ? (...args: Args) => Result
     : never;
 };
@@ -31,7 +37,7 @@ export const SUBJECTS = {
   stats: statsQueries,
   transactions: transactionQueries,
   vehicles: vehicleQueries,
-} satisfies Record<string, { reads: Queries; writes: Queries }>;
+} satisfies Record<string, Subject>;
 
 type Subjects = typeof SUBJECTS;
 
@@ -57,9 +63,12 @@ export async function openRepository(driver: SqlDriver): Promise<Repository> {
     await connection.close();
     throw error;
   });
-  const subjects = Object.entries(SUBJECTS).map(([name, { reads, writes }]) => [
+  const subjects = Object.entries<Subject>(SUBJECTS).map(([name, { reads, writes, writeMode }]) => [
     name,
-    Object.fromEntries([...bind(reads, connection.read), ...bind(writes, connection.write)]),
+    Object.fromEntries([
+      ...bind(reads, connection.read),
+      ...bind(writes, (work) => connection.write(work, writeMode)),
+    ]),
   ]);
   return { ...Object.fromEntries(subjects), isNew: versionFound === 0, close: connection.close };
 }

@@ -1,5 +1,5 @@
+import { toBase64 } from "@exodus/bytes/base64.js";
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from "expo-crypto";
-import { toBase64 } from "@/domain/base64";
 
 export const sha256 = (text: string): Promise<string> =>
   digestStringAsync(CryptoDigestAlgorithm.SHA256, text);

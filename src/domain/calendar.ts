@@ -26,8 +26,9 @@ export function dayAt(instant: number, utcOffsetMin = utcOffsetAt(instant)): Day
 
 export function isDay(text: string): boolean {
   const year = Number(text.slice(0, 4));
-  const instant = Date.parse(text);
-  return year >= YEARS.first && year <= YEARS.last && !Number.isNaN(instant) && dayAt(instant, 0) === text;
+  if (year < YEARS.first || year > YEARS.last || !/^\d{4}-\d\d-\d\d$/.test(text)) return false;
+  // An engine may read the 30th of February as a day in March.
+  return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export const today = (): Day => dayAt(Date.now());

@@ -134,6 +134,17 @@ test("a write that is queued behind a failing one is kept", async () => {
   expect(await repository.backup.counts()).toMatchObject({ clients: 1, transactions: 1 });
 });
 
+test.each([
+  ["done", async () => {}],
+  ["refused", () => Promise.reject(new Error("bad file"))],
+])("once an import is %s, writes keep their foreign keys and the write-ahead log", async (name, fill) => {
+  const repository = await openTestRepository(join(folder, `import ${name}.db`));
+  await repository.backup.replaceAll({ fill }).catch(() => {});
+  const orphan = { ...moneyOf(900, "2026-03-20"), sourceId: "gone", createdAt: NOW };
+  expect(await repository.transactions.restore(orphan).catch(rootCause)).toContain("FOREIGN KEY");
+  expect(await repository.rows("PRAGMA journal_mode")).toEqual([["wal"]]);
+});
+
 test("the screens' reads use indexes that are bounded by date or key, and never read a route", async () => {
   const queries = [];
   const { repository, watcher, rows } = await watched((sql, params) => queries.push([sql, params]));

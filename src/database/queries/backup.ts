@@ -23,7 +23,6 @@ import { countRecords, readAll } from "./backupExport";
 import { updateSettings } from "./settings";
 import { refreshLastOdometer, rereadOdometer } from "./vehicles";
 
-/** Children before their parents. */
 const ALL_TABLES = [
   transactions,
   routeChunks,
@@ -51,40 +50,40 @@ async function scrub(db: Db): Promise<void> {
   await db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
 }
 
-async function insertRoute(db: Db, { id, route, endAt, startAt, pauses }: WholeMission): Promise<void> {
+async function insertRouteSoFar(db: Db, { id, route, startAt, pauses }: WholeMission): Promise<void> {
   if (!route?.length) return;
-  if (endAt !== null) return insertRows(db, routes, [{ missionId: id, points: route }]);
   const chunk = importedChunk(unpackPoints(route), workingSpans({ startAt, endAt: Infinity }, pauses));
   await insertRows(db, routeChunks, [{ ...chunk, missionId: id }]);
 }
 
-async function insertMissions(db: Db, whole: readonly WholeMission[]): Promise<void> {
-  const rows = whole.map((mission) => ({
-    ...mission,
-    day: dayAt(mission.startAt, mission.utcOffsetMin),
-    ...(mission.endAt === null
+function missionRow(mission: WholeMission): typeof missions.$inferSelect {
+  const { startAt, endAt, startOdometer, endOdometer, gpsDistanceM } = mission;
+  const totals =
+    endAt === null
       ? OPEN_TOTALS
-      : missionTotals({ ...mission, endAt: mission.endAt }, mission.pauses, ASSUMED_UNIT)),
-  }));
+      : missionTotals(
+          { startAt, endAt, startOdometer, endOdometer, gpsDistanceM },
+          mission.pauses,
+          ASSUMED_UNIT,
+        );
+  return Object.assign({ day: dayAt(startAt, mission.utcOffsetMin) }, mission, totals);
+}
+
+async function insertMissions(db: Db, whole: readonly WholeMission[]): Promise<void> {
   const owned = <Part>(partsOf: (mission: WholeMission) => Part[]) =>
-    whole.flatMap((mission) => partsOf(mission).map((part) => ({ ...part, missionId: mission.id })));
-  await insertRows(db, missions, rows);
-  await insertRows(
-    db,
-    pauses,
-    owned((mission) => mission.pauses),
-  );
-  await insertRows(
-    db,
-    stops,
-    owned((mission) => mission.stops),
-  );
-  await insertRows(
-    db,
-    activityNotes,
-    owned((mission) => mission.activityNotes),
-  );
-  for (const mission of whole) await insertRoute(db, mission);
+    whole.flatMap((mission) => partsOf(mission).map((part) => ({ missionId: mission.id, ...part })));
+  const rows = {
+    pauses: owned((mission) => mission.pauses),
+    stops: owned((mission) => mission.stops),
+    notes: owned((mission) => mission.activityNotes),
+    routes: owned(({ route, endAt }) => (route?.length && endAt !== null ? [{ points: route }] : [])),
+  };
+  await insertRows(db, missions, whole.map(missionRow));
+  await insertRows(db, pauses, rows.pauses);
+  await insertRows(db, stops, rows.stops);
+  await insertRows(db, activityNotes, rows.notes);
+  await insertRows(db, routes, rows.routes);
+  for (const mission of whole) if (mission.endAt === null) await insertRouteSoFar(db, mission);
 }
 
 function explainClash(error: unknown): never {
@@ -109,6 +108,7 @@ async function insertBatch(db: Db, batch: RecordBatch): Promise<void> {
   if (batch.settings) await updateSettings(db, batch.settings);
 }
 
+/** A mission's own parts come inside it, so only these two can name what is missing. */
 async function checkReferences(db: Db): Promise<void> {
   for (const child of ["missions", "transactions"]) {
     const [broken] = await db.rows("select rowid, parent from pragma_foreign_key_check(?) limit 1", [child]);
@@ -132,7 +132,6 @@ export interface Replacement {
 /** One transaction: the old records stay whole unless every new one is in. */
 async function replaceAll(db: Db, { fill, beforeCommit }: Replacement): Promise<void> {
   await removeAll(db);
-  await db.exec("PRAGMA defer_foreign_keys = ON");
   await fill((batch) => insertBatch(db, batch).catch(explainClash));
   await checkReferences(db);
   for (const { id, unit } of await db.select().from(vehicles)) {
@@ -145,4 +144,5 @@ async function replaceAll(db: Db, { fill, beforeCommit }: Replacement): Promise<
 export const backupQueries = {
   reads: { counts: countRecords, readAll, scrub },
   writes: { replaceAll, removeAll },
+  writeMode: "tables" as const,
 };

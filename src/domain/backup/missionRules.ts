@@ -1,7 +1,7 @@
-import { fromBase64 } from "../base64";
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import { RuleError } from "../errors";
 import { checkReadings, workedMs } from "../mission";
-import { MAX_ACCURACY_M } from "../route/fix";
+import { MAX_ACCURACY_M, STEPS_PER_DEGREE } from "../route/fix";
 import { visitPoints } from "../route/packing";
 import type { Parsed, WholeMission } from "./format";
 
@@ -9,16 +9,17 @@ function check(holds: boolean, otherwise: string): void {
   if (!holds) throw new RuleError(otherwise);
 }
 
+function checkPoint(elapsedMs: number, latSteps: number, lngSteps: number, accuracyM: number): void {
+  const isOnEarth =
+    Math.abs(latSteps) <= 90 * STEPS_PER_DEGREE && Math.abs(lngSteps) <= 180 * STEPS_PER_DEGREE;
+  if (!(isOnEarth && elapsedMs > 0 && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M))
+    throw new Error("Impossible point");
+}
+
 function readRoute(base64: string): Uint8Array {
   try {
     const packed = fromBase64(base64);
-    let previous = 0;
-    visitPoints(packed, (t, lat, lng, accuracyM) => {
-      const isOnEarth = lat >= -90 && lat <= 90 && lng >= -180 && lng <= 180;
-      if (!(isOnEarth && t > previous && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M))
-        throw new Error("Impossible point");
-      previous = t;
-    });
+    visitPoints(packed, checkPoint);
     return packed;
   } catch {
     throw new RuleError("Its route is damaged.");

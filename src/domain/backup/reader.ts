@@ -1,3 +1,4 @@
+import { compile, type ZodMiniType } from "zod/mini";
 import { RuleError } from "../errors";
 import { formatNumber } from "../numberFormat";
 import { VAULT_LIMITS, type VaultEntry } from "../vault";
@@ -27,15 +28,21 @@ export interface BackupHeader {
   counts: Parsed<"counts">;
 }
 
-const CHUNK_BYTES = 256 * 1024;
+/** Small enough that its text is never a "large object", which an engine allocates and frees slowly. */
+const CHUNK_BYTES = 120 * 1024;
 const NOT_A_BACKUP = "This file is not a Courier Mileage backup.";
+
+const isList = (key: string): key is ListName => LIST_NAMES.some((name) => name === key);
+
+/** Compiled on first use, which makes checking a record several times faster. */
+const compiled: Partial<Record<PartName, ZodMiniType>> = {};
 
 function parse<Name extends PartName>(name: Name, value: unknown): Parsed<Name> {
   if (value === undefined) throw new RuleError(`The backup has no “${name}”.`);
-  const { data, error } = PARTS[name].safeParse(value);
+  const { data, error } = (compiled[name] ??= compile<ZodMiniType>(PARTS[name])).safeParse(value);
   const issue = error?.issues[0];
   if (!issue) return data as Parsed<Name>;
-  const path = issue.path.join(".") || (name in LIST_NOUNS ? "" : name);
+  const path = issue.path.join(".") || (isList(name) ? "" : name);
   throw new RuleError(
     /^[A-Z]/.test(issue.message) ? issue.message : `${path ? `“${path}”` : "It"} ${issue.message}.`,
   );
@@ -44,7 +51,7 @@ function parse<Name extends PartName>(name: Name, value: unknown): Parsed<Name> 
 async function scan(
   source: ByteSource,
   take: (found: Scanned[], share: number) => Promise<boolean>,
-): Promise<Set<string> | null> {
+): Promise<void> {
   if (source.size > LIMITS.fileBytes)
     throw new RuleError(`The file is larger than ${LIMITS.fileBytes / 1024 ** 3} GB.`);
   const scanner = createScanner();
@@ -54,9 +61,9 @@ async function scan(
       scanner.write(await source.read(offset, length)),
       (offset + length) / source.size,
     );
-    if (!wantsMore) return null;
+    if (!wantsMore) return;
   }
-  return scanner.end();
+  scanner.end();
 }
 
 function checkIdentity(key: string, value: unknown): void {
@@ -106,15 +113,15 @@ export async function readBody(
 ): Promise<BackupBody> {
   const vault: VaultEntry[] = [];
   const counts = new Map<string, number>();
-  let settings: unknown;
+  const topLevel = new Map<string, unknown>();
 
-  const lists = await scan(source, async (found, share) => {
+  await scan(source, async (found, share) => {
     const batch: Partial<Record<ListName, object[]>> = { vault };
     for (const { key, index, value } of found) {
-      if (key === "settings") settings = value;
-      if (index === null) continue;
+      if (index === null) topLevel.set(key, value);
+      if (index === null || !isList(key)) continue;
       counts.set(key, (counts.get(key) ?? 0) + 1);
-      (batch[key as ListName] ??= []).push(parseRecord(key as ListName, index, value));
+      (batch[key] ??= []).push(parseRecord(key, index, value));
     }
     if (vault.length > VAULT_LIMITS.entries)
       throw new RuleError(`The backup has more than ${formatNumber(VAULT_LIMITS.entries)} vault entries.`);
@@ -122,11 +129,11 @@ export async function readBody(
     return true;
   });
 
-  const missing = LIST_NAMES.find((name) => name !== "vault" && !lists?.has(name));
+  const missing = LIST_NAMES.find((name) => name !== "vault" && !Array.isArray(topLevel.get(name)));
   if (missing) throw new RuleError(`The backup has no list of ${missing}.`);
   if (new Set(vault.map(({ id }) => id)).size < vault.length)
     throw new RuleError("Two vault entries in the backup have the same id.");
-  await take({ settings: parse("settings", settings) }, 1);
+  await take({ settings: parse("settings", topLevel.get("settings")) }, 1);
 
   function checkCounts(header: BackupHeader) {
     for (const name of LIST_NAMES) {

@@ -1,11 +1,12 @@
-// Splits a backup's bytes into its top-level values and the records of its lists, holding one at a time.
-import { JSONParser, TokenType } from "@streamparser/json";
+// Cuts a backup into its top-level values and the records of its lists, holding one at a time. It only finds where
+// each ends; JSON.parse reads them, several times faster than a streaming parser written in JavaScript.
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { RuleError, rootCause } from "../errors";
-import { LIMITS, LIST_NAMES } from "./format";
+import { LIMITS } from "./format";
 
 export interface Scanned {
   key: string;
-  /** Its place in a list; null for a top-level value. */
+  /** Its place in a list; null for a top-level value. A list follows its records, as an empty one. */
   index: number | null;
   value: unknown;
 }
@@ -13,48 +14,89 @@ export interface Scanned {
 export interface Scanner {
   /** Returns the values that these bytes complete. */
   write(bytes: Uint8Array): Scanned[];
-  /** Returns the names of the lists that the file had. */
-  end(): Set<string>;
+  /** Throws unless the file was whole. */
+  end(): void;
 }
 
-const SINGLE_VALUES = ["format", "version", "exportedAt", "counts", "settings"];
-const PATHS = [...SINGLE_VALUES.map((key) => `$.${key}`), ...LIST_NAMES.map((name) => `$.${name}.*`)];
+const isBlank = (text: string) => !/[^ \t\r\n]/.test(text);
+const member = (text: string) => Object.entries(JSON.parse(`{${text}}`) as object)[0];
+
+/** Whether the backslashes between `from` and `at` escape the character at `at`. */
+function isEscaped(text: string, from: number, at: number): boolean {
+  let first = at;
+  while (first > from && text[first - 1] === "\\") first--;
+  return (at - first) % 2 === 1;
+}
+
+/** Just past the end of the string that `from` is in. Past the text's end by 1 if it goes on, by 2 mid-escape. */
+function afterString(text: string, from: number): number {
+  for (let at = text.indexOf('"', from); at >= 0; at = text.indexOf('"', at + 1))
+    if (!isEscaped(text, from, at)) return at + 1;
+  return Math.max(from, text.length + Number(isEscaped(text, from, text.length))) + 1;
+}
 
 export function createScanner(): Scanner {
-  const parser = new JSONParser({ paths: PATHS, keepStack: false, separator: "" });
-  const lists = new Set<string>();
-  let found: Scanned[] = [];
-  let bytesInRecord = 0;
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  /** The start of the unfinished value, from the text before. */
+  let held = "";
+  /** Where the next text takes up a string that the last one ended in, or -1. */
+  let stringGoesOnAt = -1;
   let depth = 0;
-  let topKey = "";
-  let hasBegun = false;
+  let stage: "before" | "first member" | "more members" | "after" = "before";
+  let list: { key: string; length: number } | null = null;
+  let found: Scanned[] = [];
 
-  parser.onToken = ({ token, value }) => {
-    if (depth === 0 && (hasBegun || token !== TokenType.LEFT_BRACE))
-      throw new Error("it is not one JSON object");
-    hasBegun = true;
-    if (token === TokenType.LEFT_BRACKET && depth === 1) lists.add(topKey);
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
-    else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
-    else if (token === TokenType.STRING && depth === 1) topKey = String(value);
-    if (depth > LIMITS.nesting)
-      throw new RuleError(`The file is nested more than ${LIMITS.nesting} levels deep.`);
-  };
-  parser.onValue = ({ value, key, stack }) => {
-    bytesInRecord = 0;
-    if (stack.length === 1) found.push({ key: String(key), index: null, value });
-    else if (typeof key === "number") found.push({ key: String(stack[1]?.key), index: key, value });
-  };
+  function endMember(text: string, mark: string) {
+    const [key, value] = member(text) ?? [];
+    if (key !== undefined) found.push({ key, index: null, value });
+    else if (mark === "," || stage === "more members") throw new Error("a value is missing");
+    if (mark === "]") throw new Error("its brackets don't match");
+    stage = mark === "," ? "more members" : "after";
+  }
+
+  function endRecord(text: string, mark: string, within: NonNullable<typeof list>) {
+    if (mark === "," || within.length > 0 || !isBlank(text))
+      found.push({ key: within.key, index: within.length++, value: JSON.parse(text) });
+    if (mark !== ",") [held, list] = [`${JSON.stringify(within.key)}:[${mark}`, null];
+  }
+
+  function cut(text: string) {
+    let from = 0;
+    function takeUpTo(end: number) {
+      const taken = held + text.slice(from, end - 1);
+      [held, from] = ["", end];
+      return taken;
+    }
+    let at = stringGoesOnAt < 0 ? 0 : afterString(text, stringGoesOnAt);
+    while (at < text.length) {
+      const mark = text.charAt(at++);
+      if (depth === 0) {
+        if (mark === "{" && stage === "before") [stage, depth] = ["first member", 1];
+        else if (!isBlank(mark)) throw new Error("it is not one JSON object");
+        from = at;
+      } else if (mark === '"') {
+        at = afterString(text, at);
+      } else if (mark === "{" || mark === "[") {
+        if (++depth > LIMITS.nesting)
+          throw new RuleError(`The file is nested more than ${LIMITS.nesting} levels deep.`);
+        if (depth === 2 && mark === "[") list = { key: member(`${takeUpTo(at)}[]`)?.[0] ?? "", length: 0 };
+      } else if (mark === "," || mark === "}" || mark === "]") {
+        if (depth === 1) endMember(takeUpTo(at), mark);
+        else if (depth === 2 && list) endRecord(takeUpTo(at), mark, list);
+        if (mark !== ",") depth--;
+      }
+    }
+    held += text.slice(from);
+    stringGoesOnAt = at - text.length - 1;
+  }
 
   return {
     write(bytes) {
-      found = [];
-      if (bytesInRecord > LIMITS.recordBytes) {
+      if (held.length > LIMITS.recordBytes)
         throw new RuleError(`A record in the file is larger than ${LIMITS.recordBytes / 1024 ** 2} MB.`);
-      }
-      bytesInRecord += bytes.length;
+      found = [];
       try {
-        parser.write(bytes);
+        cut(decoder.decode(bytes, { stream: true }));
       } catch (error) {
         if (error instanceof RuleError) throw error;
         throw new RuleError(
@@ -64,9 +106,8 @@ export function createScanner(): Scanner {
       return found;
     },
     end() {
-      if (!hasBegun) throw new RuleError("The file is empty.");
-      if (depth > 0) throw new RuleError("The file is cut short.");
-      return lists;
+      if (stage === "before") throw new RuleError("The file is empty.");
+      if (stage !== "after") throw new RuleError("The file is cut short.");
     },
   };
 }

@@ -1,4 +1,4 @@
-import { toBase64 } from "../base64";
+import { toBase64 } from "@exodus/bytes/base64.js";
 import type { VaultEntry } from "../vault";
 import {
   FORMAT,

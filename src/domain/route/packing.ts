@@ -23,10 +23,11 @@ export function packPoints(points: readonly RoutePoint[]): Uint8Array {
   return pbf.finish().slice();
 }
 
-/** Zigzag decoding. pbf's own takes a floating-point remainder, which triples the time of reading a route. */
-const signed = (zigzag: number) => (zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2);
+/** Zigzag decoding, without the remainder and the unpredictable branch that make pbf's own several times slower. */
+const signed = (zigzag: number) => (zigzag + (zigzag & 1)) * (0.5 - (zigzag & 1));
 
-type PointVisitor = (t: number, lat: number, lng: number, accuracyM: number) => void;
+/** Time is counted from the point before, and positions in steps. */
+type PointVisitor = (elapsedMs: number, latSteps: number, lngSteps: number, accuracyM: number) => void;
 
 /** Walks a packed route without building its points. Throws if the bytes are not one. */
 export function visitPoints(packed: Uint8Array, visit: PointVisitor): void {
@@ -35,18 +36,22 @@ export function visitPoints(packed: Uint8Array, visit: PointVisitor): void {
   const end = packed.length;
   if (pbf.readVarint() !== POINTS_KEY || pbf.readVarint() !== end - pbf.pos)
     throw new Error("Not a packed route");
-  let [t, lat, lng, accuracyM] = [0, 0, 0, 0];
+  let [latSteps, lngSteps, accuracyM] = [0, 0, 0];
   while (pbf.pos < end) {
-    t += signed(pbf.readVarint());
-    lat += signed(pbf.readVarint());
-    lng += signed(pbf.readVarint());
+    const elapsedMs = signed(pbf.readVarint());
+    latSteps += signed(pbf.readVarint());
+    lngSteps += signed(pbf.readVarint());
     accuracyM += signed(pbf.readVarint());
-    visit(t, lat / STEPS_PER_DEGREE, lng / STEPS_PER_DEGREE, accuracyM);
+    visit(elapsedMs, latSteps, lngSteps, accuracyM);
   }
   if (pbf.pos !== end) throw new Error("A packed route is cut short");
 }
 
 export function unpackPoints(packed: Uint8Array, points: RoutePoint[] = []): RoutePoint[] {
-  visitPoints(packed, (t, lat, lng, accuracyM) => points.push({ t, lat, lng, accuracyM }));
+  let t = 0;
+  visitPoints(packed, (elapsedMs, latSteps, lngSteps, accuracyM) => {
+    t += elapsedMs;
+    points.push({ t, lat: latSteps / STEPS_PER_DEGREE, lng: lngSteps / STEPS_PER_DEGREE, accuracyM });
+  });
   return points;
 }
