@@ -3,6 +3,9 @@ import { join } from "node:path";
 import { nodeSqlite } from "../../scripts/nodeSqlite";
 import { phone } from "./phone";
 
+/** An empty blob has no address, which SQLite takes for NULL. */
+const asBound = (param) => (ArrayBuffer.isView(param) && param.length === 0 ? null : param);
+
 export async function openDatabaseAsync(name) {
   const driver = nodeSqlite(name === ":memory:" ? name : join(phone.folder, name));
   phone.connections.push(driver);
@@ -22,7 +25,7 @@ export async function openDatabaseAsync(name) {
       return {
         async executeForRawResultAsync(params) {
           failIfTold(sql);
-          const rows = await statement.rows(params);
+          const rows = await statement.rows(params.map(asBound));
           return { getAllAsync: async () => rows };
         },
         finalizeAsync: statement.finalize,

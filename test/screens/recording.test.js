@@ -162,7 +162,7 @@ test("fixes that can't be saved raise a banner, and are saved once there is room
   app.allowLocation({ background: true });
   await app.launchWith(withPlus);
   await app.startMission();
-  phone.failingSql = /insert into "route_chunks"/;
+  phone.failingSql = /insert .*"route_chunks"/;
   await driveBehindAnotherApp(600);
   sees("The route can't be saved: database or disk is full");
   phone.failingSql = null;

@@ -7,6 +7,8 @@ const POINTS_FIELD = 1;
 const POINTS_KEY = (POINTS_FIELD << 3) | 2;
 
 export function packPoints(points: readonly RoutePoint[]): Uint8Array {
+  // pbf would write no bytes at all, and expo-sqlite stores an empty blob as NULL.
+  if (points.length === 0) return Uint8Array.of(POINTS_KEY, 0);
   const deltas: number[] = [];
   let [t, lat, lng, accuracyM] = [0, 0, 0, 0];
   for (const point of points) {
