@@ -31,6 +31,7 @@ module.exports = defineConfig([
   {
     rules: {
       "no-restricted-imports": ["error", { paths: BARRELS }],
+      "import/no-unresolved": ["error", { ignore: ["^wa-sqlite-api$"] }],
       "import/order": [
         "error",
         {
@@ -42,7 +43,7 @@ module.exports = defineConfig([
     settings: { "import/internal-regex": "^@/" },
   },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
-  { files: ["*.js", "scripts/**"], languageOptions: { globals: globals.node } },
+  { files: ["*.js", "scripts/**", "e2e/**"], languageOptions: { globals: globals.node } },
   {
     files: ["test/**"],
     languageOptions: {

@@ -1,4 +1,5 @@
 const { readFileSync } = require("node:fs");
+const { packPoints } = require("../src/domain/route/packing");
 const { expect, test } = require("./driver");
 
 const browserStorage = (page) =>
@@ -15,12 +16,17 @@ const browserStorage = (page) =>
     };
   });
 
-test("export, wipe and import, through a real downloaded file", async ({ page, driver }) => {
-  async function download(start) {
-    const [file] = await Promise.all([page.waitForEvent("download"), start()]);
-    return file.path();
-  }
+async function download(page, start) {
+  const [file] = await Promise.all([page.waitForEvent("download"), start()]);
+  return file.path();
+}
 
+function routeOf(length, startAt) {
+  const pointAt = (_, step) => ({ t: startAt + step * 1000, lat: 41 + step / 1e4, lng: -87, accuracyM: 5 });
+  return Buffer.from(packPoints(Array.from({ length }, pointAt))).toString("base64");
+}
+
+test("export, wipe and import, through a real downloaded file", async ({ page, driver }) => {
   await driver.allowLocation();
   await driver.setUp("Van", "=SUM(A1) 李 🚚");
   await driver.tap("Start Mission");
@@ -40,13 +46,15 @@ test("export, wipe and import, through a real downloaded file", async ({ page, d
   await driver.tap("Back");
   await driver.tap("Settings");
   await driver.tap(/^Mileage log/);
-  expect(readFileSync(await download(() => driver.tap("Share CSV")), "utf8")).toContain(`"'=SUM(A1) 李 🚚"`);
+  expect(readFileSync(await download(page, () => driver.tap("Share CSV")), "utf8")).toContain(
+    `"'=SUM(A1) 李 🚚"`,
+  );
   await driver.tap("Close");
   await driver.tap(/^Export and import/);
   await page.getByRole("switch", { name: "Include vault" }).click();
   await driver.tap("Export all data");
   await driver.type("PIN", "4821");
-  const backup = await download(() => driver.tap("Confirm"));
+  const backup = await download(page, () => driver.tap("Confirm"));
 
   await driver.tap("Back");
   await driver.tap("Wipe all data");
@@ -74,4 +82,30 @@ test("export, wipe and import, through a real downloaded file", async ({ page, d
   await driver.tap("Unlock");
   await driver.tap("Reveal Depot gate");
   await driver.sees("#4471");
+});
+
+test("every route of a backup comes out of the browser's database as it went in", async ({
+  page,
+  driver,
+}) => {
+  const backup = JSON.parse(readFileSync("test/fixtures/version-1.json", "utf8"));
+  const [model] = backup.missions;
+  const missions = [40, 3000, 7, 900, 900].map((length, index) => ({
+    ...model,
+    id: `mission ${index}`,
+    stops: [],
+    activityNotes: [],
+    route: routeOf(length, Date.parse(model.startAt) + index),
+  }));
+  const counts = { ...backup.counts, missions: missions.length, transactions: 0, vault: 0 };
+  const buffer = Buffer.from(JSON.stringify({ ...backup, counts, missions, transactions: [], vault: [] }));
+
+  await page.goto("/backup");
+  page.once("filechooser", (chooser) => chooser.setFiles({ name: "b.json", mimeType: "text/plain", buffer }));
+  await driver.tap("Import a backup");
+  await driver.tap("Replace");
+  await driver.sees("Backup imported");
+  await page.goto("/backup");
+  const exported = await download(page, () => driver.tap("Export all data"));
+  expect(JSON.parse(readFileSync(exported, "utf8")).missions).toEqual(missions);
 });

@@ -60,6 +60,33 @@ test("a whole mission, offline once loaded and with a reload in the middle", asy
   await expect.poll(pinX).toBeGreaterThan(before + 50);
 });
 
+test("a route of several stored chunks is measured whole when its mission ends", async ({ page, driver }) => {
+  await page.clock.install();
+  await driver.sees("Add a vehicle and client to start");
+  await page.evaluate(() => {
+    navigator.geolocation.watchPosition = (onPosition) => void (window.onPosition = onPosition);
+  });
+  await driver.allowLocation();
+  await driver.setUp();
+  await driver.tap("Start Mission");
+  await driver.startAt("1000");
+  await page.waitForFunction(() => window.onPosition);
+  const startAt = await page.evaluate(() => Date.now());
+  await page.clock.fastForward(450_000);
+  await page.evaluate((from) => {
+    for (let step = 0; step <= 220; step++) {
+      const coords = { latitude: 41.9 + (step * 30) / 111_195, longitude: -87.7, accuracy: 5, speed: 15 };
+      window.onPosition({ timestamp: from + step * 2000, coords });
+    }
+  }, startAt);
+  await driver.seesFigure("So far: 4.1 mi");
+  await driver.tap("End Mission");
+  await driver.seesFigure("GPS: 4.1 mi");
+  await driver.tap("Save mission");
+  await driver.tap("Use GPS distance");
+  await driver.seesFigure("Driven: 4.1 mi");
+});
+
 test("a swipe deletes a transaction without opening it, and Undo brings it back", async ({
   page,
   driver,

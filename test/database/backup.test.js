@@ -165,6 +165,14 @@ describe("importing into a phone that has records", () => {
     expect(await dump(repository)).toEqual(before);
   });
 
+  test("damaged routes can be left out, and nothing else is lost", async () => {
+    const { id } = JSON.parse(file).missions[10];
+    await importText(repository, spoilMission({ route: "CgQBAgM=" })(), { skipsDamagedRoutes: true });
+    const routes = wanted.routes.filter((row) => !row.includes(id));
+    expect(routes).toHaveLength(wanted.routes.length - 1);
+    expect(await everything(repository)).toEqual({ ...wanted, routes });
+  });
+
   test("a file past the size limit is refused before any of it is read", async () => {
     const read = jest.fn();
     await expect(importRecords(repository, { size: 2 ** 31, read })).rejects.toThrow("larger than 1 GB");

@@ -26,7 +26,7 @@ function outcome(read) {
 }
 
 const MARKS = [...'"\\{}[],: \n1aé李🚚'];
-const text = fc.string({ unit: fc.constantFrom(...MARKS), maxLength: 6 });
+const text = fc.string({ unit: fc.constantFrom(...MARKS, "\ufeff"), maxLength: 6 });
 const leaf = fc.oneof(text, fc.integer(), fc.constant(null));
 const around = (inner) =>
   fc.oneof(leaf, fc.array(inner, { maxLength: 3 }), fc.dictionary(text, inner, { maxKeys: 3 }));

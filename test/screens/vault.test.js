@@ -1,4 +1,4 @@
-import { rmSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { filesOnPhone } from "../fakes/files";
 import { killProcess, phone } from "../fakes/phone";
@@ -156,6 +156,22 @@ describe("export, import and wipe", () => {
     phone.fileToPick = text;
     await tap("Import a backup", "Replace");
   }
+
+  test("a backup with a damaged route is imported only once the driver agrees to leave it out", async () => {
+    const backup = JSON.parse(readFileSync(join(__dirname, "../fixtures/version-1.json"), "utf8"));
+    backup.missions[0].route = "CgQBAgM=";
+    const file = JSON.stringify({ ...backup, vault: [], counts: { ...backup.counts, vault: 0 } });
+    const missionCount = async () => (await (await app.records()).backup.counts()).missions;
+    await openBackup();
+    await importFile(file);
+    await tap("Cancel");
+    sees(/mission no. 1 is not valid. Its route is damaged/);
+    expect(await missionCount()).toBe(1);
+    await importFile(file);
+    await tap("Import without them");
+    sees("Backup imported");
+    expect(await missionCount()).toBe(backup.missions.length);
+  });
 
   test("the vault is exported only when ticked, with the PIN, and never its hash", async () => {
     await openBackup();

@@ -1,4 +1,5 @@
 import type { RecordCounts } from "@/domain/backup/format";
+import { isDamagedRoute } from "@/domain/backup/missionRules";
 import { dayAt, formatFullDay } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
 import { countOf } from "@/domain/numberFormat";
@@ -26,6 +27,14 @@ function askToReplace({ exportedAt, counts }: ChosenBackup, present: RecordCount
   return confirm({ title: "Replace all records?", message, label: "Replace", isDestructive: true });
 }
 
+const SKIP_ROUTES = {
+  title: "The backup has damaged routes",
+  message:
+    "Everything else can be imported. Those missions keep their distance, times, stops and money, but have no line on the map.",
+  label: "Import without them",
+  isDestructive: true,
+};
+
 export function ImportCard() {
   const repository = useRepository();
   const write = useWrite();
@@ -34,7 +43,14 @@ export function ImportCard() {
 
   const restore = (backup: ChosenBackup) =>
     task.run(async (onProgress) => {
-      await write((records) => restoreBackup(records, backup, onProgress)).finally(backup.file.discard);
+      const attempt = (skipsDamagedRoutes: boolean) =>
+        write((records) => restoreBackup(records, backup, { onProgress, skipsDamagedRoutes }));
+      await attempt(false)
+        .catch(async (error: unknown) => {
+          if (!(isDamagedRoute(error) && (await confirm(SKIP_ROUTES)))) throw error;
+          await attempt(true);
+        })
+        .finally(backup.file.discard);
       showToast("Backup imported");
     });
 

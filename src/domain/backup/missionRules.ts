@@ -5,6 +5,14 @@ import { MAX_ACCURACY_M, STEPS_PER_DEGREE } from "../route/fix";
 import { visitPoints } from "../route/packing";
 import type { Parsed, WholeMission } from "./format";
 
+export interface ReadOptions {
+  /** Such a mission comes in whole but for its line on the map. */
+  skipsDamagedRoutes?: boolean;
+}
+
+export const isDamagedRoute = (error: unknown): boolean =>
+  error instanceof RuleError && error.field === "route";
+
 function check(holds: boolean, otherwise: string): void {
   if (!holds) throw new RuleError(otherwise);
 }
@@ -16,18 +24,19 @@ function checkPoint(elapsedMs: number, latSteps: number, lngSteps: number, accur
     throw new Error("Impossible point");
 }
 
-function readRoute(base64: string): Uint8Array {
+function readRoute(base64: string, { skipsDamagedRoutes }: ReadOptions): Uint8Array | null {
   try {
     const packed = fromBase64(base64);
     visitPoints(packed, checkPoint);
     return packed;
   } catch {
-    throw new RuleError("Its route is damaged.");
+    if (skipsDamagedRoutes) return null;
+    throw new RuleError("Its route is damaged.", "route");
   }
 }
 
 /** Holds a mission of the right shape to the rules that the app's own missions keep. */
-export function checkedMission(mission: Parsed<"missions">): WholeMission {
+export function checkedMission(mission: Parsed<"missions">, options: ReadOptions): WholeMission {
   const { status, startAt, endAt, pauses, stops } = mission;
   check(
     (status === "completed") === (endAt !== null),
@@ -53,5 +62,5 @@ export function checkedMission(mission: Parsed<"missions">): WholeMission {
     "Its moving and standing time are longer than the mission.",
   );
   check(new Set(stops.map(({ seq }) => seq)).size === stops.length, "Two of its stops have the same number.");
-  return { ...mission, route: mission.route ? readRoute(mission.route) : null };
+  return { ...mission, route: mission.route ? readRoute(mission.route, options) : null };
 }

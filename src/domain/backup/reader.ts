@@ -14,7 +14,7 @@ import {
   type RecordBatch,
   VERSION,
 } from "./format";
-import { checkedMission } from "./missionRules";
+import { checkedMission, type ReadOptions } from "./missionRules";
 import { createScanner, type Scanned } from "./scanner";
 
 /** A file that is read a piece at a time. */
@@ -91,12 +91,15 @@ export async function readHeader(source: ByteSource): Promise<BackupHeader> {
   };
 }
 
-function parseRecord(list: ListName, index: number, value: unknown): object {
+function parseRecord(list: ListName, index: number, value: unknown, options: ReadOptions): object {
   try {
-    return list === "missions" ? checkedMission(parse(list, value)) : parse(list, value);
+    return list === "missions" ? checkedMission(parse(list, value), options) : parse(list, value);
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
-    throw new RuleError(`The backup's ${LIST_NOUNS[list]} no. ${index + 1} is not valid. ${error.message}`);
+    throw new RuleError(
+      `The backup's ${LIST_NOUNS[list]} no. ${index + 1} is not valid. ${error.message}`,
+      error.field,
+    );
   }
 }
 
@@ -110,6 +113,7 @@ export interface BackupBody {
 export async function readBody(
   source: ByteSource,
   take: (batch: RecordBatch, share: number) => Promise<void>,
+  options: ReadOptions = {},
 ): Promise<BackupBody> {
   const vault: VaultEntry[] = [];
   const counts = new Map<string, number>();
@@ -121,7 +125,7 @@ export async function readBody(
       if (index === null) topLevel.set(key, value);
       if (index === null || !isList(key)) continue;
       counts.set(key, (counts.get(key) ?? 0) + 1);
-      (batch[key] ??= []).push(parseRecord(key, index, value));
+      (batch[key] ??= []).push(parseRecord(key, index, value, options));
     }
     if (vault.length > VAULT_LIMITS.entries)
       throw new RuleError(`The backup has more than ${formatNumber(VAULT_LIMITS.entries)} vault entries.`);

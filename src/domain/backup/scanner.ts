@@ -1,6 +1,5 @@
 // Cuts a backup into its top-level values and the records of its lists, holding one at a time. It only finds where
 // each ends; JSON.parse reads them, several times faster than a streaming parser written in JavaScript.
-import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { RuleError, rootCause } from "../errors";
 import { LIMITS } from "./format";
 
@@ -17,6 +16,8 @@ export interface Scanner {
   /** Throws unless the file was whole. */
   end(): void;
 }
+
+const BYTE_ORDER_MARK = "\ufeff";
 
 const isBlank = (text: string) => !/[^ \t\r\n]/.test(text);
 const member = (text: string) => Object.entries(JSON.parse(`{${text}}`) as object)[0];
@@ -36,7 +37,7 @@ function afterString(text: string, from: number): number {
 }
 
 export function createScanner(): Scanner {
-  const decoder = new TextDecoder("utf-8", { fatal: true });
+  const decoder = new TextDecoder("utf-8", { fatal: true, ignoreBOM: true });
   /** The start of the unfinished value, from the text before. */
   let held = "";
   /** Where the next text takes up a string that the last one ended in, or -1. */
@@ -72,7 +73,7 @@ export function createScanner(): Scanner {
       const mark = text.charAt(at++);
       if (depth === 0) {
         if (mark === "{" && stage === "before") [stage, depth] = ["first member", 1];
-        else if (!isBlank(mark)) throw new Error("it is not one JSON object");
+        else if (!isBlank(mark) && mark !== BYTE_ORDER_MARK) throw new Error("it is not one JSON object");
         from = at;
       } else if (mark === '"') {
         at = afterString(text, at);
@@ -96,7 +97,8 @@ export function createScanner(): Scanner {
         throw new RuleError(`A record in the file is larger than ${LIMITS.recordBytes / 1024 ** 2} MB.`);
       found = [];
       try {
-        cut(decoder.decode(bytes, { stream: true }));
+        // Expo's decoder is much slower on a stream, and bytes that end in ASCII cut no character in two.
+        cut(decoder.decode(bytes, { stream: (bytes[bytes.length - 1] ?? 0) > 0x7f }));
       } catch (error) {
         if (error instanceof RuleError) throw error;
         throw new RuleError(

@@ -7,7 +7,7 @@ import { mileageLogCsv } from "@/domain/mileageLog";
 import type { VaultEntry } from "@/domain/vault";
 import { reconcileRecording } from "../recording/reconcile";
 import { stageEntries } from "../vault/entries";
-import { exportRecords, importRecords } from "./transfer";
+import { exportRecords, type ImportOptions, importRecords } from "./transfer";
 
 type OnProgress = (share: number) => void;
 
@@ -41,12 +41,12 @@ export async function chooseBackup(): Promise<ChosenBackup | null> {
 export async function restoreBackup(
   repository: Repository,
   { file }: ChosenBackup,
-  onProgress: OnProgress,
+  options: Omit<ImportOptions, "prepareVault">,
 ): Promise<void> {
   // The vault's entries are written beside the present ones, and take their place only after the records are in.
   let switchVault: (() => Promise<void>) | undefined;
   await importRecords(repository, file, {
-    onProgress,
+    ...options,
     prepareVault: async (entries) => void (switchVault = await stageEntries(entries)),
   });
   await reconcileRecording();

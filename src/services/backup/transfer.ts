@@ -1,5 +1,7 @@
 // Records to a file and back. It touches no device, so benchmarks run this very code.
 import type { Repository } from "@/database/repository";
+import type { RecordBatch } from "@/domain/backup/format";
+import type { ReadOptions } from "@/domain/backup/missionRules";
 import { type BackupBody, type ByteSource, readBody, readHeader } from "@/domain/backup/reader";
 import { type WriteOptions, writeBackup } from "@/domain/backup/writer";
 import type { VaultEntry } from "@/domain/vault";
@@ -8,7 +10,7 @@ export function exportRecords(repository: Repository, options: WriteOptions): Pr
   return repository.backup.readAll((records) => writeBackup(records, options));
 }
 
-interface ImportOptions {
+export interface ImportOptions extends ReadOptions {
   onProgress?(share: number): void;
   /** Runs once the whole file has passed, before anything is committed; it may throw to call the import off. */
   prepareVault?(entries: VaultEntry[]): Promise<void>;
@@ -24,13 +26,14 @@ export async function importRecords(
   let body: BackupBody | undefined;
   await repository.backup.replaceAll({
     async fill(insert) {
-      body = await readBody(source, async (batch, share) => {
+      async function take(batch: RecordBatch, share: number) {
         // The file itself is the latest export of the records that it brings.
         await insert(
           batch.settings ? { settings: { ...batch.settings, lastExportAt: header.exportedAt } } : batch,
         );
         options.onProgress?.(share);
-      });
+      }
+      body = await readBody(source, take, options);
     },
     async beforeCommit() {
       body?.checkCounts(header);
