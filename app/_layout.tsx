@@ -6,6 +6,7 @@ import { Overlays } from "@/components/shell/Overlays";
 import { RecordsProvider } from "@/components/shell/RecordsProvider";
 import { ScreenTrouble, Trouble } from "@/components/shell/Trouble";
 import { rootCause } from "@/domain/errors";
+import { useCatchUp } from "@/hooks/quietTime";
 import { useRecording } from "@/hooks/useRecording";
 import { guardVault } from "@/services/vault/guard";
 
@@ -19,8 +20,9 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   );
 }
 
-function Recording() {
+function BehindTheScreens() {
   useRecording();
+  useCatchUp();
   return null;
 }
 
@@ -29,7 +31,7 @@ export default function RootLayout() {
   return (
     <Appearance>
       <RecordsProvider>
-        <Recording />
+        <BehindTheScreens />
         <Overlays>
           <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenTrouble} />
         </Overlays>

@@ -72,6 +72,11 @@ for (const look of LOOKS) {
       await driver.tap("Back");
       await driver.tap("Settings");
       await inspect(page, "settings");
+      for (const list of ["Clients", "Vehicles", "Sources"]) {
+        await driver.tap(list);
+        await inspect(page, list.toLowerCase());
+        await driver.tap("Back");
+      }
       await driver.tap(/^Mileage log/);
       await inspect(page, "mileage-log");
       await driver.tap("Close");
@@ -102,6 +107,11 @@ for (const look of LOOKS) {
       await driver.tap("Back");
       await driver.tab("Stats");
       await inspect(page, "stats");
+      await expect(async () => {
+        await page.mouse.move(160, 300);
+        await page.mouse.wheel(0, 600);
+        await expect(driver.text("Expenses by source")).toBeVisible({ timeout: 200 });
+      }).toPass({ intervals: [50] });
       await driver.choose("12 months");
       await page.getByRole("img", { name: /^Net per hour by day/ }).click();
       const charts = {

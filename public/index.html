@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* The tabs behind the one in front, which would still be painted and take the keyboard's focus. */
+      [style*="z-index: -1"] > [aria-hidden="true"] {
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

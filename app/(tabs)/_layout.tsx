@@ -1,41 +1,20 @@
-import { Tabs } from "expo-router/js-tabs";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import { useCallback, useState } from "react";
+import { TabBar, TABS } from "@/components/shell/TabBar";
 import { ScreenTrouble } from "@/components/shell/Trouble";
-import { ChartColumnIcon, HouseIcon, RouteIcon, WalletIcon } from "@/components/ui/icons";
-import { usePalette } from "@/theme/usePalette";
+import { useWhenQuiet } from "@/hooks/quietTime";
 
-const TABS = [
-  { name: "index", title: "Home", Glyph: HouseIcon },
-  { name: "money", title: "Money", Glyph: WalletIcon },
-  { name: "history", title: "History", Glyph: RouteIcon },
-  { name: "stats", title: "Stats", Glyph: ChartColumnIcon },
-];
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export default function TabsLayout() {
-  const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  // Home comes first; the other tabs are drawn behind it, one at a time, before they are asked for.
+  const [drawnCount, setDrawnCount] = useState(1);
+  const drawNext = useCallback(() => setDrawnCount(drawnCount + 1), [drawnCount]);
+  useWhenQuiet(drawnCount < TABS.length && drawNext);
   return (
-    <Tabs
-      unstable_screenErrorBoundary={ScreenTrouble}
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: palette.gain,
-        tabBarInactiveTintColor: palette.soft,
-        tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
-        tabBarStyle: { height: 58 + bottom, elevation: 0 },
-      }}
-    >
-      {TABS.map(({ name, title, Glyph }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => <Glyph size={22} color={focused ? palette.gain : palette.soft} />,
-          }}
-        />
+    <Tabs tabBar={tabBar} unstable_screenErrorBoundary={ScreenTrouble} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, title }, index) => (
+        <Tabs.Screen key={name} name={name} options={{ title, lazy: index >= drawnCount }} />
       ))}
     </Tabs>
   );

@@ -1,13 +1,17 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { MissionRow } from "@/components/mission/MissionRow";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { PlusIcon, RouteIcon } from "@/components/ui/icons";
 import { EmptyState } from "@/components/ui/Notice";
 import { List } from "@/components/ui/Screen";
+import type { MissionSummary } from "@/domain/records";
 import { useHistory } from "@/hooks/useHistory";
 
-export default function History() {
+const renderRow = ({ item }: { item: MissionSummary }) => <MissionRow mission={item} />;
+
+export default memo(function History() {
   const { missions, loadMore } = useHistory();
   return (
     <TabScreen title="History">
@@ -21,7 +25,7 @@ export default function History() {
               onPress={() => router.navigate("/mission/edit")}
             />
           }
-          renderItem={({ item }) => <MissionRow mission={item} />}
+          renderItem={renderRow}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
           ListEmptyComponent={
@@ -35,4 +39,4 @@ export default function History() {
       )}
     </TabScreen>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { View } from "react-native";
 import { ActiveMissionCard } from "@/components/mission/ActiveMissionCard";
 import { MissionRow } from "@/components/mission/MissionRow";
@@ -16,7 +17,7 @@ import { useOpenMission, useMissionChoices } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
 import { useToday } from "@/hooks/useNow";
 
-export default function Dashboard() {
+export default memo(function Dashboard() {
   const day = useToday();
   const isSample = useIsSample();
   const mission = useOpenMission();
@@ -56,4 +57,4 @@ export default function Dashboard() {
       </Scroll>
     </TabScreen>
   );
-}
+});

@@ -14,6 +14,7 @@ import { onAppState } from "@/device/appState";
 import { failureMessage } from "@/domain/errors";
 import type { Settings } from "@/domain/records";
 import { showToast } from "@/store/overlays";
+import { isBehind } from "./quietTime";
 
 // The live map polls only while someone can see it.
 onAppState("active", () => focusManager.setFocused(true));
@@ -40,16 +41,16 @@ export const useSettings = (): Settings => provided(useContext(SettingsContext))
 
 /**
  * Query options for a screen: while another is on top, a write only marks its reads stale, and they run again
- * when it comes back. The screen doesn't redraw for this, as it would with `useIsFocused`.
+ * in quiet time or when it comes back. The screen doesn't redraw for this, as it would with `useIsFocused`.
  */
 export function useWhileShown() {
   const navigation = useContext(NavigationContext);
   const queryClient = useQueryClient();
   useEffect(() => {
-    const predicate = ({ state }: Query) => state.isInvalidated || state.data === undefined;
     return navigation?.addListener(
       "focus",
-      () => void queryClient.refetchQueries({ predicate, type: "active" }, { cancelRefetch: false }),
+      () =>
+        void queryClient.refetchQueries({ predicate: isBehind, type: "active" }, { cancelRefetch: false }),
     );
   }, [navigation, queryClient]);
   return { enabled: () => navigation?.isFocused() ?? true };
@@ -80,8 +81,11 @@ export const ROUTE_KEY = "route";
 
 export type Write = (work: (repository: Repository) => Promise<unknown>) => Promise<void>;
 
-/** Runs a write, then brings what is on screen up to date. A failure is the caller's to show. */
-export function useWrite(): Write {
+/**
+ * Runs a write, then brings what is on screen up to date. A failure is the caller's to show.
+ * With `showsIn`, it waits only for the reads of those keys, and the others follow in quiet time.
+ */
+export function useWrite(showsIn?: readonly unknown[]): Write {
   const repository = useRepository();
   const queryClient = useQueryClient();
   return useCallback(
@@ -89,19 +93,24 @@ export function useWrite(): Write {
       try {
         await work(repository);
       } finally {
+        const isStale = ({ queryKey }: Query) => queryKey[0] !== ROUTE_KEY;
+        const isUrgent = (query: Query) => query.isActive() && (showsIn?.includes(query.queryKey[0]) ?? true);
         queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-        await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== ROUTE_KEY });
+        // A read that began before the write must not end after it and pass for fresh.
+        void queryClient.cancelQueries({ predicate: (query) => isStale(query) && !isUrgent(query) });
+        void queryClient.invalidateQueries({ predicate: isStale, refetchType: "none" });
+        await queryClient.refetchQueries({ predicate: (query) => isStale(query) && isUrgent(query) });
       }
     },
-    [repository, queryClient],
+    [repository, queryClient, showsIn],
   );
 }
 
 export const showFailure = (error: unknown): void => showToast(failureMessage(error));
 
 /** A write with no form around it: a failure shows as a toast. Resolves to whether it worked. */
-export function useAction(): (work: Parameters<Write>[0]) => Promise<boolean> {
-  const write = useWrite();
+export function useAction(showsIn?: readonly unknown[]): (work: Parameters<Write>[0]) => Promise<boolean> {
+  const write = useWrite(showsIn);
   return useCallback(
     (work) =>
       write(work).then(

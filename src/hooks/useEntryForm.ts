@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import {
   type DefaultValues,
   type FieldErrors,
@@ -11,6 +11,8 @@ import type { ZodMiniType } from "zod/mini";
 import { failureMessage, RuleError } from "@/domain/errors";
 import { confirm } from "@/store/overlays";
 
+const SPINNER_AFTER_MS = 400;
+
 interface EntryOptions<Typed, Values> {
   schema: ZodMiniType<Values, Typed>;
   initial: NoInfer<Typed>;
@@ -22,7 +24,8 @@ interface EntryOptions<Typed, Values> {
 /** What a form's frame needs to know: see FormScreen and FormSheet. */
 export interface FormStatus {
   submit(): void;
-  isSaving: boolean;
+  /** Most saves end at once, and a spinner would only flicker and take time from them. */
+  isSlow: boolean;
   failure: string | undefined;
   hasUnsavedText(): boolean;
   /** Leaves without the question about unsaved text. */
@@ -50,31 +53,49 @@ export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOp
     resolver: resolverFor(options.schema),
     defaultValues: options.initial as DefaultValues<Typed>,
   });
-  const { isSubmitting, isDirty, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
   const phase = useRef<"editing" | "saving" | "done">("editing");
+  const [isSlow, setSlow] = useState(false);
 
-  async function trySaving(values: Values) {
+  async function save(values: Values) {
+    const spinner = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
     try {
       if ((await options.save(values)) === false) return;
       phase.current = "done";
       options.onSaved(values);
-    } catch (error) {
-      const field = error instanceof RuleError && error.field;
-      const at = field && field in options.initial ? (field as Path<Typed>) : "root";
-      form.setError(at, { message: failureMessage(error) }, { shouldFocus: true });
+    } finally {
+      clearTimeout(spinner);
+      setSlow(false);
     }
+  }
+
+  function show(error: unknown) {
+    const field = error instanceof RuleError && error.field;
+    const at = field && field in options.initial ? (field as Path<Typed>) : "root";
+    form.clearErrors();
+    form.setError(at, { message: failureMessage(error) }, { shouldFocus: true });
   }
 
   async function submit() {
     if (phase.current !== "editing") return;
     phase.current = "saving";
-    await form.handleSubmit(trySaving)();
-    if (phase.current === "saving") phase.current = "editing";
+    const typed = options.schema.safeParse(form.getValues());
+    const failures = typed.success
+      ? await save(typed.data).then(
+          () => [],
+          (error: unknown) => [error],
+        )
+      : [];
+    if (phase.current !== "saving") return;
+    // Only a form that stays goes through handleSubmit, which redraws every field before it would save.
+    await form.handleSubmit(() => {})();
+    failures.forEach(show);
+    phase.current = "editing";
   }
 
   const status: FormStatus = {
     submit: () => void submit(),
-    isSaving: isSubmitting,
+    isSlow,
     failure: errors.root?.message,
     hasUnsavedText: () => isDirty && phase.current !== "done",
     leave(go) {

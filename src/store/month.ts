@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { readFlag, writeFlag } from "@/device/flags";
-import { type Month, monthOf, today } from "@/domain/calendar";
+import { type Month, monthOf, shiftMonth, today } from "@/domain/calendar";
 
 const useChosenMonth = create<{ month: Month | null }>(() => ({ month: null }));
 
@@ -13,6 +13,9 @@ export function chooseMonth(month: Month): void {
   useChosenMonth.setState({ month: chosen });
   writeFlag("month", chosen ?? "").catch(() => {});
 }
+
+export const stepMonth = (step: number): void =>
+  chooseMonth(shiftMonth(useChosenMonth.getState().month ?? monthOf(today()), step));
 
 export async function restoreMonth(): Promise<void> {
   useChosenMonth.setState({ month: (await readFlag("month").catch(() => null)) || null });

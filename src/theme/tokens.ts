@@ -57,6 +57,7 @@ export const TYPE_SCALE = {
   subheading: [18, 24],
   body: [16, 22],
   small: [14, 20],
+  tab: [12, 16],
   label: [11, 14],
 } as const;
 

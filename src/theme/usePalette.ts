@@ -1,6 +1,7 @@
-import { useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
 import { type Palette, PALETTES } from "./tokens";
 
-export function usePalette(): Palette {
-  return PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
-}
+/** A context, so that each of a screen's hundreds of texts needn't listen to the system itself. */
+export const PaletteContext = createContext(PALETTES.light);
+
+export const usePalette = (): Palette => useContext(PaletteContext);

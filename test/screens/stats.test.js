@@ -14,6 +14,7 @@ async function openStats(prepare, plusMode = true) {
   await repository.settings.update({ plusMode });
   await prepare(repository);
   await app.launch("/stats");
+  await app.scrollToEnd();
 }
 
 const touch = (chart, locationX, locationY) =>
@@ -32,6 +33,7 @@ test("the worked example shows its figures", async () => {
     seesFigure(figure);
 
   await tap("Previous month");
+  await app.scrollToEnd();
   const cards = [
     "Income: $255.00",
     "Expenses: $75.00",
@@ -178,6 +180,7 @@ test("without Plus, one card offers it and turns it on", async () => {
   await openStats(addWorkedExample, false);
   seesNo("Am I getting better?");
   await tap("Turn on Plus", "Not now");
+  await app.scrollToEnd();
   sees("Am I getting better?");
 });
 
@@ -199,6 +202,7 @@ test("the sample never mixes with real records, and can't reach the vault, GPS o
     await tap("Back");
   }
   await openTab("Stats");
+  await app.scrollToEnd();
   sees("Am I getting better?");
   await tap("Settings");
   seesNo("Wipe all data");

@@ -54,6 +54,7 @@ export async function relaunch(initialUrl) {
   await launch(initialUrl);
 }
 
+const isShown = (element) => !library.isHiddenFromAccessibility(element);
 const topmost = (elements) => elements.at(-1);
 export const button = (name) => topmost(screen.getAllByRole("button", { name }));
 export const field = (label) => topmost(screen.getAllByLabelText(label));
@@ -82,6 +83,15 @@ export const openTab = (name) => press(screen.getAllByLabelText(name).at(-1));
 export async function fire(element, event, ...args) {
   await act(async () => void fireEvent(element, event, ...args));
   await settle();
+}
+
+/** Scrolls the list in front until it has no more to draw. */
+export async function scrollToEnd() {
+  const list = () => topmost(screen.root.findAll(({ type }) => type === "RCTScrollView").filter(isShown));
+  for (let before; before !== list().props.data.length;) {
+    before = list().props.data.length;
+    await fire(list(), "endReached");
+  }
 }
 
 export const type = (label, text) => fire(field(label), "changeText", text);

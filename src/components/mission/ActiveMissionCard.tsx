@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import type { MissionDetail } from "@/domain/records";
 import { usePalette } from "@/theme/usePalette";
 import { RecordingStatus } from "../recording/RecordingStatus";
+import { Glyph } from "../ui/Glyph";
 import { ChevronRightIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
 import { LiveTiles, Stopwatch } from "./LiveFigures";
@@ -24,7 +25,7 @@ export function ActiveMissionCard({ mission }: { mission: MissionDetail }) {
             {mission.clientName} · {mission.vehicleName}
           </Text>
         </View>
-        <ChevronRightIcon size={22} color={palette.soft} />
+        <Glyph icon={ChevronRightIcon} size={22} color={palette.soft} />
       </View>
       <View>
         <Stopwatch mission={mission} />

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { fields } from "@/domain/fields";
 import type { ActivityNote } from "@/domain/records";
+import { MISSION_KEYS } from "@/hooks/reads";
 import { useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
@@ -12,7 +13,7 @@ import { FormSheet } from "../ui/Sheet";
 const schema = z.object({ text: fields.noteText });
 
 export function NoteSheet({ missionId, note }: { missionId: string; note?: ActivityNote }) {
-  const write = useWrite();
+  const write = useWrite(MISSION_KEYS);
   const id = useRecordId(note);
   const { control, status } = useEntryForm({
     schema,

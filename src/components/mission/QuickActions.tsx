@@ -9,6 +9,7 @@ import { usePalette } from "@/theme/usePalette";
 import { KINDS } from "../money/kinds";
 import { QuickMoneySheet } from "../money/QuickMoneySheet";
 import { Button } from "../ui/Button";
+import { Glyph } from "../ui/Glyph";
 import { FlagIcon, type Icon, KeyRoundIcon, MapPinIcon, NotebookPenIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
 import { NoteSheet } from "./NoteSheet";
@@ -39,7 +40,7 @@ interface QuickActionProps {
   onPress(): void;
 }
 
-function QuickAction({ label, icon: Glyph, tone, onPress }: QuickActionProps) {
+function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
   const palette = usePalette();
   return (
     <Pressable
@@ -48,7 +49,7 @@ function QuickAction({ label, icon: Glyph, tone, onPress }: QuickActionProps) {
       onPress={withFeedback(onPress)}
       className="min-h-16 flex-1 items-center justify-center gap-1 rounded-button border border-line bg-raised active:bg-line"
     >
-      <Glyph size={22} color={palette[tone]} />
+      <Glyph icon={icon} size={22} color={palette[tone]} />
       <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label.replace("Add ", "")}
       </Text>

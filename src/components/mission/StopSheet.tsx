@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { fields } from "@/domain/fields";
 import { type Stop, STOP_STATUSES } from "@/domain/records";
+import { MISSION_KEYS } from "@/hooks/reads";
 import { useAction, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
@@ -24,8 +25,8 @@ export function StopSheet({
   stop?: Stop;
   nextSeq?: number;
 }) {
-  const write = useWrite();
-  const act = useAction();
+  const write = useWrite(MISSION_KEYS);
+  const act = useAction(MISSION_KEYS);
   const id = useRecordId(stop);
 
   // The stop is saved first: a position can take seconds, or never come.

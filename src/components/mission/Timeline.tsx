@@ -1,9 +1,10 @@
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { formatDay, formatDuration } from "@/domain/calendar";
 import { timeOn } from "@/domain/missionClock";
 import type { MissionDetail, Stop } from "@/domain/records";
 import { type TimelineEntry, timelineOf } from "@/domain/timeline";
+import { MISSION_KEYS } from "@/hooks/reads";
 import { useAction } from "@/hooks/records";
 import { openSheet } from "@/store/overlays";
 import { STOP_TONES } from "@/theme/tokens";
@@ -35,7 +36,7 @@ const StopRow = memo(function StopRow({
   canMark: boolean;
 }) {
   const palette = usePalette();
-  const act = useAction();
+  const act = useAction(MISSION_KEYS);
   const number = (
     <View
       className="h-10 w-10 items-center justify-center rounded-full"
@@ -113,9 +114,11 @@ export function Timeline({ mission, children }: { mission: MissionDetail; childr
     () => (isOver ? timelineOf(mission) : timelineOf(mission).reverse()),
     [mission, isOver],
   );
+  // The header fills most of the first screen, so it paints first.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <List
-      data={entries}
+      data={isDrawn ? entries : []}
       header={
         <>
           {children}
@@ -124,11 +127,13 @@ export function Timeline({ mission, children }: { mission: MissionDetail; childr
       }
       renderItem={({ item }) => <Entry entry={item} mission={mission} />}
       ListEmptyComponent={
-        <Text variant="small" tone="soft" className="px-1">
-          {isOver
-            ? "No stops, money or notes were logged."
-            : "Stops, money and notes show here as you add them."}
-        </Text>
+        entries.length > 0 ? null : (
+          <Text variant="small" tone="soft" className="px-1">
+            {isOver
+              ? "No stops, money or notes were logged."
+              : "Stops, money and notes show here as you add them."}
+          </Text>
+        )
       }
     />
   );

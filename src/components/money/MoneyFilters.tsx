@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { View } from "react-native";
 import type { TransactionFilter } from "@/database/queries/transactions";
 import { useSources } from "@/hooks/reads";
@@ -13,7 +14,13 @@ export type Narrowing = Omit<TransactionFilter, "month">;
 
 const TYPES = [{ value: undefined, label: "All" }, ...KIND_OPTIONS];
 
-export function MoneyFilters({ value, onChange }: { value: Narrowing; onChange(value: Narrowing): void }) {
+export const MoneyFilters = memo(function MoneyFilters({
+  value,
+  onChange,
+}: {
+  value: Narrowing;
+  onChange(value: Narrowing): void;
+}) {
   const { kind, sourceId } = value;
   const sources = (useSources() ?? []).filter((source) => !kind || source.kind === kind);
   const options = [
@@ -63,4 +70,4 @@ export function MoneyFilters({ value, onChange }: { value: Narrowing; onChange(v
       )}
     </View>
   );
-}
+});

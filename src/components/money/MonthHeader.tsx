@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { formatMonth, type Month, shiftMonth } from "@/domain/calendar";
-import { chooseMonth, useMonth } from "@/store/month";
+import { chooseMonth, stepMonth } from "@/store/month";
 import { closeSheet, openSheet } from "@/store/overlays";
 import { usePalette } from "@/theme/usePalette";
 import { Chip } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
+import { Glyph } from "../ui/Glyph";
 import { ChevronDownIcon } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";
 import { Stepper } from "../ui/Stepper";
@@ -37,10 +38,16 @@ function MonthSheet({ month }: { month: Month }) {
   );
 }
 
+interface MonthHeaderProps {
+  /** The month of the figures on screen, which for a moment may not be the chosen one. */
+  month: Month;
+  total: string;
+  caption: string;
+}
+
 /** The month that Money and Stats share, above its total. */
-export function MonthHeader({ total, caption }: { total: string; caption: string }) {
+export function MonthHeader({ month, total, caption }: MonthHeaderProps) {
   const palette = usePalette();
-  const month = useMonth();
   return (
     <View>
       <Pressable
@@ -52,10 +59,10 @@ export function MonthHeader({ total, caption }: { total: string; caption: string
           <Text variant="label" tone="ink">
             {formatMonth(month)}
           </Text>
-          <ChevronDownIcon size={14} color={palette.soft} />
+          <Glyph icon={ChevronDownIcon} size={14} color={palette.soft} />
         </View>
       </Pressable>
-      <Stepper noun="month" onStep={(step) => chooseMonth(shiftMonth(month, step))}>
+      <Stepper noun="month" onStep={stepMonth}>
         <Figure variant="hero" insetPt={104}>
           {total}
         </Figure>

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { usePalette } from "@/theme/usePalette";
+import { Glyph } from "../ui/Glyph";
 import { TrashIcon } from "../ui/icons";
 
 const DELETING_PT = 96;
@@ -44,7 +45,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeProps) {
       <View collapsable={false}>
         {isSwiping && (
           <View aria-hidden className="absolute inset-0 items-end justify-center rounded-card bg-danger pr-8">
-            <TrashIcon size={22} color={palette.canvas} />
+            <Glyph icon={TrashIcon} size={22} color={palette.canvas} />
           </View>
         )}
         <Animated.View style={slide}>{children(isSwiping)}</Animated.View>

@@ -1,16 +1,16 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useMemo } from "react";
-import { View } from "react-native";
+import { useColorScheme, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider as PaperThemeProvider, useTheme } from "react-native-paper";
 import { paperTheme } from "@/theme/paperTheme";
-import { MAX_CONTENT_WIDTH } from "@/theme/tokens";
-import { usePalette } from "@/theme/usePalette";
+import { MAX_CONTENT_WIDTH, PALETTES } from "@/theme/tokens";
+import { PaletteContext } from "@/theme/usePalette";
 
 /** Follows the system's dark or light setting, and keeps a phone's width on anything wider. */
 export function Appearance({ children }: { children: ReactNode }) {
-  const palette = usePalette();
+  const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
   const paperDefault = useTheme();
   const themes = useMemo(() => {
     const paper = paperTheme(paperDefault, palette);
@@ -29,7 +29,7 @@ export function Appearance({ children }: { children: ReactNode }) {
       <PaperThemeProvider theme={themes.paper}>
         <ThemeProvider value={themes.navigation}>
           <View className="w-full flex-1 self-center overflow-hidden" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
-            {children}
+            <PaletteContext value={palette}>{children}</PaletteContext>
           </View>
         </ThemeProvider>
       </PaperThemeProvider>

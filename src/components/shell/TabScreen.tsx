@@ -3,12 +3,13 @@ import { RoundButton } from "../ui/Button";
 import { KeyRoundIcon, SettingsIcon } from "../ui/icons";
 import { Screen, type ScreenProps } from "../ui/Screen";
 
+const ACTIONS = (
+  <>
+    <RoundButton label="Open vault" icon={KeyRoundIcon} onPress={() => router.navigate("/vault")} />
+    <RoundButton label="Settings" icon={SettingsIcon} onPress={() => router.navigate("/settings")} />
+  </>
+);
+
 export function TabScreen(props: Omit<ScreenProps, "isTab" | "actions">) {
-  const actions = (
-    <>
-      <RoundButton label="Open vault" icon={KeyRoundIcon} onPress={() => router.navigate("/vault")} />
-      <RoundButton label="Settings" icon={SettingsIcon} onPress={() => router.navigate("/settings")} />
-    </>
-  );
-  return <Screen isTab actions={actions} {...props} />;
+  return <Screen isTab actions={ACTIONS} {...props} />;
 }

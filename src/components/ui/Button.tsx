@@ -1,8 +1,8 @@
-import { useEffect, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 import { RADII, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
+import { Glyph } from "./Glyph";
 import type { Icon } from "./icons";
 
 const KINDS = {
@@ -11,22 +11,6 @@ const KINDS = {
   danger: { fill: "raised", ink: "danger" },
   link: { fill: null, ink: "gain" },
 } as const;
-
-const SPINNER_AFTER_MS = 400;
-
-/** Most work ends at once, and a spinner would only flicker and take time from it. */
-function useIsSlow(isBusy = false): boolean {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!isBusy) return;
-    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [isBusy]);
-  return isSlow;
-}
 
 interface ButtonProps {
   label: string;
@@ -44,14 +28,13 @@ export function Button({
   label,
   onPress,
   kind = "secondary",
-  icon: Glyph,
+  icon,
   large,
   grow,
   disabled,
   busy,
 }: ButtonProps) {
   const palette = usePalette();
-  const isSlow = useIsSlow(busy);
   const { fill, ink } = KINDS[kind];
   return (
     <PaperButton
@@ -59,11 +42,11 @@ export function Button({
       compact
       onPress={onPress}
       disabled={disabled}
-      loading={isSlow}
+      loading={busy}
       accessibilityLabel={label}
       buttonColor={fill ? palette[fill] : undefined}
       textColor={palette[ink]}
-      icon={Glyph && (({ color }) => <Glyph size={18} color={color} strokeWidth={2.4} />)}
+      icon={icon && (({ color }) => <Glyph icon={icon} size={18} color={color} strokeWidth={2.4} />)}
       maxFontSizeMultiplier={1.3}
       style={{ borderRadius: RADII.button, flexGrow: grow ? 1 : 0, flexShrink: 1 }}
       contentStyle={{ minHeight: large ? 56 : 48, paddingHorizontal: 4 }}
@@ -83,7 +66,7 @@ interface RoundButtonProps {
   disabled?: boolean;
 }
 
-export function RoundButton({ label, icon: Glyph, onPress, activeTone, disabled }: RoundButtonProps) {
+export function RoundButton({ label, icon, onPress, activeTone, disabled }: RoundButtonProps) {
   const palette = usePalette();
   return (
     <Pressable
@@ -97,7 +80,7 @@ export function RoundButton({ label, icon: Glyph, onPress, activeTone, disabled 
         className="h-11 w-11 items-center justify-center rounded-full border border-hairline"
         style={{ backgroundColor: palette[activeTone ?? "raised"], opacity: disabled ? 0.35 : 1 }}
       >
-        <Glyph size={20} color={activeTone ? palette.canvas : palette.ink} />
+        <Glyph icon={icon} size={20} color={activeTone ? palette.canvas : palette.ink} />
       </View>
     </Pressable>
   );

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { tint, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Figure } from "./Figure";
+import { Glyph } from "./Glyph";
 import type { Icon } from "./icons";
 import { Text } from "./Text";
 
@@ -38,8 +39,8 @@ export function TitledCard({
   );
 }
 
-export function IconTile({
-  icon: Glyph,
+export const IconTile = memo(function IconTile({
+  icon,
   tone = "soft",
   size = 40,
 }: {
@@ -51,10 +52,10 @@ export function IconTile({
   const style = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: tint(color, 0.14) };
   return (
     <View aria-hidden className="items-center justify-center" style={style}>
-      <Glyph size={size / 2} color={color} />
+      <Glyph icon={icon} size={size / 2} color={color} />
     </View>
   );
-}
+});
 
 export interface Tile {
   label: string;

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { usePalette } from "@/theme/usePalette";
+import { Glyph } from "./Glyph";
 import { CheckIcon, ChevronDownIcon, type Icon, PlusIcon } from "./icons";
 import { Text } from "./Text";
 
@@ -26,7 +27,7 @@ interface ChipProps {
 
 export function Chip({ label, onPress, icon, checked }: ChipProps) {
   const palette = usePalette();
-  const Glyph = checked ? CheckIcon : icon;
+  const mark = checked ? CheckIcon : icon;
   const tone = checked ? "canvas" : checked === undefined ? "gain" : "ink";
   return (
     <Pressable
@@ -35,7 +36,7 @@ export function Chip({ label, onPress, icon, checked }: ChipProps) {
       onPress={onPress}
       className={`min-h-12 max-w-full flex-row items-center gap-1.5 rounded-button border px-3.5 active:opacity-60 ${checked ? "border-ink bg-ink" : "border-line bg-raised"}`}
     >
-      {Glyph && <Glyph size={16} color={palette[tone]} strokeWidth={2.6} />}
+      {mark && <Glyph icon={mark} size={16} color={palette[tone]} strokeWidth={2.6} />}
       <Text variant="smallStrong" tone={tone} numberOfLines={2} className="shrink py-1">
         {label}
       </Text>

@@ -20,7 +20,7 @@ export function SaveButton({ status, saveLabel = "Save", saveDisabled }: SavePro
         large
         label={saveLabel}
         onPress={status.submit}
-        busy={status.isSaving}
+        busy={status.isSlow}
         disabled={saveDisabled}
       />
     </>

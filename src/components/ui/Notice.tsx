@@ -4,6 +4,7 @@ import { tint } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Button } from "./Button";
 import { IconTile } from "./Card";
+import { Glyph } from "./Glyph";
 import { type Icon, InfoIcon, TriangleAlertIcon } from "./icons";
 import { Text } from "./Text";
 
@@ -15,7 +16,7 @@ export interface BannerProps {
 
 export function Banner({ message, tone = "warning", action }: BannerProps) {
   const color = usePalette()[tone];
-  const Glyph = tone === "info" ? InfoIcon : TriangleAlertIcon;
+  const icon = tone === "info" ? InfoIcon : TriangleAlertIcon;
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}
@@ -23,7 +24,7 @@ export function Banner({ message, tone = "warning", action }: BannerProps) {
       style={{ backgroundColor: tint(color, 0.1), borderColor: tint(color, 0.3) }}
     >
       <View className="flex-row gap-2">
-        <Glyph size={20} color={color} />
+        <Glyph icon={icon} size={20} color={color} />
         <Text variant="small" className="flex-1">
           {message}
         </Text>

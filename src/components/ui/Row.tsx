@@ -4,6 +4,7 @@ import { Switch } from "react-native-paper";
 import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { CARD, IconTile } from "./Card";
+import { Glyph } from "./Glyph";
 import { ChevronRightIcon, type Icon } from "./icons";
 import { Text } from "./Text";
 
@@ -50,7 +51,7 @@ export function Row({ title, detail, icon, tone, lead, value, actions, disabled,
             </Text>
           ) : null}
         </View>
-        {!value && !actions && <ChevronRightIcon size={18} color={palette.soft} />}
+        {!value && !actions && <Glyph icon={ChevronRightIcon} size={18} color={palette.soft} />}
       </Pressable>
       {actions && <View className="flex-row pr-2">{actions}</View>}
     </View>

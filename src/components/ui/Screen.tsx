@@ -64,19 +64,25 @@ export function Scroll({ gap = 12, children }: { gap?: number; children: ReactNo
   );
 }
 
-/** A virtualised list with the screen's padding. `header` scrolls with it. */
+const LIST_DEFAULTS = {
+  keyExtractor: ({ id }: { id: string }) => id,
+  keyboardShouldPersistTaps: "handled",
+  initialNumToRender: 8,
+  windowSize: 5,
+  maxToRenderPerBatch: 4,
+  contentContainerStyle: { ...CONTENT, gap: 8 },
+  // Leaves the rows alone when only the header changes.
+  strictMode: true,
+} as const;
+
+/** A virtualised list with the screen's padding. `header` scrolls with it. A new `renderItem` redraws every row. */
 export function List<Item extends { id: string }>({
   header,
   ...props
 }: FlatListProps<Item> & { header?: ReactNode }) {
   return (
     <FlatList
-      keyExtractor={(item) => item.id}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
-      windowSize={5}
-      maxToRenderPerBatch={4}
-      contentContainerStyle={[CONTENT, { gap: 8 }]}
+      {...LIST_DEFAULTS}
       ListHeaderComponent={header ? <View className="gap-3 pb-1">{header}</View> : null}
       {...props}
     />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { RoundButton } from "./Button";
 import { ChevronLeftIcon, ChevronRightIcon } from "./icons";
@@ -9,12 +9,17 @@ interface StepperProps {
   children: ReactNode;
 }
 
-export function Stepper({ noun, onStep, children }: StepperProps) {
+const Arrow = memo(function Arrow({ noun, step, onStep }: Omit<StepperProps, "children"> & { step: -1 | 1 }) {
+  const [word, icon] = step < 0 ? ["Previous", ChevronLeftIcon] : ["Next", ChevronRightIcon];
+  return <RoundButton label={`${word} ${noun}`} icon={icon} onPress={() => onStep(step)} />;
+});
+
+export function Stepper({ children, ...props }: StepperProps) {
   return (
     <View className="flex-row items-center">
-      <RoundButton label={`Previous ${noun}`} icon={ChevronLeftIcon} onPress={() => onStep(-1)} />
+      <Arrow step={-1} {...props} />
       <View className="flex-1 items-center">{children}</View>
-      <RoundButton label={`Next ${noun}`} icon={ChevronRightIcon} onPress={() => onStep(1)} />
+      <Arrow step={1} {...props} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import type { Tone } from "@/theme/tokens";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { type Palette, PALETTES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 
 const VARIANTS = {
@@ -11,8 +11,18 @@ const VARIANTS = {
   body: "text-body",
   small: "text-small",
   smallStrong: "text-small font-semibold",
+  tab: "text-tab font-semibold",
   label: "text-label font-semibold uppercase tracking-wider",
 };
+
+const inksOf = (palette: Palette) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.values(palette).map((color) => [color, { color, fontVariant: ["tabular-nums" as const] }]),
+    ),
+  );
+/** By colour. A registered style is worked out once, not for every text. */
+const INKS = { ...inksOf(PALETTES.dark), ...inksOf(PALETTES.light) };
 
 export type TextVariant = keyof typeof VARIANTS;
 
@@ -27,7 +37,7 @@ export function Text({ variant = "body", tone, className = "", style, ...props }
     <NativeText
       maxFontSizeMultiplier={1.8}
       className={`${VARIANTS[variant]} ${className}`}
-      style={[{ color, fontVariant: ["tabular-nums"] }, style]}
+      style={[INKS[color], style]}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ import { RuleError } from "@/domain/errors";
 import type { LoggedMission } from "@/domain/mileageLog";
 import type { Span } from "@/domain/mission";
 import type { Mission, MissionDetail, MissionSummary, MoneyKind, Pause } from "@/domain/records";
+import { builtOnce } from "../builtOnce";
 import type { Db } from "../connection";
 import { activityNotes, clients, isOpen, missions, pauses, stops, transactions, vehicles } from "../schema";
 import { byMission } from "./byMission";
@@ -39,40 +40,48 @@ export function selectSummaries(db: Db) {
     .innerJoin(vehicles, eq(vehicles.id, missions.vehicleId));
 }
 
+const ID = sql.placeholder("id");
+
+// These run for every fix, or again after every write.
+const openRow = builtOnce((db) => db.select().from(missions).where(isOpen));
+const openSummary = builtOnce((db) => selectSummaries(db).where(isOpen));
+const summaryOf = builtOnce((db) => selectSummaries(db).where(eq(missions.id, ID)));
+const pausesOf = builtOnce((db) =>
+  db
+    .select({ startAt: pauses.startAt, endAt: pauses.endAt })
+    .from(pauses)
+    .where(eq(pauses.missionId, ID))
+    .orderBy(pauses.startAt),
+);
+const stopsOf = builtOnce((db) => db.select().from(stops).where(eq(stops.missionId, ID)).orderBy(stops.seq));
+const notesOf = builtOnce((db) =>
+  db.select().from(activityNotes).where(eq(activityNotes.missionId, ID)).orderBy(activityNotes.writtenAt),
+);
+const moneyOf = builtOnce((db) =>
+  selectNamedTransactions(db).where(eq(transactions.missionId, ID)).orderBy(transactions.createdAt),
+);
+
 export async function findOpenMission(db: Db): Promise<Mission | null> {
-  return (await db.select().from(missions).where(isOpen).get()) ?? null;
+  return (await openRow(db).get()) ?? null;
 }
 
 export async function requireMission(db: Db, id: string): Promise<MissionSummary> {
-  const mission = await selectSummaries(db).where(eq(missions.id, id)).get();
+  const mission = await summaryOf(db).get({ id });
   if (!mission) throw new RuleError("That mission no longer exists.");
   return mission;
 }
 
-export function listPauses(db: Db, missionId: string): Promise<Pause[]> {
-  return db
-    .select({ startAt: pauses.startAt, endAt: pauses.endAt })
-    .from(pauses)
-    .where(eq(pauses.missionId, missionId))
-    .orderBy(pauses.startAt);
-}
+export const listPauses = (db: Db, id: string): Promise<Pause[]> => pausesOf(db).all({ id });
 
-async function detailWhere(db: Db, where: SQL): Promise<MissionDetail | null> {
-  const mission = await selectSummaries(db).where(where).get();
+async function inDetail(db: Db, mission: MissionSummary | undefined): Promise<MissionDetail | null> {
   if (!mission) return null;
   const { id } = mission;
   return {
     ...mission,
     pauses: await listPauses(db, id),
-    stops: await db.select().from(stops).where(eq(stops.missionId, id)).orderBy(stops.seq),
-    activityNotes: await db
-      .select()
-      .from(activityNotes)
-      .where(eq(activityNotes.missionId, id))
-      .orderBy(activityNotes.writtenAt),
-    transactions: await selectNamedTransactions(db)
-      .where(eq(transactions.missionId, id))
-      .orderBy(transactions.createdAt),
+    stops: await stopsOf(db).all({ id }),
+    activityNotes: await notesOf(db).all({ id }),
+    transactions: await moneyOf(db).all({ id }),
   };
 }
 
@@ -103,9 +112,9 @@ async function logbook(db: Db, range: DayRange): Promise<LoggedMission[]> {
     .innerJoin(stops, eq(stops.missionId, missions.id))
     .where(where)
     .orderBy(stops.seq);
-  const stopsOf = byMission(labels);
+  const labelsOf = byMission(labels);
   const logged = await selectSummaries(db).where(where).orderBy(missions.day, missions.startAt);
-  return logged.map((mission) => ({ ...mission, stops: stopsOf(mission.id) }));
+  return logged.map((mission) => ({ ...mission, stops: labelsOf(mission.id) }));
 }
 
 /** Another mission that shares time with the span; its hours would count twice. */
@@ -120,8 +129,9 @@ async function overlapping(db: Db, span: Span, exceptId: string): Promise<Missio
 }
 
 export const missionReads = {
-  open: (db: Db) => detailWhere(db, isOpen),
-  detail: (db: Db, id: string) => detailWhere(db, eq(missions.id, id)),
+  open: async (db: Db) => inDetail(db, await openSummary(db).get()),
+  openRow: findOpenMission,
+  detail: async (db: Db, id: string) => inDetail(db, await summaryOf(db).get({ id })),
   history,
   onDays,
   logbook,

@@ -111,15 +111,12 @@ async function complete(
     ...clockBetween(startAt, endAt, utcOffsetMin),
     ...(await sealRoute(db, id, workingSpans(changed, known))),
   };
+  const vehicle = (await vehicleQueries.reads.list(db)).find((listed) => listed.id === changed.vehicleId);
+  if (!vehicle) throw new RuleError("That vehicle no longer exists.", "vehicleId");
+  const totals = missionTotals({ ...changed, ...timed }, known, vehicle.unit);
   await db
     .update(missions)
-    .set({ ...change, ...timed, status: "completed" })
-    .where(eq(missions.id, id));
-
-  const { odometerUnit } = await requireMission(db, id);
-  await db
-    .update(missions)
-    .set(missionTotals({ ...changed, ...timed }, known, odometerUnit))
+    .set({ ...change, ...timed, ...totals, status: "completed" })
     .where(eq(missions.id, id));
   for (const vehicleId of new Set([before.vehicleId, changed.vehicleId]))
     await refreshLastOdometer(db, vehicleId);

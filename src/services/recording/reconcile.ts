@@ -37,7 +37,7 @@ async function listen(mode: RecorderState["mode"]): Promise<void> {
 
 async function reconcile(): Promise<void> {
   const repository = await getRepository();
-  const mission = await repository.missions.open();
+  const mission = await repository.missions.openRow();
   const isActive = mission?.status === "active";
   const wantsBackground = isActive && canRecordInBackground && (await repository.settings.get()).plusMode;
   useRecorder.setState({ progress: mission && (await repository.routes.progress(mission.id)) });
