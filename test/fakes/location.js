@@ -46,7 +46,7 @@ export const getLastKnownPositionAsync = async () => null;
 
 export async function getCurrentPositionAsync(options) {
   requirePermission();
-  return phone.position ? toLocation(phone.position, options) : new Promise(() => {});
+  return phone.position ? toLocation(await phone.position, options) : new Promise(() => {});
 }
 
 export async function watchPositionAsync(options, callback) {

@@ -148,6 +148,23 @@ describe("the vault", () => {
   });
 });
 
+// Written by version 1 and never made again: every later release must open it.
+test("a version 1 vault opens whole, with its own PIN only", async () => {
+  const { keychain, flags } = require("../fixtures/version-1.vault.json");
+  Object.assign(phone, {
+    keychain: new Map(Object.entries(keychain)),
+    flags: new Map(Object.entries(flags)),
+  });
+  await app.relaunch("/vault");
+  await app.enterPin("0000");
+  expect(storedEntries()).toBeNull();
+  await app.enterPin("4821");
+  expect(storedEntries()).toMatchObject([
+    { title: "Depot gate", category: "gate", secret: "#4471", note: "Behind the café" },
+    { title: "Portal", secret: "pass 🚚", note: "李".repeat(400) },
+  ]);
+});
+
 describe("export, import and wipe", () => {
   const openBackup = () => tap("Settings", /^Export and import/);
   beforeEach(() => tap("Back"));

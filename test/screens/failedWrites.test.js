@@ -1,0 +1,105 @@
+// Every write of the repository, made to fail from the screen that offers it.
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { SUBJECTS } from "@/database/repository";
+import { phone } from "../fakes/phone";
+import * as app from "../support/app";
+import { addMission, driveNorth, dump, HOUR, moneyOf, startOf, stopOf } from "../support/records";
+
+const { tap, type } = app;
+
+const fail = () => void (phone.failingSql = /^COMMIT/);
+const taps =
+  (...names) =>
+  async () => {
+    fail();
+    await tap(...names);
+  };
+const typesThenTaps = (opener, label, text, save) => async () => {
+  await tap(opener);
+  await type(label, text);
+  await taps(save)();
+};
+
+async function importBackup() {
+  const backup = JSON.parse(readFileSync(join(__dirname, "../fixtures/version-1.json"), "utf8"));
+  phone.fileToPick = JSON.stringify({ ...backup, vault: [], counts: { ...backup.counts, vault: 0 } });
+  await taps("Import a backup", "Replace")();
+}
+
+let findPosition;
+function addStopWithoutPosition() {
+  phone.position = new Promise((resolve) => (findPosition = resolve));
+  return tap("Add Stop", "Save stop");
+}
+
+const ACTIVE = "/mission/active";
+
+/** The screen, what the driver does there, and what comes before the disk fills up. */
+const WRITES = {
+  "activity.saveStop": [ACTIVE, taps("Add Stop", "Save stop")],
+  "activity.locateStop": [
+    ACTIVE,
+    () => (fail(), findPosition({ lat: 41.9, lng: -87.7 })),
+    addStopWithoutPosition,
+  ],
+  "activity.markStop": [ACTIVE, taps("Mark Mill Rd done")],
+  "activity.removeStop": [ACTIVE, taps("Mill Rd", "Delete stop", "Delete")],
+  "activity.saveNote": [ACTIVE, typesThenTaps("Add Note", "Note", "New", "Save note")],
+  "activity.removeNote": [ACTIVE, taps(/Dog at the gate/, "Delete note", "Delete")],
+  "backup.replaceAll": ["/backup", importBackup],
+  "backup.removeAll": ["/settings", taps("Wipe all data", "Wipe everything")],
+  "clients.save": ["/clients", typesThenTaps("Add client", "Client name", "New", "Save client")],
+  "clients.remove": ["/clients", taps("Idle", "Delete client", "Delete")],
+  "missions.start": ["/", () => (fail(), app.startMission("1050")), () => app.endMission("1050")],
+  "missions.pause": [ACTIVE, taps("Pause")],
+  "missions.resume": [ACTIVE, taps("Resume"), () => tap("Pause")],
+  "missions.end": [ACTIVE, () => (fail(), app.endMission("1050"))],
+  "missions.saveFinished": ["/mission/done", typesThenTaps("Edit mission", "End odometer", "1040", /^Save/)],
+  "missions.remove": ["/mission/done", taps("Delete mission", "Delete")],
+  "routes.record": [ACTIVE, () => (fail(), app.drive(driveNorth(Date.now(), 20)))],
+  "settings.update": ["/settings", () => (fail(), app.choose("Kilometres"))],
+  "sources.save": ["/sources", typesThenTaps(/^Fuel/, "Source name", "Diesel", "Save source")],
+  "sources.setArchived": ["/sources", taps(/^Fuel/, "Archive")],
+  "transactions.save": ["/", () => (fail(), app.addMoney("Income", "12"))],
+  "transactions.remove": ["/money", taps(/^Fuel/, "Delete transaction")],
+  "transactions.restore": ["/money", taps("Undo"), () => tap(/^Fuel/, "Delete transaction")],
+  "vehicles.save": ["/vehicles", typesThenTaps("Add vehicle", "Vehicle name", "New", "Save vehicle")],
+  "vehicles.setArchived": ["/vehicles", taps(/^Spare/, "Archive")],
+};
+
+async function addRecords(repository) {
+  await repository.clients.save({ id: "Idle", name: "Idle", notes: null });
+  await repository.vehicles.save({ id: "Spare", name: "Spare", plate: null, unit: "mi" });
+  await addMission(repository, { id: "done", from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
+  await repository.transactions.save(moneyOf(-3000, "2026-03-10"));
+  await repository.missions.start(startOf({ startAt: Date.now() - HOUR, startOdometer: 1042 }));
+  await repository.activity.saveStop(stopOf({ label: "Mill Rd" }));
+  await repository.activity.saveNote({
+    id: "note",
+    missionId: "mission",
+    writtenAt: Date.now(),
+    text: "Dog at the gate",
+  });
+}
+
+const allWrites = Object.entries(SUBJECTS).flatMap(([subject, { writes }]) =>
+  Object.keys(writes).map((name) => `${subject}.${name}`),
+);
+
+test.each(allWrites)("when %s fails, the driver sees why and nothing is saved", async (write) => {
+  const [path, attempt, first] = WRITES[write];
+  const [subject, name] = write.split(".");
+  app.allowLocation();
+  const repository = await app.launchWith(addRecords, path);
+  await first?.();
+  const stored = () => dump({ rows: async (sql) => (await phone.connections[0].prepare(sql)).rows([]) });
+  const before = await stored();
+  const call = jest.spyOn(repository[subject], name);
+
+  await attempt();
+  await app.settle();
+  expect(call).toHaveBeenCalled();
+  app.sees(/database or disk is full/);
+  expect(await stored()).toEqual(before);
+});
