@@ -11,6 +11,7 @@ import { METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { TitledCard } from "../ui/Card";
 import { Chips } from "../ui/Choices";
+import { Figure } from "../ui/Figure";
 import { Text } from "../ui/Text";
 import { openRecords, useChartWidth } from "./chartParts";
 import { UnlinkedNote } from "./UnlinkedNote";
@@ -110,7 +111,7 @@ export function ClientRanking({ month, efficiency }: { month: Month; efficiency:
           className="gap-2 border-t border-hairline pt-3 active:opacity-60"
         >
           <View className="flex-row gap-3">
-            <Text variant="strong" numberOfLines={2} className="flex-1">
+            <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
               {row.title}
             </Text>
             <Text variant="strong">{criterion.text(criterion.of(row.totals))}</Text>
@@ -129,9 +130,9 @@ export function ClientRanking({ month, efficiency }: { month: Month; efficiency:
                   <Text variant="label" maxFontSizeMultiplier={1.1}>
                     {label}
                   </Text>
-                  <Text variant="small" maxFontSizeMultiplier={1.1}>
+                  <Figure variant="small" columns={3} insetPt={14}>
                     {text(of(row.totals))}
-                  </Text>
+                  </Figure>
                 </View>
               ))}
           </View>

@@ -8,7 +8,7 @@ const DIGIT_WIDTH = 0.6;
 
 interface FigureProps extends TextProps {
   children: string;
-  variant: "hero" | "title" | "heading" | "subheading";
+  variant: "hero" | "title" | "heading" | "subheading" | "small";
   /** How many figures stand side by side, and the points of each one's width that it can't use. */
   columns?: number;
   insetPt: number;

@@ -44,7 +44,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   return (
-    <View className="items-center gap-2 px-2 py-6">
+    <View className="items-center gap-2 px-4 py-6">
       <IconTile icon={icon} size={56} />
       <Text variant="subheading" role="heading" className="mt-2 text-center">
         {title}

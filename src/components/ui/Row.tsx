@@ -36,7 +36,7 @@ export function Row({ title, detail, icon, tone, lead, value, actions, disabled,
         {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <View className="flex-1">
           <View className="flex-row gap-2">
-            <Text variant="strong" numberOfLines={2} className="flex-1">
+            <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
               {title}
             </Text>
             {value && (
