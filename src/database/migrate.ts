@@ -3,6 +3,7 @@ import generated from "../../drizzle/migrations";
 import type { Connection } from "./connection";
 
 const MIGRATIONS: string[] = Object.values(generated.migrations);
+
 /** Brings the database up to this release, and returns how many migrations it had had (`user_version`). */
 export async function migrate(connection: Connection): Promise<number> {
   const version = await connection.read(async (db) => {

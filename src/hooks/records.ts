@@ -47,10 +47,10 @@ export function useWhileShown() {
   const navigation = useContext(NavigationContext);
   const queryClient = useQueryClient();
   useEffect(() => {
+    const behind = { predicate: isBehind, type: "active" } as const;
     return navigation?.addListener(
       "focus",
-      () =>
-        void queryClient.refetchQueries({ predicate: isBehind, type: "active" }, { cancelRefetch: false }),
+      () => void queryClient.refetchQueries(behind, { cancelRefetch: false }),
     );
   }, [navigation, queryClient]);
   return { enabled: () => navigation?.isFocused() ?? true };

@@ -2,15 +2,17 @@ import { useQueries } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 import type { Repository } from "@/database/repository";
-import { type Month, shiftMonth } from "@/domain/calendar";
-import { useMonth } from "@/store/month";
+import { type Month, monthOf, shiftMonth } from "@/domain/calendar";
+import { useChosenMonth } from "@/store/month";
 import { useWhenQuiet } from "./quietTime";
 import { useRead, useRepository } from "./records";
+import { useToday } from "./useNow";
 
 /** The chosen month. A hidden screen follows it only in quiet time, so as not to hold up the one in front. */
 function useMonthHere(): Month {
   const navigation = useNavigation();
-  const chosen = useMonth();
+  const present = monthOf(useToday());
+  const chosen = useChosenMonth((state) => state.month) ?? present;
   const [followed, setFollowed] = useState(chosen);
   const follow = useCallback(() => setFollowed(chosen), [chosen]);
   if (followed !== chosen && navigation.isFocused()) follow();

@@ -2,10 +2,8 @@ import { create } from "zustand";
 import { readFlag, writeFlag } from "@/device/flags";
 import { type Month, monthOf, shiftMonth, today } from "@/domain/calendar";
 
-const useChosenMonth = create<{ month: Month | null }>(() => ({ month: null }));
-
-/** The month that Money and Stats show. */
-export const useMonth = (): Month => useChosenMonth((state) => state.month) ?? monthOf(today());
+/** The month that Money and Stats show; null for the present one. */
+export const useChosenMonth = create<{ month: Month | null }>(() => ({ month: null }));
 
 export function chooseMonth(month: Month): void {
   // The present month is remembered as "now", so the app moves on when the calendar does.

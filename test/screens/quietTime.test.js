@@ -2,7 +2,7 @@
 import { act } from "@testing-library/react-native";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
-import { addMission, moneyOf } from "../support/records";
+import { addMission, HOUR, moneyOf } from "../support/records";
 
 const { openTab, sees, seesFigure, tap } = app;
 
@@ -70,4 +70,12 @@ test("a hidden read that a write cuts in two doesn't pass for fresh", async () =
   await rest();
   await openTab("Stats");
   seesFigure("Net: $212.00");
+});
+
+test("tabs that were drawn last month move on with the calendar", async () => {
+  await app.switchAway(20 * 24 * HOUR);
+  await openTab("Money");
+  sees("April 2026");
+  await openTab("Stats");
+  sees("April 2026");
 });

@@ -30,6 +30,7 @@ export interface BackupHeader {
 
 /** Small enough that its text is never a "large object", which an engine allocates and frees slowly. */
 const CHUNK_BYTES = 120 * 1024;
+const HEADER_KEYS = ["format", "version", "exportedAt", "counts"];
 const NOT_A_BACKUP = "This file is not a Courier Mileage backup.";
 
 const isList = (key: string): key is ListName => LIST_NAMES.some((name) => name === key);
@@ -79,10 +80,11 @@ function checkIdentity(key: string, value: unknown): void {
 export async function readHeader(source: ByteSource): Promise<BackupHeader> {
   const head = new Map<string, unknown>();
   await scan(source, async (found) => {
-    for (const { key, index, value } of found) if (index === null) head.set(key, value);
+    for (const { key, index, value } of found)
+      if (index === null && HEADER_KEYS.includes(key)) head.set(key, value);
     for (const key of ["format", "version"])
       if (head.has(key) && head.has("format")) checkIdentity(key, head.get(key));
-    return !["format", "version", "exportedAt", "counts"].every((key) => head.has(key));
+    return head.size < HEADER_KEYS.length;
   });
   for (const key of ["format", "version"]) checkIdentity(key, head.get(key));
   return {
@@ -122,7 +124,7 @@ export async function readBody(
   await scan(source, async (found, share) => {
     const batch: Partial<Record<ListName, object[]>> = { vault };
     for (const { key, index, value } of found) {
-      if (index === null) topLevel.set(key, value);
+      if (index === null && key in PARTS) topLevel.set(key, value);
       if (index === null || !isList(key)) continue;
       counts.set(key, (counts.get(key) ?? 0) + 1);
       (batch[key] ??= []).push(parseRecord(key, index, value, options));
