@@ -5,6 +5,8 @@ const { withNativeWind } = require("nativewind/metro");
 const config = getDefaultConfig(__dirname);
 config.resolver.sourceExts.push("sql");
 config.resolver.assetExts.push("wasm");
+// Metro knows a changed file by its time, and every file of a tarball has the same. Here, an install clears its list.
+config.fileMapCacheDirectory = join(__dirname, "node_modules");
 
 const file = (path) => ({ type: "sourceFile", filePath: join(__dirname, path) });
 
