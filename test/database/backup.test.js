@@ -12,7 +12,9 @@ import {
   at,
   driveNorth,
   dump,
+  finishedOf,
   HOUR,
+  MINUTE,
   openTestRepository,
   setUp,
   startOf,
@@ -54,6 +56,25 @@ test("a running mission goes on recording after an import, and a repeated fix ta
     -1,
   );
   expect(await repository.routes.points("mission")).toHaveLength(201);
+});
+
+test("a mission imported without its route keeps its GPS mileage when its times are corrected", async () => {
+  const repository = await setUp(await openTestRepository());
+  const startAt = at("2026-03-05 08:00");
+  const fixes = driveNorth(startAt, 200);
+  await addMission(repository, {
+    from: "2026-03-05 08:00",
+    to: "2026-03-05 10:00",
+    endOdometer: null,
+    fixes,
+  });
+  const damaged = (await exportText(repository)).replace(/"route":"[^"]+"/, '"route":"CgQBAgM="');
+  await importText(repository, damaged, { skipsDamagedRoutes: true });
+
+  const corrected = finishedOf({ startAt, endAt: startAt + MINUTE, endOdometer: null });
+  await repository.missions.saveFinished(corrected, startAt + 3 * HOUR);
+  await importText(repository, await exportText(repository));
+  expect((await repository.missions.detail("mission")).distanceM).toBeCloseTo(3000, -1);
 });
 
 describe("importing into a phone that has records", () => {

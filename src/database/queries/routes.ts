@@ -23,14 +23,19 @@ async function points(db: Db, missionId: string): Promise<RoutePoint[]> {
 }
 
 /** Packs the recording into one row, if that is still to do, and measures the route over these spans. */
-export async function sealRoute(db: Db, missionId: string, spans: readonly Span[]): Promise<RouteFigures> {
+export async function sealRoute(
+  db: Db,
+  missionId: string,
+  spans: readonly Span[],
+): Promise<Partial<RouteFigures>> {
   let route = await sealedPoints(db, missionId);
   if (!route) {
     route = await recordedPoints(db, missionId);
     if (route.length > 0) await db.insert(routes).values({ missionId, points: packPoints(route) });
     await db.delete(routeChunks).where(eq(routeChunks.missionId, missionId));
   }
-  return summariseRoute(route, spans);
+  // A mission imported without its route has nothing to measure again, and its distance may be its only mileage.
+  return route.length > 0 ? summariseRoute(route, spans) : { movingMs: 0, standingMs: 0 };
 }
 
 export const routeQueries = { reads: { points, progress: routeProgress }, writes: { record: recordFixes } };
