@@ -1,9 +1,8 @@
 // Every write of the repository, made to fail from the screen that offers it.
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { SUBJECTS } from "@/database/repository";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
+import { backupWithoutVault } from "../support/backupFile";
 import { addMission, driveNorth, dump, HOUR, moneyOf, startOf, stopOf } from "../support/records";
 
 const { tap, type } = app;
@@ -22,8 +21,7 @@ const typesThenTaps = (opener, label, text, save) => async () => {
 };
 
 async function importBackup() {
-  const backup = JSON.parse(readFileSync(join(__dirname, "../fixtures/version-1.json"), "utf8"));
-  phone.fileToPick = JSON.stringify({ ...backup, vault: [], counts: { ...backup.counts, vault: 0 } });
+  phone.fileToPick = JSON.stringify(backupWithoutVault());
   await taps("Import a backup", "Replace")();
 }
 

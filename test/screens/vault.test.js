@@ -1,8 +1,9 @@
-import { readFileSync, rmSync } from "node:fs";
+import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { filesOnPhone } from "../fakes/files";
 import { killProcess, phone } from "../fakes/phone";
 import * as app from "../support/app";
+import { backupWithoutVault } from "../support/backupFile";
 import { addMission, at, driveNorth, MINUTE } from "../support/records";
 
 const { button, field, screen, sees, seesNo, tap, type } = app;
@@ -175,9 +176,9 @@ describe("export, import and wipe", () => {
   }
 
   test("a backup with a damaged route is imported only once the driver agrees to leave it out", async () => {
-    const backup = JSON.parse(readFileSync(join(__dirname, "../fixtures/version-1.json"), "utf8"));
+    const backup = backupWithoutVault();
     backup.missions[0].route = "CgQBAgM=";
-    const file = JSON.stringify({ ...backup, vault: [], counts: { ...backup.counts, vault: 0 } });
+    const file = JSON.stringify(backup);
     const missionCount = async () => (await (await app.records()).backup.counts()).missions;
     await openBackup();
     await importFile(file);
