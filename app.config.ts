@@ -1,7 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = "app.couriermileage.tracker";
-const LOCATION_USE = "Records where your missions start, stop and go. It stays on this phone.";
+const LOCATION_USE = "Records where your missions start, stop and go. The app never uploads it.";
 const splashImage = "./assets/splash.png";
 
 const config: ExpoConfig = {
@@ -46,7 +46,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: LOCATION_USE,
         locationAlwaysAndWhenInUsePermission:
-          "Keeps recording a running mission's route while another app is in front. It stays on this phone.",
+          "Keeps recording a running mission's route while another app is in front. The app never uploads it.",
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
