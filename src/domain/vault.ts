@@ -27,18 +27,3 @@ export const vaultFields = {
 };
 
 export const pinField = z.string().check(z.regex(/^\d{4,8}$/, "A PIN has 4 to 8 digits."));
-
-/** Searches titles, categories and notes, never secrets. Every word must match. */
-export function searchVault(entries: readonly VaultEntry[], query: string): VaultEntry[] {
-  const plain = (text: string) =>
-    text
-      .normalize("NFD")
-      .replace(/[\u0300-\u036f]/g, "")
-      .toLowerCase();
-  const words = plain(query).split(/\s+/);
-  return entries
-    .filter((entry) =>
-      words.every((word) => plain(`${entry.title} ${entry.category} ${entry.note ?? ""}`).includes(word)),
-    )
-    .sort((one, other) => one.title.localeCompare(other.title));
-}

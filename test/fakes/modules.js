@@ -1,5 +1,6 @@
 // The smaller native modules.
 import { createHash, randomFillSync, randomUUID } from "node:crypto";
+import { Platform } from "react-native";
 import { phone } from "./phone";
 
 export const secureStore = {
@@ -28,20 +29,31 @@ export const crypto = {
 };
 
 export const clipboard = {
-  // A write from the background claims success and does nothing.
+  // On iOS a write from the background may claim success and do nothing. Android's module just writes.
   async setStringAsync(text) {
-    if (phone.appState === "active") phone.clipboard = text;
+    if (phone.appState === "active" || Platform.OS === "android") phone.clipboard = text;
     return true;
   },
 };
 
 export const localAuthentication = {
-  hasHardwareAsync: async () => true,
-  isEnrolledAsync: async () => phone.biometrics.enrolled,
-  // Unless that is switched off, whoever knows the phone's passcode gets through.
-  authenticateAsync: async (options) => ({
-    success: phone.biometrics.recognises || !options.disableDeviceFallback,
-  }),
+  SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
+  getEnrolledLevelAsync: async () => (!phone.biometrics.enrolled ? 1 : phone.biometrics.isWeak ? 2 : 3),
+  async authenticateAsync(options) {
+    const { biometrics } = phone;
+    if (biometrics.pending) return { success: false, error: "app_cancel" };
+    biometrics.prompts++;
+    if (Platform.OS === "android" && phone.appState !== "active")
+      return new Promise((resolve) => (biometrics.pending = resolve));
+    // Unless that is switched off, whoever knows the phone's passcode gets through.
+    if (!options.disableDeviceFallback) return { success: true };
+    if (biometrics.isWeak) return { success: false, error: "not_enrolled" };
+    return biometrics.recognises ? { success: true } : { success: false, error: biometrics.refusal };
+  },
+  async cancelAuthenticate() {
+    phone.biometrics.pending?.({ success: false, error: "user_cancel" });
+    phone.biometrics.pending = null;
+  },
 };
 
 export const screenCapture = {
@@ -58,7 +70,7 @@ export const keepAwake = {
   deactivateKeepAwake: async (tag) => void phone.awakeTags.delete(tag),
 };
 
-export function fakeReactNative({ AppState, Linking, PermissionsAndroid, Platform }) {
+export function fakeReactNative({ AppState, Linking, PermissionsAndroid }) {
   Object.defineProperty(AppState, "currentState", { get: () => phone.appState });
   AppState.addEventListener = (_, listener) => {
     phone.appStateListeners.add(listener);

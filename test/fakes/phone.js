@@ -42,7 +42,7 @@ export function newPhone() {
     keychainFailsOn: null,
     flags: new Map(),
     clipboard: "",
-    biometrics: { enrolled: false, recognises: true },
+    biometrics: { enrolled: false, isWeak: false, recognises: true, refusal: "user_cancel", prompts: 0 },
     isCaptureBlocked: false,
     // Files
     freeBytes: Infinity,

@@ -45,7 +45,7 @@ describe("the vault", () => {
     await tap("Reveal secret");
     expect(field("Secret").props.secureTextEntry).toBe(false);
     await tap("Delete entry", "Delete", "Back");
-    expect([storedEntries().length, phone.keychain.size, phone.isCaptureBlocked]).toEqual([1, 3, false]);
+    expect([storedEntries().length, phone.keychain.size, phone.isCaptureBlocked]).toEqual([1, 4, false]);
   });
 
   test("leaves nothing in SQLite or AsyncStorage, and keeps the PIN as a salted hash", async () => {
@@ -139,7 +139,7 @@ describe("the vault", () => {
 
   test.each([
     ["is purged after a reinstall", true, 0],
-    ["is kept if only the database is missing", false, 3],
+    ["is kept if only the database is missing", false, 4],
   ])("%s", async (_, areFlagsGone, keysLeft) => {
     killProcess();
     rmSync(join(phone.folder, "records.db"));

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
-import { hasBiometrics } from "@/device/biometrics";
-import { showFailure, useRead } from "@/hooks/records";
+import { showFailure } from "@/hooks/records";
 import { useVaultSetup } from "@/hooks/useVaultSetup";
 import { setBiometrics } from "@/services/vault/access";
 import { openSheet } from "@/store/overlays";
@@ -23,7 +22,7 @@ function switchBiometrics(isOn: boolean) {
 export function VaultSettings() {
   const setup = useVaultSetup();
   const biometricOn = useVault((state) => state.biometricOn);
-  const isAvailable = useRead(["hasBiometrics"], hasBiometrics);
+  const isAvailable = useVault((state) => state.hasBiometrics);
   const hasPin = setup === "ready";
   const editPin = () =>
     setup === "unreadable" ? router.navigate("/vault") : openSheet(<NewPinSheet hasPin={hasPin} />);
@@ -34,7 +33,11 @@ export function VaultSettings() {
       {hasPin && (isAvailable || biometricOn) && (
         <SwitchRow
           title="Face or fingerprint"
-          detail="The PIN always works too."
+          detail={
+            isAvailable
+              ? "The PIN always works too."
+              : "This phone has none that is secure enough, so use the PIN."
+          }
           icon={FingerprintPatternIcon}
           tone="violet"
           value={biometricOn}

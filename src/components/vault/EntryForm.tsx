@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { type Control, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 import { vaultFields } from "@/domain/vault";
 import { goBack } from "@/hooks/navigation";
@@ -10,16 +11,50 @@ import { confirm } from "@/store/overlays";
 import { RoundButton } from "../ui/Button";
 import { FormChoice, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
-import { CopyIcon, EyeIcon, EyeOffIcon, TrashIcon } from "../ui/icons";
-import { CATEGORY_OPTIONS, copyWithToast } from "./entryActions";
+import { TrashIcon } from "../ui/icons";
+import { CATEGORY_OPTIONS } from "./categories";
+import { RevealedSecret } from "./RevealedSecret";
+import { SecretButtons } from "./SecretButtons";
+import { VaultGate } from "./VaultGate";
 
 const schema = z.object(vaultFields);
 
+interface SecretFieldProps {
+  id: string;
+  control: Control<z.input<typeof schema>, unknown, z.output<typeof schema>>;
+}
+
+function SecretField({ id, control }: SecretFieldProps) {
+  const [isRevealed, setRevealed] = useState(false);
+  const secret = useWatch({ control, name: "secret" });
+  return (
+    <>
+      <FormText
+        control={control}
+        name="secret"
+        kind="private"
+        label="Secret"
+        secureTextEntry={!isRevealed}
+        trailing={
+          <SecretButtons
+            id={id}
+            name="secret"
+            secret={secret}
+            isRevealed={isRevealed}
+            onReveal={setRevealed}
+          />
+        }
+      />
+      {isRevealed && secret !== "" && <RevealedSecret secret={secret} />}
+    </>
+  );
+}
+
+/** Must first be drawn while the vault is unlocked. */
 export function EntryForm({ entryId }: { entryId: string | undefined }) {
   const [edited] = useState(() => unlockedEntries().find(({ id }) => id === entryId));
-  const [isRevealed, setRevealed] = useState(false);
   const id = useRecordId(edited);
-  const { control, status, getValues } = useEntryForm({
+  const { control, status } = useEntryForm({
     schema,
     initial: {
       title: edited?.title ?? "",
@@ -40,34 +75,20 @@ export function EntryForm({ entryId }: { entryId: string | undefined }) {
     });
     if (isSure) await deleteEntry(id).then(() => status.leave(goBack), showFailure);
   }
-  const secretButtons = (
-    <>
-      <RoundButton
-        label={isRevealed ? "Hide secret" : "Reveal secret"}
-        icon={isRevealed ? EyeOffIcon : EyeIcon}
-        onPress={() => setRevealed(!isRevealed)}
-      />
-      <RoundButton label="Copy secret" icon={CopyIcon} onPress={() => copyWithToast(getValues("secret"))} />
-    </>
-  );
+  // The gate is inside the form, so that what was typed outlives a lock.
   return (
-    <FormScreen
-      title={edited ? "Edit entry" : "New entry"}
-      status={status}
-      saveLabel="Save entry"
-      actions={edited && <RoundButton label="Delete entry" icon={TrashIcon} onPress={askAndDelete} />}
-    >
-      <FormText control={control} name="title" kind="private" label="Title" autoFocus={!edited} />
-      <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} segmented />
-      <FormText
-        control={control}
-        name="secret"
-        kind="private"
-        label="Secret"
-        secureTextEntry={!isRevealed}
-        trailing={secretButtons}
-      />
-      <FormText control={control} name="note" kind="private" multiline label="Note (optional)" />
-    </FormScreen>
+    <VaultGate hasUnsavedText={status.hasUnsavedText}>
+      <FormScreen
+        title={edited ? "Edit entry" : "New entry"}
+        status={status}
+        saveLabel="Save entry"
+        actions={edited && <RoundButton label="Delete entry" icon={TrashIcon} onPress={askAndDelete} />}
+      >
+        <FormText control={control} name="title" kind="private" label="Title" autoFocus={!edited} />
+        <FormChoice control={control} name="category" label="Category" options={CATEGORY_OPTIONS} segmented />
+        <SecretField id={id} control={control} />
+        <FormText control={control} name="note" kind="private" multiline label="Note (optional)" />
+      </FormScreen>
+    </VaultGate>
   );
 }

@@ -1,47 +1,49 @@
 import { router } from "expo-router";
-import { useState } from "react";
-import { searchVault, type VaultEntry } from "@/domain/vault";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { type ListedEntry, orderVault, searchVault } from "@/domain/vaultOrder";
 import { lockVault } from "@/services/vault/access";
 import { useVault } from "@/store/vault";
 import { Button, RoundButton } from "../ui/Button";
-import { CopyIcon, EyeIcon, EyeOffIcon, KeyRoundIcon, LockIcon, PlusIcon } from "../ui/icons";
+import { KeyRoundIcon, LockIcon, PlusIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { List, Screen } from "../ui/Screen";
 import { TextField } from "../ui/TextField";
-import { CATEGORY_LABELS, copyWithToast } from "./entryActions";
+import { CATEGORY_LABELS } from "./categories";
+import { RevealedSecret } from "./RevealedSecret";
+import { SecretButtons } from "./SecretButtons";
 
-function EntryRow({ entry }: { entry: VaultEntry }) {
+function EntryRow({ entry }: { entry: ListedEntry }) {
+  const { id, title, category, secret, place } = entry;
   const [isRevealed, setRevealed] = useState(false);
-  const actions = (
-    <>
-      <RoundButton
-        label={`${isRevealed ? "Hide" : "Reveal"} ${entry.title}`}
-        icon={isRevealed ? EyeOffIcon : EyeIcon}
-        onPress={() => setRevealed(!isRevealed)}
-      />
-      <RoundButton
-        label={`Copy ${entry.title}`}
-        icon={CopyIcon}
-        onPress={() => copyWithToast(entry.secret)}
-      />
-    </>
-  );
-  const [title, detail] = isRevealed
-    ? [entry.secret, entry.title]
-    : [entry.title, CATEGORY_LABELS[entry.category]];
   return (
-    <Row
-      title={title}
-      detail={detail}
-      actions={actions}
-      onPress={() => router.navigate({ pathname: "/vault/entry", params: { id: entry.id } })}
-    />
+    <View className="gap-1">
+      <Row
+        title={title}
+        detail={CATEGORY_LABELS[category] + (place ? ` · for ${place}` : "")}
+        actions={
+          <SecretButtons
+            id={id}
+            name={title}
+            secret={secret}
+            isRevealed={isRevealed}
+            onReveal={setRevealed}
+          />
+        }
+        onPress={() => router.navigate({ pathname: "/vault/entry", params: { id } })}
+      />
+      {isRevealed && <RevealedSecret secret={secret} />}
+    </View>
   );
 }
 
-export function EntryList() {
-  const entries = useVault((state) => state.entries) ?? [];
+/** `places` are those of the running mission. */
+export function EntryList({ places }: { places: readonly string[] }) {
+  const stored = useVault((state) => state.entries);
+  // Taken once, so that no row moves from under the thumb that reveals it.
+  const [recentIds] = useState(useVault.getState().recentIds);
+  const entries = useMemo(() => orderVault(stored ?? [], places, recentIds), [stored, places, recentIds]);
   const [query, setQuery] = useState("");
   const add = (
     <Button

@@ -1,5 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { isInForeground, onAppState } from "@/device/appState";
 import { showFailure } from "@/hooks/records";
 import { useNow } from "@/hooks/useNow";
 import { useVaultSetup } from "@/hooks/useVaultSetup";
@@ -14,47 +15,64 @@ import { Screen } from "../ui/Screen";
 import { NewPinSheet, usePinForm } from "./PinForms";
 
 async function askAndErase() {
-  const message = "Every entry is deleted for good, and you can set a new PIN. Missions and money stay.";
+  const message =
+    "Every entry is deleted for good, and you can set a new PIN. Missions and money stay.\n\nIf a backup includes the vault, you can then import its vault alone, in Settings.";
   if (await confirm({ title: "Erase the vault?", message, label: "Erase vault", isDestructive: true }))
     await eraseVault().catch(showFailure);
 }
 
 const tryBiometrics = () => void unlockWithBiometrics().catch(showFailure);
 
-function Unlock() {
+function BiometricsButton() {
+  // The vault also locks behind another app, where nothing can be asked.
+  useEffect(() => {
+    if (isInForeground()) return tryBiometrics();
+    const stopWaiting = onAppState("active", () => (stopWaiting(), tryBiometrics()));
+    return stopWaiting;
+  }, []);
+  return <Button icon={FingerprintPatternIcon} label="Use face or fingerprint" onPress={tryBiometrics} />;
+}
+
+interface GateProps {
+  /** Whether leaving the lock would lose text that was typed behind it. */
+  hasUnsavedText?(): boolean;
+  children?: ReactNode;
+}
+
+function Unlock({ hasUnsavedText, lockedOutMs }: GateProps & { lockedOutMs: number }) {
   const { field, status } = usePinForm(unlockWithPin, () => {});
-  const biometricOn = useVault((state) => state.biometricOn);
-  const remainingMs = useVault((state) => state.lockedOutUntil) - useNow();
-  const offersBiometrics = biometricOn && remainingMs <= 0;
-  useEffect(() => void (offersBiometrics && tryBiometrics()), [offersBiometrics]);
+  const offersBiometrics = useVault((state) => state.biometricOn && state.hasBiometrics);
+  const isLockedOut = lockedOutMs > 0;
   return (
     <FormScreen
       title="Vault"
-      subtitle="Locked"
-      status={status}
+      subtitle={hasUnsavedText?.() ? "Locked. What you typed is kept." : "Locked"}
+      status={hasUnsavedText ? { ...status, hasUnsavedText } : status}
       saveLabel="Unlock"
-      saveDisabled={remainingMs > 0}
+      saveDisabled={isLockedOut}
     >
-      {remainingMs > 0 ? <Banner tone="danger" message={lockOutMessage(remainingMs)} /> : field}
-      {offersBiometrics && (
-        <Button icon={FingerprintPatternIcon} label="Use face or fingerprint" onPress={tryBiometrics} />
-      )}
+      {isLockedOut ? <Banner tone="danger" message={lockOutMessage(lockedOutMs)} /> : field}
+      {offersBiometrics && !isLockedOut && <BiometricsButton />}
       <Button kind="link" label="Forgot the PIN?" onPress={askAndErase} />
     </FormScreen>
   );
 }
 
+function Lock({ hasUnsavedText }: GateProps) {
+  const lockedOutMs = useVault((state) => state.lockedOutUntil) - useNow();
+  // A new form when a lock-out ends, so that the old error doesn't come back with it.
+  return <Unlock key={String(lockedOutMs > 0)} hasUnsavedText={hasUnsavedText} lockedOutMs={lockedOutMs} />;
+}
+
 /** Draws its children only while the vault is unlocked, so no route or link reaches an entry before that. */
-export function VaultGate({ children }: { children: ReactNode }) {
+export function VaultGate({ hasUnsavedText, children }: GateProps) {
   const setup = useVaultSetup();
   const isUnlocked = useVault((state) => state.entries !== null);
-  // A new form after each lock-out, so that the old error doesn't come back with it.
-  const lockedOutUntil = useVault((state) => state.lockedOutUntil);
   const isFocused = useIsFocused();
   if (isUnlocked) return children;
   // A gate under another one must not ask for a face or take the keyboard too.
   if (!isFocused) return null;
-  if (setup === "ready") return <Unlock key={lockedOutUntil} />;
+  if (setup === "ready") return <Lock hasUnsavedText={hasUnsavedText} />;
   return (
     <Screen title="Vault">
       {setup === "noPin" && (

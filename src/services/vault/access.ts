@@ -1,5 +1,5 @@
 // Who may open the vault: the PIN, its lock-out and biometrics.
-import { checkBiometrics } from "@/device/biometrics";
+import { checkBiometrics, hasBiometrics } from "@/device/biometrics";
 import { newSalt, sha256 } from "@/device/digest";
 import { readFlag, removeFlag, writeFlag } from "@/device/flags";
 import { MINUTE_MS } from "@/domain/calendar";
@@ -8,7 +8,15 @@ import { countOf } from "@/domain/numberFormat";
 import { createQueue } from "@/domain/queue";
 import type { VaultEntry } from "@/domain/vault";
 import { useVault } from "@/store/vault";
-import { eraseStorage, hasStoredEntries, type PinRecord, readEntries, readPin, writePin } from "./storage";
+import {
+  eraseStorage,
+  hasStoredEntries,
+  type PinRecord,
+  readEntries,
+  readPin,
+  readRecentIds,
+  writePin,
+} from "./storage";
 
 const MAX_WRONG_PINS = 5;
 const LOCK_OUT_MS = 5 * MINUTE_MS;
@@ -66,7 +74,7 @@ async function verify(pin: string): Promise<PinRecord> {
 
 async function open(): Promise<void> {
   const entries = await readEntries();
-  useVault.setState(entries ? { entries } : { setup: "unreadable" });
+  useVault.setState(entries ? { entries, recentIds: await readRecentIds() } : { setup: "unreadable" });
 }
 
 async function storePin(pin: string, biometricOn: boolean): Promise<void> {
@@ -79,12 +87,13 @@ async function readSetup(): Promise<void> {
   await readAttempts();
   // Entries whose PIN is lost must not open to whoever sets a new one.
   const setup = pin ? "ready" : (await hasStoredEntries()) ? "unreadable" : "noPin";
-  useVault.setState({ setup, biometricOn: pin?.biometricOn ?? false });
+  const isEnrolled = await hasBiometrics().catch(() => false);
+  useVault.setState({ setup, biometricOn: pin?.biometricOn ?? false, hasBiometrics: isEnrolled });
 }
 
 export const loadVaultSetup = (): Promise<void> => inTurn(readSetup);
 
-export const lockVault = (): void => useVault.setState({ entries: null });
+export const lockVault = (): void => useVault.setState({ entries: null, recentIds: [] });
 
 export const unlockWithPin = (pin: string): Promise<void> => inTurn(() => verify(pin).then(open));
 
@@ -96,11 +105,16 @@ export const entriesWithPin = (pin: string): Promise<VaultEntry[]> =>
     return entries;
   });
 
-export const unlockWithBiometrics = (): Promise<void> =>
-  inTurn(async () => {
+export async function unlockWithBiometrics(): Promise<void> {
+  // Outside the queue: a prompt can wait for ever, and the PIN and Wipe must not wait with it.
+  const answer = await checkBiometrics();
+  if (answer === "failed") throw new RuleError("Face or fingerprint didn't work. Use the PIN.");
+  if (answer === "declined") return;
+  await inTurn(async () => {
     await refuseIfLockedOut();
-    if ((await readPin())?.biometricOn && (await checkBiometrics())) await open();
+    if ((await readPin())?.biometricOn) await open();
   });
+}
 
 export const setFirstPin = (pin: string): Promise<void> =>
   inTurn(async () => {

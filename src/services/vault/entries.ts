@@ -3,7 +3,9 @@ import { formatNumber } from "@/domain/numberFormat";
 import { VAULT_LIMITS, type VaultEntry } from "@/domain/vault";
 import { useVault } from "@/store/vault";
 import { inTurn } from "./access";
-import { stageStoredEntries } from "./storage";
+import { stageStoredEntries, writeRecentIds } from "./storage";
+
+const RECENT_COUNT = 20;
 
 export function unlockedEntries(): VaultEntry[] {
   const { entries } = useVault.getState();
@@ -31,8 +33,21 @@ function change(edit: (entries: VaultEntry[]) => VaultEntry[]): Promise<void> {
   });
 }
 
-export const saveEntry = (entry: VaultEntry): Promise<void> =>
-  change((entries) => [...entries.filter(({ id }) => id !== entry.id), entry]);
+/** Moves the entry up the list. Never fails: the order is not worth an error at a gate. */
+export const noteUse = (id: string): Promise<void> =>
+  inTurn(async () => {
+    const { entries, recentIds: before } = useVault.getState();
+    if (!entries?.some((entry) => entry.id === id)) return;
+    const recentIds = [...new Set([id, ...before])].slice(0, RECENT_COUNT);
+    useVault.setState({ recentIds });
+    await writeRecentIds(recentIds);
+  }).catch(() => {});
+
+export async function saveEntry(entry: VaultEntry): Promise<void> {
+  await change((entries) => [...entries.filter(({ id }) => id !== entry.id), entry]);
+  await noteUse(entry.id);
+  useVault.setState(({ saveCount }) => ({ saveCount: saveCount + 1 }));
+}
 
 export const deleteEntry = (id: string): Promise<void> =>
   change((entries) => entries.filter((entry) => entry.id !== id));

@@ -5,6 +5,7 @@ import type { VaultEntry } from "@/domain/vault";
 
 const PIN_KEY = "vault.pin";
 const INDEX_KEY = "vault.index";
+const RECENT_KEY = "vault.recent";
 const PIECE_LENGTH = 1800;
 const SLOTS = ["a", "b"] as const;
 
@@ -27,6 +28,12 @@ const readIndex = () => readJson<{ slot: Slot; pieces: number }>(INDEX_KEY);
 export const readPin = (): Promise<PinRecord | null> => readJson(PIN_KEY);
 export const writePin = (pin: PinRecord): Promise<void> => writeSecret(PIN_KEY, JSON.stringify(pin));
 export const hasStoredEntries = async (): Promise<boolean> => (await readIndex()) !== null;
+
+/** It only orders the list, so losing it must not keep the vault shut. */
+export const readRecentIds = async (): Promise<string[]> =>
+  (await readJson<string[]>(RECENT_KEY).catch(() => null)) ?? [];
+export const writeRecentIds = (ids: readonly string[]): Promise<void> =>
+  writeSecret(RECENT_KEY, JSON.stringify(ids));
 
 /** The store can't list its keys. Deleting from the end leaves no hole for a later search to stop at. */
 async function clearSlot(slot: Slot, knownPieces = 0): Promise<void> {
@@ -69,6 +76,7 @@ export async function stageStoredEntries(entries: readonly VaultEntry[]): Promis
 export async function eraseStorage(): Promise<void> {
   const index = await readIndex();
   for (const slot of SLOTS) await clearSlot(slot, slot === index?.slot ? index.pieces : 0);
+  await deleteSecret(RECENT_KEY);
   await deleteSecret(INDEX_KEY);
   await deleteSecret(PIN_KEY);
 }
