@@ -51,6 +51,7 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/notification.png",
       },
     ],
     ["expo-secure-store", { configureAndroidBackup: false }],

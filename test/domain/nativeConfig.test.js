@@ -30,6 +30,9 @@ test("the Android manifest allows background recording, and no backup or media a
     "android:name": "com.google.android.geo.API_KEY",
     "android:value": "a-key",
   });
+  expect(application[0]["meta-data"].map(({ $ }) => $["android:name"])).toContain(
+    "expo.modules.location.foreground_service_icon",
+  );
 });
 
 test("Info.plist allows background location and explains each permission, and asks for no motion data", () => {
