@@ -15,6 +15,19 @@ const BARRELS = [
   { name: "date-fns", message: "Import date-fns/<function>." },
 ];
 
+const PRIMITIVES_ONLY = {
+  group: [
+    "../*",
+    "**/app/**",
+    "@/components/**",
+    "@/services/**",
+    "@/database/**",
+    "@/hooks/records",
+    "@/hooks/reads",
+  ],
+  message: "ui/ only draws: it knows no subject, reads no record and writes none.",
+};
+
 function importsBelow(layer, index) {
   const above = LAYERS.slice(0, index).map((name) => `**/${name}/**`);
   const impure = layer === "domain" ? ["react", "react-native*", "expo*", "drizzle-orm*"] : [];
@@ -51,4 +64,8 @@ module.exports = defineConfig([
     },
   },
   ...LAYERS.map(importsBelow),
+  {
+    files: ["src/components/ui/**"],
+    rules: { "no-restricted-imports": ["error", { paths: BARRELS, patterns: [PRIMITIVES_ONLY] }] },
+  },
 ]);

@@ -4,11 +4,19 @@ import { useEffect } from "react";
 import { Appearance } from "@/components/shell/Appearance";
 import { Overlays } from "@/components/shell/Overlays";
 import { RecordsProvider } from "@/components/shell/RecordsProvider";
+import { SampleBanner } from "@/components/shell/SampleBanner";
 import { ScreenTrouble, Trouble } from "@/components/shell/Trouble";
+import { ScreenNotice } from "@/components/ui/Screen";
+import { readLocale } from "@/device/locale";
 import { rootCause } from "@/domain/errors";
-import { useCatchUp } from "@/hooks/quietTime";
+import { regionOf } from "@/domain/locale";
+import { setRegion } from "@/domain/region";
 import { useRecording } from "@/hooks/useRecording";
 import { guardVault } from "@/services/vault/guard";
+
+setRegion(regionOf(readLocale()));
+
+const NOTICE = <SampleBanner />;
 
 export const unstable_settings = { anchor: "(tabs)" };
 
@@ -22,7 +30,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 function BehindTheScreens() {
   useRecording();
-  useCatchUp();
+
   return null;
 }
 
@@ -33,7 +41,9 @@ export default function RootLayout() {
       <RecordsProvider>
         <BehindTheScreens />
         <Overlays>
-          <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenTrouble} />
+          <ScreenNotice value={NOTICE}>
+            <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenTrouble} />
+          </ScreenNotice>
         </Overlays>
       </RecordsProvider>
     </Appearance>

@@ -3,11 +3,11 @@ import { LocationBanner } from "@/components/recording/LocationBanner";
 import { usePlusSwitch } from "@/components/recording/usePlusSwitch";
 import { CurrencySheet } from "@/components/settings/CurrencySheet";
 import { DataSettings } from "@/components/settings/DataSettings";
+import { UnitSetting } from "@/components/settings/UnitSetting";
 import { VaultSettings } from "@/components/settings/VaultSettings";
-import { UNIT_OPTIONS } from "@/components/setup/VehicleSheet";
 import { useIsSample } from "@/components/shell/SampleBanner";
 import { SectionTitle } from "@/components/ui/Card";
-import { Segments } from "@/components/ui/Choices";
+
 import { BanknoteIcon, CarIcon, MapPinIcon, SparklesIcon, TagIcon, UsersIcon } from "@/components/ui/icons";
 import { Row, SwitchRow } from "@/components/ui/Row";
 import { Screen, Scroll } from "@/components/ui/Screen";
@@ -17,7 +17,7 @@ import { useAction, useSettings } from "@/hooks/records";
 import { openSheet } from "@/store/overlays";
 
 export default function Settings() {
-  const { unit, currency, plusMode, mapTiles } = useSettings();
+  const { currency, plusMode, mapTiles } = useSettings();
   const isSample = useIsSample();
   const act = useAction();
   const setPlus = usePlusSwitch();
@@ -41,12 +41,7 @@ export default function Settings() {
         <Row title="Sources" icon={TagIcon} tone="teal" onPress={() => router.navigate("/sources")} />
 
         <SectionTitle title="Display" />
-        <Segments
-          label="Distance unit"
-          options={UNIT_OPTIONS}
-          value={unit}
-          onChange={(chosen) => update({ unit: chosen })}
-        />
+        <UnitSetting />
         <Row
           title="Currency symbol"
           detail={currency}

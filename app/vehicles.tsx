@@ -1,4 +1,5 @@
 import { SetupList } from "@/components/setup/SetupList";
+import { VEHICLES } from "@/components/setup/vehicleKinds";
 import { VehicleSheet } from "@/components/setup/VehicleSheet";
 import { CarIcon } from "@/components/ui/icons";
 import { formatReading } from "@/domain/units";
@@ -12,9 +13,11 @@ export default function Vehicles() {
       icon={CarIcon}
       emptyMessage="Each vehicle remembers its own odometer."
       items={useVehicles()}
-      details={({ plate, lastOdometer, lastOdometerDay, unit }) => [
+      iconOf={({ kind }) => VEHICLES[kind].icon}
+      details={({ kind, plate, lastOdometer, lastOdometerDay, estimatedPart, unit }) => [
+        VEHICLES[kind].label,
         plate,
-        lastOdometerDay && formatReading(lastOdometer, unit),
+        lastOdometerDay && (estimatedPart === null ? "" : "about ") + formatReading(lastOdometer, unit),
       ]}
       sheet={(vehicle) => <VehicleSheet vehicle={vehicle} />}
     />

@@ -49,7 +49,7 @@ export default memo(function Dashboard() {
         {mission && <ActiveMissionCard mission={mission} />}
         {!mission && !isSetUp && <FirstSteps choices={choices} />}
         {!mission && !isSample && totals.recent.length === 0 && <SampleOffer />}
-        {!mission && <TodayCard totals={totals} />}
+        {!mission && <TodayCard totals={totals} isSinceYesterday={totals.from < day} />}
         {totals.recent.length > 0 && <SectionTitle title="Recent missions" />}
         {totals.recent.map((recent) => (
           <MissionRow key={recent.id} mission={recent} />

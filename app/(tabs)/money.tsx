@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { Ledger } from "@/components/money/Ledger";
-import type { Narrowing } from "@/components/money/MoneyFilters";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { PlusIcon } from "@/components/ui/icons";
 import { useMonthRead } from "@/hooks/useMonthRead";
+import { useLedger } from "@/store/ledger";
 
 const ADD = (
   <Button
@@ -18,14 +18,14 @@ const ADD = (
 );
 
 export default memo(function Money() {
-  const [narrowing, narrow] = useState<Narrowing>({});
+  const narrowing = useLedger((state) => state.narrowing);
   const page = useMonthRead(["money", narrowing], async ({ transactions }, month) => ({
     month,
     ...(await transactions.month({ month, ...narrowing })),
   }));
   return (
     <TabScreen title="Money" footer={ADD}>
-      {page && <Ledger page={page} narrowing={narrowing} onNarrow={narrow} />}
+      {page && <Ledger page={page} narrowing={narrowing} />}
     </TabScreen>
   );
 });

@@ -1,5 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
+import { EditMissionButton } from "@/components/mission/EditMissionButton";
 import { MissionFacts } from "@/components/mission/MissionFacts";
 import { NoMission } from "@/components/mission/NoMission";
 import { OutcomeTiles } from "@/components/mission/OutcomeTiles";
@@ -7,7 +8,7 @@ import { Timeline } from "@/components/mission/Timeline";
 import { RouteReplay } from "@/components/route/RouteReplay";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { CARD } from "@/components/ui/Card";
-import { PencilIcon, PlusIcon, TrashIcon } from "@/components/ui/icons";
+import { PlusIcon, TrashIcon } from "@/components/ui/icons";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { formatFullDay } from "@/domain/calendar";
@@ -25,11 +26,7 @@ export default function MissionDetail() {
 
   const actions = (
     <>
-      <RoundButton
-        label="Edit mission"
-        icon={PencilIcon}
-        onPress={() => router.navigate({ pathname: "/mission/edit", params: { id } })}
-      />
+      <EditMissionButton id={id} />
       <RoundButton
         label="Delete mission"
         icon={TrashIcon}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { EditMissionButton } from "@/components/mission/EditMissionButton";
 import { LiveTiles, Stopwatch } from "@/components/mission/LiveFigures";
 import { NoMission } from "@/components/mission/NoMission";
 import { EndMissionButton, QuickActions, withFeedback } from "@/components/mission/QuickActions";
@@ -37,14 +38,17 @@ export default function ActiveMission() {
       </View>
     </>
   );
-  const vault = (
-    <RoundButton label="Open vault" icon={KeyRoundIcon} onPress={() => router.navigate("/vault")} />
+  const actions = (
+    <>
+      <EditMissionButton id={mission.id} />
+      <RoundButton label="Open vault" icon={KeyRoundIcon} onPress={() => router.navigate("/vault")} />
+    </>
   );
   return (
     <Screen
       title="Active Mission"
       subtitle={`${mission.clientName} · ${mission.vehicleName}`}
-      actions={vault}
+      actions={actions}
       footer={footer}
     >
       <Timeline mission={mission}>

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
-import { FinishedMissionForm } from "@/components/mission/FinishedMissionForm";
+import { EditMissionForm } from "@/components/mission/EditMissionForm";
 import { useMission, useMissionChoices } from "@/hooks/reads";
+import { useLastPresent } from "@/hooks/useLastPresent";
 
 /** Edits the mission `id`, or adds a past one. */
 export default function EditMission() {
-  const edited = useMission(useLocalSearchParams<{ id?: string }>().id ?? "");
+  const edited = useLastPresent(useMission(useLocalSearchParams<{ id?: string }>().id ?? ""));
   const choices = useMissionChoices();
-  return choices && edited !== undefined && <FinishedMissionForm edited={edited} choices={choices} />;
+  return choices && edited !== undefined && <EditMissionForm edited={edited} choices={choices} />;
 }

@@ -1,6 +1,8 @@
 import { RuleError } from "@/domain/errors";
 import generated from "../../drizzle/migrations";
 import type { Connection } from "./connection";
+import { finishFromVersion1 } from "./fromVersion1";
+import { findBrokenReference } from "./tables";
 
 const MIGRATIONS: string[] = Object.values(generated.migrations);
 
@@ -18,6 +20,12 @@ export async function migrate(connection: Connection): Promise<number> {
   if (version < MIGRATIONS.length) {
     await connection.write(async (db) => {
       for (const migration of MIGRATIONS.slice(version)) await db.exec(migration);
+      if (version === 1) await finishFromVersion1(db);
+      const broken = await findBrokenReference(db);
+      if (broken)
+        throw new RuleError(
+          `The records can't be upgraded: one of the ${broken.table} names a missing one of the ${broken.parent}.`,
+        );
       await db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
     }, "tables");
   }

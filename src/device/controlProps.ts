@@ -3,11 +3,11 @@ import type { Coordinates } from "@/domain/records";
 import type { RouteDrawing } from "@/domain/route/drawing";
 import type { Tone } from "@/theme/tokens";
 
-export interface DatePickerProps {
-  mode: "date" | "time";
+/** Pickers deal in what a calendar or a clock shows, never in instants, so no clock change can move a pick. */
+export interface PickerProps<Value> {
   label: string;
-  value: Date;
-  onChange(value: Date): void;
+  value: Value;
+  onChange(value: Value): void;
 }
 
 export interface ScrubberProps {

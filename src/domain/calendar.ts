@@ -1,17 +1,21 @@
 import { format } from "date-fns/format";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { region } from "./region";
 
 /** "2026-03-08". Days and months are strings, never instants, so no time zone can move them. */
 export type Day = string;
 /** "2026-03" */
 export type Month = string;
 
-/** Dates outside these years are slips of the picker, and would hide a record from every month in use. */
-export const YEARS = { first: 1970, last: 2099 };
+/** All that a wrong clock can show: west of Greenwich, one that has been reset reads 1969. */
+export const YEARS = { first: 1969, last: 9998 };
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+export const isInstant = (instant: number): boolean =>
+  instant >= Date.UTC(YEARS.first, 0) + DAY_MS && instant < Date.UTC(YEARS.last, 11, 31);
 
 const twoDigits = (value: number) => String(value).padStart(2, "0");
 
@@ -71,7 +75,28 @@ export const yearRangeUpTo = (month: Month): DayRange => ({
   to: monthRange(month).to,
 });
 
-export const formatDay = (day: Day, pattern = "EEE, MMM d"): string => format(noonOf(day), pattern);
+/** Monday is 0. */
+export const weekdayOfDay = (day: Day): number => (new Date(day).getUTCDay() + 6) % 7;
+
+/** The week that holds the day, as the phone's region begins it. */
+export function weekRange(day: Day): DayRange {
+  const from = shiftDay(day, -((weekdayOfDay(day) - region().firstWeekday + 7) % 7));
+  return { from, to: shiftDay(from, 6) };
+}
+
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** The pattern has the month first; "Mon, Mar 16" becomes "Mon 16 Mar" where the region has the day first. */
+export const formatDay = (day: Day, pattern = "EEE, MMM d"): string =>
+  format(noonOf(day), region().isDayFirst ? pattern.replace(/(M+) d/, "d $1").replace(/,/g, "") : pattern);
+
+/** "14:05" or "2:05 PM", from the minutes since midnight. */
+export function formatTime(minute: number, is24Hour = region().is24Hour): string {
+  const [hour, minutes] = [Math.floor(minute / 60), twoDigits(minute % 60)];
+  return is24Hour
+    ? `${twoDigits(hour)}:${minutes}`
+    : `${hour % 12 || 12}:${minutes}\u00a0${hour < 12 ? "AM" : "PM"}`;
+}
 
 export const formatFullDay = (day: Day): string => formatDay(day, "EEE, MMM d, yyyy");
 

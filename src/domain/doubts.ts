@@ -1,6 +1,14 @@
 // Entries that are allowed but look like slips, each as the question to put to the driver.
-import { formatDay, formatDuration, HOUR_MS } from "./calendar";
-import { BIG_JUMP_UNITS, odometerDistance, type Readings } from "./mission";
+import {
+  type Day,
+  daysBetween,
+  formatDay,
+  formatDuration,
+  formatFullDay,
+  HOUR_MS,
+  MINUTE_MS,
+} from "./calendar";
+import { BIG_JUMP_UNITS, type KnownReading, odometerDistance, type Readings } from "./mission";
 import { timeOn } from "./missionClock";
 import { formatNumber } from "./numberFormat";
 import type { MissionSummary } from "./records";
@@ -10,10 +18,13 @@ export const WELL_COVERED_SHARE = 0.9;
 /** Any longer, and the driver probably forgot to end it or picked the wrong day. */
 export const LONGEST_DAY_MS = 16 * HOUR_MS;
 const MISMATCH = { share: 0.1, units: 2 };
+const USUAL_DAYS = { back: 366, ahead: 31 };
 
 export interface Doubt {
   title: string;
   message: string;
+  /** The answer that stands by the entry, where "Yes, it's right" would not fit. */
+  label?: string;
 }
 
 export interface RecordedRoute {
@@ -26,20 +37,33 @@ const bigJump = (from: number, to: number, unit: Unit): Doubt => ({
   message: `That is a big jump, from ${formatReading(from, unit)} to ${formatReading(to, unit)}.`,
 });
 
-export function doubtAboutStart(reading: number, last: number, unit: Unit): Doubt | null {
-  if (reading - last > BIG_JUMP_UNITS) return bigJump(last, reading, unit);
-  if (reading >= last) return null;
-  const message = `This vehicle last read ${formatReading(last, unit)}, and you entered ${formatReading(reading, unit)}.`;
+/** How far a true distance may lie from one measured by GPS. */
+const slackOf = (distance: number) => Math.max(MISMATCH.units, MISMATCH.share * distance);
+
+export function doubtAboutStart(reading: number, last: KnownReading, unit: Unit): Doubt | null {
+  if (reading - last.reading > BIG_JUMP_UNITS) return bigJump(last.reading, reading, unit);
+  const estimated = last.estimatedPart ?? 0;
+  if (reading >= last.reading - Math.min(estimated, slackOf(estimated))) return null;
+  const known = `${estimated ? "about " : ""}${formatReading(last.reading, unit)}`;
+  const message = `This vehicle read ${known} on ${formatDay(last.day)}, and you entered ${formatReading(reading, unit)}.`;
   return { title: "Lower than last time?", message };
+}
+
+export function doubtAboutEnd(reading: number, next: KnownReading, unit: Unit): Doubt | null {
+  if (next.reading - reading > BIG_JUMP_UNITS) return bigJump(reading, next.reading, unit);
+  if (reading <= next.reading) return null;
+  const message = `This vehicle's next mission, on ${formatDay(next.day)}, began at ${formatReading(next.reading, unit)}, and you entered ${formatReading(reading, unit)}.`;
+  return { title: "Higher than next time?", message };
 }
 
 export function doubtAboutReadings(readings: Readings, unit: Unit, route?: RecordedRoute): Doubt | null {
   const distance = odometerDistance(readings);
-  if (readings.endOdometer === null || distance === null) return null;
-  if (distance > BIG_JUMP_UNITS) return bigJump(readings.startOdometer, readings.endOdometer, unit);
+  const { startOdometer, endOdometer } = readings;
+  if (startOdometer === null || endOdometer === null || distance === null) return null;
+  if (distance > BIG_JUMP_UNITS) return bigJump(startOdometer, endOdometer, unit);
   if (!route || route.coveredShare < WELL_COVERED_SHARE) return null;
   const byGps = inUnit(route.gpsDistanceM, unit);
-  if (Math.abs(distance - byGps) <= Math.max(MISMATCH.units, MISMATCH.share * byGps)) return null;
+  if (Math.abs(distance - byGps) <= slackOf(byGps)) return null;
   const byOdometer = `${formatNumber(distance, 1)} ${unit}`;
   return {
     title: "Check the reading",
@@ -47,11 +71,26 @@ export function doubtAboutReadings(readings: Readings, unit: Unit, route?: Recor
   };
 }
 
-export function doubtAboutDuration(durationMs: number): Doubt | null {
-  if (durationMs <= LONGEST_DAY_MS) return null;
+export function doubtAboutTypedDistance(distanceM: number, unit: Unit): Doubt | null {
+  if (inUnit(distanceM, unit) <= BIG_JUMP_UNITS) return null;
+  return { title: "That far?", message: `The mission would count as ${formatDistance(distanceM, unit)}.` };
+}
+
+export function doubtAboutDuration(durationMs: number, { mayBeShort = false } = {}): Doubt | null {
+  const isLong = durationMs > LONGEST_DAY_MS;
+  if (!isLong && (mayBeShort || durationMs >= MINUTE_MS)) return null;
   return {
-    title: "That long?",
+    title: isLong ? "That long?" : "That short?",
     message: `The mission would count as ${formatDuration(durationMs)} hours of work. Check its start and end.`,
+  };
+}
+
+export function doubtAboutDay(day: Day, today: Day): Doubt | null {
+  const ahead = daysBetween(today, day);
+  if (ahead <= USUAL_DAYS.ahead && -ahead <= USUAL_DAYS.back) return null;
+  return {
+    title: "Is the date right?",
+    message: `${formatFullDay(day)} is more than ${ahead > 0 ? "a month ahead" : "a year ago"}.`,
   };
 }
 
@@ -62,9 +101,4 @@ export function doubtAboutOverlap(other: MissionSummary | null): Doubt | null {
       message: `These times overlap the mission for ${other.clientName} that began ${formatDay(other.day)} at ${timeOn(other, other.startAt)}. The shared hours would count twice.`,
     }
   );
-}
-
-export function suggestedReading(startOdometer: number, gpsDistanceM: number, unit: Unit): number | null {
-  const reading = Math.round((startOdometer + inUnit(gpsDistanceM, unit)) * 10) / 10;
-  return gpsDistanceM > 0 && reading > startOdometer ? reading : null;
 }

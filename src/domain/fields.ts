@@ -1,8 +1,8 @@
-// Each input's rules, declared once for the forms and for import.
+// Each input's rules. Forms use them as they are; recordRules.ts builds the stored records' from them.
 import * as z from "zod/mini";
 import { isDay, YEARS } from "./calendar";
 import { RuleError } from "./errors";
-import { readAmountCents, readOdometer } from "./typedNumber";
+import { readAmountCents, readDistance, readOdometer } from "./typedNumber";
 
 /** In characters as people count them: an emoji is one. */
 export const TEXT_LIMITS = {
@@ -19,10 +19,17 @@ export function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && [...text].length <= limit);
 }
 
+/** SQLite on iOS cuts text off at a NUL, and half an emoji comes back from it as up to three marks. */
+export const cleanText = (text: string): string =>
+  text
+    .replace(/\0/g, "")
+    .replace(/[\ud800-\udfff\ufffd]+/gu, "\ufffd")
+    .trim();
+
 function limitedText(noun: string, limit: number) {
   const tooLong = `The ${noun} can be at most ${limit} characters.`;
-  return z.string().check(
-    z.trim(),
+  return z.string("must be text").check(
+    z.overwrite(cleanText),
     z.refine((text) => fitsIn(text, limit), tooLong),
   );
 }
@@ -59,23 +66,44 @@ const unlessBlank =
 
 export const choice = (noun: string) => z.string().check(z.minLength(1, `Choose ${noun}.`));
 
+const sourceName = requiredText("source's name", TEXT_LIMITS.sourceName);
+
+const anySource = z.object({ id: z.nullable(z.string()), name: z.string() });
+
 export const fields = {
   clientName: requiredText("client's name", TEXT_LIMITS.clientName),
   vehicleName: requiredText("vehicle's name", TEXT_LIMITS.vehicleName),
   plate: optionalText("plate", TEXT_LIMITS.plate),
-  sourceName: requiredText("source's name", TEXT_LIMITS.sourceName),
+  sourceName,
+  /** A SourceChoice. Its fault is the whole field's, since one control shows both parts. */
+  source: anySource.check(
+    z.superRefine(({ name }, context) => {
+      const message = sourceName.safeParse(name).error?.issues[0]?.message;
+      if (message) context.addIssue({ code: "custom", message });
+    }),
+  ),
+  anySource,
   stopLabel: requiredText("label", TEXT_LIMITS.label),
   placeLabel: optionalText("place", TEXT_LIMITS.label),
   noteText: requiredText("note", TEXT_LIMITS.note),
   note: optionalText("note", TEXT_LIMITS.note),
-  currency: requiredText("currency symbol", TEXT_LIMITS.currency),
-  day: z.string().check(z.refine(isDay, `The date must be a day from ${YEARS.first} to ${YEARS.last}.`)),
+  // Anything else would be read as part of the amount beside it.
+  currency: requiredText("currency symbol", TEXT_LIMITS.currency).check(
+    z.regex(
+      /^[^\d.,'’+\-−–()][^\d,+\-−–()]*$/,
+      "A currency symbol is letters or a sign such as $ or €, with no digits, plus or minus.",
+    ),
+  ),
+  day: z.string("must be text").check(z.refine(isDay, `The date must be a day from ${YEARS.first} on.`)),
   odometer: typed(readOdometer),
   optionalOdometer: typed(unlessBlank(readOdometer)),
+  /** For a field that the form doesn't show just now. */
+  unused: z.pipe(
+    z.string(),
+    z.transform(() => null),
+  ),
+  optionalDistance: typed(unlessBlank(readDistance)),
   amountCents: (currency: string) => typed((text) => readAmountCents(text, { currency })),
   optionalAmountCents: (currency: string) =>
     typed(unlessBlank((text) => readAmountCents(text, { currency }))),
 };
-
-/** Names that differ only in case would look like one entry in a picker. */
-export const sameName = (one: string, other: string): boolean => one.toLowerCase() === other.toLowerCase();

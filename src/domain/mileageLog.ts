@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { MINUTE_MS } from "./calendar";
-import { placeText } from "./mission";
+import { measuredBy, placeText } from "./mission";
 import { dayOn, timeOn } from "./missionClock";
 import type { MissionSummary, Stop } from "./records";
 import { inUnit, type Unit } from "./units";
@@ -16,9 +16,9 @@ export function mileageLogCsv(missions: readonly LoggedMission[], unit: Unit): s
   const endOf = (mission: LoggedMission) => mission.endAt ?? mission.startAt;
   const columns: Record<string, (mission: LoggedMission) => string | number | null> = {
     Date: (mission) => mission.day,
-    "Start time": (mission) => timeOn(mission, mission.startAt),
+    "Start time": (mission) => timeOn(mission, mission.startAt, true),
     "End date": (mission) => dayOn(mission, endOf(mission)),
-    "End time": (mission) => timeOn(mission, endOf(mission)),
+    "End time": (mission) => timeOn(mission, endOf(mission), true),
     "Minutes worked": (mission) => Math.round(mission.durationMs / MINUTE_MS),
     Vehicle: (mission) => mission.vehicleName,
     Client: (mission) => mission.clientName,
@@ -31,7 +31,7 @@ export function mileageLogCsv(missions: readonly LoggedMission[], unit: Unit): s
     "Odometer unit": (mission) => mission.odometerUnit,
     Distance: (mission) => Math.round(inUnit(mission.distanceM, unit) * 100) / 100,
     "Distance unit": () => unit,
-    "Measured by": (mission) => (mission.endOdometer === null ? "GPS" : "odometer"),
+    "Measured by": measuredBy,
     "Entered later": (mission) => (mission.enteredLater ? "yes" : "no"),
     Notes: (mission) => mission.notes,
   };

@@ -1,7 +1,7 @@
-import { DAY_MS, YEARS } from "./calendar";
+import { type Day, isInstant, YEARS } from "./calendar";
 import { RuleError } from "./errors";
-import type { Pause } from "./records";
-import { METRES_PER, type Unit } from "./units";
+import type { Mission, Pause, VehicleKind } from "./records";
+import { inUnit, METRES_PER, type Unit } from "./units";
 
 export const BIG_JUMP_UNITS = 2000;
 
@@ -10,10 +10,17 @@ export interface Span {
   endAt: number;
 }
 
-export interface Readings {
-  startOdometer: number;
-  endOdometer: number | null;
+export type Readings = Pick<Mission, "startOdometer" | "endOdometer">;
+
+/** What another mission says that the odometer read. */
+export interface KnownReading {
+  reading: number;
+  day: Day;
+  /** How much of it is mileage added to an earlier reading; null where it was read. */
+  estimatedPart: number | null;
 }
+
+export const hasOdometer = (kind: VehicleKind): boolean => kind === "car" || kind === "motorbike";
 
 /** The unpaused stretches of a mission, in order. Pauses are sorted, and count only inside the mission. */
 export function workingSpans({ startAt, endAt }: Span, pauses: readonly Pause[]): Span[] {
@@ -34,7 +41,8 @@ export function workedMs(span: Span, pauses: readonly Pause[]): number {
 
 /** In the odometer's own unit. Readings have two decimals at most, so rounding drops only the float tail. */
 export function odometerDistance({ startOdometer, endOdometer }: Readings): number | null {
-  return endOdometer === null ? null : Math.round((endOdometer - startOdometer) * 100) / 100;
+  if (startOdometer === null || endOdometer === null) return null;
+  return Math.round((endOdometer - startOdometer) * 100) / 100;
 }
 
 export function odometerDistanceM(readings: Readings, unit: Unit): number | null {
@@ -42,9 +50,28 @@ export function odometerDistanceM(readings: Readings, unit: Unit): number | null
   return distance === null ? null : distance * METRES_PER[unit];
 }
 
+/** The reading after that distance, to a tenth; null if it comes to no more than the start. */
+export function suggestedReading(startOdometer: number, distanceM: number, unit: Unit): number | null {
+  const reading = Math.round((startOdometer + inUnit(distanceM, unit)) * 10) / 10;
+  return distanceM > 0 && reading > startOdometer ? reading : null;
+}
+
+export type Measured = Readings & Pick<Mission, "typedDistanceM" | "gpsDistanceM">;
+
+/** The reported mileage: the odometer's, else a distance that the driver typed, else the GPS distance. */
+export const mileageOf = (mission: Measured, odometerUnit: Unit): number =>
+  odometerDistanceM(mission, odometerUnit) ?? mission.typedDistanceM ?? mission.gpsDistanceM;
+
+export function measuredBy(mission: Omit<Measured, "gpsDistanceM">): "odometer" | "typed" | "GPS" {
+  return mission.endOdometer !== null ? "odometer" : mission.typedDistanceM !== null ? "typed" : "GPS";
+}
+
+/** As it follows a distance. */
+export const MEASURED_TEXT = { odometer: "by odometer", typed: "as typed", GPS: "by GPS" };
+
 /** The figures that a finished mission stores, so that SQL can sum them. */
 export function missionTotals(
-  mission: Span & Readings & { gpsDistanceM: number },
+  mission: Span & Measured,
   pauses: readonly Pause[],
   odometerUnit: Unit,
 ): { durationMs: number; pausedMs: number; distanceM: number } {
@@ -52,20 +79,39 @@ export function missionTotals(
   return {
     durationMs,
     pausedMs: mission.endAt - mission.startAt - durationMs,
-    distanceM: odometerDistanceM(mission, odometerUnit) ?? mission.gpsDistanceM,
+    distanceM: mileageOf(mission, odometerUnit),
   };
 }
 
 export function checkReadings(readings: Readings): void {
+  if (readings.startOdometer === null && readings.endOdometer !== null)
+    throw new RuleError("An end reading needs a start reading.", "startOdometer");
   if ((odometerDistance(readings) ?? 0) < 0)
     throw new RuleError("End reading is below start.", "endOdometer");
 }
 
-export function checkTimes({ startAt, endAt }: Span, now: number): void {
-  if (startAt < Date.UTC(YEARS.first, 0) + DAY_MS)
-    throw new RuleError(`The start is before ${YEARS.first}.`, "startAt");
+/** For a mission or a pause, either of which may still be going on. */
+export function checkTimes({ startAt, endAt }: Pause, now = Infinity): void {
+  if (!isInstant(startAt)) throw new RuleError(`The start must be from ${YEARS.first} on.`, "startAt");
+  if (endAt === null && startAt > now) throw new RuleError("The start time is in the future.", "startAt");
+  if (endAt === null) return;
   if (endAt < startAt) throw new RuleError("The end time is before the start.", "endAt");
   if (endAt > now) throw new RuleError("The end time is in the future.", "endAt");
+}
+
+export function checkPauseIsWithin(pause: Pause, mission: Pause, now: number): void {
+  if (pause.startAt < mission.startAt) throw new RuleError("The break begins before the mission.", "startAt");
+  if ((pause.endAt ?? Infinity) > (mission.endAt ?? Infinity))
+    throw new RuleError("The break ends after the mission.", "endAt");
+  checkTimes(pause, mission.endAt ?? now);
+}
+
+export function checkPauses(pauses: readonly Pause[]): void {
+  pauses.forEach((pause, index) => {
+    checkTimes(pause);
+    if ((pauses[index + 1]?.startAt ?? Infinity) < (pause.endAt ?? Infinity))
+      throw new RuleError("Two breaks overlap or are out of order.");
+  });
 }
 
 /** A place's label or, failing that, its coordinates. */

@@ -1,5 +1,6 @@
 import { HOUR_MS } from "./calendar";
 import { formatNumber, NO_VALUE, ratio } from "./numberFormat";
+import { region } from "./region";
 import { inUnit, type Unit } from "./units";
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
@@ -18,12 +19,23 @@ export const perDistance = (cents: number, metres: number, unit: Unit): number |
   ratio(cents, inUnit(metres, unit));
 
 export function withCurrency(number: string, currency: string): string {
-  const symbol = /[a-z]$/i.test(currency) ? `${currency}\u00a0` : currency;
+  if (region().isSymbolLast) return `${number}\u00a0${currency}`;
+  const symbol = /[a-z]\.?$/i.test(currency) ? `${currency}\u00a0` : currency;
   return number.replace(/^−?/, (sign) => sign + symbol);
+}
+
+const WITHOUT_CENTS = ["¥", "￥", "円", "₩", "₫", "₲", "JPY", "KRW", "VND", "CLP", "ISK", "PYG"];
+
+/** None for a whole amount of a currency that has no cents. Cents that were entered are never hidden. */
+export function decimalsOf(cents: number, currency: string): number {
+  const hasCents =
+    currency === region().currency ? region().currencyHasCents : !WITHOUT_CENTS.includes(currency);
+  return hasCents || cents % 100 !== 0 ? 2 : 0;
 }
 
 /** "−$1,250.00". Rates may hold a fraction of a cent, and are null where their divisor is zero. */
 export function formatMoney(cents: number | null, currency: string): string {
   if (cents === null) return NO_VALUE;
-  return withCurrency(formatNumber((Math.sign(cents) * Math.round(Math.abs(cents))) / 100, 2), currency);
+  const rounded = Math.sign(cents) * Math.round(Math.abs(cents));
+  return withCurrency(formatNumber(rounded / 100, decimalsOf(rounded, currency)), currency);
 }

@@ -1,18 +1,4 @@
-export interface NumberMarks {
-  group: string;
-  decimal: string;
-}
-
-let phoneMarks: NumberMarks | undefined;
-
-/** How the phone's locale writes numbers. iOS has no `formatToParts`, so a sample is read. */
-export function localeMarks(): NumberMarks {
-  if (!phoneMarks) {
-    const marks = (1234567.5).toLocaleString().match(/[.,'’\s]/g) ?? [];
-    phoneMarks = { group: marks.at(-2) ?? ",", decimal: marks.at(-1) ?? "." };
-  }
-  return phoneMarks;
-}
+import { region } from "./region";
 
 /** Shown where a divisor is zero. */
 export const NO_VALUE = "—";
@@ -21,7 +7,7 @@ export const ratio = (value: number, divisor: number): number | null =>
   divisor > 0 ? value / divisor : null;
 
 export function formatNumber(value: number, decimals = 0): string {
-  const { group, decimal } = localeMarks();
+  const { group, decimal } = region().marks;
   const scaled = Math.round(Math.abs(value) * 10 ** decimals);
   const digits = String(scaled).padStart(decimals + 1, "0");
   const whole = digits.slice(0, digits.length - decimals).replace(/\B(?=(\d{3})+$)/g, group);
@@ -33,7 +19,7 @@ export function formatNumber(value: number, decimals = 0): string {
 export function editableNumber(value: number, decimals?: number): string {
   return (decimals === undefined ? String(value) : value.toFixed(decimals)).replace(
     ".",
-    localeMarks().decimal,
+    region().marks.decimal,
   );
 }
 

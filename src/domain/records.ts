@@ -6,7 +6,9 @@ import type { Unit } from "./units";
 export const MISSION_STATUSES = ["active", "paused", "completed"] as const;
 export const STOP_STATUSES = ["pending", "done", "failed"] as const;
 export const MONEY_KINDS = ["income", "expense"] as const;
+export const VEHICLE_KINDS = ["car", "motorbike", "bicycle", "foot"] as const;
 
+export type VehicleKind = (typeof VEHICLE_KINDS)[number];
 export type MissionStatus = (typeof MISSION_STATUSES)[number];
 export type StopStatus = (typeof STOP_STATUSES)[number];
 export type MoneyKind = (typeof MONEY_KINDS)[number];
@@ -27,12 +29,15 @@ export interface Client {
 export interface Vehicle {
   id: string;
   name: string;
+  kind: VehicleKind;
   plate: string | null;
   /** The unit that its odometer reads in. */
   unit: Unit;
   lastOdometer: number;
-  /** Null until the vehicle has finished a mission. */
+  /** Null until the vehicle has finished a mission with a reading. */
   lastOdometerDay: Day | null;
+  /** How much of `lastOdometer` is mileage added to an earlier reading; null where it was read. */
+  estimatedPart: number | null;
   archived: boolean;
 }
 
@@ -57,9 +62,10 @@ export interface Mission extends MissionClock, RouteFigures {
   endAt: number | null;
   pausedMs: number;
   durationMs: number;
-  startOdometer: number;
+  startOdometer: number | null;
   endOdometer: number | null;
-  /** Reported mileage: by odometer where there is an end reading, otherwise by GPS. */
+  typedDistanceM: number | null;
+  /** Reported mileage: see `mileageOf`. */
   distanceM: number;
   startLabel: string | null;
   startLat: number | null;
@@ -114,7 +120,11 @@ export interface Transaction {
   createdAt: number;
 }
 
-export type NamedTransaction = Transaction & { sourceName: string };
+export interface NamedTransaction extends Transaction {
+  sourceName: string;
+  /** The client of the mission that it is linked to. */
+  clientName: string | null;
+}
 
 export interface Settings {
   unit: Unit;
@@ -128,6 +138,7 @@ export interface Settings {
 export interface MissionSummary extends Mission {
   clientName: string;
   vehicleName: string;
+  vehicleKind: VehicleKind;
   odometerUnit: Unit;
   incomeCents: number;
   expenseCents: number;

@@ -1,4 +1,4 @@
-import { sameName } from "./fields";
+import { sameName } from "./names";
 import type { MoneyKind, Source } from "./records";
 
 /** Offered until the driver has sources of their own; each is stored when first used. */
@@ -10,17 +10,32 @@ const SUGGESTED_SOURCES = {
 /** Once a driver has this many sources of a kind, the suggestions would only be in the way. */
 const ENOUGH_SOURCES = 4;
 
-export type SourceChoices = Record<MoneyKind, { names: string[]; preselected: string }>;
+/** A stored source, or with no id a name that becomes one when it is saved. */
+export interface SourceChoice {
+  id: string | null;
+  name: string;
+}
 
-export function choicesOf(kind: MoneyKind, sources: readonly Source[], lastId: string | undefined) {
+export interface SourcesOfKind {
+  options: SourceChoice[];
+  preselected: SourceChoice;
+}
+
+export type SourceChoices = Record<MoneyKind, SourcesOfKind>;
+
+export function choicesOf(
+  kind: MoneyKind,
+  sources: readonly Source[],
+  lastId: string | undefined,
+): SourcesOfKind {
   const known = sources.filter((source) => source.kind === kind);
-  const inUse = known.filter((source) => !source.archived);
-  const suggested = SUGGESTED_SOURCES[kind].filter(
-    (name) => !known.some((source) => sameName(source.name, name)),
-  );
-  const names = [
-    ...inUse.map(({ name }) => name),
-    ...suggested.slice(0, Math.max(0, ENOUGH_SOURCES - inUse.length)),
-  ];
-  return { names, preselected: inUse.find(({ id }) => id === lastId)?.name ?? names[0] ?? "" };
+  const inUse = known.filter((source) => !source.archived).map(({ id, name }) => ({ id, name }));
+  const suggested = SUGGESTED_SOURCES[kind]
+    .filter((name) => !known.some((source) => sameName(source.name, name)))
+    .slice(0, Math.max(0, ENOUGH_SOURCES - inUse.length));
+  const options = [...inUse, ...suggested.map((name) => ({ id: null, name }))];
+  return {
+    options,
+    preselected: inUse.find(({ id }) => id === lastId) ?? options[0] ?? { id: null, name: "" },
+  };
 }

@@ -1,15 +1,50 @@
+import { MINUTE_MS } from "./calendar";
 import type { ActivityNote, MissionDetail, NamedTransaction, Pause, Stop } from "./records";
+import type { RoutePoint } from "./route/fix";
+import { haversineM } from "./route/geometry";
+import { GAP_MS, MIN_STEP_M } from "./route/measure";
+
+export const defaultStopLabel = (seq: number): string => `Stop ${seq}`;
 
 export type TimelineEntry = { id: string; at: number } & (
   | { type: "stop"; stop: Stop }
   | { type: "note"; note: ActivityNote }
   | { type: "money"; transaction: NamedTransaction }
-  | { type: "pause"; pause: Pause }
+  | { type: "pause"; pause: ShownPause }
 );
+
+/** A pause cut to its mission's times. */
+export interface ShownPause extends Pause {
+  storedStartAt: number;
+}
+
+export function pausesWithin(mission: Pick<MissionDetail, "startAt" | "endAt" | "pauses">): ShownPause[] {
+  const [startAt, endAt] = [mission.startAt, mission.endAt ?? Infinity];
+  return mission.pauses
+    .filter((pause) => pause.startAt < endAt && (pause.endAt ?? Infinity) > startAt)
+    .map((pause) => ({
+      storedStartAt: pause.startAt,
+      startAt: Math.max(pause.startAt, startAt),
+      endAt: pause.endAt === null ? null : Math.min(pause.endAt, endAt),
+    }));
+}
+
+/** When the driver last logged anything, took a break or drove, rounded up to the minute: a likely end. */
+export function lastActivityAt(mission: MissionDetail, points: readonly RoutePoint[], now: number): number {
+  const lastMove = points.findLast((point, index) => {
+    const before = points[index - 1];
+    // Opening the app somewhere else, hours later, is no drive.
+    return before && point.t - before.t <= GAP_MS && haversineM(before, point) >= MIN_STEP_M;
+  });
+  const times = timelineOf(mission).map((entry) =>
+    entry.type === "pause" ? (entry.pause.endAt ?? entry.at) : entry.at,
+  );
+  const latest = Math.max(mission.startAt, lastMove?.t ?? -Infinity, ...times);
+  return Math.min(Math.ceil(latest / MINUTE_MS) * MINUTE_MS, Math.max(now, mission.startAt));
+}
 
 /** Everything that happened on a mission, oldest first. */
 export function timelineOf(mission: MissionDetail): TimelineEntry[] {
-  const [startAt, endAt] = [mission.startAt, mission.endAt ?? Infinity];
   // Stops keep their order even if the phone's clock was set back between them.
   let latestStopAt = -Infinity;
   const entries: TimelineEntry[] = [
@@ -24,15 +59,9 @@ export function timelineOf(mission: MissionDetail): TimelineEntry[] {
       (transaction) =>
         ({ type: "money", id: transaction.id, at: transaction.createdAt, transaction }) as const,
     ),
-    ...mission.pauses
-      .filter((pause) => pause.startAt < endAt && (pause.endAt ?? Infinity) > startAt)
-      .map((pause, index) => {
-        const within = {
-          startAt: Math.max(pause.startAt, startAt),
-          endAt: pause.endAt && Math.min(pause.endAt, endAt),
-        };
-        return { type: "pause", id: `pause ${index}`, at: within.startAt, pause: within } as const;
-      }),
+    ...pausesWithin(mission).map(
+      (pause, index) => ({ type: "pause", id: `pause ${index}`, at: pause.startAt, pause }) as const,
+    ),
   ];
   return entries.sort((one, other) => one.at - other.at);
 }

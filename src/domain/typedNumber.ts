@@ -1,6 +1,7 @@
 import { RuleError } from "./errors";
 import { MAX_AMOUNT_CENTS } from "./money";
-import { formatNumber, localeMarks } from "./numberFormat";
+import { formatNumber } from "./numberFormat";
+import { region } from "./region";
 
 export const MAX_ODOMETER = 9_999_999;
 const MAX_TYPED_LENGTH = 40;
@@ -40,7 +41,7 @@ function readHundredths(text: string, noun: string, marksThousands: (mark: strin
 
 export function readAmountCents(
   typed: string,
-  { currency = "", groupMark = localeMarks().group } = {},
+  { currency = "", groupMark = region().marks.group } = {},
 ): number {
   let text = toAscii(typed).replace(AROUND_AMOUNT, "");
   if (/^[^\d.,-]/.test(currency)) {
@@ -55,12 +56,24 @@ export function readAmountCents(
   return cents;
 }
 
+const withoutUnit = (typed: string) => toAscii(typed).replace(/ ?(mi|km)$/i, "");
+
 /** An odometer never shows three decimals, so a mark before three digits always groups thousands. */
 export function readOdometer(typed: string): number {
-  const reading =
-    readHundredths(toAscii(typed).replace(/ ?(mi|km)$/i, ""), "odometer reading", () => true) / 100;
+  const reading = readHundredths(withoutUnit(typed), "odometer reading", () => true) / 100;
   if (reading > MAX_ODOMETER) {
     throw new RuleError(`The odometer reading can be at most ${formatNumber(MAX_ODOMETER)}.`);
   }
   return reading;
+}
+
+const MAX_DISTANCE = 99_999;
+
+/** In the unit that the field shows. */
+export function readDistance(typed: string): number {
+  const distance =
+    readHundredths(withoutUnit(typed), "distance", (mark) => mark === region().marks.group) / 100;
+  if (distance > MAX_DISTANCE)
+    throw new RuleError(`The distance can be at most ${formatNumber(MAX_DISTANCE)}.`);
+  return distance;
 }

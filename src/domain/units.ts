@@ -12,6 +12,13 @@ export const UNIT_NAMES: Record<Unit, { one: string; many: string }> = {
 
 export const inUnit = (metres: number, unit: Unit): number => metres / METRES_PER[unit];
 
+export const toMetres = (distance: number | null, unit: Unit): number | null =>
+  distance === null ? null : distance * METRES_PER[unit];
+
+/** To the two decimals that a field takes. */
+export const editableDistance = (metres: number | null, unit: Unit): number | null =>
+  metres === null ? null : Math.round(inUnit(metres, unit) * 100) / 100;
+
 /** "42.0 mi" */
 export function formatDistance(metres: number | null, unit: Unit): string {
   return metres === null ? NO_VALUE : `${formatNumber(inUnit(metres, unit), 1)} ${unit}`;

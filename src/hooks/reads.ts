@@ -2,9 +2,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { ROUTE_KEY, useRead, useRepository } from "./records";
 
-/** The reads that show a mission's stops and notes. */
-export const MISSION_KEYS = ["openMission", "mission"];
-
 export const useOpenMission = () => useRead(["openMission"], (repository) => repository.missions.open());
 export const useMission = (id: string) =>
   useRead(["mission", id], (repository) => repository.missions.detail(id));

@@ -14,7 +14,6 @@ import { onAppState } from "@/device/appState";
 import { failureMessage } from "@/domain/errors";
 import type { Settings } from "@/domain/records";
 import { showToast } from "@/store/overlays";
-import { isBehind } from "./quietTime";
 
 // The live map polls only while someone can see it.
 onAppState("active", () => focusManager.setFocused(true));
@@ -41,13 +40,14 @@ export const useSettings = (): Settings => provided(useContext(SettingsContext))
 
 /**
  * Query options for a screen: while another is on top, a write only marks its reads stale, and they run again
- * in quiet time or when it comes back. The screen doesn't redraw for this, as it would with `useIsFocused`.
+ * when it comes back. The screen doesn't redraw for this, as it would with `useIsFocused`.
  */
 export function useWhileShown() {
   const navigation = useContext(NavigationContext);
   const queryClient = useQueryClient();
   useEffect(() => {
-    const behind = { predicate: isBehind, type: "active" } as const;
+    const predicate = ({ state }: Query) => state.isInvalidated || state.data === undefined;
+    const behind = { predicate, type: "active" } as const;
     return navigation?.addListener(
       "focus",
       () => void queryClient.refetchQueries(behind, { cancelRefetch: false }),
@@ -79,38 +79,33 @@ export function useRead<Data>(
 /** Routes are large and no edit changes their points, so writes leave them be. */
 export const ROUTE_KEY = "route";
 
-export type Write = (work: (repository: Repository) => Promise<unknown>) => Promise<void>;
+export type Work<Result = unknown> = (repository: Repository) => Promise<Result>;
 
-/**
- * Runs a write, then brings what is on screen up to date. A failure is the caller's to show.
- * With `showsIn`, it waits only for the reads of those keys, and the others follow in quiet time.
- */
-export function useWrite(showsIn?: readonly unknown[]): Write {
+/** Runs a write, then brings what is on screen up to date. A failure is the caller's to show. */
+export function useWrite(): <Result>(work: Work<Result>) => Promise<Result> {
   const repository = useRepository();
   const queryClient = useQueryClient();
   return useCallback(
     async (work) => {
       try {
-        await work(repository);
+        return await work(repository);
       } finally {
-        const isStale = ({ queryKey }: Query) => queryKey[0] !== ROUTE_KEY;
-        const isUrgent = (query: Query) => query.isActive() && (showsIn?.includes(query.queryKey[0]) ?? true);
+        const records = { predicate: ({ queryKey }: Query) => queryKey[0] !== ROUTE_KEY };
         queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
         // A read that began before the write must not end after it and pass for fresh.
-        void queryClient.cancelQueries({ predicate: (query) => isStale(query) && !isUrgent(query) });
-        void queryClient.invalidateQueries({ predicate: isStale, refetchType: "none" });
-        await queryClient.refetchQueries({ predicate: (query) => isStale(query) && isUrgent(query) });
+        void queryClient.cancelQueries(records);
+        await queryClient.invalidateQueries(records);
       }
     },
-    [repository, queryClient, showsIn],
+    [repository, queryClient],
   );
 }
 
 export const showFailure = (error: unknown): void => showToast(failureMessage(error));
 
 /** A write with no form around it: a failure shows as a toast. Resolves to whether it worked. */
-export function useAction(showsIn?: readonly unknown[]): (work: Parameters<Write>[0]) => Promise<boolean> {
-  const write = useWrite(showsIn);
+export function useAction(): (work: Work) => Promise<boolean> {
+  const write = useWrite();
   return useCallback(
     (work) =>
       write(work).then(

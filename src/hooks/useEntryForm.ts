@@ -1,12 +1,6 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRef, useState } from "react";
-import {
-  type DefaultValues,
-  type FieldErrors,
-  type FieldValues,
-  type Path,
-  type Resolver,
-  useForm,
-} from "react-hook-form";
+import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
 import type { ZodMiniType } from "zod/mini";
 import { failureMessage, RuleError } from "@/domain/errors";
 import { confirm } from "@/store/overlays";
@@ -14,10 +8,11 @@ import { confirm } from "@/store/overlays";
 const SPINNER_AFTER_MS = 400;
 
 interface EntryOptions<Typed, Values> {
-  schema: ZodMiniType<Values, Typed>;
+  /** A function where the rules depend on what is chosen. */
+  schema: ZodMiniType<Values, Typed> | ((typed: NoInfer<Typed>) => ZodMiniType<Values, Typed>);
   initial: NoInfer<Typed>;
   /** Resolves to false where the driver backed out of a question, and the form should stay. */
-  save(values: Values): Promise<boolean | void>;
+  save(values: Values): Promise<unknown>;
   onSaved(values: Values): void;
 }
 
@@ -27,33 +22,25 @@ export interface FormStatus {
   /** Most saves end at once, and a spinner would only flicker and take time from them. */
   isSlow: boolean;
   failure: string | undefined;
+  /** Rises with each try to save, so that an error is brought into view every time. */
+  attempts: number;
   hasUnsavedText(): boolean;
   /** Leaves without the question about unsaved text. */
   leave(go: () => void): void;
 }
 
-// @hookform/resolvers does the same, but makes Metro bundle react-hook-form twice.
-function resolverFor<Typed extends FieldValues, Values>(
-  schema: ZodMiniType<Values, Typed>,
-): Resolver<Typed, unknown, Values> {
-  return (typed) => {
-    const result = schema.safeParse(typed);
-    if (result.success) return { values: result.data, errors: {} };
-    // Reversed, so that each field shows its first fault.
-    const faults = result.error.issues
-      .map(({ path, code, message }) => [path[0], { type: code, message }])
-      .reverse();
-    return { values: {}, errors: Object.fromEntries(faults) as FieldErrors<Typed> };
-  };
-}
-
 /** A form that saves once however often Save is tapped, and keeps its text when saving fails. */
 export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOptions<Typed, Values>) {
+  const { schema } = options;
   const form = useForm<Typed, unknown, Values>({
-    resolver: resolverFor(options.schema),
+    resolver: (typed, ...rest) =>
+      standardSchemaResolver<Typed, unknown, Values>(typeof schema === "function" ? schema(typed) : schema)(
+        typed,
+        ...rest,
+      ),
     defaultValues: options.initial as DefaultValues<Typed>,
   });
-  const { isDirty, errors } = form.formState;
+  const { isDirty, errors, submitCount } = form.formState;
   const phase = useRef<"editing" | "saving" | "done">("editing");
   const [isSlow, setSlow] = useState(false);
 
@@ -72,29 +59,23 @@ export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOp
   function show(error: unknown) {
     const field = error instanceof RuleError && error.field;
     const at = field && field in options.initial ? (field as Path<Typed>) : "root";
-    form.clearErrors();
     form.setError(at, { message: failureMessage(error) }, { shouldFocus: true });
   }
 
-  async function submit() {
+  /** Saves what is typed, with this change on top. */
+  function submitWith(change?: Partial<Values>) {
     if (phase.current !== "editing") return;
     phase.current = "saving";
-    const typed = options.schema.safeParse(form.getValues());
-    const failures = typed.success
-      ? await save(typed.data).then(
-          () => [],
-          (error: unknown) => [error],
-        )
-      : [];
-    if (phase.current !== "saving") return;
-    // Only a form that stays goes through handleSubmit, which redraws every field before it would save.
-    await form.handleSubmit(() => {})();
-    failures.forEach(show);
-    phase.current = "editing";
+    void form
+      .handleSubmit((values) => save({ ...values, ...change }).catch(show))()
+      .finally(() => {
+        if (phase.current === "saving") phase.current = "editing";
+      });
   }
 
   const status: FormStatus = {
-    submit: () => void submit(),
+    submit: () => submitWith(),
+    attempts: submitCount,
     isSlow,
     failure: errors.root?.message,
     hasUnsavedText: () => isDirty && phase.current !== "done",
@@ -103,7 +84,7 @@ export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOp
       go();
     },
   };
-  return { ...form, status };
+  return { ...form, status, submitWith };
 }
 
 export async function mayLeave(status: FormStatus): Promise<boolean> {

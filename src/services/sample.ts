@@ -1,9 +1,10 @@
 import { openRepository, type Repository } from "@/database/repository";
 import { openSqlite } from "@/device/sqlite";
-import { monthOf, today } from "@/domain/calendar";
+import { monthOf } from "@/domain/calendar";
 import type { Settings } from "@/domain/records";
 import { generateWork, lastWorkDay } from "@/domain/sample/work";
-import { chooseMonth } from "@/store/month";
+import { narrowLedger } from "@/store/ledger";
+import { chooseMonth, restoreMonth } from "@/store/month";
 import { hideToast } from "@/store/overlays";
 import { useSample } from "@/store/sample";
 
@@ -13,11 +14,12 @@ const POINTS_PER_MISSION = 600;
 function switchTo(repository: Repository | null): void {
   // A toast's Undo belongs to the records that it was offered on.
   hideToast();
+  narrowLedger({});
   useSample.setState({ repository });
 }
 
 /** Opens a database in memory, so the sample can't touch the real records and leaves nothing behind. */
-export async function enterSample({ unit, currency, mapTiles }: Settings): Promise<void> {
+export async function enterSample(settings: Settings): Promise<void> {
   const repository = await openRepository(await openSqlite(":memory:"));
   const now = Date.now();
   await repository.backup.replaceAll({
@@ -29,16 +31,16 @@ export async function enterSample({ unit, currency, mapTiles }: Settings): Promi
         now,
       }))
         await insert(batch);
-      await insert({ settings: { unit, currency, mapTiles, plusMode: true } });
+      await insert({ settings: { ...settings, plusMode: true } });
     },
   });
-  chooseMonth(monthOf(lastWorkDay(now)));
   switchTo(repository);
+  chooseMonth(monthOf(lastWorkDay(now)));
 }
 
 export async function leaveSample(): Promise<void> {
   const { repository } = useSample.getState();
   switchTo(null);
-  chooseMonth(monthOf(today()));
+  await restoreMonth();
   await repository?.close();
 }

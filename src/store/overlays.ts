@@ -5,6 +5,7 @@ import { create } from "zustand";
 export interface Answer {
   label: string;
   isDestructive?: boolean;
+  isSecondary?: boolean;
 }
 
 export interface Question {

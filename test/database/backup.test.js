@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import Papa from "papaparse";
 import { monthRange } from "@/domain/calendar";
 import { mileageLogCsv } from "@/domain/mileageLog";
+import { packPoints } from "@/domain/route/packing";
 import { generateWork } from "@/domain/sample/work";
 import { importRecords } from "@/services/backup/transfer";
 import { exportText, importText } from "../support/backupFile";
@@ -13,6 +14,7 @@ import {
   driveNorth,
   dump,
   finishedOf,
+  fixAt,
   HOUR,
   MINUTE,
   openTestRepository,
@@ -69,7 +71,7 @@ test("a mission imported without its route keeps its GPS mileage when its times 
     fixes,
   });
   const damaged = (await exportText(repository)).replace(/"route":"[^"]+"/, '"route":"CgQBAgM="');
-  await importText(repository, damaged, { skipsDamagedRoutes: true });
+  await importText(repository, damaged, { waived: ["damagedRoutes"] });
 
   const corrected = finishedOf({ startAt, endAt: startAt + MINUTE, endOdometer: null });
   await repository.missions.saveFinished(corrected, startAt + 3 * HOUR);
@@ -126,6 +128,14 @@ describe("importing into a phone that has records", () => {
 
   const spoilMission = (change) => () => edited((backup) => void Object.assign(backup.missions[10], change));
   const spoilMoney = (change) => () => edited((backup) => void Object.assign(backup.transactions[2], change));
+  const routeOf = (...points) => ({ route: Buffer.from(packPoints(points)).toString("base64") });
+  const pausesOf = (...hours) => ({
+    pauses: hours.map(([from, to]) => ({
+      startAt: `2020-02-01T${from}:00:00Z`,
+      endAt: `2020-02-01T${to}:00:00Z`,
+    })),
+  });
+  const IN_2090 = { startAt: "2090-02-01T10:00:00Z", endAt: "2090-02-01T20:00:00Z" };
   const RUNNING = { status: "active", endAt: null, endOdometer: null, movingMs: 0, standingMs: 0 };
 
   test.each([
@@ -135,13 +145,33 @@ describe("importing into a phone that has records", () => {
     ],
     ["mission no. 11 is not valid. End reading is below start.", spoilMission({ endOdometer: 1 })],
     [
-      "mission no. 11 is not valid. It ends before it starts.",
+      "mission no. 11 is not valid. The end time is before the start.",
       spoilMission({ endAt: "2001-01-01T00:00:00Z" }),
     ],
     ["“startAt” must be a time", spoilMission({ startAt: "2026-02-30T10:00:00Z" })],
     ["“stops.0.id” must be text", spoilMission({ stops: [{}] })],
     ["Its route is damaged", spoilMission({ route: "CgQBAgM=" })],
     ["Its route is damaged", spoilMission({ route: "not base64!!" })],
+    ["Its route is damaged", spoilMission(routeOf(fixAt(1000, 0), fixAt(2000, 0, 0, { lat: 91 })))],
+    ["Its route is damaged", spoilMission(routeOf(fixAt(1000, 0, 0, { lng: 181 })))],
+    ["Its route is damaged", spoilMission(routeOf(fixAt(1000, 0), fixAt(1000, 30)))],
+    ["Its route is damaged", spoilMission(routeOf(fixAt(1000, 0, 0, { accuracyM: 51 })))],
+    ["Two breaks overlap", spoilMission(pausesOf([10, 12], [11, 13]))],
+    ["Two breaks overlap or are out of order", spoilMission(pausesOf([14, 15], [11, 12]))],
+    ["The end time is before the start", spoilMission(pausesOf([12, 11]))],
+    ["An end reading needs a start reading", spoilMission({ startOdometer: null })],
+    ["no. 11 is not valid. It is dated in the future, Wed, Feb 1, 2090", spoilMission(IN_2090)],
+    [
+      "client no. 2 is not valid. Enter the client's name",
+      () => edited(({ clients }) => (clients[1].name = " \0")),
+    ],
+    ["already a source named “fuel”", () => edited(({ sources }) => (sources.at(-1).name = "fuel"))],
+    [
+      "already a client named",
+      () => edited(({ clients }) => (clients[1].name = clients[0].name.toUpperCase())),
+    ],
+    ["A currency symbol is letters", () => edited(({ settings }) => (settings.currency = "-"))],
+    ["“kind” must be one of", () => edited(({ vehicles }) => delete vehicles[0].kind)],
     ["Its last pause is open", spoilMission({ pauses: [{ startAt: "2026-02-01T10:00:00Z", endAt: null }] })],
     ["mission no. 11 names a vehicle that is not in the file", spoilMission({ vehicleId: "gone" })],
     ["transaction no. 3 names a mission that is not in the file", spoilMoney({ missionId: "gone" })],
@@ -188,10 +218,15 @@ describe("importing into a phone that has records", () => {
 
   test("damaged routes can be left out, and nothing else is lost", async () => {
     const { id } = JSON.parse(file).missions[10];
-    await importText(repository, spoilMission({ route: "CgQBAgM=" })(), { skipsDamagedRoutes: true });
+    await importText(repository, spoilMission({ route: "CgQBAgM=" })(), { waived: ["damagedRoutes"] });
     const routes = wanted.routes.filter((row) => !row.includes(id));
     expect(routes).toHaveLength(wanted.routes.length - 1);
     expect(await everything(repository)).toEqual({ ...wanted, routes });
+  });
+
+  test("a mission from a clock that ran ahead comes in once the driver says so", async () => {
+    await importText(repository, spoilMission(IN_2090)(), { waived: ["futureMissions"] });
+    expect((await repository.missions.history())[0].day).toBe("2090-02-01");
   });
 
   test("a file past the size limit is refused before any of it is read", async () => {
@@ -232,7 +267,7 @@ test("the mileage log holds what a tax office asks for, and text stays text", as
     "'=SUM(A1)",
     "<b>O'Neil</b>",
     "李 🚚",
-    "' @cmd",
+    "'@cmd",
     "'-1+1\n=2",
   ]);
   expect(Object.values(data[0]).join("|")).toBe(

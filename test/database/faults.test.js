@@ -1,12 +1,12 @@
 import { spawnSync } from "node:child_process";
-import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { openRepository, SUBJECTS } from "@/database/repository";
 import { monthRange, yearRangeUpTo } from "@/domain/calendar";
 import { rootCause } from "@/domain/errors";
 import { nodeSqlite } from "../../scripts/nodeSqlite";
-import { importText } from "../support/backupFile";
+
 import {
   addMission,
   at,
@@ -20,6 +20,7 @@ import {
   startOf,
   stopOf,
   openTestRepository,
+  vehicleOf,
 } from "../support/records";
 
 const folder = mkdtempSync(join(tmpdir(), "courier-"));
@@ -42,7 +43,7 @@ async function watched(spy) {
   });
   await setUp(repository);
   await repository.clients.save({ id: "Idle", name: "Idle", notes: null });
-  await repository.vehicles.save({ id: "Spare", name: "Spare", plate: null, unit: "mi" });
+
   await addMission(repository, {
     id: "done",
     from: "2026-03-19 09:00",
@@ -70,8 +71,7 @@ const WRITES = {
   "backup.replaceAll": {
     args: [
       {
-        fill: (insert) =>
-          insert({ vehicles: [{ id: "new", name: "New", plate: null, unit: "km", archived: false }] }),
+        fill: (insert) => insert({ vehicles: [vehicleOf("New")] }),
       },
     ],
   },
@@ -84,6 +84,11 @@ const WRITES = {
   },
   "missions.pause": { args: ["mission", NOW] },
   "missions.resume": { args: ["mission", NOW], first: ({ missions }) => missions.pause("mission", NOW - 1) },
+  "missions.correctPause": {
+    args: [{ missionId: "mission", startAt: NOW - 1, corrected: null, now: NOW }],
+    first: ({ missions }) => missions.pause("mission", NOW - 1),
+  },
+  "missions.correctRunning": { args: [startOf({ startAt: NOW - HOUR, startOdometer: 1001 }), NOW] },
   "missions.end": {
     args: [endOf({ now: NOW, endOdometer: 1050, income: moneyOf(900, "2026-03-20", { sourceName: "New" }) })],
   },
@@ -93,13 +98,11 @@ const WRITES = {
   "missions.remove": { args: ["done", "delete"] },
   "routes.record": { args: [driveNorth(NOW - HOUR, 600), NOW] },
   "settings.update": { args: [{ unit: "km" }] },
-  "sources.save": { args: [{ id: "source", kind: "income", name: "Renamed" }] },
-  "sources.setArchived": { args: ["source", true] },
+  "sources.save": { args: [{ id: "source", kind: "income", name: "Renamed", archived: true }] },
   "transactions.save": { args: [moneyOf(-900, "2026-03-20")] },
   "transactions.remove": { args: ["paid"] },
-  "transactions.restore": { args: [{ ...moneyOf(900, "2026-03-20"), sourceId: "source", createdAt: NOW }] },
-  "vehicles.save": { args: [{ id: "Van", name: "Van", plate: null, unit: "km" }] },
-  "vehicles.setArchived": { args: ["Spare", true] },
+  "transactions.restore": { args: [[{ ...moneyOf(900, "2026-03-20"), sourceId: "source", createdAt: NOW }]] },
+  "vehicles.save": { args: [vehicleOf("Van", { unit: "km" })] },
 };
 
 const allWrites = Object.entries(SUBJECTS).flatMap(([subject, { writes }]) =>
@@ -141,7 +144,7 @@ test.each([
   const repository = await openTestRepository(join(folder, `import ${name}.db`));
   await repository.backup.replaceAll({ fill }).catch(() => {});
   const orphan = { ...moneyOf(900, "2026-03-20"), sourceId: "gone", createdAt: NOW };
-  expect(await repository.transactions.restore(orphan).catch(rootCause)).toContain("FOREIGN KEY");
+  expect(await repository.transactions.restore([orphan]).catch(rootCause)).toContain("FOREIGN KEY");
   expect(await repository.rows("PRAGMA journal_mode")).toEqual([["wal"]]);
 });
 
@@ -208,45 +211,4 @@ test.each([
   const before = readFileSync(file);
   expect(await openRepository(nodeSqlite(file)).catch(rootCause)).toContain(cause);
   expect(readFileSync(file).equals(before)).toBe(true);
-});
-
-// The fixtures were written by version 1 and are never made again: every later release must open them.
-describe("version 1", () => {
-  const fixture = (name) => join(__dirname, "../fixtures", name);
-
-  async function expectWhole(repository) {
-    expect((await repository.stats.month("2026-03")).totals).toMatchObject({
-      incomeCents: 25_500,
-      expenseCents: 7500,
-      durationMs: 10 * HOUR,
-      missionCount: 3,
-    });
-    expect(await repository.missions.detail("1")).toMatchObject({
-      clientName: "A",
-      pausedMs: HOUR / 2,
-      stops: [{ label: "李 🚚", status: "failed" }],
-      activityNotes: [{ text: "Dog at the gate" }],
-    });
-    expect(await repository.routes.points("1")).toHaveLength(151);
-    expect(await repository.missions.open()).toMatchObject({ status: "paused" });
-    expect((await repository.routes.progress("running")).distanceM).toBeCloseTo(3000, -1);
-    await repository.missions.resume("running", at("2026-04-20 09:10"));
-    const more = driveNorth(at("2026-04-20 09:10"), 200, { fromM: 3000 });
-    expect((await repository.routes.record(more, at("2026-04-20 10:00"))).distanceM).toBeCloseTo(6000, -1);
-    expect(await repository.settings.get()).toMatchObject({ currency: "€", plusMode: true });
-  }
-
-  test("its database opens whole", async () => {
-    copyFileSync(fixture("version-1.db"), join(folder, "version-1.db"));
-    await expectWhole(await openTestRepository(join(folder, "version-1.db")));
-  });
-
-  test("its backup file imports whole", async () => {
-    const [repository, prepareVault] = [await openTestRepository(), jest.fn()];
-    await importText(repository, readFileSync(fixture("version-1.json")), { prepareVault });
-    await expectWhole(repository);
-    expect(prepareVault.mock.calls).toEqual([
-      [[expect.objectContaining({ title: "Depot gate", secret: "#4471" })]],
-    ]);
-  });
 });

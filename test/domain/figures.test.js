@@ -26,7 +26,9 @@ test.each([
   [1000, undefined],
   [3001, "More than 2,000 km?"],
 ])("a start at %d after 1000 raises: %s", (reading, title) => {
-  expect(doubtAboutStart(reading, 1000, "km")?.title).toBe(title);
+  expect(
+    doubtAboutStart(reading, { reading: 1000, day: "2026-03-02", estimatedPart: null }, "km")?.title,
+  ).toBe(title);
 });
 
 test.each([

@@ -63,6 +63,11 @@ export const screenCapture = {
   disableAppSwitcherProtectionAsync: async () => {},
 };
 
+export const localization = {
+  getLocales: () => [phone.locale],
+  getCalendars: () => [phone.calendar],
+};
+
 export const haptics = { ImpactFeedbackStyle: {}, impactAsync: async () => void phone.taps++ };
 
 export const keepAwake = {

@@ -28,6 +28,16 @@ export function newPhone() {
     folder: mkdtempSync(join(tmpdir(), "courier-")),
     appState: "active",
     failingSql: null,
+    // An American phone that has been set to a 24-hour clock and to weeks from Monday.
+    locale: {
+      languageTag: "en-US",
+      regionCode: "US",
+      currencyCode: "USD",
+      currencySymbol: "$",
+      decimalSeparator: ".",
+      digitGroupingSeparator: ",",
+    },
+    calendar: { uses24hourClock: true, firstWeekday: 2 },
     // Location. `answers` is what the driver taps when the phone asks.
     grants: { foreground: "undetermined", background: "undetermined", notification: false },
     answers: { foreground: "granted", background: "granted", notification: true },

@@ -65,7 +65,8 @@ test("acceptance 5: with location denied, Start is blocked until a label is type
   await tap("Start Mission");
   sees(/^Location is denied, so the route isn't recorded/);
   await type("Start odometer", "1000");
-  await tap("Use current location", "Start");
+  seesNo("Use current location");
+  await tap("Start");
   sees("Use your current location or type where you are starting.");
   expect(await repository.missions.open()).toBeNull();
   await type("Start location", "12 Mill Road");

@@ -52,23 +52,23 @@ const WRITES = {
   "missions.start": ["/", () => (fail(), app.startMission("1050")), () => app.endMission("1050")],
   "missions.pause": [ACTIVE, taps("Pause")],
   "missions.resume": [ACTIVE, taps("Resume"), () => tap("Pause")],
+  "missions.correctPause": [ACTIVE, taps(/^Break/, "Delete break", "Delete"), () => tap("Pause")],
+  "missions.correctRunning": [ACTIVE, typesThenTaps("Edit mission", "Start odometer", "1043", "Save")],
   "missions.end": [ACTIVE, () => (fail(), app.endMission("1050"))],
   "missions.saveFinished": ["/mission/done", typesThenTaps("Edit mission", "End odometer", "1040", /^Save/)],
   "missions.remove": ["/mission/done", taps("Delete mission", "Delete")],
   "routes.record": [ACTIVE, () => (fail(), app.drive(driveNorth(Date.now(), 20)))],
   "settings.update": ["/settings", () => (fail(), app.choose("Kilometres"))],
   "sources.save": ["/sources", typesThenTaps(/^Fuel/, "Source name", "Diesel", "Save source")],
-  "sources.setArchived": ["/sources", taps(/^Fuel/, "Archive")],
   "transactions.save": ["/", () => (fail(), app.addMoney("Income", "12"))],
   "transactions.remove": ["/money", taps(/^Fuel/, "Delete transaction")],
   "transactions.restore": ["/money", taps("Undo"), () => tap(/^Fuel/, "Delete transaction")],
   "vehicles.save": ["/vehicles", typesThenTaps("Add vehicle", "Vehicle name", "New", "Save vehicle")],
-  "vehicles.setArchived": ["/vehicles", taps(/^Spare/, "Archive")],
 };
 
 async function addRecords(repository) {
   await repository.clients.save({ id: "Idle", name: "Idle", notes: null });
-  await repository.vehicles.save({ id: "Spare", name: "Spare", plate: null, unit: "mi" });
+
   await addMission(repository, { id: "done", from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
   await repository.transactions.save(moneyOf(-3000, "2026-03-10"));
   await repository.missions.start(startOf({ startAt: Date.now() - HOUR, startOdometer: 1042 }));

@@ -91,20 +91,23 @@ test("a mission noticed a day later is ended at the time it really ended", async
   await app.drive(driveNorth(at("2026-03-16 18:00"), 600, { fromM: 3000 }));
   await app.skipTo(at("2026-03-17 08:00"));
   await tap("End Mission");
-  sees(/If you forgot to end it/);
+  sees(/Did you forget to end it/);
   await type("End odometer", "1002");
   await type("Income to add (optional)", "10");
   await tap("Set an earlier end time");
-  for (const [time, refusal] of [
-    ["2026-03-17 09:00", "The end time is in the future."],
-    ["2026-03-16 07:00", "The end time is before the start."],
+  for (const [day, time, refusal] of [
+    ["2026-03-17", "09:00", "The end time is in the future."],
+    ["2026-03-16", "07:00", "The end time is before the start."],
   ]) {
-    await app.pickDate("End time", at(time));
+    await app.pickDate("End date", at(`${day} 12:00`));
+    await app.pickDate("End time", at(`${day} ${time}`));
     await tap("Save mission");
     sees(refusal);
   }
-  await app.pickDate("End date", at("2026-03-16 16:00"));
+  await app.pickDate("End time", at("2026-03-16 16:00"));
   await tap("Save mission");
+  sees("Outside the new times: 5.6 mi of its route.");
+  await tap("Save anyway");
   await app.wait(MINUTE);
   seesFigure("Income: $0.00");
   await tap(/Acme/);
@@ -215,7 +218,7 @@ test("a client or vehicle with a running mission can't be deleted or archived", 
   await app.startMission();
   await tap("Back", "Settings", "Clients", "Acme", "Delete client", "Delete");
   sees("This client has a mission running. End the mission first.");
-  await tap("Close", "Back", "Vehicles", "Van", "Archive");
+  await tap("Close", "Back", "Vehicles", /^Van/, "Archive");
   sees("This vehicle has a mission running. End the mission first.");
 });
 
@@ -224,15 +227,18 @@ test("History adds a forgotten mission, corrects it and deletes it, keeping its 
   await openTab("History");
   await tap("Add a past mission");
   await app.pickDate("Start date", at("2026-03-15 10:00"));
+  await app.pickDate("Start time", at("2026-03-15 10:00"));
   await app.pickDate("End date", at("2026-03-16 08:00"));
+  await app.pickDate("End time", at("2026-03-16 08:00"));
   await type("Start odometer", "1042");
   await tap("Save");
-  sees(/this mission has no route to measure/);
+  sees(/This mission has no route to measure/);
   await type("End odometer", "1100");
   await tap("Save");
   sees(/^The mission would count as 22:00 hours/);
   await tap("Go back");
   await app.pickDate("End date", at("2026-03-15 14:00"));
+  await app.pickDate("End time", at("2026-03-15 14:00"));
   await tap("Save");
   sees("Two missions at once?");
   await tap("Go back");

@@ -135,7 +135,7 @@ test("a tab that was hidden catches up with a new month and with what was saved 
 test("rates show their change, clients can be ranked, and unlinked money and an outlier are named", async () => {
   await openStats(async (repository) => {
     await addWorkedExample(repository);
-    await repository.clients.remove("B");
+
     await addMission(repository, {
       id: "4",
       clientId: "B",
@@ -149,6 +149,7 @@ test("rates show their change, clients can be ranked, and unlinked money and an 
       from: "2026-04-07 09:00",
       to: "2026-04-07 12:00",
     });
+    await repository.clients.remove("B");
     for (const status of ["done", "failed"])
       await repository.activity.saveStop(stopOf({ id: status, missionId: "4", status }));
     for (const [cents, missionId] of [

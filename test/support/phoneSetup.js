@@ -14,6 +14,7 @@ jest.mock("expo-crypto", () => require("../fakes/modules").crypto);
 jest.mock("expo-clipboard", () => require("../fakes/modules").clipboard);
 jest.mock("expo-local-authentication", () => require("../fakes/modules").localAuthentication);
 jest.mock("expo-screen-capture", () => require("../fakes/modules").screenCapture);
+jest.mock("expo-localization", () => require("../fakes/modules").localization);
 jest.mock("expo-haptics", () => require("../fakes/modules").haptics);
 jest.mock("expo-keep-awake", () => require("../fakes/modules").keepAwake);
 jest.mock("@react-native-async-storage/async-storage", () => require("../fakes/modules").asyncStorage);

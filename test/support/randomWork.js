@@ -12,9 +12,18 @@ import {
   moneyOf,
   startOf,
   stopOf,
+  vehicleOf,
 } from "./records";
 
-const TEXTS = ["Acme", "=SUM(A1)", "<b>O'Neil</b>", "李 🚚", 'a "b", c\nd', "\\u0041 \u2028"];
+const TEXTS = [
+  "Acme",
+  "=SUM(A1)",
+  "<b>O'Neil</b>",
+  "李 🚚",
+  'a "b", c\nd',
+  "\\u0041 \u2028",
+  "\0half \ud83d",
+];
 
 export async function doRandomWork(repository, { seed, steps, startAt, afterEach }) {
   const random = randomLcg(seed);
@@ -26,6 +35,8 @@ export async function doRandomWork(repository, { seed, steps, startAt, afterEach
   const { missions, transactions, activity } = repository;
   let serial = 0;
   const newName = () => `${pick(TEXTS)} ${++serial}`;
+  // These are their ids too, which are not typed text.
+  const newPartyName = () => `${pick(TEXTS.slice(0, -1))} ${++serial}`;
 
   /** The write must be refused exactly when the rule is broken; otherwise the model follows. */
   async function attempt(write, isBroken, follow) {
@@ -34,13 +45,16 @@ export async function doRandomWork(repository, { seed, steps, startAt, afterEach
   }
 
   function parties() {
-    const [client, vehicle] = [pick(model.clients.filter(({ deleted }) => !deleted)), pick(model.vehicles)];
+    const [client, vehicle] = [
+      pick(model.clients.filter(({ deleted }) => !deleted)),
+      pick(model.vehicles.filter(({ archived }) => !archived)),
+    ];
     return client && vehicle && { clientId: client.id, vehicleId: vehicle.id };
   }
 
   const actions = {
     async addClient() {
-      const id = newName();
+      const id = newPartyName();
       await addClient(repository, id);
       model.clients.push({ id, deleted: false });
     },
@@ -52,25 +66,22 @@ export async function doRandomWork(repository, { seed, steps, startAt, afterEach
           () => (client.deleted = true),
         );
     },
-    async saveVehicle(vehicle = pick([...model.vehicles, undefined]) ?? { id: newName() }) {
-      vehicle.unit = pick(["mi", "km"]);
+    async saveVehicle(vehicle = pick([...model.vehicles, undefined]) ?? { id: newPartyName() }) {
+      Object.assign(vehicle, { unit: pick(["mi", "km"]), archived: false });
       await addVehicle(repository, vehicle.id, vehicle.unit);
       if (!model.vehicles.includes(vehicle)) model.vehicles.push(vehicle);
     },
     async archiveVehicle(vehicle = pick(model.vehicles)) {
       if (vehicle)
         await attempt(
-          repository.vehicles.setArchived(vehicle.id, true),
+          repository.vehicles.save(vehicleOf(vehicle.id, { unit: vehicle.unit, archived: true })),
           open()?.vehicleId === vehicle.id,
-          () => {},
+          () => (vehicle.archived = true),
         );
     },
     async renameAndArchiveSource() {
       const source = pick(await repository.sources.list());
-      if (source)
-        await repository.sources
-          .save({ ...source, name: newName() })
-          .then(() => repository.sources.setArchived(source.id, random() < 0.5));
+      if (source) await repository.sources.save({ ...source, name: newName(), archived: random() < 0.5 });
     },
     changeSettings: () =>
       repository.settings.update({
@@ -97,6 +108,19 @@ export async function doRandomWork(repository, { seed, steps, startAt, afterEach
       await missions[pause ? "resume" : "pause"](mission.id, model.now);
       if (pause) pause.endAt = model.now;
       else mission.pauses.push({ startAt: model.now, endAt: null });
+    },
+    async correctPause(mission = pick(model.missions), pause = pick(mission?.pauses ?? [])) {
+      if (!pause || pause.startAt < mission.startAt) return;
+      const endAt = pause.startAt + upTo(90) * MINUTE;
+      const corrected = random() < 0.3 ? null : { startAt: pause.startAt, endAt };
+      const next = mission.pauses[mission.pauses.indexOf(pause) + 1];
+      const isBroken = corrected && endAt > Math.min(mission.endAt ?? model.now, next?.startAt ?? Infinity);
+      await attempt(
+        missions.correctPause({ missionId: mission.id, startAt: pause.startAt, corrected, now: model.now }),
+        isBroken,
+        () =>
+          (mission.pauses = mission.pauses.flatMap((other) => (other === pause ? (corrected ?? []) : other))),
+      );
     },
     drive: () =>
       repository.routes.record(driveNorth(model.now - MINUTE, 60, { fromM: upTo(2000) }), model.now),
@@ -149,15 +173,21 @@ export async function doRandomWork(repository, { seed, steps, startAt, afterEach
         id: mission?.id ?? `m${serial}`,
         startAt: from,
         endAt: from + (upTo(700) - 50) * MINUTE,
-        endOdometer: 990 + upTo(100),
+        ...(random() < 0.8
+          ? { endOdometer: 990 + upTo(100), typedDistanceM: null }
+          : { startOdometer: null, endOdometer: null, typedDistanceM: upTo(90_000) }),
       });
       const isBroken =
         input.endOdometer < input.startOdometer || input.endAt < from || input.endAt > model.now;
-      await attempt(missions.saveFinished(input, model.now), isBroken, () =>
-        mission ? Object.assign(mission, input) : model.missions.push({ ...input, pauses: [], stops: [] }),
-      );
+      await attempt(missions.saveFinished(input, model.now), isBroken, () => {
+        if (!mission) return model.missions.push({ ...input, pauses: [], stops: [] });
+        for (const entry of model.money)
+          if (entry.missionId === mission.id && entry.date === dayAt(mission.startAt))
+            entry.date = dayAt(from);
+        Object.assign(mission, input);
+      });
     },
-    async deleteMission(mission = finished(), money = pick(["delete", "unlink"])) {
+    async deleteMission(mission = pick(model.missions), money = pick(["delete", "unlink"])) {
       if (!mission) return;
       await missions.remove(mission.id, money);
       model.missions = model.missions.filter((other) => other !== mission);
@@ -178,7 +208,7 @@ export async function doRandomWork(repository, { seed, steps, startAt, afterEach
       if (!entry) return;
       const stored = await transactions.get(entry.id);
       await transactions.remove(entry.id);
-      if (random() < 0.5) await transactions.restore(stored);
+      if (random() < 0.5) await transactions.restore([stored]);
       else model.money = model.money.filter((other) => other !== entry);
     },
   };

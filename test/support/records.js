@@ -24,8 +24,17 @@ export async function dump({ rows }, { without = [] } = {}) {
 }
 
 export const addClient = (repository, name) => repository.clients.save({ id: name, name, notes: null });
-export const addVehicle = (repository, name, unit = "mi") =>
-  repository.vehicles.save({ id: name, name, plate: null, unit });
+export const vehicleOf = (name, change) => ({
+  id: name,
+  name,
+  kind: "car",
+  plate: null,
+  unit: "mi",
+  archived: false,
+  ...change,
+});
+export const addVehicle = (repository, name, unit = "mi", kind = "car") =>
+  repository.vehicles.save(vehicleOf(name, { unit, kind }));
 
 export async function setUp(repository) {
   await addClient(repository, "Acme");
@@ -61,15 +70,15 @@ export const stopOf = (change) => ({
 let serial = 0;
 
 /** A negative amount is an expense. */
-export function moneyOf(cents, date, change) {
+export function moneyOf(cents, date, { sourceName = cents > 0 ? "Platform A" : "Fuel", ...change } = {}) {
   const [id, kind] = [`money ${++serial}`, cents > 0 ? "income" : "expense"];
-  const sourceName = cents > 0 ? "Platform A" : "Fuel";
+
   return {
     id,
     kind,
     amountCents: Math.abs(cents),
     date,
-    sourceName,
+    source: { id: null, name: sourceName },
     newSourceId: `source of ${id}`,
     missionId: null,
     note: null,

@@ -1,28 +1,26 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod/mini";
 import { newId } from "@/device/ids";
-import {
-  type Doubt,
-  doubtAboutReadings,
-  LONGEST_DAY_MS,
-  suggestedReading,
-  WELL_COVERED_SHARE,
-} from "@/domain/doubts";
+import { LONGEST_DAY_MS, WELL_COVERED_SHARE } from "@/domain/doubts";
 import { fields } from "@/domain/fields";
-import { checkReadings, workedMs, workingSpans } from "@/domain/mission";
+import { hasOdometer, suggestedReading, workedMs, workingSpans } from "@/domain/mission";
+import { zoneOf } from "@/domain/missionClock";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
+import type { RoutePoint } from "@/domain/route/fix";
 import { coveredShare, measureRoute } from "@/domain/route/measure";
 import type { SourceChoices } from "@/domain/sourceChoices";
-import { formatReading } from "@/domain/units";
+import { lastActivityAt, pausesWithin } from "@/domain/timeline";
+import { formatReading, toMetres } from "@/domain/units";
 import { goHome } from "@/hooks/navigation";
 import { useRoutePoints } from "@/hooks/reads";
-import { useWrite } from "@/hooks/records";
+import { useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
+import { confirmMission } from "@/services/missionDoubts";
 import { showToast } from "@/store/overlays";
 import { SourceField } from "../money/SourceField";
 import { Button } from "../ui/Button";
@@ -31,30 +29,13 @@ import { FormInstant, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
 import { ClockIcon, GaugeIcon } from "../ui/icons";
 import { Banner } from "../ui/Notice";
-import { confirmDoubt } from "./confirmDoubt";
+import { EditMissionButton } from "./EditMissionButton";
 import { OutcomeTiles } from "./OutcomeTiles";
+import { PauseRow } from "./PauseSheet";
 import { PlaceField, usePlace } from "./PlaceField";
 
-function endSchema(amountCents: ReturnType<typeof fields.optionalAmountCents>) {
-  const entries = {
-    endOdometer: fields.optionalOdometer,
-    amountCents,
-    endLabel: fields.placeLabel,
-    endAt: z.nullable(z.number()),
-  };
-  // The source is hidden, and so can't be at fault, until there is an amount.
-  return z.object({ ...entries, sourceName: z.string().check(z.trim()) }).check(
-    z.superRefine((values, context) => {
-      const message =
-        values.amountCents && fields.sourceName.safeParse(values.sourceName).error?.issues[0]?.message;
-      if (message) context.addIssue({ code: "custom", path: ["sourceName"], message });
-    }),
-  );
-}
-
 /** The mission's time and route if it ends then. */
-function useEnding(mission: MissionDetail, endAt: number) {
-  const points = useRoutePoints(mission.id);
+function useEnding(mission: MissionDetail, points: RoutePoint[] | undefined, endAt: number) {
   return useMemo(() => {
     const span = { startAt: mission.startAt, endAt };
     const ending = {
@@ -66,56 +47,60 @@ function useEnding(mission: MissionDetail, endAt: number) {
 }
 
 export function EndForm({ mission, sources }: { mission: MissionDetail; sources: SourceChoices }) {
+  const repository = useRepository();
   const write = useWrite();
   const place = usePlace();
   const now = useNow(20_000);
-  const { money, currency, distance } = useFormat();
-  const { id, startOdometer, odometerUnit } = mission;
-  const income = fields.optionalAmountCents(currency);
+  const points = useRoutePoints(mission.id);
+  const { money, currency, distance, unit } = useFormat();
+  const [wantsDistance, setWantsDistance] = useState(false);
+  const { id, odometerUnit } = mission;
+  const startOdometer = wantsDistance || !hasOdometer(mission.vehicleKind) ? null : mission.startOdometer;
+  const entries = {
+    endOdometer: startOdometer === null ? fields.unused : fields.optionalOdometer,
+    distance: startOdometer === null ? fields.optionalDistance : fields.unused,
+    amountCents: fields.optionalAmountCents(currency),
+    endLabel: fields.placeLabel,
+    endAt: z.nullable(z.number()),
+  };
 
   const { control, status, setValue } = useEntryForm({
-    schema: endSchema(income),
+    // The source is hidden, and so can't be at fault, until there is an amount.
+    schema: (typed: { amountCents: string }) =>
+      z.object({ ...entries, source: typed.amountCents === "" ? fields.anySource : fields.source }),
     initial: {
       endOdometer: "",
+      distance: "",
       amountCents: "",
-      sourceName: sources.income.preselected,
+      source: sources.income.preselected,
       endLabel: "",
       endAt: null,
     },
-    async save({ amountCents, sourceName, ...values }): Promise<boolean | void> {
-      const readings = { startOdometer, endOdometer: values.endOdometer };
-      checkReadings(readings);
-      const noReading: Doubt = {
-        title: "End without a reading?",
-        message: `The mileage will be the GPS distance, ${distance(ending.gpsDistanceM)}. You can add the reading later.`,
-      };
-      const isSure =
-        values.endOdometer === null
-          ? confirmDoubt(noReading, "Use GPS distance")
-          : confirmDoubt(doubtAboutReadings(readings, odometerUnit, ending));
-      if (!(await isSure)) return false;
+    async save({ amountCents, source, distance: typedDistance, ...values }) {
+      const change = { ...values, id, typedDistanceM: toMetres(typedDistance, unit) };
+      const draftAt = (at: number) => ({
+        ...mission,
+        ...change,
+        endAt: values.endAt ?? Math.max(at, mission.startAt),
+      });
+      if (!(await confirmMission(repository, draftAt))) return false;
       const position = await place.settled();
-      const earned =
-        amountCents === null
-          ? undefined
-          : {
-              id: newId(),
-              kind: "income" as const,
-              amountCents,
-              date: mission.day,
-              missionId: id,
-              note: null,
-              sourceName,
-              newSourceId: newId(),
-            };
+      const entry = {
+        id: newId(),
+        kind: "income",
+        date: mission.day,
+        missionId: id,
+        note: null,
+        source,
+        newSourceId: newId(),
+      } as const;
       return write(({ missions }) =>
         missions.end({
-          ...values,
-          id,
+          ...change,
           now: Date.now(),
           endLat: position?.lat ?? null,
           endLng: position?.lng ?? null,
-          income: earned,
+          income: amountCents === null ? undefined : { ...entry, amountCents },
         }),
       );
     },
@@ -125,38 +110,74 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     },
   });
 
-  const [typedReading, typedIncome, endAt] = useWatch({
+  const [typedReading, typedDistance, typedIncome, endAt] = useWatch({
     control,
-    name: ["endOdometer", "amountCents", "endAt"],
+    name: ["endOdometer", "distance", "amountCents", "endAt"],
   });
-  const ending = useEnding(mission, endAt ?? now);
-  const suggestion = suggestedReading(startOdometer, ending.gpsDistanceM, odometerUnit);
-  const partly =
-    ending.coveredShare < WELL_COVERED_SHARE
-      ? `GPS covers ${formatShare(ending.coveredShare)} of the time.`
-      : "";
+  const ending = useEnding(mission, points, endAt ?? now);
+  const suggestion =
+    startOdometer === null ? null : suggestedReading(startOdometer, ending.gpsDistanceM, odometerUnit);
+  const isPartly = ending.gpsDistanceM > 0 && ending.coveredShare < WELL_COVERED_SHARE;
+  const partly = isPartly ? ` GPS covers ${formatShare(ending.coveredShare)} of the time.` : "";
   const outcome = {
     ...mission,
     ...ending,
-    endOdometer: fields.optionalOdometer.safeParse(typedReading).data ?? null,
-    incomeCents: mission.incomeCents + (income.safeParse(typedIncome).data ?? 0),
+    endOdometer: entries.endOdometer.safeParse(typedReading).data ?? null,
+    typedDistanceM: toMetres(entries.distance.safeParse(typedDistance).data ?? null, unit),
+    incomeCents: mission.incomeCents + (entries.amountCents.safeParse(typedIncome).data ?? 0),
   };
+  const earlierEnd = {
+    label: "Set an earlier end time",
+    onPress: () => setValue("endAt", lastActivityAt(mission, points ?? [], Date.now())),
+  };
+  const isForgotten = workedMs({ startAt: mission.startAt, endAt: now }, mission.pauses) > LONGEST_DAY_MS;
+  const endTime = endAt !== null && (
+    <FormInstant control={control} name="endAt" label="End" zone={zoneOf(mission)} />
+  );
 
   return (
-    <FormScreen title="End Mission" subtitle={mission.clientName} status={status} saveLabel="Save mission">
-      {ending.durationMs > LONGEST_DAY_MS && (
-        <Banner message="This mission has run for a long time. If you forgot to end it, set an earlier end time below." />
-      )}
+    <FormScreen
+      title="End Mission"
+      subtitle={mission.clientName}
+      actions={<EditMissionButton id={id} />}
+      status={status}
+      saveLabel="Save mission"
+    >
+      {isForgotten &&
+        (endTime || (
+          <Banner
+            message="This mission has run for a long time. Did you forget to end it?"
+            action={earlierEnd}
+          />
+        ))}
       <View className="gap-2">
-        <FormText
-          control={control}
-          name="endOdometer"
-          kind="number"
-          label="End odometer"
-          suffix={odometerUnit}
-          hint={`Started at ${formatReading(startOdometer, odometerUnit)}. ${suggestion ? partly : ""}`.trim()}
-          autoFocus
-        />
+        {startOdometer === null ? (
+          <FormText
+            key="distance"
+            control={control}
+            name="distance"
+            kind="number"
+            label="Distance"
+            suffix={unit}
+            hint={
+              ending.gpsDistanceM > 0
+                ? `Leave it empty for the GPS distance, ${distance(ending.gpsDistanceM)}.${partly}`
+                : undefined
+            }
+            autoFocus={wantsDistance}
+          />
+        ) : (
+          <FormText
+            key="reading"
+            control={control}
+            name="endOdometer"
+            kind="number"
+            label="End odometer"
+            suffix={odometerUnit}
+            hint={`Started at ${formatReading(startOdometer, odometerUnit)}.${partly}`}
+            autoFocus={!isForgotten}
+          />
+        )}
         {suggestion !== null && (
           <Button
             label={`GPS suggests ${formatReading(suggestion, odometerUnit)}`}
@@ -164,9 +185,21 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
             onPress={() => setValue("endOdometer", editableNumber(suggestion), { shouldDirty: true })}
           />
         )}
+        {(wantsDistance || (startOdometer !== null && typedReading === "")) && (
+          <Button
+            kind="link"
+            label={wantsDistance ? "Enter the reading instead" : "No reading? Type the distance"}
+            onPress={() => setWantsDistance(!wantsDistance)}
+          />
+        )}
       </View>
-      <View className={`${CARD} gap-2 p-3`}>
-        <OutcomeTiles outcome={outcome} />
+      <View className="gap-2">
+        {pausesWithin({ ...mission, endAt }).map((pause) => (
+          <PauseRow key={pause.storedStartAt} mission={mission} pause={pause} />
+        ))}
+        <View className={`${CARD} gap-2 p-3`}>
+          <OutcomeTiles outcome={outcome} />
+        </View>
       </View>
       <FormText
         control={control}
@@ -175,17 +208,9 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
         label="Income to add (optional)"
         placeholder={money(0)}
       />
-      {typedIncome !== "" && <SourceField control={control} name="sourceName" names={sources.income.names} />}
+      {typedIncome !== "" && <SourceField control={control} name="source" options={sources.income.options} />}
       <PlaceField control={control} name="endLabel" label="End location (optional)" place={place} />
-      {endAt === null ? (
-        <Button
-          label="Set an earlier end time"
-          icon={ClockIcon}
-          onPress={() => setValue("endAt", Date.now())}
-        />
-      ) : (
-        <FormInstant control={control} name="endAt" label="End" />
-      )}
+      {!isForgotten && (endTime || <Button {...earlierEnd} icon={ClockIcon} />)}
     </FormScreen>
   );
 }

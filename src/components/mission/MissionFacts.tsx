@@ -1,5 +1,5 @@
 import { formatDay, formatDuration } from "@/domain/calendar";
-import { placeText } from "@/domain/mission";
+import { MEASURED_TEXT, measuredBy, placeText } from "@/domain/mission";
 import { dayOn, timeOn } from "@/domain/missionClock";
 import { formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
@@ -18,8 +18,10 @@ export function MissionFacts({ mission }: { mission: MissionDetail }) {
   const facts = {
     Time: `${timeOn(mission, startAt)}–${timeOn(mission, endAt)}${endDay === mission.day ? "" : ` (${formatDay(endDay)})`}`,
     Vehicle: mission.vehicleName,
-    Mileage: `${distance(mission.distanceM)} by ${endOdometer === null ? "GPS" : "odometer"}`,
-    Readings: `${formatReading(mission.startOdometer, unit)} → ${endOdometer === null ? "none" : formatReading(endOdometer, unit)}`,
+    Mileage: `${distance(mission.distanceM)} ${MEASURED_TEXT[measuredBy(mission)]}`,
+    Readings:
+      mission.startOdometer !== null &&
+      `${formatReading(mission.startOdometer, unit)} → ${endOdometer === null ? "none" : formatReading(endOdometer, unit)}`,
     From: placeText(mission.startLabel, mission.startLat, mission.startLng),
     To: placeText(mission.endLabel, mission.endLat, mission.endLng),
     Paused: mission.pausedMs > 0 && `${formatDuration(mission.pausedMs)} h`,

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { formatDay, formatDuration } from "@/domain/calendar";
+import { MEASURED_TEXT, measuredBy } from "@/domain/mission";
 import { netCents, perHour } from "@/domain/money";
 import type { MissionSummary } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
@@ -16,7 +17,8 @@ export const MissionRow = memo(function MissionRow({ mission }: { mission: Missi
   const day =
     formatDay(mission.day, isThisYear ? undefined : "MMM d, yyyy") +
     (mission.enteredLater ? " · entered later" : "");
-  const driven = `${formatDuration(mission.durationMs)} h · ${distance(mission.distanceM)}${mission.endOdometer === null ? " by GPS" : ""}`;
+  const by = measuredBy(mission);
+  const driven = `${formatDuration(mission.durationMs)} h · ${distance(mission.distanceM)}${by === "odometer" ? "" : ` ${MEASURED_TEXT[by]}`}`;
   const rate = net === 0 ? "" : ` · ${money(perHour(net, mission.durationMs))}/h`;
   return (
     <Row

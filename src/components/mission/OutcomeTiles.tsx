@@ -1,5 +1,5 @@
 import { formatDuration } from "@/domain/calendar";
-import { odometerDistanceM } from "@/domain/mission";
+import { measuredBy, mileageOf, odometerDistanceM } from "@/domain/mission";
 import { netCents, perDistance, perHour } from "@/domain/money";
 import type { MissionDetail } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
@@ -11,6 +11,7 @@ export type Outcome = Pick<
   | "durationMs"
   | "startOdometer"
   | "endOdometer"
+  | "typedDistanceM"
   | "odometerUnit"
   | "gpsDistanceM"
   | "stopCount"
@@ -28,10 +29,12 @@ export function OutcomeTiles({ outcome }: { outcome: Outcome }) {
         inCard
         tiles={[
           { label: "Duration", value: formatDuration(outcome.durationMs) },
-          {
-            label: "Odometer",
-            value: distance(byOdometerM !== null && byOdometerM >= 0 ? byOdometerM : null),
-          },
+          measuredBy(outcome) === "typed" || outcome.startOdometer === null
+            ? { label: "Typed", value: distance(outcome.typedDistanceM) }
+            : {
+                label: "Odometer",
+                value: distance(byOdometerM !== null && byOdometerM >= 0 ? byOdometerM : null),
+              },
           { label: "GPS", value: distance(outcome.gpsDistanceM) },
         ]}
       />
@@ -50,7 +53,7 @@ export function OutcomeTiles({ outcome }: { outcome: Outcome }) {
           { label: "Per hour", value: money(perHour(netCents(outcome), outcome.durationMs)) },
           {
             label: `Per ${unit}`,
-            value: money(perDistance(netCents(outcome), byOdometerM ?? outcome.gpsDistanceM, unit)),
+            value: money(perDistance(netCents(outcome), mileageOf(outcome, outcome.odometerUnit), unit)),
           },
         ]}
       />

@@ -5,36 +5,34 @@ import { VehicleSheet } from "../setup/VehicleSheet";
 import { type Bound, FormChoice } from "../ui/FormFields";
 
 const PARTIES = {
-  client: { label: "Client", NewSheet: ClientSheet },
-  vehicle: { label: "Vehicle", NewSheet: VehicleSheet },
+  client: { label: "Client", away: "deleted", NewSheet: ClientSheet },
+  vehicle: { label: "Vehicle", away: "archived", NewSheet: VehicleSheet },
 };
 
 interface PartyFieldProps {
   party: keyof typeof PARTIES;
-  choices: readonly { id: string; name: string }[];
-  onChosen?(id: string): void;
+  /** `isAway` marks a deleted client or an archived vehicle that the mission still has. */
+  choices: readonly { id: string; name: string; isAway?: boolean }[];
 }
 
 /** Picks the mission's client or vehicle, or adds one without leaving the form. */
 export function PartyField<Typed extends FieldValues, Values>({
   party,
   choices,
-  onChosen,
   ...bound
 }: Bound<Typed, Values, string> & PartyFieldProps) {
   const { field } = useController(bound);
-  const { label, NewSheet } = PARTIES[party];
-  function chooseNew(id: string) {
-    field.onChange(id);
-    onChosen?.(id);
-  }
+  const { label, away, NewSheet } = PARTIES[party];
   return (
     <FormChoice
       {...bound}
       label={label}
-      options={choices.map(({ id, name }) => ({ value: id, label: name }))}
-      onChosen={onChosen}
-      add={{ label: `New ${party}`, onPress: () => openSheet(<NewSheet onSaved={chooseNew} />) }}
+      options={choices.map(({ id, name, isAway }) => ({
+        value: id,
+        label: isAway ? `${name} (${away})` : name,
+      }))}
+
+      add={{ label: `New ${party}`, onPress: () => openSheet(<NewSheet onSaved={field.onChange} />) }}
     />
   );
 }

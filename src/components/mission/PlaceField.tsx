@@ -6,6 +6,7 @@ import { placeText } from "@/domain/mission";
 import type { Coordinates } from "@/domain/records";
 import { askForLocation } from "@/services/recording/permissions";
 import { currentPosition } from "@/services/recording/position";
+import { useRecorder } from "@/store/recorder";
 import { Button } from "../ui/Button";
 import { type Bound, FormText } from "../ui/FormFields";
 import { CheckIcon, LocateFixedIcon } from "../ui/icons";
@@ -47,16 +48,19 @@ export function PlaceField<Typed extends FieldValues, Values>({
   ...field
 }: Bound<Typed, Values, string> & PlaceFieldProps) {
   const { position, problem, pending, locate } = place;
+  const isDenied = useRecorder(({ access }) => access?.foreground === "denied");
   const found = position && placeText(null, position.lat, position.lng);
   return (
     <View className="gap-2">
       <FormText {...field} placeholder="Address or name of the place" hint={problem} />
-      <Button
-        label={found ?? "Use current location"}
-        icon={found ? CheckIcon : LocateFixedIcon}
-        busy={pending !== undefined}
-        onPress={() => pending ?? locate()}
-      />
+      {(found || !isDenied) && (
+        <Button
+          label={found ?? "Use current location"}
+          icon={found ? CheckIcon : LocateFixedIcon}
+          busy={pending !== undefined}
+          onPress={() => pending ?? locate()}
+        />
+      )}
     </View>
   );
 }

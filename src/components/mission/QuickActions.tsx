@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 import { tapFeedback } from "@/device/haptics";
 import type { MissionDetail, MoneyKind } from "@/domain/records";
-import { useSourceChoices } from "@/hooks/reads";
+
 import { openSheet } from "@/store/overlays";
 import { METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -59,9 +59,7 @@ function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
 
 /** The row under the driver's thumb. Its last button opens the vault, or adds a note to the mission. */
 export function QuickActions({ mission, last }: { mission: MissionDetail | null; last: "vault" | "note" }) {
-  const sources = useSourceChoices();
-  const addMoney = (kind: MoneyKind) =>
-    sources && openSheet(<QuickMoneySheet kind={kind} sources={sources} mission={mission} />);
+  const addMoney = (kind: MoneyKind) => openSheet(<QuickMoneySheet kind={kind} mission={mission} />);
   const addStop = () =>
     mission
       ? openSheet(<StopSheet missionId={mission.id} nextSeq={(mission.stops.at(-1)?.seq ?? 0) + 1} />)

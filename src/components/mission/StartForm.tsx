@@ -1,56 +1,72 @@
 import { router } from "expo-router";
+import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 import { formatDay } from "@/domain/calendar";
-import { doubtAboutStart } from "@/domain/doubts";
 import { choice, fields } from "@/domain/fields";
+import { hasOdometer } from "@/domain/mission";
 import { editableNumber } from "@/domain/numberFormat";
-import type { MissionChoices } from "@/domain/records";
+import type { MissionChoices, Vehicle } from "@/domain/records";
 import { formatReading } from "@/domain/units";
-import { useWrite } from "@/hooks/records";
+import { useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
+import { confirmMission } from "@/services/missionDoubts";
 import { LocationBanner } from "../recording/LocationBanner";
 import { FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
-import { confirmDoubt } from "./confirmDoubt";
+
 import { PartyField } from "./PartyField";
 import { PlaceField, usePlace } from "./PlaceField";
 
-const schema = z.object({
-  clientId: choice("a client"),
-  vehicleId: choice("a vehicle"),
-  startOdometer: fields.odometer,
-  startLabel: fields.placeLabel,
-  notes: fields.note,
-});
+const needsReading = (vehicle: Vehicle | undefined) => !vehicle || hasOdometer(vehicle.kind);
+
+const schemaFor = (vehicle: Vehicle | undefined) =>
+  z.object({
+    clientId: choice("a client"),
+    vehicleId: choice("a vehicle"),
+    startOdometer: needsReading(vehicle) ? fields.odometer : fields.unused,
+    startLabel: fields.placeLabel,
+    notes: fields.note,
+  });
+
+const prefillOf = (vehicle: Vehicle | undefined) =>
+  vehicle?.lastOdometerDay ? editableNumber(vehicle.lastOdometer) : "";
+
+function hintFor({ lastOdometer, lastOdometerDay, estimatedPart, unit }: Vehicle): string | undefined {
+  if (!lastOdometerDay) return undefined;
+  return estimatedPart === null
+    ? `Last read ${formatReading(lastOdometer, unit)} on ${formatDay(lastOdometerDay)}.`
+    : `An estimate: the mission of ${formatDay(lastOdometerDay)} has no end reading. Check it against the odometer.`;
+}
 
 export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isBlocked: boolean }) {
+  const repository = useRepository();
   const write = useWrite();
   const id = useRecordId();
   const place = usePlace();
   const vehicleWith = (vehicleId: string) => choices.vehicles.find((vehicle) => vehicle.id === vehicleId);
 
-  function prefill(vehicleId: string) {
-    const vehicle = vehicleWith(vehicleId);
-    return vehicle?.lastOdometerDay ? editableNumber(vehicle.lastOdometer) : "";
-  }
-
-  const { control, status, setValue } = useEntryForm({
-    schema,
+  const { control, status, getValues, setValue } = useEntryForm({
+    schema: (typed: { vehicleId: string }) => schemaFor(vehicleWith(typed.vehicleId)),
     initial: {
       clientId: choices.clientId,
       vehicleId: choices.vehicleId,
-      startOdometer: prefill(choices.vehicleId),
+      startOdometer: prefillOf(vehicleWith(choices.vehicleId)),
       startLabel: "",
       notes: "",
     },
     async save(values) {
-      const vehicle = vehicleWith(values.vehicleId);
-      const doubt = vehicle?.lastOdometerDay
-        ? doubtAboutStart(values.startOdometer, vehicle.lastOdometer, vehicle.unit)
-        : null;
-      if (!(await confirmDoubt(doubt))) return false;
+      const odometerUnit = vehicleWith(values.vehicleId)?.unit ?? "mi";
+      const draft = {
+        ...values,
+        id,
+        odometerUnit,
+        endAt: null,
+        endOdometer: null,
+        typedDistanceM: null,
+      };
+      if (!(await confirmMission(repository, (startAt) => ({ ...draft, startAt })))) return false;
       const position = await place.settled();
       const start = {
         ...values,
@@ -65,9 +81,14 @@ export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isB
   });
 
   const vehicle = vehicleWith(useWatch({ control, name: "vehicleId" }));
-  const hint = vehicle?.lastOdometerDay
-    ? `Last read ${formatReading(vehicle.lastOdometer, vehicle.unit)} on ${formatDay(vehicle.lastOdometerDay)}.`
-    : undefined;
+  const prefill = prefillOf(vehicle);
+  const prefilled = useRef(prefill);
+  // Another vehicle replaces a prefill, but never what the driver has typed.
+  useEffect(() => {
+    if ([prefilled.current, ""].includes(getValues("startOdometer"))) setValue("startOdometer", prefill);
+    prefilled.current = prefill;
+  }, [prefill, getValues, setValue]);
+
   return (
     <FormScreen
       title="Start Mission"
@@ -77,21 +98,17 @@ export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isB
       saveDisabled={isBlocked}
     >
       <PartyField control={control} name="clientId" party="client" choices={choices.clients} />
-      <PartyField
-        control={control}
-        name="vehicleId"
-        party="vehicle"
-        choices={choices.vehicles}
-        onChosen={(chosen) => setValue("startOdometer", prefill(chosen))}
-      />
-      <FormText
-        control={control}
-        name="startOdometer"
-        kind="number"
-        label="Start odometer"
-        suffix={vehicle?.unit}
-        hint={hint}
-      />
+      <PartyField control={control} name="vehicleId" party="vehicle" choices={choices.vehicles} />
+      {needsReading(vehicle) && (
+        <FormText
+          control={control}
+          name="startOdometer"
+          kind="number"
+          label="Start odometer"
+          suffix={vehicle?.unit}
+          hint={vehicle && hintFor(vehicle)}
+        />
+      )}
       <PlaceField control={control} name="startLabel" label="Start location" place={place} />
       <LocationBanner isQuietUntilAsked />
       <FormText control={control} name="notes" kind="note" label="Notes (optional)" />

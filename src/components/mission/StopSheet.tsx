@@ -1,15 +1,17 @@
 import * as z from "zod/mini";
 import { fields } from "@/domain/fields";
 import { type Stop, STOP_STATUSES } from "@/domain/records";
-import { MISSION_KEYS } from "@/hooks/reads";
+import { defaultStopLabel } from "@/domain/timeline";
+
 import { useAction, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
 import { currentPosition } from "@/services/recording/position";
 import { closeSheet } from "@/store/overlays";
-import { DeleteButton } from "../ui/DeleteButton";
+import { DeleteButton } from "../shell/DeleteButton";
 import { FormChoice, FormText } from "../ui/FormFields";
 import { FormSheet } from "../ui/Sheet";
+import { useOfferToResume } from "./useOfferToResume";
 
 export const STOP_LABELS = { pending: "Pending", done: "Done", failed: "Failed" };
 const STATUS_OPTIONS = STOP_STATUSES.map((value) => ({ value, label: STOP_LABELS[value] }));
@@ -19,14 +21,15 @@ const schema = z.object({ label: fields.stopLabel, note: fields.note, status: z.
 export function StopSheet({
   missionId,
   stop,
-  nextSeq,
+  nextSeq = 1,
 }: {
   missionId: string;
   stop?: Stop;
   nextSeq?: number;
 }) {
-  const write = useWrite(MISSION_KEYS);
-  const act = useAction(MISSION_KEYS);
+  const write = useWrite();
+  const act = useAction();
+  const offerToResume = useOfferToResume();
   const id = useRecordId(stop);
 
   // The stop is saved first: a position can take seconds, or never come.
@@ -38,7 +41,7 @@ export function StopSheet({
   const { control, status } = useEntryForm({
     schema,
     initial: {
-      label: stop?.label ?? `Stop ${nextSeq}`,
+      label: stop?.label ?? defaultStopLabel(nextSeq),
       note: stop?.note ?? "",
       status: stop?.status ?? "pending",
     },
@@ -46,7 +49,9 @@ export function StopSheet({
       write(({ activity }) => activity.saveStop({ ...values, id, missionId, arrivedAt: Date.now() })),
     onSaved() {
       closeSheet();
-      if (!stop) void locate();
+      if (stop) return;
+      void locate();
+      offerToResume(missionId);
     },
   });
   const actions = stop && <DeleteButton noun="stop" remove={({ activity }) => activity.removeStop(id)} />;

@@ -1,10 +1,10 @@
 import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
-import { formatDay, formatDuration } from "@/domain/calendar";
+import { formatDay } from "@/domain/calendar";
 import { timeOn } from "@/domain/missionClock";
-import type { MissionDetail, Stop } from "@/domain/records";
+import type { MissionDetail, Stop, StopStatus } from "@/domain/records";
 import { type TimelineEntry, timelineOf } from "@/domain/timeline";
-import { MISSION_KEYS } from "@/hooks/reads";
+
 import { useAction } from "@/hooks/records";
 import { openSheet } from "@/store/overlays";
 import { STOP_TONES } from "@/theme/tokens";
@@ -17,8 +17,10 @@ import { Row } from "../ui/Row";
 import { List } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { NoteSheet } from "./NoteSheet";
+import { PauseRow } from "./PauseSheet";
 import { withFeedback } from "./QuickActions";
 import { STOP_LABELS, StopSheet } from "./StopSheet";
+import { useOfferToResume } from "./useOfferToResume";
 
 const MARKS = [
   { mark: "done", icon: CheckIcon },
@@ -36,7 +38,11 @@ const StopRow = memo(function StopRow({
   canMark: boolean;
 }) {
   const palette = usePalette();
-  const act = useAction(MISSION_KEYS);
+  const act = useAction();
+  const offerToResume = useOfferToResume();
+  async function markAs(status: StopStatus) {
+    if (await act(({ activity }) => activity.markStop(stop.id, status))) offerToResume(stop.missionId);
+  }
   const number = (
     <View
       className="h-10 w-10 items-center justify-center rounded-full"
@@ -55,7 +61,7 @@ const StopRow = memo(function StopRow({
         label={next === mark ? `Mark ${stop.label} ${mark}` : `Undo ${mark} for ${stop.label}`}
         icon={icon}
         activeTone={next === mark ? undefined : STOP_TONES[mark]}
-        onPress={withFeedback(() => act(({ activity }) => activity.markStop(stop.id, next)))}
+        onPress={withFeedback(() => markAs(next))}
       />
     );
   });
@@ -90,20 +96,13 @@ function Entry({ entry, mission }: { entry: TimelineEntry; mission: MissionDetai
       return (
         <TransactionRow
           transaction={entry.transaction}
+          isOnItsMission
           when={wasEnteredDuring ? time : formatDay(entry.transaction.date)}
         />
       );
     }
-    case "pause": {
-      const { startAt, endAt } = entry.pause;
-      return (
-        <Text variant="small" tone="soft" className="py-1 text-center">
-          {endAt === null
-            ? `Paused since ${time}`
-            : `Break ${time}–${timeOn(mission, endAt)} · ${formatDuration(endAt - startAt)} h`}
-        </Text>
-      );
-    }
+    case "pause":
+      return <PauseRow mission={mission} pause={entry.pause} />;
   }
 }
 

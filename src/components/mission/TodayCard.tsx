@@ -9,7 +9,8 @@ import { Tiles } from "../ui/Card";
 import { Figure } from "../ui/Figure";
 import { Text } from "../ui/Text";
 
-export function TodayCard({ totals }: { totals: Totals }) {
+export function TodayCard({ totals, isSinceYesterday }: { totals: Totals; isSinceYesterday: boolean }) {
+  const period = isSinceYesterday ? "since yesterday" : "today";
   const { money, distance } = useFormat();
   const net = netCents(totals);
   const worked = `${countOf(totals.missionCount, "mission")} · ${formatDuration(totals.durationMs)} h · ${money(perHour(net, totals.durationMs))} per hour`;
@@ -18,10 +19,10 @@ export function TodayCard({ totals }: { totals: Totals }) {
       <View
         accessible
         role="group"
-        aria-label={`Net today: ${money(net)}`}
+        aria-label={`Net ${period}:  ${money(net)}`}
         className="gap-1 rounded-hero border border-hairline bg-card p-5"
       >
-        <Text variant="label">Today · net</Text>
+        <Text variant="label">{period} · net</Text>
         <Figure variant="hero" insetPt={42} tone={net < 0 ? "danger" : "ink"}>
           {money(net)}
         </Figure>

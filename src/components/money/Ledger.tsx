@@ -1,39 +1,29 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import type { Month } from "@/domain/calendar";
 import { type MoneyTotals, netCents } from "@/domain/money";
 import type { NamedTransaction } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
+import { type Narrowing, narrowLedger, useLedger } from "@/store/ledger";
 import { METRIC_TONES } from "@/theme/tokens";
 import { Tiles } from "../ui/Card";
 import { WalletIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
 import { List } from "../ui/Screen";
 import { LedgerRow } from "./LedgerRow";
-import { MoneyFilters, type Narrowing } from "./MoneyFilters";
+import { MoneyFilters } from "./MoneyFilters";
 import { MonthHeader } from "./MonthHeader";
 
-/** As many as show under the header on a tall phone. */
-const FIRST_ROWS = 5;
-
 const renderRow = ({ item }: { item: NamedTransaction }) => <LedgerRow transaction={item} />;
-// Another month refills the rows that are there, which is several times faster than mounting new ones.
-const byPlace = (_: NamedTransaction, index: number) => String(index);
 
 interface LedgerProps {
   page: MoneyTotals & { month: Month; rows: NamedTransaction[] };
   narrowing: Narrowing;
-  onNarrow(narrowing: Narrowing): void;
 }
 
-export const Ledger = memo(function Ledger({ page, narrowing, onNarrow }: LedgerProps) {
+export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
   const { money } = useFormat();
   const isNarrowed = Boolean(narrowing.kind ?? narrowing.sourceId);
-  // On a change of month the header is in view, so the rows below the fold can follow later.
-  const later = useDeferredValue(page);
-  const rows =
-    later.month === page.month
-      ? page.rows
-      : [...page.rows.slice(0, FIRST_ROWS), ...later.rows.slice(FIRST_ROWS, page.rows.length)];
+  const savedId = useLedger((state) => state.savedId);
 
   const header = (
     <>
@@ -48,15 +38,14 @@ export const Ledger = memo(function Ledger({ page, narrowing, onNarrow }: Ledger
           { label: "Expenses", value: money(page.expenseCents), tone: METRIC_TONES.expense },
         ]}
       />
-      <MoneyFilters value={narrowing} onChange={onNarrow} />
+      <MoneyFilters value={narrowing} onChange={narrowLedger} />
     </>
   );
   return (
     <List
-      data={rows}
+      data={page.rows}
       header={header}
-      initialNumToRender={FIRST_ROWS}
-      keyExtractor={byPlace}
+      shownId={savedId}
       renderItem={renderRow}
       ListEmptyComponent={
         <EmptyState

@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
-import type { TransactionFilter } from "@/database/queries/transactions";
 import { useSources } from "@/hooks/reads";
+import type { Narrowing } from "@/store/ledger";
 import { closeSheet, openSheet } from "@/store/overlays";
 import { Button, RoundButton } from "../ui/Button";
 import { Chip, Chips, Segments } from "../ui/Choices";
 import { FunnelIcon, XIcon } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";
 import { KIND_OPTIONS } from "./kinds";
-
-export type Narrowing = Omit<TransactionFilter, "month">;
 
 const TYPES = [{ value: undefined, label: "All" }, ...KIND_OPTIONS];
 
@@ -25,7 +23,10 @@ export const MoneyFilters = memo(function MoneyFilters({
   const sources = (useSources() ?? []).filter((source) => !kind || source.kind === kind);
   const options = [
     { value: undefined, label: "All sources" },
-    ...sources.map(({ id, name }) => ({ value: id, label: name })),
+    ...sources.map(({ id, name, archived }) => ({
+      value: id,
+      label: archived ? `${name} (archived)` : name,
+    })),
   ];
   function chooseSource(chosen: string | undefined) {
     onChange({ kind, sourceId: chosen });

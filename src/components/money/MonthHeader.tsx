@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
-import { formatMonth, type Month, shiftMonth } from "@/domain/calendar";
+import { formatMonth, type Month, monthOf, shiftMonth } from "@/domain/calendar";
+import { useToday } from "@/hooks/useNow";
 import { chooseMonth, stepMonth } from "@/store/month";
 import { closeSheet, openSheet } from "@/store/overlays";
 import { usePalette } from "@/theme/usePalette";
+import { Button } from "../ui/Button";
 import { Chip } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
 import { Glyph } from "../ui/Glyph";
@@ -48,20 +50,25 @@ interface MonthHeaderProps {
 /** The month that Money and Stats share, above its total. */
 export function MonthHeader({ month, total, caption }: MonthHeaderProps) {
   const palette = usePalette();
+  const present = monthOf(useToday());
   return (
     <View>
-      <Pressable
-        role="button"
-        onPress={() => openSheet(<MonthSheet month={month} />)}
-        className="min-h-12 justify-center self-center active:opacity-60"
-      >
-        <View className="flex-row items-center gap-1.5 rounded-full border border-hairline bg-raised px-4 py-2.5">
-          <Text variant="label" tone="ink">
-            {formatMonth(month)}
-          </Text>
-          <Glyph icon={ChevronDownIcon} size={14} color={palette.soft} />
-        </View>
-      </Pressable>
+      {" "}
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+        <Pressable
+          role="button"
+          onPress={() => openSheet(<MonthSheet month={month} />)}
+          className="min-h-12 justify-center active:opacity-60"
+        >
+          <View className="flex-row items-center gap-1.5 rounded-full border border-hairline bg-raised px-4 py-2.5">
+            <Text variant="label" tone="ink">
+              {formatMonth(month)}
+            </Text>
+            <Glyph icon={ChevronDownIcon} size={14} color={palette.soft} />
+          </View>
+        </Pressable>
+        {month !== present && <Button kind="link" label="This month" onPress={() => chooseMonth(present)} />}
+      </View>
       <Stepper noun="month" onStep={stepMonth}>
         <Figure variant="hero" insetPt={104}>
           {total}

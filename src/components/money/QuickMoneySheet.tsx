@@ -5,11 +5,14 @@ import { formatDay, today } from "@/domain/calendar";
 import { fields } from "@/domain/fields";
 import type { Mission, MoneyKind } from "@/domain/records";
 import type { SourceChoices } from "@/domain/sourceChoices";
+import { useSourceChoices } from "@/hooks/reads";
 import { useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
 import { useRecordId } from "@/hooks/useRecordId";
+import { showInLedger } from "@/store/ledger";
 import { closeSheet } from "@/store/overlays";
+import { useOfferToResume } from "../mission/useOfferToResume";
 import { RoundButton } from "../ui/Button";
 import { FormText } from "../ui/FormFields";
 import { NotebookPenIcon } from "../ui/icons";
@@ -18,12 +21,17 @@ import { SourceField } from "./SourceField";
 
 interface QuickMoneyProps {
   kind: MoneyKind;
-  sources: SourceChoices;
   mission: Pick<Mission, "id" | "day"> | null;
 }
 
 /** An amount and Save: dated and linked by the running mission, if there is one. */
-export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
+export function QuickMoneySheet(props: QuickMoneyProps) {
+  const sources = useSourceChoices();
+  return sources && <QuickMoneyForm {...props} sources={sources} />;
+}
+
+function QuickMoneyForm({ kind, sources, mission }: QuickMoneyProps & { sources: SourceChoices }) {
+  const offerToResume = useOfferToResume();
   const write = useWrite();
   const { money, currency } = useFormat();
   const id = useRecordId();
@@ -33,10 +41,10 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
   const { control, status } = useEntryForm({
     schema: z.object({
       amountCents: fields.amountCents(currency),
-      sourceName: fields.sourceName,
+      source: fields.source,
       note: fields.note,
     }),
-    initial: { amountCents: "", sourceName: sources[kind].preselected, note: "" },
+    initial: { amountCents: "", source: sources[kind].preselected, note: "" },
     save: (values) =>
       write(({ transactions }) =>
         transactions.save({
@@ -48,7 +56,11 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
           newSourceId: newId(),
         }),
       ),
-    onSaved: closeSheet,
+    onSaved({ source }) {
+      closeSheet();
+      showInLedger({ id, kind, date, source });
+      offerToResume(mission?.id ?? null);
+    },
   });
   return (
     <FormSheet
@@ -69,7 +81,7 @@ export function QuickMoneySheet({ kind, sources, mission }: QuickMoneyProps) {
         autoFocus
         onSubmitEditing={status.submit}
       />
-      <SourceField control={control} name="sourceName" names={sources[kind].names} />
+      <SourceField control={control} name="source" options={sources[kind].options} />
       {hasNote && <FormText control={control} name="note" label="Note (optional)" autoFocus />}
     </FormSheet>
   );

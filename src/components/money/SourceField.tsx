@@ -1,39 +1,61 @@
 import { useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
+import type { SourceChoice } from "@/domain/sourceChoices";
 import { Button } from "../ui/Button";
 import { Chips } from "../ui/Choices";
-import { type Bound, FormText } from "../ui/FormFields";
-import { Labelled } from "../ui/TextField";
+import type { Bound } from "../ui/FormFields";
+import { Labelled, TextField } from "../ui/TextField";
 
-/** Picks a source by name; a typed name becomes a source when the form is saved. */
+interface SourceFieldProps {
+  options: readonly SourceChoice[];
+  /** The edited entry's source, which stays on offer even if it has been archived. */
+  own?: SourceChoice;
+}
+
+const keyOf = ({ id, name }: SourceChoice) => id ?? name;
+
+/** Picks a source; a typed name becomes one, or brings an archived one back, when the form is saved. */
 export function SourceField<Typed extends FieldValues, Values>({
-  names,
+  options,
+  own,
   ...bound
-}: Bound<Typed, Values, string> & { names: readonly string[] }) {
+}: Bound<Typed, Values, SourceChoice> & SourceFieldProps) {
   const { field, fieldState } = useController(bound);
-  const [chosenBeforeTyping, setChosenBeforeTyping] = useState<string | null>(null);
-  const value: string = field.value;
+  const [chosenBeforeTyping, setChosenBeforeTyping] = useState<SourceChoice | null>(null);
+  const { ref, onChange } = field;
+  const value: SourceChoice = field.value;
+  const error = fieldState.error?.message;
 
   function setTyping(isTyping: boolean) {
-    field.onChange(isTyping ? "" : chosenBeforeTyping);
+    onChange(isTyping ? { id: null, name: "" } : chosenBeforeTyping);
     setChosenBeforeTyping(isTyping ? value : null);
   }
 
   if (chosenBeforeTyping !== null) {
-    const back = <Button kind="link" label="Cancel" onPress={() => setTyping(false)} />;
-    return <FormText {...bound} label="New source name" autoFocus trailing={back} />;
+    return (
+      <TextField
+        ref={ref}
+        label="New source name"
+        value={value.name}
+        onChangeText={(name) => onChange({ id: null, name })}
+        error={error}
+        autoFocus
+        trailing={<Button kind="link" label="Cancel" onPress={() => setTyping(false)} />}
+      />
+    );
   }
-  // An edited entry may have an archived source.
-  const options = [...new Set([...names, value])]
-    .filter(Boolean)
-    .map((name) => ({ value: name, label: name }));
+  const archived = own && !options.some(({ id }) => id === own.id) ? own : undefined;
+  const offered = archived ? [archived, ...options] : options;
   return (
-    <Labelled label="Source" error={fieldState.error?.message}>
+    <Labelled label="Source" error={error}>
       <Chips
         label="Source"
-        options={options}
-        value={value}
-        onChange={field.onChange}
+        options={offered.map((source) => ({
+          value: keyOf(source),
+          label: source.name + (source === archived ? " (archived)" : ""),
+        }))}
+        value={keyOf(value)}
+        onChange={(key) => onChange(offered.find((source) => keyOf(source) === key))}
         add={{ label: "New source", onPress: () => setTyping(true) }}
       />
     </Labelled>

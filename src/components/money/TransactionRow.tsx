@@ -8,17 +8,21 @@ import { KINDS } from "./kinds";
 interface TransactionRowProps {
   transaction: NamedTransaction;
   when: string;
+  /** The link goes without saying there. */
+  isOnItsMission?: boolean;
+  isMarked?: boolean;
   disabled?: boolean;
 }
 
-export function TransactionRow({ transaction, when, disabled }: TransactionRowProps) {
+export function TransactionRow({ transaction, when, isOnItsMission, ...row }: TransactionRowProps) {
   const { money } = useFormat();
-  const { id, kind, sourceName, note, amountCents } = transaction;
+  const { id, kind, sourceName, clientName, note, amountCents } = transaction;
+  const link = !isOnItsMission && clientName && `Mission for ${clientName}`;
   return (
     <Row
       title={sourceName}
-      disabled={disabled}
-      detail={note ? `${when} · ${note}` : when}
+      {...row}
+      detail={[when, link, note].filter(Boolean).join(" · ")}
       icon={KINDS[kind].icon}
       tone={METRIC_TONES[kind]}
       value={{ text: KINDS[kind].sign + money(amountCents), tone: METRIC_TONES[kind] }}

@@ -1,5 +1,5 @@
 import type { RecordCounts } from "@/domain/backup/format";
-import { isDamagedRoute } from "@/domain/backup/missionRules";
+import { type Waiver, waiverFor } from "@/domain/backup/missionRules";
 import { dayAt, formatFullDay } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
 import { countOf } from "@/domain/numberFormat";
@@ -27,13 +27,21 @@ function askToReplace({ exportedAt, counts }: ChosenBackup, present: RecordCount
   return confirm({ title: "Replace all records?", message, label: "Replace", isDestructive: true });
 }
 
-const SKIP_ROUTES = {
-  title: "The backup has damaged routes",
-  message:
-    "Everything else can be imported. Those missions keep their distance, times, stops and money, but have no line on the map.",
-  label: "Import without them",
-  isDestructive: true,
-};
+const WAIVER_QUESTIONS = {
+  damagedRoutes: {
+    title: "The backup has damaged routes",
+    message:
+      "Everything else can be imported. Those missions keep their distance, times, stops and money, but have no line on the map.",
+    label: "Import without them",
+    isDestructive: true,
+  },
+  futureMissions: {
+    title: "The backup has missions in the future",
+    message:
+      "They were recorded while a phone's clock was wrong, or the file was edited. If you import them, they stand at the top of History until you correct their dates.",
+    label: "Import them as they are",
+  },
+} satisfies Record<Waiver, Parameters<typeof confirm>[0]>;
 
 export function ImportCard() {
   const repository = useRepository();
@@ -43,14 +51,15 @@ export function ImportCard() {
 
   const restore = (backup: ChosenBackup) =>
     task.run(async (onProgress) => {
-      const attempt = (skipsDamagedRoutes: boolean) =>
-        write((records) => restoreBackup(records, backup, { onProgress, skipsDamagedRoutes }));
-      await attempt(false)
-        .catch(async (error: unknown) => {
-          if (!(isDamagedRoute(error) && (await confirm(SKIP_ROUTES)))) throw error;
-          await attempt(true);
-        })
-        .finally(backup.file.discard);
+      const attempt = (waived: Waiver[]): Promise<void> =>
+        write((records) => restoreBackup(records, backup, { onProgress, waived })).catch(
+          async (error: unknown) => {
+            const waiver = waiverFor(error);
+            if (!waiver || !(await confirm(WAIVER_QUESTIONS[waiver]))) throw error;
+            await attempt([...waived, waiver]);
+          },
+        );
+      await attempt([]).finally(backup.file.discard);
       showToast("Backup imported");
     });
 

@@ -5,7 +5,7 @@ import { useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
 import { closeSheet } from "@/store/overlays";
-import { DeleteButton } from "../ui/DeleteButton";
+import { DeleteButton } from "../shell/DeleteButton";
 import { FormText } from "../ui/FormFields";
 import { FormSheet } from "../ui/Sheet";
 
@@ -17,11 +17,11 @@ export function ClientSheet({ client, onSaved }: { client?: Client; onSaved?(id:
   const { control, status } = useEntryForm({
     schema,
     initial: { name: client?.name ?? "", notes: client?.notes ?? "" },
-    save: (values) => write((repository) => repository.clients.save({ id, ...values })),
-    onSaved() {
-      closeSheet();
-      onSaved?.(id);
+    async save(values) {
+      const savedId = await write(({ clients }) => clients.save({ id, ...values }));
+      onSaved?.(savedId);
     },
+    onSaved: closeSheet,
   });
   const actions = client && (
     <DeleteButton

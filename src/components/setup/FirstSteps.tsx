@@ -18,7 +18,7 @@ export function FirstSteps({ choices }: { choices: MissionChoices }) {
       <EmptyState
         icon={RouteIcon}
         title="Add a vehicle and client to start"
-        message="Everything stays on this phone. There is no account."
+        message="There is no account, and the app uploads nothing."
       >
         <Button
           kind={vehicle ? "secondary" : "primary"}

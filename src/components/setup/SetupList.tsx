@@ -14,6 +14,7 @@ interface SetupListProps<Item> {
   emptyMessage: string;
   items: Item[] | undefined;
   details(item: Item): (string | null | false)[];
+  iconOf?(item: Item): Icon;
   tone?(item: Item): Tone;
   /** The sheet that edits the item, or adds one. */
   sheet(item?: Item): ReactElement;
@@ -22,7 +23,7 @@ interface SetupListProps<Item> {
 export function SetupList<Item extends { id: string; name: string; archived?: boolean }>(
   props: SetupListProps<Item>,
 ) {
-  const { title, noun, icon, emptyMessage, items, details, tone, sheet } = props;
+  const { title, noun, icon, emptyMessage, items, details, iconOf, tone, sheet } = props;
   const add = (
     <Button kind="primary" large icon={PlusIcon} label={`Add ${noun}`} onPress={() => openSheet(sheet())} />
   );
@@ -36,7 +37,7 @@ export function SetupList<Item extends { id: string; name: string; archived?: bo
             <Row
               title={item.name}
               detail={[item.archived && "Archived", ...details(item)].filter(Boolean).join(" · ")}
-              icon={icon}
+              icon={iconOf?.(item) ?? icon}
               tone={item.archived ? "soft" : (tone?.(item) ?? "gain")}
               onPress={() => openSheet(sheet(item))}
             />

@@ -10,14 +10,18 @@ import { FormChoice, FormText } from "../ui/FormFields";
 import { FormSheet } from "../ui/Sheet";
 import { ArchiveButton } from "./ArchiveButton";
 
-const schema = z.object({ name: fields.sourceName, kind: z.enum(MONEY_KINDS) });
+const schema = z.object({ name: fields.sourceName, kind: z.enum(MONEY_KINDS), archived: z.boolean() });
 
 export function SourceSheet({ source }: { source?: Source }) {
   const write = useWrite();
   const id = useRecordId(source);
-  const { control, status } = useEntryForm({
+  const { control, status, submitWith } = useEntryForm({
     schema,
-    initial: { name: source?.name ?? "", kind: source?.kind ?? "income" },
+    initial: {
+      name: source?.name ?? "",
+      kind: source?.kind ?? "income",
+      archived: source?.archived ?? false,
+    },
     save: (values) => write((repository) => repository.sources.save({ id, ...values })),
     onSaved: closeSheet,
   });
@@ -26,7 +30,7 @@ export function SourceSheet({ source }: { source?: Source }) {
       title={source ? "Edit source" : "New source"}
       status={status}
       saveLabel="Save source"
-      actions={source && <ArchiveButton subject="sources" record={source} />}
+      actions={source && <ArchiveButton archived={source.archived} submitWith={submitWith} />}
     >
       <FormText
         control={control}

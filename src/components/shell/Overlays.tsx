@@ -35,7 +35,7 @@ function QuestionHost() {
           <Button
             key={answer.label}
             label={answer.label}
-            kind={answer.isDestructive ? "danger" : "primary"}
+            kind={answer.isDestructive ? "danger" : answer.isSecondary ? "secondary" : "primary"}
             onPress={() => question.settle(answer)}
           />
         ))}

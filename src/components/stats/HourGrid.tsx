@@ -2,6 +2,7 @@ import { Fragment } from "react";
 import { Rect } from "react-native-svg";
 import { type DayRange, formatDuration } from "@/domain/calendar";
 import { countOf } from "@/domain/numberFormat";
+import { region } from "@/domain/region";
 import { compactNumber, ordinaryReach } from "@/domain/stats/axis";
 import {
   cellName,
@@ -20,10 +21,12 @@ import { Canvas, Readout, useChartWidth } from "./chartParts";
 import { useSelection } from "./useSelection";
 
 const ROW_PT = 30;
-const LEFT_PT = 36;
+const LEFT_PT = 38;
 const TOP_PT = 18;
 /** Any stronger, and the figure on the cell would lose its contrast. */
 const FILL = { weakest: 0.1, strongest: 0.58 };
+
+const columnOf = (weekday: number) => (weekday - region().firstWeekday + WEEKDAYS.length) % WEEKDAYS.length;
 
 interface HourGridProps {
   cells: readonly HourCell[];
@@ -49,9 +52,10 @@ export function HourGrid({ cells, best, range, summary }: HourGridProps) {
     rate < 0 || highest === lowest ? 0.5 : Math.min(1, (rate - lowest) / (highest - lowest));
 
   function selectAt(x: number, y: number) {
-    const hourOfWeek =
-      Math.floor((x - LEFT_PT) / columnPt) * 24 + (hours[Math.floor((y - TOP_PT) / ROW_PT)] ?? NaN);
-    select(cells.find((cell) => cell.hourOfWeek === hourOfWeek));
+    const [column, hour] = [Math.floor((x - LEFT_PT) / columnPt), hours[Math.floor((y - TOP_PT) / ROW_PT)]];
+    select(
+      cells.find(({ hourOfWeek }) => columnOf(weekdayOf(hourOfWeek)) === column && hourOfWeek % 24 === hour),
+    );
   }
   const mark = selected && {
     title: cellName(selected.hourOfWeek),
@@ -66,7 +70,7 @@ export function HourGrid({ cells, best, range, summary }: HourGridProps) {
         {WEEKDAYS.map((name, index) => (
           <SvgLabel
             key={name}
-            x={LEFT_PT + (index + 0.5) * columnPt}
+            x={LEFT_PT + (columnOf(index) + 0.5) * columnPt}
             y={11}
             textAnchor="middle"
             fill={palette.soft}
@@ -82,7 +86,7 @@ export function HourGrid({ cells, best, range, summary }: HourGridProps) {
         {cells.map((cell) => {
           const rate = cellRate(cell);
           const isSolid = cell.durationMs >= ENOUGH_MS;
-          const x = LEFT_PT + weekdayOf(cell.hourOfWeek) * columnPt;
+          const x = LEFT_PT + columnOf(weekdayOf(cell.hourOfWeek)) * columnPt;
           const y = TOP_PT + hours.indexOf(cell.hourOfWeek % 24) * ROW_PT;
           const outline = cell === selected ? palette.ink : cell === best ? palette.gain : undefined;
           return (

@@ -8,6 +8,7 @@ import { Text } from "./Text";
 export interface Option<Value> {
   value: Value;
   label: string;
+  icon?: Icon;
 }
 
 export interface ChoicesProps<Value> {
@@ -60,6 +61,7 @@ export function Chips<Value>({ label, options, value, onChange, add, shownAtFirs
         <Chip
           key={String(option.value)}
           label={option.label}
+          icon={option.icon}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -1,8 +1,9 @@
 // The inputs, bound to a field of a form from useEntryForm.
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
-import { DatePicker } from "@/device/DatePicker";
-import { dayAt, MINUTE_MS, noonOf } from "@/domain/calendar";
+import { DayPicker, TimePicker } from "@/device/DatePicker";
+import { daysBetween, utcOffsetAt } from "@/domain/calendar";
+import { type WallTime, wallTimeAt, withWallTime, type Zone } from "@/domain/missionClock";
 import { Chips, type ChipsProps, Segments } from "./Choices";
 import { Labelled, TextField, type TextFieldProps } from "./TextField";
 
@@ -55,53 +56,45 @@ export function FormDay<Typed extends FieldValues, Values>({
   control,
   name,
   label,
-}: Bound<Typed, Values, string> & { label: string }) {
+  onChosen,
+}: Bound<Typed, Values, string> & { label: string; onChosen?(): void }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Labelled label={label} error={fieldState.error?.message}>
-      <DatePicker
-        mode="date"
-        label={label}
-        value={noonOf(field.value)}
-        onChange={(date) => field.onChange(dayAt(date.getTime()))}
-      />
+      <DayPicker label={label} value={field.value} onChange={(day) => (field.onChange(day), onChosen?.())} />
     </Labelled>
   );
 }
 
 interface FormInstantProps {
   label: string;
-  /** How far the clock to show is ahead of the phone's, for a mission driven in another time zone. */
-  aheadMin?: number;
-  onDayMoved?(byMs: number): void;
+  /** The phone's, unless the mission was driven in another. */
+  zone?: Zone;
+  onDayMoved?(days: number): void;
 }
 
 export function FormInstant<Typed extends FieldValues, Values>({
   control,
   name,
   label,
-  aheadMin = 0,
+  zone = utcOffsetAt,
   onDayMoved,
 }: Bound<Typed, Values, number | null> & FormInstantProps) {
   const { field, fieldState } = useController({ control, name });
-  const aheadMs = aheadMin * MINUTE_MS;
-  const picker = {
-    value: new Date(Number(field.value) + aheadMs),
-    // The pickers show no seconds, so none are kept.
-    onChange: (date: Date) => field.onChange(Math.floor(date.getTime() / MINUTE_MS) * MINUTE_MS - aheadMs),
-  };
-  function pickDay(date: Date) {
-    picker.onChange(date);
-    onDayMoved?.(Math.round((date.getTime() - picker.value.getTime()) / MINUTE_MS) * MINUTE_MS);
+  const instant = Number(field.value);
+  const shown = wallTimeAt(instant, zone(instant));
+  function pick(change: Partial<WallTime>) {
+    field.onChange(withWallTime(instant, change, zone));
+    if (change.day) onDayMoved?.(daysBetween(shown.day, change.day));
   }
   return (
     <Labelled label={label} error={fieldState.error?.message}>
       <View className="flex-row gap-2">
         <View className="flex-[5]">
-          <DatePicker mode="date" label={`${label} date`} value={picker.value} onChange={pickDay} />
+          <DayPicker label={`${label} date`} value={shown.day} onChange={(day) => pick({ day })} />
         </View>
         <View className="flex-[4]">
-          <DatePicker mode="time" label={`${label} time`} {...picker} />
+          <TimePicker label={`${label} time`} value={shown.minute} onChange={(minute) => pick({ minute })} />
         </View>
       </View>
     </Labelled>

@@ -43,7 +43,9 @@ export function FormScreen({
       {...screen}
       footer={<SaveButton status={status} saveLabel={saveLabel} saveDisabled={saveDisabled} />}
     >
-      <Scroll gap={20}>{children}</Scroll>
+      <Scroll gap={20} attempts={status.attempts}>
+        {children}
+      </Scroll>
     </Screen>
   );
 }

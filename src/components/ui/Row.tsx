@@ -19,14 +19,31 @@ interface RowProps {
   value?: { text: string; tone: Tone };
   /** Buttons beside the tappable part. */
   actions?: ReactNode;
+  /** Outlined, to be found at a glance. */
+  isMarked?: boolean;
   disabled?: boolean;
   onPress(): void;
 }
 
-export function Row({ title, detail, icon, tone, lead, value, actions, disabled, onPress }: RowProps) {
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  lead,
+  value,
+  actions,
+  isMarked,
+  disabled,
+  onPress,
+}: RowProps) {
   const palette = usePalette();
   return (
-    <View className={`${CARD} flex-row items-center overflow-hidden`}>
+    <View
+      className={`${CARD} flex-row items-center overflow-hidden`}
+      style={isMarked && { borderColor: palette.accent }}
+    >
+      {" "}
       <Pressable
         role="button"
         disabled={disabled}

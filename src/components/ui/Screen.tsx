@@ -1,12 +1,17 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
 import { useFieldInView } from "@/hooks/useFieldInView";
-import { SampleBanner } from "../shell/SampleBanner";
+import { useRowInView } from "@/hooks/useRowInView";
+
 import { RoundButton } from "./Button";
+import { ErrorsInView } from "./ErrorsInView";
 import { ChevronLeftIcon } from "./icons";
 import { Text } from "./Text";
+
+/** Drawn at the top of every screen. */
+export const ScreenNotice = createContext<ReactNode>(null);
 
 export interface ScreenProps {
   title: string;
@@ -21,10 +26,11 @@ export interface ScreenProps {
 
 export function Screen({ title, subtitle, isTab = false, actions, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const notice = useContext(ScreenNotice);
   return (
     <View className="flex-1 bg-canvas" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
-        <SampleBanner />
+        {notice}
         <View className="min-h-16 flex-row items-center gap-1 px-3.5 py-2">
           {!isTab && <RoundButton label="Back" icon={ChevronLeftIcon} onPress={goBack} />}
           <View className="flex-1 px-1">
@@ -53,12 +59,21 @@ export function Screen({ title, subtitle, isTab = false, actions, footer, childr
 
 const CONTENT = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
 
-export function Scroll({ gap = 12, children }: { gap?: number; children: ReactNode }) {
+interface ScrollProps {
+  gap?: number;
+  /** A form's tries to save. */
+  attempts?: number;
+  children: ReactNode;
+}
+
+export function Scroll({ gap = 12, attempts = 0, children }: ScrollProps) {
   const { scroller, content, ...handlers } = useFieldInView();
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" scrollEventThrottle={100} {...handlers}>
       <View ref={content} collapsable={false} style={[CONTENT, { gap }]}>
-        {children}
+        <ErrorsInView attempts={attempts} scroller={scroller} content={content}>
+          {children}
+        </ErrorsInView>
       </View>
     </ScrollView>
   );
@@ -75,13 +90,19 @@ const LIST_DEFAULTS = {
   strictMode: true,
 } as const;
 
+interface ListProps<Item> extends FlatListProps<Item> {
+  data: readonly Item[];
+  header?: ReactNode;
+  /** The list scrolls to this row once it has it. */
+  shownId?: string | null;
+}
+
 /** A virtualised list with the screen's padding. `header` scrolls with it. A new `renderItem` redraws every row. */
-export function List<Item extends { id: string }>({
-  header,
-  ...props
-}: FlatListProps<Item> & { header?: ReactNode }) {
+export function List<Item extends { id: string }>({ header, shownId, ...props }: ListProps<Item>) {
+  const showing = useRowInView<Item>(props.data, shownId);
   return (
     <FlatList
+      {...showing}
       {...LIST_DEFAULTS}
       ListHeaderComponent={header ? <View className="gap-3 pb-1">{header}</View> : null}
       {...props}

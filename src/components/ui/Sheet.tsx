@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect } from "react";
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,7 @@ import { closeSheet, useOverlays } from "@/store/overlays";
 import { RADII } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { RoundButton } from "./Button";
+import { ErrorsInView } from "./ErrorsInView";
 import { SaveButton, type SaveProps } from "./FormScreen";
 import { XIcon } from "./icons";
 import { Text } from "./Text";
@@ -21,11 +22,15 @@ interface SheetProps {
   actions?: ReactNode;
   /** Set while closing needs a question first; the sheet then can't be dragged away. */
   onRequestClose?(): void;
+  /** A form's tries to save. */
+  attempts?: number;
   children: ReactNode;
 }
 
 /** Shown with `openSheet`. */
-export function Sheet({ title, actions, onRequestClose, children }: SheetProps) {
+export function Sheet({ title, actions, onRequestClose, attempts = 0, children }: SheetProps) {
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { backdrop } = useTheme().colors;
@@ -62,6 +67,7 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
         backgroundComponent={null}
       >
         <BottomSheetScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           style={{
             backgroundColor: palette.card,
@@ -69,7 +75,12 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
             borderTopRightRadius: RADII.sheet,
           }}
         >
-          <View className="gap-4 px-4 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+          <View
+            ref={content}
+            collapsable={false}
+            className="gap-4 px-4 pt-2"
+            style={{ paddingBottom: insets.bottom + 16 }}
+          >
             <View className="-mb-3 h-1 w-9 self-center rounded-full bg-line" />
             <View className="-mb-2 flex-row items-center">
               <Text variant="heading" role="heading" className="flex-1">
@@ -78,7 +89,9 @@ export function Sheet({ title, actions, onRequestClose, children }: SheetProps) 
               {actions}
               <RoundButton label="Close" icon={XIcon} onPress={close} />
             </View>
-            <InputContext value={SheetInput}>{children}</InputContext>
+            <ErrorsInView attempts={attempts} scroller={scroller} content={content}>
+              <InputContext value={SheetInput}>{children}</InputContext>
+            </ErrorsInView>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -96,7 +109,11 @@ export function FormSheet({
     if (await mayLeave(status)) closeSheet();
   }
   return (
-    <Sheet {...sheet} onRequestClose={status.hasUnsavedText() ? askThenClose : undefined}>
+    <Sheet
+      {...sheet}
+      attempts={status.attempts}
+      onRequestClose={status.hasUnsavedText() ? askThenClose : undefined}
+    >
       {children}
       <SaveButton status={status} saveLabel={saveLabel} />
     </Sheet>

@@ -3,6 +3,7 @@ import { TextInput as NativeInput, type TextInputProps, View } from "react-nativ
 import { TextInput as PaperInput } from "react-native-paper";
 import { RADII } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
+import { useFaultyField } from "./ErrorsInView";
 import { Text } from "./Text";
 
 /** A sheet swaps in its own input, which lifts the sheet above the keyboard. */
@@ -16,8 +17,9 @@ interface LabelledProps {
 }
 
 export function Labelled({ label, hint, error, children }: LabelledProps) {
+  const frame = useFaultyField(error !== undefined);
   return (
-    <View className="gap-2">
+    <View ref={frame} collapsable={false} className="gap-2">
       <Text variant="label">{label}</Text>
       {children}
       {(error ?? hint) ? (

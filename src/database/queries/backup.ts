@@ -4,6 +4,7 @@ import { RuleError, rootCause } from "@/domain/errors";
 import { missionTotals, workingSpans } from "@/domain/mission";
 import { importedChunk } from "@/domain/route/chunks";
 import { unpackPoints } from "@/domain/route/packing";
+import type { Unit } from "@/domain/units";
 import { insertRows } from "../bulkRows";
 import type { Db } from "../connection";
 import {
@@ -19,29 +20,14 @@ import {
   transactions,
   vehicles,
 } from "../schema";
+import { findBrokenReference, tableNames } from "../tables";
 import { countRecords, readAll } from "./backupExport";
-import { updateSettings } from "./settings";
-import { refreshLastOdometer, rereadOdometer } from "./vehicles";
+import { refreshAllOdometers } from "./odometer";
 
-const ALL_TABLES = [
-  transactions,
-  routeChunks,
-  routes,
-  activityNotes,
-  stops,
-  pauses,
-  missions,
-  sources,
-  vehicles,
-  clients,
-  settings,
-];
-/** Missions may come before their vehicles; distances in another unit are corrected at the end. */
-const ASSUMED_UNIT = "mi";
 const OPEN_TOTALS = { durationMs: 0, pausedMs: 0, distanceM: 0, gpsDistanceM: 0 };
 
 async function removeAll(db: Db): Promise<void> {
-  for (const table of ALL_TABLES) await db.delete(table);
+  for (const table of await tableNames(db)) await db.exec(`delete from "${table}"`);
 }
 
 /** Gives the freed pages back, so that no deleted record lingers in the files. It can't run in a transaction. */
@@ -56,20 +42,22 @@ async function insertRouteSoFar(db: Db, { id, route, startAt, pauses }: WholeMis
   await insertRows(db, routeChunks, [{ ...chunk, missionId: id }]);
 }
 
-function missionRow(mission: WholeMission): typeof missions.$inferSelect {
-  const { startAt, endAt, startOdometer, endOdometer, gpsDistanceM } = mission;
+/** Each vehicle's unit, by its id. */
+type Units = Map<string, Unit>;
+
+function missionRow(mission: WholeMission, units: Units): typeof missions.$inferSelect {
+  const { startAt, endAt, startOdometer, endOdometer, typedDistanceM, gpsDistanceM } = mission;
+  const measured = { startOdometer, endOdometer, typedDistanceM, gpsDistanceM };
+  // A missing vehicle fails the check of references.
+  const unit = units.get(mission.vehicleId);
   const totals =
-    endAt === null
-      ? OPEN_TOTALS
-      : missionTotals(
-          { startAt, endAt, startOdometer, endOdometer, gpsDistanceM },
-          mission.pauses,
-          ASSUMED_UNIT,
-        );
+    endAt !== null && unit
+      ? missionTotals({ startAt, endAt, ...measured }, mission.pauses, unit)
+      : OPEN_TOTALS;
   return Object.assign({ day: dayAt(startAt, mission.utcOffsetMin) }, mission, totals);
 }
 
-async function insertMissions(db: Db, whole: readonly WholeMission[]): Promise<void> {
+async function insertMissions(db: Db, whole: readonly WholeMission[], units: Units): Promise<void> {
   const owned = <Part>(partsOf: (mission: WholeMission) => Part[]) =>
     whole.flatMap((mission) => partsOf(mission).map((part) => ({ missionId: mission.id, ...part })));
   const rows = {
@@ -78,7 +66,11 @@ async function insertMissions(db: Db, whole: readonly WholeMission[]): Promise<v
     notes: owned((mission) => mission.activityNotes),
     routes: owned(({ route, endAt }) => (route?.length && endAt !== null ? [{ points: route }] : [])),
   };
-  await insertRows(db, missions, whole.map(missionRow));
+  await insertRows(
+    db,
+    missions,
+    whole.map((mission) => missionRow(mission, units)),
+  );
   await insertRows(db, pauses, rows.pauses);
   await insertRows(db, stops, rows.stops);
   await insertRows(db, activityNotes, rows.notes);
@@ -87,43 +79,42 @@ async function insertMissions(db: Db, whole: readonly WholeMission[]): Promise<v
 }
 
 function explainClash(error: unknown): never {
-  const clash = /UNIQUE constraint failed: (?:index '(\w+)'|(\w+)\.(\w+))/.exec(rootCause(error));
+  const clash = /UNIQUE constraint failed: (?:index '(\w+)'|(\w+)\.id)/.exec(rootCause(error));
   if (!clash) throw error;
   if (clash[1]) throw new RuleError("The backup has more than one running mission.");
-  throw new RuleError(
-    `Two ${clash[2]?.replace("_", " ")} in the backup have the same ${clash[3] === "id" ? "id" : "name"}.`,
-  );
+  throw new RuleError(`Two ${clash[2]?.replace("_", " ")} in the backup have the same id.`);
 }
 
-async function insertBatch(db: Db, batch: RecordBatch): Promise<void> {
+const NOT_YET_READ = { lastOdometer: 0, lastOdometerDay: null, estimatedPart: null };
+
+/** `insertRows` takes whole rows only, so a column that the backup lacks fails the type check here. */
+async function insertBatch(db: Db, batch: RecordBatch, units: Units): Promise<void> {
+  for (const { id, unit } of batch.vehicles ?? []) units.set(id, unit);
   await insertRows(db, clients, batch.clients ?? []);
   await insertRows(
     db,
     vehicles,
-    (batch.vehicles ?? []).map((vehicle) => ({ ...vehicle, lastOdometer: 0, lastOdometerDay: null })),
+    (batch.vehicles ?? []).map((vehicle) => ({ ...vehicle, ...NOT_YET_READ })),
   );
   await insertRows(db, sources, batch.sources ?? []);
-  await insertMissions(db, batch.missions ?? []);
+  await insertMissions(db, batch.missions ?? [], units);
   await insertRows(db, transactions, batch.transactions ?? []);
-  if (batch.settings) await updateSettings(db, batch.settings);
+  if (batch.settings) await insertRows(db, settings, [{ ...batch.settings, id: 1 }]);
 }
 
-/** A mission's own parts come inside it, so only these two can name what is missing. */
 async function checkReferences(db: Db): Promise<void> {
-  for (const child of ["missions", "transactions"]) {
-    const [broken] = await db.rows("select rowid, parent from pragma_foreign_key_check(?) limit 1", [child]);
-    if (!broken) continue;
-    // The tables were empty, so a row's number is its place in the file.
-    const [place, parent] = broken as [number, string];
-    const kindToo = parent === "sources" ? ", or is of the other type" : "";
-    throw new RuleError(
-      `The backup's ${child.slice(0, -1)} no. ${place} names a ${parent.slice(0, -1)} that is not in the file${kindToo}.`,
-    );
-  }
+  const broken = await findBrokenReference(db);
+  if (!broken) return;
+  // The tables were empty, so a row's number is its place in the file.
+  const { table, rowid, parent } = broken;
+  const kindToo = parent === "sources" ? ", or is of the other type" : "";
+  throw new RuleError(
+    `The backup's ${table.slice(0, -1)} no. ${rowid} names a ${parent.slice(0, -1)} that is not in the file${kindToo}.`,
+  );
 }
 
 export interface Replacement {
-  /** Hands over the new records, in any order. */
+  /** Hands over the new records. */
   fill(insert: (batch: RecordBatch) => Promise<void>): Promise<void>;
   /** The last chance to call it off, once the records have passed every check. */
   beforeCommit?(): Promise<void>;
@@ -132,12 +123,10 @@ export interface Replacement {
 /** One transaction: the old records stay whole unless every new one is in. */
 async function replaceAll(db: Db, { fill, beforeCommit }: Replacement): Promise<void> {
   await removeAll(db);
-  await fill((batch) => insertBatch(db, batch).catch(explainClash));
+  const units: Units = new Map();
+  await fill((batch) => insertBatch(db, batch, units).catch(explainClash));
   await checkReferences(db);
-  for (const { id, unit } of await db.select().from(vehicles)) {
-    await rereadOdometer(db, id, ASSUMED_UNIT, unit);
-    await refreshLastOdometer(db, id);
-  }
+  await refreshAllOdometers(db);
   await beforeCommit?.();
 }
 

@@ -76,7 +76,7 @@ export async function readAll(db: Db, write: (records: RecordPages) => Promise<v
     clients: (take) => eachPage(db, clients, others, take),
     vehicles: (take) =>
       eachPage(db, vehicles, others, (page) =>
-        take(page.map(({ lastOdometer, lastOdometerDay, ...vehicle }) => vehicle)),
+        take(page.map(({ lastOdometer, lastOdometerDay, estimatedPart, ...vehicle }) => vehicle)),
       ),
     sources: (take) => eachPage(db, sources, others, take),
     missions: (take) =>

@@ -1,22 +1,29 @@
 import { eq } from "drizzle-orm";
 import { RuleError } from "@/domain/errors";
+import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
+import { checked, RULES } from "@/domain/recordRules";
 import type { Client } from "@/domain/records";
 import type { Db } from "../connection";
 import { clients } from "../schema";
 import { findOpenMission } from "./missionReads";
-import { alphabetically, checkNameIsFree } from "./names";
+import { alphabetically } from "./names";
 
 /** Deleted clients are left out; missions still show their names. */
 function list(db: Db): Promise<Client[]> {
   return db.select().from(clients).where(eq(clients.deleted, false)).orderBy(alphabetically(clients.name));
 }
 
-async function save(db: Db, client: Pick<Client, "id" | "name" | "notes">): Promise<void> {
+/** Returns its id: a new client with a deleted one's name is that client again. */
+async function save(db: Db, input: Pick<Client, "id" | "name" | "notes">): Promise<string> {
+  const client = checked(RULES.client, input);
+  const back = namesakeToBringBack(client, await db.select().from(clients), ({ deleted }) => deleted);
   checkNameIsFree(client, await list(db), "client");
+  const saved = { id: back?.id ?? client.id, name: client.name, notes: client.notes ?? back?.notes ?? null };
   await db
     .insert(clients)
-    .values({ ...client, createdAt: Date.now() })
-    .onConflictDoUpdate({ target: clients.id, set: { name: client.name, notes: client.notes } });
+    .values({ ...saved, createdAt: Date.now() })
+    .onConflictDoUpdate({ target: clients.id, set: { ...saved, deleted: false } });
+  return saved.id;
 }
 
 async function remove(db: Db, id: string): Promise<void> {

@@ -3,11 +3,12 @@ import type { DayRange } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
 import type { LoggedMission } from "@/domain/mileageLog";
 import type { Span } from "@/domain/mission";
-import type { Mission, MissionDetail, MissionSummary, MoneyKind, Pause } from "@/domain/records";
+import type { Mission, MissionDetail, MissionSummary, MoneyKind, Pause, Vehicle } from "@/domain/records";
 import { builtOnce } from "../builtOnce";
 import type { Db } from "../connection";
 import { activityNotes, clients, isOpen, missions, pauses, stops, transactions, vehicles } from "../schema";
 import { byMission } from "./byMission";
+import { readingsAround } from "./odometer";
 import { selectNamedTransactions, sumOfKind } from "./transactions";
 
 export const HISTORY_PAGE_SIZE = 20;
@@ -26,6 +27,7 @@ const summaryColumns = {
   ...getTableColumns(missions),
   clientName: clients.name,
   vehicleName: vehicles.name,
+  vehicleKind: vehicles.kind,
   odometerUnit: vehicles.unit,
   incomeCents: linkedSum("income"),
   expenseCents: linkedSum("expense"),
@@ -69,6 +71,12 @@ export async function requireMission(db: Db, id: string): Promise<MissionSummary
   const mission = await summaryOf(db).get({ id });
   if (!mission) throw new RuleError("That mission no longer exists.");
   return mission;
+}
+
+export async function requireVehicle(db: Db, id: string): Promise<Vehicle> {
+  const vehicle = await db.select().from(vehicles).where(eq(vehicles.id, id)).get();
+  if (!vehicle) throw new RuleError("That vehicle no longer exists.", "vehicleId");
+  return vehicle;
 }
 
 export const listPauses = (db: Db, id: string): Promise<Pause[]> => pausesOf(db).all({ id });
@@ -136,4 +144,5 @@ export const missionReads = {
   onDays,
   logbook,
   overlapping,
+  readingsAround,
 };

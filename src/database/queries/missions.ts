@@ -1,33 +1,38 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { dayAt } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
-import { checkReadings, checkTimes, missionTotals, type Span, workingSpans } from "@/domain/mission";
+import { checkReadings, checkTimes, hasOdometer, type Span } from "@/domain/mission";
 import { clockBetween } from "@/domain/missionClock";
-import type { Mission, MissionChoices, Pause } from "@/domain/records";
+import { checked, RULES } from "@/domain/recordRules";
+import type { Mission, MissionChoices } from "@/domain/records";
 import type { Db } from "../connection";
-import { missions, pauses, transactions } from "../schema";
+import { missions, transactions } from "../schema";
 import { clientQueries } from "./clients";
-import { findOpenMission, listPauses, missionReads, newestFirst, requireMission } from "./missionReads";
-import { sealRoute } from "./routes";
+import { changeMission } from "./missionFigures";
+import { findOpenMission, missionReads, newestFirst, requireMission, requireVehicle } from "./missionReads";
+import { refreshLastOdometer } from "./odometer";
+import { closePause, pauseWrites } from "./pauses";
 import { saveTransaction, type TransactionInput } from "./transactions";
-import { refreshLastOdometer, vehicleQueries } from "./vehicles";
+import { vehicleQueries } from "./vehicles";
 
-type Parties = "id" | "clientId" | "vehicleId";
-
-export type MissionStart = Pick<
+/** What can be corrected while a mission runs. */
+export type MissionBeginning = Pick<
   Mission,
-  Parties | "startAt" | "startOdometer" | "startLabel" | "startLat" | "startLng" | "notes"
+  "id" | "clientId" | "vehicleId" | "startAt" | "startOdometer" | "startLabel" | "notes"
 >;
 
-export interface MissionEnd extends Pick<Mission, "id" | "endOdometer" | "endLabel" | "endLat" | "endLng"> {
+export type MissionStart = MissionBeginning & Pick<Mission, "startLat" | "startLng">;
+
+type Ending = Pick<Mission, "id" | "endOdometer" | "endLabel"> & Partial<Pick<Mission, "typedDistanceM">>;
+
+export interface MissionEnd extends Ending, Pick<Mission, "endLat" | "endLng"> {
   now: number;
   /** Null ends it now. */
   endAt: number | null;
   income?: TransactionInput;
 }
 
-export type FinishedMission = Span &
-  Pick<Mission, Parties | "startOdometer" | "endOdometer" | "startLabel" | "endLabel" | "notes">;
+export type FinishedMission = MissionBeginning & Ending & Span;
 
 /** What a mission form offers, with the last mission's client and vehicle preselected. */
 async function choices(db: Db): Promise<MissionChoices> {
@@ -49,112 +54,77 @@ async function choices(db: Db): Promise<MissionChoices> {
   };
 }
 
-/** `now`, but never before what the mission has already recorded: the phone's clock can be set back. */
-function notBefore(now: number, mission: Mission, known: readonly Pause[]): number {
-  const last = known.at(-1);
-  return Math.max(now, mission.startAt, last?.endAt ?? last?.startAt ?? 0);
+/** A deleted client or an archived vehicle stays with the missions that have it, and gets no others. */
+async function checkParties(db: Db, { clientId, vehicleId }: MissionBeginning, before?: Mission) {
+  if (
+    clientId !== before?.clientId &&
+    !(await clientQueries.reads.list(db)).some(({ id }) => id === clientId)
+  )
+    throw new RuleError("That client has been deleted. Choose another.", "clientId");
+  const vehicle = await requireVehicle(db, vehicleId);
+  if (vehicle.archived && vehicleId !== before?.vehicleId)
+    throw new RuleError("That vehicle is archived. Choose another.", "vehicleId");
+  return vehicle;
 }
 
-function begun(startAt: number) {
-  return { startAt, day: dayAt(startAt), ...clockBetween(startAt, startAt) };
+async function checkBeginning(db: Db, mission: MissionStart, before?: Mission): Promise<void> {
+  const { kind } = await checkParties(db, mission, before);
+  if (hasOdometer(kind) && mission.startOdometer === null)
+    throw new RuleError("Enter the odometer reading.", "startOdometer");
+  if (mission.startLabel === null && mission.startLat === null)
+    throw new RuleError("Use your current location or type where you are starting.", "startLabel");
 }
+
+const begun = (startAt: number) => ({ startAt, day: dayAt(startAt), ...clockBetween(startAt, startAt) });
 
 async function start(db: Db, input: MissionStart): Promise<void> {
+  const mission = checked(RULES.mission, input);
   const open = await findOpenMission(db);
-  if (open?.id === input.id) return;
+  if (open?.id === mission.id) return;
   if (open) throw new RuleError("A mission is already running. End it before you start another.");
-  if (input.startLabel === null && input.startLat === null) {
-    throw new RuleError("Use your current location or type where you are starting.", "startLabel");
-  }
-  await db.insert(missions).values({ ...input, ...begun(input.startAt), status: "active" });
+  await checkBeginning(db, mission);
+  await db.insert(missions).values({ ...mission, ...begun(mission.startAt), status: "active" });
 }
 
-async function pause(db: Db, id: string, now: number): Promise<void> {
-  const mission = await requireMission(db, id);
-  if (mission.status !== "active") return;
-  await db
-    .insert(pauses)
-    .values({ missionId: id, startAt: notBefore(now, mission, await listPauses(db, id)) });
-  await db.update(missions).set({ status: "paused" }).where(eq(missions.id, id));
+async function correctRunning(db: Db, input: MissionBeginning, now: number): Promise<void> {
+  const change = checked(RULES.mission, input);
+  const before = await requireMission(db, change.id);
+  if (before.endAt !== null) throw new RuleError("This mission has ended.");
+  checkTimes({ startAt: change.startAt, endAt: null }, Math.max(now, before.startAt));
+  await checkBeginning(db, { ...before, ...change }, before);
+  await changeMission(db, before, change);
 }
 
-async function closePause(db: Db, mission: Mission, now: number): Promise<void> {
-  const endAt = notBefore(now, mission, await listPauses(db, mission.id));
-  await db
-    .update(pauses)
-    .set({ endAt })
-    .where(and(eq(pauses.missionId, mission.id), isNull(pauses.endAt)));
-}
-
-async function resume(db: Db, id: string, now: number): Promise<void> {
-  const mission = await requireMission(db, id);
-  if (mission.status !== "paused") return;
-  await closePause(db, mission, now);
-  await db.update(missions).set({ status: "active" }).where(eq(missions.id, id));
-}
-
-/** Applies the change, and works out again every figure that follows from times, readings and route. */
-async function complete(
-  db: Db,
-  before: Mission,
-  change: Partial<Mission> & Pick<Span, "endAt">,
-): Promise<void> {
-  const changed = { ...before, ...change };
-  checkReadings(changed);
-  const { id, startAt, endAt } = changed;
-  const known = await listPauses(db, id);
-  const retimed = startAt !== before.startAt || endAt !== before.endAt;
-  // A start moved to another season takes that season's offset; a small correction keeps the stored one.
-  const utcOffsetMin = before.utcOffsetMin + clockBetween(before.startAt, startAt).clockShiftMin;
-  const timed = retimed && {
-    day: dayAt(startAt, utcOffsetMin),
-    ...clockBetween(startAt, endAt, utcOffsetMin),
-    ...(await sealRoute(db, id, workingSpans(changed, known))),
-  };
-  const vehicle = (await vehicleQueries.reads.list(db)).find((listed) => listed.id === changed.vehicleId);
-  if (!vehicle) throw new RuleError("That vehicle no longer exists.", "vehicleId");
-  const totals = missionTotals({ ...changed, ...timed }, known, vehicle.unit);
-  await db
-    .update(missions)
-    .set({ ...change, ...timed, ...totals, status: "completed" })
-    .where(eq(missions.id, id));
-  for (const vehicleId of new Set([before.vehicleId, changed.vehicleId]))
-    await refreshLastOdometer(db, vehicleId);
-}
-
-async function end(db: Db, { now, endAt, income, ...change }: MissionEnd): Promise<void> {
+async function end(db: Db, { now, endAt, income, ...input }: MissionEnd): Promise<void> {
+  const change = checked(RULES.mission, input);
   const mission = await requireMission(db, change.id);
   if (mission.status === "completed") return;
   if (endAt !== null) checkTimes({ startAt: mission.startAt, endAt }, now);
-  const latest = notBefore(now, mission, await listPauses(db, mission.id));
-  await closePause(db, mission, latest);
-  await complete(db, mission, { ...change, endAt: endAt ?? latest });
+  const latest = await closePause(db, mission, now);
+  await changeMission(db, mission, { ...change, endAt: endAt ?? latest, status: "completed" });
   if (income) await saveTransaction(db, income);
 }
 
 /** Corrects a finished mission, or adds one that was never recorded. */
 async function saveFinished(db: Db, input: FinishedMission, now: number): Promise<void> {
-  const stored = await db.select().from(missions).where(eq(missions.id, input.id)).get();
+  const change = checked(RULES.mission, input);
+  const stored = await db.select().from(missions).where(eq(missions.id, change.id)).get();
   if (stored && stored.status !== "completed") throw new RuleError("End this mission before you edit it.");
-  checkTimes(input, Math.max(now, stored?.endAt ?? now));
-  checkReadings(input);
+  checkTimes(change, Math.max(now, stored?.endAt ?? now));
+  checkReadings(change);
+  await checkParties(db, change, stored);
+  const entered = { ...change, ...begun(change.startAt), endAt: change.startAt, enteredLater: true };
   const before =
     stored ??
     (await db
       .insert(missions)
-      .values({
-        ...input,
-        ...begun(input.startAt),
-        endAt: input.startAt,
-        status: "completed",
-        enteredLater: true,
-      })
+      .values({ ...entered, status: "completed" })
       .returning()
       .get());
-  await complete(db, before, input);
+  await changeMission(db, before, change);
 }
 
-/** Stops, pauses, notes and the route go with the mission. */
+/** Stops, pauses, notes and the route go with the mission, finished or not. */
 async function remove(db: Db, id: string, money: "delete" | "unlink"): Promise<void> {
   const mission = await requireMission(db, id);
   if (money === "delete") await db.delete(transactions).where(eq(transactions.missionId, id));
@@ -164,5 +134,5 @@ async function remove(db: Db, id: string, money: "delete" | "unlink"): Promise<v
 
 export const missionQueries = {
   reads: { ...missionReads, choices },
-  writes: { start, pause, resume, end, saveFinished, remove },
+  writes: { ...pauseWrites, start, correctRunning, end, saveFinished, remove },
 };

@@ -1,21 +1,35 @@
+import { checked, RULES } from "@/domain/recordRules";
 import type { Settings } from "@/domain/records";
+import { region } from "@/domain/region";
 import type { Db } from "../connection";
 import { settings } from "../schema";
 
-const DEFAULTS: Settings = { unit: "mi", currency: "$", plusMode: false, mapTiles: true, lastExportAt: null };
+export function freshSettings(): Settings {
+  const { unit, currency } = region();
+  return { unit, currency, plusMode: false, mapTiles: true, lastExportAt: null };
+}
 
 export async function readSettings(db: Db): Promise<Settings> {
   const row = await db.select().from(settings).get();
-  if (!row) return DEFAULTS;
+  if (!row) return freshSettings();
   const { id, ...stored } = row;
   return stored;
 }
 
-export async function updateSettings(db: Db, change: Partial<Settings>): Promise<void> {
+export async function updateSettings(db: Db, input: Partial<Settings>): Promise<void> {
+  const change = { ...checked(RULES.settings, input), id: 1 };
   await db
     .insert(settings)
-    .values({ id: 1, ...DEFAULTS, ...change })
+    .values({ ...freshSettings(), ...change })
     .onConflictDoUpdate({ target: settings.id, set: change });
+}
+
+/** Stores the region's unit and symbol once a record depends on them, so that a move abroad changes neither. */
+export async function pinSettings(db: Db): Promise<void> {
+  await db
+    .insert(settings)
+    .values({ ...freshSettings(), id: 1 })
+    .onConflictDoNothing();
 }
 
 export const settingsQueries = { reads: { get: readSettings }, writes: { update: updateSettings } };

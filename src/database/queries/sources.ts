@@ -1,10 +1,11 @@
 import { desc, eq } from "drizzle-orm";
-import { sameName } from "@/domain/fields";
+import { checkNameIsFree, namesakeToBringBack, sameName } from "@/domain/names";
+import { checked, RULES } from "@/domain/recordRules";
 import type { MoneyKind, Source } from "@/domain/records";
-import { choicesOf, type SourceChoices } from "@/domain/sourceChoices";
+import { choicesOf, type SourceChoice, type SourceChoices } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
 import { sources, transactions } from "../schema";
-import { alphabetically, checkNameIsFree } from "./names";
+import { alphabetically } from "./names";
 
 /** Archived sources are included, last. */
 function list(db: Db): Promise<Source[]> {
@@ -29,27 +30,32 @@ async function choices(db: Db): Promise<SourceChoices> {
 
 const listOfKind = (db: Db, kind: MoneyKind) => db.select().from(sources).where(eq(sources.kind, kind));
 
-/** Creates or renames; a source never changes its kind. */
-async function save(db: Db, source: Pick<Source, "id" | "kind" | "name">): Promise<void> {
-  checkNameIsFree(source, await listOfKind(db, source.kind), "source");
+/** Returns its id: a new source with an archived one's name brings that one back. It never changes its kind. */
+async function save(db: Db, input: Source): Promise<string> {
+  const source = checked(RULES.source, input);
+  const known = await listOfKind(db, source.kind);
+  const back = namesakeToBringBack(source, known, ({ archived }) => archived);
+  const { kind, ...saved } = back ? { ...back, archived: false } : source;
+  checkNameIsFree(saved, known, "source");
   await db
     .insert(sources)
-    .values(source)
-    .onConflictDoUpdate({ target: sources.id, set: { name: source.name } });
+    .values({ ...saved, kind })
+    .onConflictDoUpdate({ target: sources.id, set: saved });
+  return saved.id;
 }
 
-async function setArchived(db: Db, id: string, archived: boolean): Promise<void> {
-  await db.update(sources).set({ archived }).where(eq(sources.id, id));
-}
-
-/** The id of the source with that name, which is created as `candidate` if there is none. */
-export async function findOrCreateSource(
+/** The id of the chosen source. A name without one finds its source, or becomes one with `newId`. */
+export async function resolveSource(
   db: Db,
-  candidate: Pick<Source, "id" | "kind" | "name">,
+  kind: MoneyKind,
+  chosen: SourceChoice,
+  newId: string,
 ): Promise<string> {
-  const known = (await listOfKind(db, candidate.kind)).find(({ name }) => sameName(name, candidate.name));
-  if (!known) await db.insert(sources).values(candidate);
-  return known?.id ?? candidate.id;
+  if (chosen.id !== null) return chosen.id;
+  const inUse = (await listOfKind(db, kind)).find(
+    ({ name, archived }) => !archived && sameName(name, chosen.name),
+  );
+  return inUse?.id ?? save(db, { id: newId, kind, name: chosen.name, archived: false });
 }
 
-export const sourceQueries = { reads: { list, choices }, writes: { save, setArchived } };
+export const sourceQueries = { reads: { list, choices }, writes: { save } };

@@ -9,6 +9,7 @@ import {
   yearRangeUpTo,
   yearUpTo,
 } from "@/domain/calendar";
+import { firstDayOnHome } from "@/domain/homeDay";
 import type { MoneyTotals } from "@/domain/money";
 import type { MissionSummary, NamedTransaction, Pause } from "@/domain/records";
 import { hourGrid, type HourCell } from "@/domain/stats/hourGrid";
@@ -65,9 +66,11 @@ async function byPeriod(db: Db, range: DayRange, keys: readonly string[]): Promi
   ]);
 }
 
-async function dashboard(db: Db, day: Day): Promise<Totals & { recent: MissionSummary[] }> {
-  const totals = sumTotals(await byPeriod(db, { from: day, to: day }, [day]));
-  return { ...totals, recent: await history(db, undefined, RECENT_COUNT) };
+/** `from` is yesterday while a shift that began then is the one just finished. */
+async function dashboard(db: Db, day: Day): Promise<Totals & { from: Day; recent: MissionSummary[] }> {
+  const recent = await history(db, undefined, RECENT_COUNT);
+  const from = firstDayOnHome(recent[0], day);
+  return { ...sumTotals(await byPeriod(db, { from, to: day }, [...new Set([from, day])])), from, recent };
 }
 
 export interface MonthStats {

@@ -1,14 +1,17 @@
 import { and, between, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { type Month, monthRange } from "@/domain/calendar";
 import type { MoneyTotals } from "@/domain/money";
+import { checked, RULES } from "@/domain/recordRules";
 import type { MoneyKind, NamedTransaction, Transaction } from "@/domain/records";
+import type { SourceChoice } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
-import { sources, transactions } from "../schema";
-import { findOrCreateSource } from "./sources";
+import { clients, missions, sources, transactions } from "../schema";
+import { pinSettings } from "./settings";
+import { resolveSource } from "./sources";
 
 export interface TransactionInput extends Omit<Transaction, "sourceId" | "createdAt"> {
-  /** A name that is new becomes a source, with the id `newSourceId`. */
-  sourceName: string;
+  source: SourceChoice;
+  /** Used if the source turns out to be a new one. */
   newSourceId: string;
 }
 
@@ -23,9 +26,12 @@ export const sumOfKind = (kind: MoneyKind): SQL<number> =>
 
 export const moneyTotals = { incomeCents: sumOfKind("income"), expenseCents: sumOfKind("expense") };
 
+const linkedClient = sql<string | null>`(select ${clients}.name from ${missions}
+  join ${clients} on ${clients}.id = ${missions}.client_id where ${missions}.id = ${transactions}.mission_id)`;
+
 export function selectNamedTransactions(db: Db) {
   return db
-    .select({ ...getTableColumns(transactions), sourceName: sources.name })
+    .select({ ...getTableColumns(transactions), sourceName: sources.name, clientName: linkedClient })
     .from(transactions)
     .innerJoin(sources, eq(sources.id, transactions.sourceId));
 }
@@ -58,8 +64,9 @@ async function get(db: Db, id: string): Promise<NamedTransaction | null> {
 }
 
 export async function saveTransaction(db: Db, input: TransactionInput): Promise<void> {
-  const { sourceName, newSourceId, ...values } = input;
-  const sourceId = await findOrCreateSource(db, { id: newSourceId, kind: input.kind, name: sourceName });
+  const { source, newSourceId, ...values } = checked(RULES.transaction, input);
+  await pinSettings(db);
+  const sourceId = await resolveSource(db, values.kind, source, newSourceId);
   await db
     .insert(transactions)
     .values({ ...values, sourceId, createdAt: Date.now() })
@@ -70,13 +77,15 @@ async function remove(db: Db, id: string): Promise<void> {
   await db.delete(transactions).where(eq(transactions.id, id));
 }
 
-/** Undoes `remove`. The link is dropped if the mission has been deleted since. */
-async function restore(db: Db, transaction: Transaction): Promise<void> {
-  const missionId = sql`(select id from missions where id = ${transaction.missionId})`;
-  await db
-    .insert(transactions)
-    .values({ ...transaction, missionId })
-    .onConflictDoNothing();
+/** Undoes `remove`. A link is dropped if its mission has been deleted since. */
+async function restore(db: Db, removed: readonly Transaction[]): Promise<void> {
+  for (const transaction of removed) {
+    const missionId = sql`(select id from missions where id = ${transaction.missionId})`;
+    await db
+      .insert(transactions)
+      .values({ ...transaction, missionId })
+      .onConflictDoNothing();
+  }
 }
 
 export const transactionQueries = {

@@ -1,55 +1,56 @@
-import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
+import { and, eq, isNotNull, notExists } from "drizzle-orm";
 import { RuleError } from "@/domain/errors";
+import { hasOdometer, mileageOf } from "@/domain/mission";
+import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
+import { checked, RULES } from "@/domain/recordRules";
 import type { Vehicle } from "@/domain/records";
-import { METRES_PER, type Unit } from "@/domain/units";
+import type { Unit } from "@/domain/units";
 import type { Db } from "../connection";
 import { missions, vehicles } from "../schema";
 import { findOpenMission } from "./missionReads";
-import { alphabetically, checkNameIsFree } from "./names";
+import { alphabetically } from "./names";
+import { refreshLastOdometer } from "./odometer";
+import { pinSettings, updateSettings } from "./settings";
+
+export type VehicleInput = Pick<typeof vehicles.$inferInsert, keyof typeof RULES.vehicle>;
 
 /** Archived vehicles are included, last. */
 function list(db: Db): Promise<Vehicle[]> {
   return db.select().from(vehicles).orderBy(vehicles.archived, alphabetically(vehicles.name));
 }
 
+/** Vehicles with an odometer and no mission yet: their unit can change and nothing else moves. */
+async function unused(db: Db): Promise<Vehicle[]> {
+  const own = db.select({ id: missions.id }).from(missions).where(eq(missions.vehicleId, vehicles.id));
+  return (await db.select().from(vehicles).where(notExists(own))).filter(({ kind }) => hasOdometer(kind));
+}
+
 /** A changed unit says that the odometer always read in it, so past distances are corrected too. */
-async function save(db: Db, vehicle: Pick<Vehicle, "id" | "name" | "plate" | "unit">): Promise<void> {
+async function rereadOdometer(db: Db, vehicleId: string, unit: Unit): Promise<void> {
+  const read = and(eq(missions.vehicleId, vehicleId), isNotNull(missions.endOdometer));
+  for (const mission of await db.select().from(missions).where(read))
+    await db.rows("update missions set distance_m = ? where id = ?", [mileageOf(mission, unit), mission.id]);
+  await refreshLastOdometer(db, vehicleId);
+}
+
+/** Returns its id: a new vehicle with an archived one's name brings that one back, as it was. */
+async function save(db: Db, input: VehicleInput): Promise<string> {
   const known = await list(db);
+  const typed = checked(RULES.vehicle, input);
+  const back = namesakeToBringBack(typed, known, ({ archived }) => archived);
+  const vehicle = back ? { ...back, archived: false } : typed;
+  const before = known.find(({ id }) => id === vehicle.id);
   checkNameIsFree(vehicle, known, "vehicle");
-  await db.insert(vehicles).values(vehicle).onConflictDoUpdate({ target: vehicles.id, set: vehicle });
-  const unitBefore = known.find(({ id }) => id === vehicle.id)?.unit;
-  if (unitBefore) await rereadOdometer(db, vehicle.id, unitBefore, vehicle.unit);
-}
-
-/** Corrects the distances of a vehicle's missions whose readings were taken to be in another unit. */
-export async function rereadOdometer(db: Db, vehicleId: string, assumed: Unit, real: Unit): Promise<void> {
-  if (assumed === real) return;
-  await db
-    .update(missions)
-    .set({ distanceM: sql`round(${missions.distanceM} / ${METRES_PER[assumed]}, 2) * ${METRES_PER[real]}` })
-    .where(and(eq(missions.vehicleId, vehicleId), isNotNull(missions.endOdometer)));
-}
-
-async function setArchived(db: Db, id: string, archived: boolean): Promise<void> {
-  if (archived && (await findOpenMission(db))?.vehicleId === id) {
+  if (vehicle.archived && (await findOpenMission(db))?.vehicleId === vehicle.id)
     throw new RuleError("This vehicle has a mission running. End the mission first.");
-  }
-  await db.update(vehicles).set({ archived }).where(eq(vehicles.id, id));
+  await db.insert(vehicles).values(vehicle).onConflictDoUpdate({ target: vehicles.id, set: vehicle });
+  await pinSettings(db);
+  if (vehicle.unit === before?.unit) return vehicle.id;
+
+  if (before) await rereadOdometer(db, vehicle.id, vehicle.unit);
+  const isFirst = known.every((other) => other === before) && (await unused(db)).length === 1;
+  if (isFirst) await updateSettings(db, { unit: vehicle.unit });
+  return vehicle.id;
 }
 
-/** Takes the last reading from the vehicle's latest mission by date, so edits and deletes correct it. */
-export async function refreshLastOdometer(db: Db, vehicleId: string): Promise<void> {
-  const latest = await db
-    .select({ start: missions.startOdometer, end: missions.endOdometer, day: missions.day })
-    .from(missions)
-    .where(and(eq(missions.vehicleId, vehicleId), eq(missions.status, "completed")))
-    .orderBy(desc(missions.startAt), desc(missions.startOdometer))
-    .limit(1)
-    .get();
-  await db
-    .update(vehicles)
-    .set({ lastOdometer: latest?.end ?? latest?.start ?? 0, lastOdometerDay: latest?.day ?? null })
-    .where(eq(vehicles.id, vehicleId));
-}
-
-export const vehicleQueries = { reads: { list }, writes: { save, setArchived } };
+export const vehicleQueries = { reads: { list, unused }, writes: { save } };

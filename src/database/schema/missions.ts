@@ -26,8 +26,9 @@ export const missions = sqliteTable(
     clockShiftMin: integer().notNull().default(0),
     pausedMs: integer().notNull().default(0),
     durationMs: integer().notNull().default(0),
-    startOdometer: real().notNull(),
+    startOdometer: real(),
     endOdometer: real(),
+    typedDistanceM: real(),
     distanceM: real().notNull().default(0),
     gpsDistanceM: real().notNull().default(0),
     movingMs: integer().notNull().default(0),
@@ -53,6 +54,7 @@ export const missions = sqliteTable(
     check("mission_status", oneOf(table.status, MISSION_STATUSES)),
     check("completed_has_end", sql`(${table.status} = 'completed') = (${table.endAt} is not null)`),
     check("end_after_start", sql`${table.endAt} >= ${table.startAt}`),
+    check("end_reading_has_start", sql`${table.endOdometer} is null or ${table.startOdometer} is not null`),
     check(
       "odometer_order",
       sql`${table.startOdometer} >= 0 and ${table.endOdometer} >= ${table.startOdometer}`,

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { VEHICLE_KINDS } from "@/domain/records";
 import { UNITS } from "@/domain/units";
 import { flag, oneOf } from "./columns";
 
@@ -16,10 +17,12 @@ export const vehicles = sqliteTable(
   {
     id: text().primaryKey(),
     name: text().notNull(),
+    kind: text({ enum: VEHICLE_KINDS }).notNull().default("car"),
     plate: text(),
     unit: text({ enum: UNITS }).notNull(),
     lastOdometer: real().notNull().default(0),
     lastOdometerDay: text(),
+    estimatedPart: real(),
     archived: flag(),
   },
   (table) => [check("vehicle_unit", oneOf(table.unit, UNITS))],

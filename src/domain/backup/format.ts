@@ -1,57 +1,28 @@
-// The backup file, version 1. docs/backup-format.md specifies it.
+// The backup file as it is written now. docs/backup-format.md specifies it; upgrade.ts reads earlier versions.
 import * as z from "zod/mini";
-import { DAY_MS, YEARS } from "../calendar";
-import { fields, fitsIn, TEXT_LIMITS } from "../fields";
-import { MAX_AMOUNT_CENTS } from "../money";
-import { MISSION_STATUSES, MONEY_KINDS, type Settings, STOP_STATUSES } from "../records";
+import { isInstant, YEARS } from "../calendar";
+import { exactText, flag, id, metres, oneOf, RULES, wholeBetween } from "../recordRules";
+import { MISSION_STATUSES, type Settings } from "../records";
 import { PREVIEW_PATTERN } from "../route/preview";
-import { MAX_ODOMETER } from "../typedNumber";
-import { UNITS } from "../units";
 import { VAULT_CATEGORIES, VAULT_LIMITS } from "../vault";
 
 export const FORMAT = "courier-mileage-tracker";
-export const VERSION = 1;
+export const VERSION = 2;
 
 /** Ten years of full-time work make a file of about 160 MB, whose largest record is under 200 kB. */
 export const LIMITS = { fileBytes: 1024 ** 3, recordBytes: 16 * 1024 ** 2, nesting: 8 };
 
 const MAX_OFFSET_MIN = 24 * 60;
 
-const between = (min: number, max: number) => {
-  const message = `must be a number from ${min} to ${max}`;
-  return z.number(message).check(z.gte(min, message), z.lte(max, message));
-};
-const wholeBetween = (min: number, max: number) =>
-  between(min, max).check(z.refine(Number.isInteger, "must be a whole number"));
-const text = (limit: number) => {
-  const message = `must be text of 1 to ${limit} characters`;
-  return z.string(message).check(z.refine((value) => value !== "" && fitsIn(value, limit), message));
-};
-const oneOf = <Value extends string>(values: readonly Value[]) =>
-  z.enum(values, `must be one of: ${values.join(", ")}`);
 const listOf = <Item extends z.ZodMiniType>(item: Item) => z.array(item, "must be a list");
 const record = <Shape extends z.core.$ZodLooseShape>(shape: Shape) => z.object(shape, "must be an object");
 
-const id = text(64);
-const flag = z.boolean("must be true or false");
-const note = z.nullable(text(TEXT_LIMITS.note));
-const label = z.nullable(text(TEXT_LIMITS.label));
-const lat = z.nullable(between(-90, 90));
-const lng = z.nullable(between(-180, 180));
-const odometer = between(0, MAX_ODOMETER).check(
-  z.refine((value) => Math.round(value * 100) / 100 === value, "can have at most two decimals"),
-);
 const count = wholeBetween(0, Number.MAX_SAFE_INTEGER);
 
-const NOT_A_TIME = `must be a time such as 2026-03-02T16:00:00Z, from ${YEARS.first} to ${YEARS.last}`;
+const NOT_A_TIME = `must be a time such as 2026-03-02T16:00:00Z, from ${YEARS.first} on`;
 const instant = z.pipe(
   z.pipe(z.iso.datetime({ offset: true, error: NOT_A_TIME }), z.transform(Date.parse)),
-  z
-    .number(NOT_A_TIME)
-    .check(
-      z.gte(Date.UTC(YEARS.first, 0) + DAY_MS, NOT_A_TIME),
-      z.lt(Date.UTC(YEARS.last + 1, 0), NOT_A_TIME),
-    ),
+  z.number(NOT_A_TIME).check(z.refine(isInstant, NOT_A_TIME)),
 );
 
 /** Each list of the file, with the name of one of its records. */
@@ -76,79 +47,37 @@ export const PARTS = {
     transactions: count,
     vault: wholeBetween(0, VAULT_LIMITS.entries),
   }),
-  settings: record({
-    unit: oneOf(UNITS),
-    currency: text(TEXT_LIMITS.currency),
-    plusMode: flag,
-    mapTiles: flag,
-  }),
-  clients: record({ id, name: text(TEXT_LIMITS.clientName), notes: note, createdAt: instant, deleted: flag }),
-  vehicles: record({
-    id,
-    name: text(TEXT_LIMITS.vehicleName),
-    plate: z.nullable(text(TEXT_LIMITS.plate)),
-    unit: oneOf(UNITS),
-    archived: flag,
-  }),
-  sources: record({ id, kind: oneOf(MONEY_KINDS), name: text(TEXT_LIMITS.sourceName), archived: flag }),
+  settings: record(RULES.settings),
+  clients: record({ ...RULES.client, createdAt: instant, deleted: flag }),
+  vehicles: record(RULES.vehicle),
+  sources: record(RULES.source),
   missions: record({
-    id,
-    clientId: id,
-    vehicleId: id,
+    ...RULES.mission,
     status: oneOf(MISSION_STATUSES),
     startAt: instant,
     endAt: z.nullable(instant),
     utcOffsetMin: wholeBetween(-MAX_OFFSET_MIN, MAX_OFFSET_MIN),
     clockChangeAt: z.nullable(instant),
     clockShiftMin: wholeBetween(-MAX_OFFSET_MIN, MAX_OFFSET_MIN),
-    startOdometer: odometer,
-    endOdometer: z.nullable(odometer),
-    startLabel: label,
-    startLat: lat,
-    startLng: lng,
-    endLabel: label,
-    endLat: lat,
-    endLng: lng,
-    notes: note,
     enteredLater: flag,
-    gpsDistanceM: between(0, 1e10),
+    gpsDistanceM: metres,
     movingMs: count,
     standingMs: count,
     routePreview: z.nullable(
       z.string("must be text").check(z.regex(PREVIEW_PATTERN, "is not a route outline")),
     ),
     pauses: listOf(record({ startAt: instant, endAt: z.nullable(instant) })),
-    stops: listOf(
-      record({
-        id,
-        seq: wholeBetween(1, 1e6),
-        label: text(TEXT_LIMITS.label),
-        lat,
-        lng,
-        arrivedAt: instant,
-        status: oneOf(STOP_STATUSES),
-        note,
-      }),
-    ),
-    activityNotes: listOf(record({ id, writtenAt: instant, text: text(TEXT_LIMITS.note) })),
+    stops: listOf(record({ ...RULES.stop, seq: wholeBetween(1, 1e6), arrivedAt: instant })),
+    activityNotes: listOf(record({ ...RULES.activityNote, writtenAt: instant })),
     route: z.nullable(z.string("must be text")),
   }),
-  transactions: record({
-    id,
-    kind: oneOf(MONEY_KINDS),
-    amountCents: wholeBetween(1, MAX_AMOUNT_CENTS),
-    date: fields.day,
-    sourceId: id,
-    missionId: z.nullable(id),
-    note,
-    createdAt: instant,
-  }),
+  transactions: record({ ...RULES.transaction, sourceId: id, createdAt: instant }),
   vault: record({
     id,
-    title: text(VAULT_LIMITS.title),
+    title: exactText(VAULT_LIMITS.title),
     category: oneOf(VAULT_CATEGORIES),
-    secret: text(VAULT_LIMITS.secret),
-    note: z.nullable(text(VAULT_LIMITS.note)),
+    secret: exactText(VAULT_LIMITS.secret),
+    note: z.nullable(exactText(VAULT_LIMITS.note)),
     updatedAt: instant,
   }),
 };
@@ -170,5 +99,6 @@ export interface RecordLists {
   transactions: Parsed<"transactions">[];
 }
 
-export type RecordBatch = Partial<RecordLists> & { settings?: Partial<Settings> };
+/** A vehicle comes no later than its missions, whose mileage depends on its unit. */
+export type RecordBatch = Partial<RecordLists> & { settings?: Settings };
 export type RecordCounts = Record<keyof RecordLists, number>;

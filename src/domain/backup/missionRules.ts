@@ -1,17 +1,22 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
+import { dayAt, formatFullDay } from "../calendar";
 import { RuleError } from "../errors";
-import { checkReadings, workedMs } from "../mission";
+import { checkPauses, checkReadings, checkTimes, workedMs } from "../mission";
 import { MAX_ACCURACY_M, STEPS_PER_DEGREE } from "../route/fix";
 import { visitPoints } from "../route/packing";
 import type { Parsed, WholeMission } from "./format";
 
+/** Faults that the driver may overrule, since a backup that the app made can have them. */
+export const WAIVERS = ["damagedRoutes", "futureMissions"] as const;
+export type Waiver = (typeof WAIVERS)[number];
+
 export interface ReadOptions {
-  /** Such a mission comes in whole but for its line on the map. */
-  skipsDamagedRoutes?: boolean;
+  /** A mission with a damaged route then comes in whole but for its line on the map. */
+  waived?: readonly Waiver[];
 }
 
-export const isDamagedRoute = (error: unknown): boolean =>
-  error instanceof RuleError && error.field === "route";
+export const waiverFor = (error: unknown): Waiver | undefined =>
+  WAIVERS.find((waiver) => error instanceof RuleError && error.field === waiver);
 
 function check(holds: boolean, otherwise: string): void {
   if (!holds) throw new RuleError(otherwise);
@@ -24,39 +29,41 @@ function checkPoint(elapsedMs: number, latSteps: number, lngSteps: number, accur
     throw new Error("Impossible point");
 }
 
-function readRoute(base64: string, { skipsDamagedRoutes }: ReadOptions): Uint8Array | null {
+function readRoute(base64: string, { waived }: ReadOptions): Uint8Array | null {
   try {
     const packed = fromBase64(base64);
     visitPoints(packed, checkPoint);
     return packed;
   } catch {
-    if (skipsDamagedRoutes) return null;
-    throw new RuleError("Its route is damaged.", "route");
+    if (waived?.includes("damagedRoutes")) return null;
+    throw new RuleError("Its route is damaged.", "damagedRoutes");
   }
 }
 
 /** Holds a mission of the right shape to the rules that the app's own missions keep. */
-export function checkedMission(mission: Parsed<"missions">, options: ReadOptions): WholeMission {
+export function checkedMission(
+  mission: Parsed<"missions">,
+  latestAt: number,
+  options: ReadOptions,
+): WholeMission {
   const { status, startAt, endAt, pauses, stops } = mission;
   check(
     (status === "completed") === (endAt !== null),
     "A mission has an end time if, and only if, it is completed.",
   );
-  check(endAt === null || endAt >= startAt, "It ends before it starts.");
+  checkTimes(mission);
+  const lastAt = endAt ?? startAt;
+  if (lastAt > latestAt && !options.waived?.includes("futureMissions"))
+    throw new RuleError(`It is dated in the future, ${formatFullDay(dayAt(lastAt))}.`, "futureMissions");
   check(endAt !== null || mission.endOdometer === null, "It has an end reading but is not completed.");
   checkReadings(mission);
 
-  const isInOrder = pauses.every(
-    (pause, index) =>
-      (pause.endAt ?? Infinity) >= pause.startAt &&
-      (pauses[index + 1]?.startAt ?? Infinity) >= (pause.endAt ?? Infinity),
-  );
-  check(isInOrder, "Its pauses overlap or are out of order.");
+  checkPauses(pauses);
   check(
     (status === "paused") === (pauses.at(-1)?.endAt === null),
     "Its last pause is open if, and only if, it is paused.",
   );
-  const durationMs = workedMs({ startAt, endAt: endAt ?? startAt }, pauses);
+  const durationMs = workedMs({ startAt, endAt: lastAt }, pauses);
   check(
     mission.movingMs + mission.standingMs <= durationMs,
     "Its moving and standing time are longer than the mission.",

@@ -1,6 +1,9 @@
 import { compile, type ZodMiniType } from "zod/mini";
+import { DAY_MS } from "../calendar";
 import { RuleError } from "../errors";
+import { createNameRegister, nameIsTaken } from "../names";
 import { formatNumber } from "../numberFormat";
+import { faultText } from "../recordRules";
 import { VAULT_LIMITS, type VaultEntry } from "../vault";
 import {
   FORMAT,
@@ -16,6 +19,7 @@ import {
 } from "./format";
 import { checkedMission, type ReadOptions } from "./missionRules";
 import { createScanner, type Scanned } from "./scanner";
+import { upgraderFrom } from "./upgrade";
 
 /** A file that is read a piece at a time. */
 export interface ByteSource {
@@ -24,6 +28,7 @@ export interface ByteSource {
 }
 
 export interface BackupHeader {
+  version: number;
   exportedAt: number;
   counts: Parsed<"counts">;
 }
@@ -43,10 +48,7 @@ function parse<Name extends PartName>(name: Name, value: unknown): Parsed<Name> 
   const { data, error } = (compiled[name] ??= compile<ZodMiniType>(PARTS[name])).safeParse(value);
   const issue = error?.issues[0];
   if (!issue) return data as Parsed<Name>;
-  const path = issue.path.join(".") || (isList(name) ? "" : name);
-  throw new RuleError(
-    /^[A-Z]/.test(issue.message) ? issue.message : `${path ? `“${path}”` : "It"} ${issue.message}.`,
-  );
+  throw new RuleError(faultText(issue.path.join(".") || (isList(name) ? "" : name), issue.message));
 }
 
 async function scan(
@@ -69,11 +71,12 @@ async function scan(
 
 function checkIdentity(key: string, value: unknown): void {
   if (key === "format" && value !== FORMAT) throw new RuleError(NOT_A_BACKUP);
-  if (key !== "version" || value === VERSION) return;
-  if (typeof value !== "number" || value < VERSION) throw new RuleError("The backup has no valid version.");
-  throw new RuleError(
-    `The backup is version ${value}, and this app reads version ${VERSION}. Update the app.`,
-  );
+  if (key !== "version") return;
+  if (!Number.isInteger(value) || Number(value) < 1) throw new RuleError("The backup has no valid version.");
+  if (Number(value) > VERSION)
+    throw new RuleError(
+      `The backup is version ${value}, and this app reads up to version ${VERSION}. Update the app.`,
+    );
 }
 
 /** What the file says it holds. It stops early, since an export puts this first. */
@@ -88,32 +91,53 @@ export async function readHeader(source: ByteSource): Promise<BackupHeader> {
   });
   for (const key of ["format", "version"]) checkIdentity(key, head.get(key));
   return {
+    version: Number(head.get("version")),
     exportedAt: parse("exportedAt", head.get("exportedAt")),
     counts: parse("counts", head.get("counts")),
   };
 }
 
-function parseRecord(list: ListName, index: number, value: unknown, options: ReadOptions): object {
-  try {
-    return list === "missions" ? checkedMission(parse(list, value), options) : parse(list, value);
-  } catch (error) {
-    if (!(error instanceof RuleError)) throw error;
-    throw new RuleError(
-      `The backup's ${LIST_NOUNS[list]} no. ${index + 1} is not valid. ${error.message}`,
-      error.field,
-    );
+/** Upgrades and checks the file's records, each list's in order. */
+function createRecordReader(header: BackupHeader, options: ReadOptions) {
+  const upgrade = upgraderFrom(header.version);
+  const takeName = createNameRegister();
+  // Two phones' clocks never quite agree.
+  const latestAt = Math.max(Date.now(), header.exportedAt) + DAY_MS;
+
+  function checkedRecord(list: ListName, value: unknown): object {
+    if (list === "missions") return checkedMission(parse(list, value), latestAt, options);
+    if (list === "transactions" || list === "vault") return parse(list, value);
+    const record = parse(list, value);
+    if (!takeName(list, record)) throw nameIsTaken(LIST_NOUNS[list], record.name);
+    return record;
   }
+
+  return {
+    settings: (value: unknown) => parse("settings", upgrade("settings", value)),
+    record(list: ListName, index: number, value: unknown): object {
+      try {
+        return checkedRecord(list, upgrade(list, value));
+      } catch (error) {
+        if (!(error instanceof RuleError)) throw error;
+        throw new RuleError(
+          `The backup's ${LIST_NOUNS[list]} no. ${index + 1} is not valid. ${error.message}`,
+          error.field,
+        );
+      }
+    },
+  };
 }
 
 export interface BackupBody {
   vault: VaultEntry[];
   /** Throws unless the file held what its header said. Called last, as other faults have plainer causes. */
-  checkCounts(header: BackupHeader): void;
+  checkCounts(): void;
 }
 
 /** Hands over the file's records in checked batches. Lists may come in any order. */
 export async function readBody(
   source: ByteSource,
+  header: BackupHeader,
   take: (batch: RecordBatch, share: number) => Promise<void>,
   options: ReadOptions = {},
 ): Promise<BackupBody> {
@@ -121,27 +145,38 @@ export async function readBody(
   const counts = new Map<string, number>();
   const topLevel = new Map<string, unknown>();
 
-  await scan(source, async (found, share) => {
-    const batch: Partial<Record<ListName, object[]>> = { vault };
-    for (const { key, index, value } of found) {
-      if (index === null && key in PARTS) topLevel.set(key, value);
-      if (index === null || !isList(key)) continue;
-      counts.set(key, (counts.get(key) ?? 0) + 1);
-      (batch[key] ??= []).push(parseRecord(key, index, value, options));
-    }
-    if (vault.length > VAULT_LIMITS.entries)
-      throw new RuleError(`The backup has more than ${formatNumber(VAULT_LIMITS.entries)} vault entries.`);
-    await take(batch as RecordBatch, share);
-    return true;
-  });
+  const read = createRecordReader(header, options);
+
+  /** Reads the lists that are wanted, and stops once the list `until` has ended. */
+  const readLists = (isWanted: (list: ListName) => boolean, until?: ListName) =>
+    scan(source, async (found, share) => {
+      const batch: Partial<Record<ListName, object[]>> = { vault };
+      for (const { key, index, value } of found) {
+        if (index === null && key in PARTS) topLevel.set(key, value);
+        if (index === null || !isList(key) || !isWanted(key)) continue;
+        counts.set(key, (counts.get(key) ?? 0) + 1);
+        (batch[key] ??= []).push(read.record(key, index, value));
+      }
+      if (vault.length > VAULT_LIMITS.entries)
+        throw new RuleError(`The backup has more than ${formatNumber(VAULT_LIMITS.entries)} vault entries.`);
+      await take(batch as RecordBatch, until ? 0 : share);
+      return !until || !topLevel.has(until);
+    });
+  // Missions need their vehicles' units. An export has the vehicles near its top, so this pass is short.
+  await readLists((list) => list === "vehicles", "vehicles");
+  await readLists((list) => list !== "vehicles");
 
   const missing = LIST_NAMES.find((name) => name !== "vault" && !Array.isArray(topLevel.get(name)));
   if (missing) throw new RuleError(`The backup has no list of ${missing}.`);
   if (new Set(vault.map(({ id }) => id)).size < vault.length)
     throw new RuleError("Two vault entries in the backup have the same id.");
-  await take({ settings: parse("settings", topLevel.get("settings")) }, 1);
+  // The file itself is the latest export of the records that it brings.
+  await take(
+    { settings: { ...read.settings(topLevel.get("settings")), lastExportAt: header.exportedAt } },
+    1,
+  );
 
-  function checkCounts(header: BackupHeader) {
+  function checkCounts() {
     for (const name of LIST_NAMES) {
       const [said, held] = [header.counts[name], counts.get(name) ?? 0];
       if (said !== held)

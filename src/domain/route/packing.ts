@@ -25,9 +25,6 @@ export function packPoints(points: readonly RoutePoint[]): Uint8Array {
   return pbf.finish().slice();
 }
 
-/** Zigzag decoding, without the remainder and the unpredictable branch that make pbf's own several times slower. */
-const signed = (zigzag: number) => (zigzag + (zigzag & 1)) * (0.5 - (zigzag & 1));
-
 /** Time is counted from the point before, and positions in steps. */
 type PointVisitor = (elapsedMs: number, latSteps: number, lngSteps: number, accuracyM: number) => void;
 
@@ -40,10 +37,10 @@ export function visitPoints(packed: Uint8Array, visit: PointVisitor): void {
     throw new Error("Not a packed route");
   let [latSteps, lngSteps, accuracyM] = [0, 0, 0];
   while (pbf.pos < end) {
-    const elapsedMs = signed(pbf.readVarint());
-    latSteps += signed(pbf.readVarint());
-    lngSteps += signed(pbf.readVarint());
-    accuracyM += signed(pbf.readVarint());
+    const elapsedMs = pbf.readSVarint();
+    latSteps += pbf.readSVarint();
+    lngSteps += pbf.readSVarint();
+    accuracyM += pbf.readSVarint();
     visit(elapsedMs, latSteps, lngSteps, accuracyM);
   }
   if (pbf.pos !== end) throw new Error("A packed route is cut short");

@@ -59,7 +59,14 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
   const around = (value: number) => value * (0.75 + random() * 0.5);
 
   const clients = CLIENTS.map((client) => ({ ...client, id: newId() }));
-  const van = { id: newId(), name: "White van", plate: null, unit: "mi" as const, archived: false };
+  const van = {
+    id: newId(),
+    name: "White van",
+    kind: "car" as const,
+    plate: null,
+    unit: "mi" as const,
+    archived: false,
+  };
   const sources = (["income", "expense"] as const).flatMap((kind) =>
     SOURCES[kind].map((name) => ({ id: newId(), kind, name, archived: false })),
   );
@@ -89,7 +96,15 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
         enteredLater: false,
         notes: null,
       },
-      ...{ startAt, endAt, ...clockBetween(startAt, endAt), pauses, startOdometer, endOdometer: odometer },
+      ...{
+        startAt,
+        endAt,
+        ...clockBetween(startAt, endAt),
+        pauses,
+        startOdometer,
+        endOdometer: odometer,
+        typedDistanceM: null,
+      },
       ...{ startLabel: "Depot", startLat: null, startLng: null, endLabel: null, endLat: null, endLng: null },
       ...figures,
       route: packPoints(points),

@@ -1,5 +1,5 @@
 // When money is made: each mission's net, spread evenly over its unpaused time on its own wall clock.
-import { HOUR_MS, MINUTE_MS } from "../calendar";
+import { formatTime, HOUR_MS, MINUTE_MS } from "../calendar";
 import { type Span, workedMs, workingSpans } from "../mission";
 import { type MissionClock, offsetOn } from "../missionClock";
 import { perHour } from "../money";
@@ -27,7 +27,8 @@ export interface HourCell {
 }
 
 export const weekdayOf = (hourOfWeek: number): number => Math.floor(hourOfWeek / 24);
-export const hourText = (hourOfWeek: number): string => `${String(hourOfWeek % 24).padStart(2, "0")}:00`;
+export const hourText = (hourOfWeek: number): string =>
+  formatTime((hourOfWeek % 24) * 60).replace(/:00(?=\s)/, "");
 export const cellName = (hourOfWeek: number): string =>
   `${WEEKDAYS[weekdayOf(hourOfWeek)]} ${hourText(hourOfWeek)}`;
 export const cellRate = (cell: HourCell): number => perHour(cell.netCents, cell.durationMs) ?? 0;

@@ -27,16 +27,13 @@ export async function importRecords(
   await repository.backup.replaceAll({
     async fill(insert) {
       async function take(batch: RecordBatch, share: number) {
-        // The file itself is the latest export of the records that it brings.
-        await insert(
-          batch.settings ? { settings: { ...batch.settings, lastExportAt: header.exportedAt } } : batch,
-        );
+        await insert(batch);
         options.onProgress?.(share);
       }
-      body = await readBody(source, take, options);
+      body = await readBody(source, header, take, options);
     },
     async beforeCommit() {
-      body?.checkCounts(header);
+      body?.checkCounts();
       if (body?.vault.length) await options.prepareVault?.(body.vault);
     },
   });

@@ -1,0 +1,183 @@
+// Every question about a mission that is about to be saved. Starting, ending and editing all ask through here,
+// and only about what is new.
+import { dayAt, formatDuration, HOUR_MS } from "./calendar";
+import {
+  type Doubt,
+  doubtAboutDay,
+  doubtAboutDuration,
+  doubtAboutEnd,
+  doubtAboutOverlap,
+  doubtAboutReadings,
+  doubtAboutStart,
+  doubtAboutTypedDistance,
+} from "./doubts";
+import {
+  type KnownReading,
+  MEASURED_TEXT,
+  measuredBy,
+  mileageOf,
+  type Span,
+  workedMs,
+  workingSpans,
+} from "./mission";
+import { timeOn } from "./missionClock";
+import { countOf } from "./numberFormat";
+import type { MissionDetail, MissionSummary } from "./records";
+import { coveredShare, type RouteMeasure } from "./route/measure";
+import { pausesWithin } from "./timeline";
+import { formatDistance, type Unit } from "./units";
+
+/** Less than this doesn't show in a distance. */
+const NOTICEABLE_M = 80;
+const LONGEST_BREAK_MS = 4 * HOUR_MS;
+
+/** The mission as it would be saved. It has no end while it runs. */
+export type Draft = Pick<
+  MissionDetail,
+  | "id"
+  | "vehicleId"
+  | "odometerUnit"
+  | "startAt"
+  | "endAt"
+  | "startOdometer"
+  | "endOdometer"
+  | "typedDistanceM"
+>;
+
+export interface Surroundings {
+  /** Null for a new mission. */
+  stored: MissionDetail | null;
+  /** Measures its stored route over these stretches; null where it has none. */
+  measure: ((spans: readonly Span[]) => RouteMeasure) | null;
+  readings: { before: KnownReading | null; after: KnownReading | null };
+  overlapping: MissionSummary | null;
+  now: number;
+  /** The unit that distances are shown in. */
+  unit: Unit;
+}
+
+export const spanOf = ({ startAt, endAt }: Pick<Draft, "startAt" | "endAt">, now: number): Span => ({
+  startAt,
+  endAt: endAt ?? Math.max(startAt, now),
+});
+
+function gpsDistanceOver(span: Span, { stored, measure }: Surroundings): number {
+  return measure?.(workingSpans(span, stored?.pauses ?? [])).gpsDistanceM ?? stored?.gpsDistanceM ?? 0;
+}
+
+/** What lies within the stored times and outside the new ones, in words. */
+function cutOff(draft: Draft, stored: MissionDetail, around: Surroundings): string[] {
+  // Time that passes while the form is open is no edit.
+  const was = { startAt: stored.startAt, endAt: stored.endAt ?? Infinity };
+  const kept = {
+    startAt: Math.max(was.startAt, draft.startAt),
+    endAt: Math.min(was.endAt, draft.endAt ?? Infinity),
+  };
+  const stopsIn = ({ startAt, endAt }: Span) =>
+    stored.stops.filter(({ arrivedAt }) => arrivedAt >= startAt && arrivedAt <= endAt).length;
+  const pausedIn = (span: Span) => Math.max(0, span.endAt - span.startAt) - workedMs(span, stored.pauses);
+  const routeM = gpsDistanceOver(was, around) - gpsDistanceOver(kept, around);
+  const stops = stopsIn(was) - stopsIn(kept);
+  // An earlier end is meant to drop the break that a forgotten mission was left on.
+  const pausedMs = stored.endAt === null ? 0 : pausedIn(was) - pausedIn(kept);
+  return [
+    routeM >= NOTICEABLE_M && `${formatDistance(routeM, around.unit)} of its route`,
+    stops > 0 && countOf(stops, "stop"),
+    pausedMs > 0 && `${formatDuration(pausedMs)} h of breaks`,
+  ].filter((part) => part !== false);
+}
+
+/** A change of mileage that the driver did not type. */
+function mileageChange(draft: Draft, stored: MissionDetail, around: Surroundings): string | null {
+  const by = measuredBy(draft);
+  const isTyped = by === "typed" || (by === "odometer" && draft.odometerUnit === stored.odometerUnit);
+  if (stored.endAt === null || isTyped) return null;
+  const gpsDistanceM = gpsDistanceOver(spanOf(draft, around.now), around);
+  const distanceM = mileageOf({ ...draft, gpsDistanceM }, draft.odometerUnit);
+  if (Math.abs(distanceM - stored.distanceM) < NOTICEABLE_M) return null;
+  const [from, to] = [stored.distanceM, distanceM].map((metres) => formatDistance(metres, around.unit));
+  return `The mileage goes from ${from} to ${to} ${MEASURED_TEXT[by]}.`;
+}
+
+function doubtAboutLoss(draft: Draft, stored: MissionDetail, around: Surroundings): Doubt | null {
+  const [lost, mileage] = [cutOff(draft, stored, around), mileageChange(draft, stored, around)];
+  if (lost.length === 0)
+    return mileage ? { title: "Change the mileage?", message: mileage, label: "Save anyway" } : null;
+  return {
+    title: "Cut off part of the mission?",
+    message: `Outside the new times: ${lost.join(", ")}. ${mileage ?? ""}`.trim(),
+    label: "Save anyway",
+  };
+}
+
+function doubtAboutBreaks(ended: MissionDetail & Span): Doubt | null {
+  for (const { startAt, endAt } of pausesWithin(ended)) {
+    const until = endAt ?? ended.endAt;
+    const stops = ended.stops.filter(({ arrivedAt }) => arrivedAt > startAt && arrivedAt <= until).length;
+    if (stops === 0 && until - startAt <= LONGEST_BREAK_MS) continue;
+    const logged = stops > 0 ? `, though you logged ${countOf(stops, "stop")} in it` : "";
+    return {
+      title: "Was that all a break?",
+      message: `${timeOn(ended, startAt)}–${timeOn(ended, until)} counts as ${formatDuration(until - startAt)} hours off work${logged}. To correct it, go back and tap the break.`,
+    };
+  }
+  return null;
+}
+
+function doubtAboutNoReading(draft: Draft, gpsDistanceM: number, unit: Unit): Doubt | null {
+  if (measuredBy(draft) !== "GPS") return null;
+  if (gpsDistanceM === 0) {
+    const message = "No route was recorded, so the mission would count no mileage. You can add it later.";
+    return { title: "End without a distance?", message, label: "End anyway" };
+  }
+  if (draft.startOdometer === null) return null;
+  const message = `The mileage will be the GPS distance, ${formatDistance(gpsDistanceM, unit)}. You can add the reading later.`;
+  return { title: "End without a reading?", message, label: "Use GPS distance" };
+}
+
+function readingDoubts(draft: Draft, isNew: (...keys: (keyof Draft)[]) => boolean, around: Surroundings) {
+  const { startOdometer, endOdometer, typedDistanceM, odometerUnit } = draft;
+  const { before, after } = around.readings;
+  const lastReading = endOdometer ?? startOdometer;
+  const span = spanOf(draft, around.now);
+  const pauses = around.stored?.pauses ?? [];
+  const measured = around.measure?.(workingSpans(span, pauses));
+  const route = measured && {
+    ...measured,
+    coveredShare: coveredShare({ ...measured, durationMs: workedMs(span, pauses) }),
+  };
+  return [
+    before &&
+      startOdometer !== null &&
+      isNew("startOdometer", "vehicleId", "startAt") &&
+      doubtAboutStart(startOdometer, before, odometerUnit),
+    after &&
+      lastReading !== null &&
+      isNew("endOdometer", "vehicleId", "startAt") &&
+      doubtAboutEnd(lastReading, after, odometerUnit),
+    isNew("startOdometer", "endOdometer") && doubtAboutReadings(draft, odometerUnit, route),
+    typedDistanceM !== null &&
+      isNew("typedDistanceM") &&
+      doubtAboutTypedDistance(typedDistanceM, around.unit),
+  ];
+}
+
+/** In the order in which to ask them. */
+export function doubtsAboutMission(draft: Draft, around: Surroundings): Doubt[] {
+  const { stored, now } = around;
+  const isNew = (...keys: (keyof Draft)[]) => keys.some((key) => draft[key] !== stored?.[key]);
+  const span = spanOf(draft, now);
+  const isRetimed = isNew("startAt", "endAt");
+  const ended = stored?.endAt === null && draft.endAt !== null && { ...stored, ...span };
+  const mayBeShort = span.endAt >= now;
+  const doubts = [
+    isNew("startAt") && doubtAboutDay(dayAt(draft.startAt), dayAt(now)),
+    isRetimed && doubtAboutDuration(workedMs(span, stored?.pauses ?? []), { mayBeShort }),
+    ended && doubtAboutBreaks(ended),
+    stored && doubtAboutLoss(draft, stored, around),
+    isRetimed && doubtAboutOverlap(around.overlapping),
+    ...readingDoubts(draft, isNew, around),
+    ended && doubtAboutNoReading(draft, gpsDistanceOver(span, around), around.unit),
+  ];
+  return doubts.flatMap((doubt) => doubt || []);
+}

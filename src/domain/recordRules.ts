@@ -1,0 +1,89 @@
+// What each stored value may be. The repository checks every write by these rules, and import every record.
+import * as z from "zod/mini";
+import { RuleError } from "./errors";
+import { fields, fitsIn } from "./fields";
+import { MAX_AMOUNT_CENTS } from "./money";
+import { MONEY_KINDS, STOP_STATUSES, VEHICLE_KINDS } from "./records";
+import { MAX_ODOMETER } from "./typedNumber";
+import { UNITS } from "./units";
+
+export const between = (min: number, max: number) => {
+  const message = `must be a number from ${min} to ${max}`;
+  return z.number(message).check(z.gte(min, message), z.lte(max, message));
+};
+export const wholeBetween = (min: number, max: number) =>
+  between(min, max).check(z.refine(Number.isInteger, "must be a whole number"));
+/** Text that is kept exactly as it is. */
+export const exactText = (limit: number) => {
+  const message = `must be text of 1 to ${limit} characters`;
+  return z.string(message).check(z.refine((value) => value !== "" && fitsIn(value, limit), message));
+};
+export const oneOf = <Value extends string>(values: readonly Value[]) =>
+  z.enum(values, `must be one of: ${values.join(", ")}`);
+
+export const id = exactText(64);
+export const flag = z.boolean("must be true or false");
+export const metres = between(0, 1e10);
+export const lat = z.nullable(between(-90, 90));
+export const lng = z.nullable(between(-180, 180));
+const note = z.nullable(fields.note);
+const place = z.nullable(fields.placeLabel);
+const reading = z.nullable(
+  between(0, MAX_ODOMETER).check(
+    z.refine((value) => Math.round(value * 100) / 100 === value, "can have at most two decimals"),
+  ),
+);
+
+export const RULES = {
+  settings: { unit: oneOf(UNITS), currency: fields.currency, plusMode: flag, mapTiles: flag },
+  client: { id, name: fields.clientName, notes: note },
+  vehicle: {
+    id,
+    name: fields.vehicleName,
+    kind: oneOf(VEHICLE_KINDS),
+    plate: z.nullable(fields.plate),
+    unit: oneOf(UNITS),
+    archived: flag,
+  },
+  source: { id, kind: oneOf(MONEY_KINDS), name: fields.sourceName, archived: flag },
+  mission: {
+    id,
+    clientId: id,
+    vehicleId: id,
+    startOdometer: reading,
+    endOdometer: reading,
+    typedDistanceM: z.nullable(metres),
+    startLabel: place,
+    startLat: lat,
+    startLng: lng,
+    endLabel: place,
+    endLat: lat,
+    endLng: lng,
+    notes: note,
+  },
+  stop: { id, label: fields.stopLabel, lat, lng, status: oneOf(STOP_STATUSES), note },
+  activityNote: { id, text: fields.noteText },
+  transaction: {
+    id,
+    kind: oneOf(MONEY_KINDS),
+    amountCents: wholeBetween(1, MAX_AMOUNT_CENTS),
+    date: fields.day,
+    missionId: z.nullable(id),
+    note,
+  },
+};
+
+/** A rule's message is a whole sentence, or one that the value's name begins. */
+export const faultText = (name: string, message: string): string =>
+  /^[A-Z]/.test(message) ? message : `${name ? `“${name}”` : "It"} ${message}.`;
+
+/** The values as they are to be stored. It checks those that are given, so it serves a partial change too. */
+export function checked<Values extends object>(rules: Record<string, z.ZodMiniType>, values: Values): Values {
+  const entries = Object.entries(values).map(([name, value]: [string, unknown]) => {
+    const result = rules[name]?.safeParse(value);
+    const message = result?.error?.issues[0]?.message;
+    if (message) throw new RuleError(faultText(name, message), name);
+    return [name, result ? result.data : value];
+  });
+  return Object.fromEntries(entries) as Values;
+}

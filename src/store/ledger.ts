@@ -1,0 +1,31 @@
+import { create } from "zustand";
+import { monthOf } from "@/domain/calendar";
+import type { MoneyKind, Transaction } from "@/domain/records";
+import { chooseMonth } from "./month";
+
+export interface Narrowing {
+  kind?: MoneyKind;
+  sourceId?: string;
+}
+
+interface Ledger {
+  narrowing: Narrowing;
+  /** The transaction that was saved last, which Money scrolls to and marks. */
+  savedId: string | null;
+}
+
+/** What Money shows of the chosen month. */
+export const useLedger = create<Ledger>(() => ({ narrowing: {}, savedId: null }));
+
+export const narrowLedger = (narrowing: Narrowing): void => useLedger.setState({ narrowing, savedId: null });
+
+/** Sets Money's month and filter so that the transaction is in view. A new source has no id yet. */
+export function showInLedger(
+  saved: Pick<Transaction, "id" | "kind" | "date"> & { source: { id: string | null } },
+): void {
+  const { narrowing } = useLedger.getState();
+  const { kind = saved.kind, sourceId = saved.source.id } = narrowing;
+  const passes = kind === saved.kind && sourceId === saved.source.id;
+  useLedger.setState({ narrowing: passes ? narrowing : {}, savedId: saved.id });
+  chooseMonth(monthOf(saved.date));
+}
