@@ -24,9 +24,11 @@ interface Overlays {
   sheet: ReactElement | null;
   question: (Question & { settle(answer: Answer | null): void }) | null;
   toast: (Toast & { serial: number }) | null;
+  /** The height of the buttons at the foot of the screen in front, which a toast must not cover. */
+  footPt: number;
 }
 
-export const useOverlays = create<Overlays>(() => ({ sheet: null, question: null, toast: null }));
+export const useOverlays = create<Overlays>(() => ({ sheet: null, question: null, toast: null, footPt: 0 }));
 
 export const openSheet = (sheet: ReactElement): void => useOverlays.setState({ sheet, toast: null });
 export const closeSheet = (): void => useOverlays.setState({ sheet: null });

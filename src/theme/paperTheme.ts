@@ -21,7 +21,7 @@ export function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
       onSurfaceVariant: palette.soft,
       onSurfaceDisabled: tint(palette.soft, 0.7),
       outline: palette.line,
-      outlineVariant: palette.hairline,
+      outlineVariant: palette.divider,
       error: palette.danger,
       backdrop: tint(PALETTES.dark.canvas, 0.6),
       inverseSurface: palette.ink,

@@ -1,5 +1,6 @@
 // The one source of the look: Tailwind, Paper and the charts all read it.
 
+// NativeWind has a border *width* named "hairline", so a colour of that name would box all four sides on a phone.
 const dark = {
   canvas: "#000000",
   card: "#0F0F12",
@@ -7,7 +8,7 @@ const dark = {
   pressed: "#1C1C21",
   ink: "#F6F6F7",
   soft: "#9B9BA4",
-  hairline: "#1E1E23",
+  divider: "#1E1E23",
   line: "#2E2E36",
   accent: "#22C55E",
   onAccent: "#04130A",
@@ -30,7 +31,7 @@ const light: Palette = {
   pressed: "#E8E8ED",
   ink: "#0E0E11",
   soft: "#53535A",
-  hairline: "#E5E5EB",
+  divider: "#E5E5EB",
   line: "#D2D2DB",
   accent: "#22C55E",
   onAccent: "#04130A",
@@ -82,3 +83,5 @@ export const tint = (color: string, opacity: number): string =>
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, "0");
+
+export const TAB_BAR_PT = 56;

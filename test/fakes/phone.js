@@ -60,6 +60,7 @@ export function newPhone() {
     fileToPick: null,
     taps: 0,
     openPicker: null,
+    keyboard: { isOpen: false, isSheetAbove: false },
   });
 }
 

@@ -22,9 +22,10 @@ jest.mock("react-native-maps", () => require("../fakes/views").maps);
 jest.mock("@react-native-community/slider", () => require("../fakes/views").slider);
 jest.mock("@react-native-community/datetimepicker", () => require("../fakes/views").dateTimePicker);
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("@gorhom/bottom-sheet", () => require("../fakes/sheet").bottomSheet);
 
 fakeReactNative(require("react-native"));
+require("react-native").Keyboard.dismiss = require("../fakes/sheet").hideKeyboard;
 
 afterEach(() => expect(console.error.mock.calls).toEqual([]));
 

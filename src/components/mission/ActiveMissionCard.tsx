@@ -1,17 +1,18 @@
 import { router } from "expo-router";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { MissionDetail } from "@/domain/records";
 import { usePalette } from "@/theme/usePalette";
 import { RecordingStatus } from "../recording/RecordingStatus";
 import { Glyph } from "../ui/Glyph";
 import { ChevronRightIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { LiveTiles, Stopwatch } from "./LiveFigures";
 
 export function ActiveMissionCard({ mission }: { mission: MissionDetail }) {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => router.navigate("/mission/active")}
       className="gap-3 rounded-hero border border-accent bg-card p-4 active:bg-raised"
@@ -32,6 +33,6 @@ export function ActiveMissionCard({ mission }: { mission: MissionDetail }) {
         <RecordingStatus isPaused={mission.status === "paused"} />
       </View>
       <LiveTiles mission={mission} inCard />
-    </Pressable>
+    </Touchable>
   );
 }

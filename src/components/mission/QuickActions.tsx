@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { tapFeedback } from "@/device/haptics";
 import type { MissionDetail, MoneyKind } from "@/domain/records";
 
@@ -12,6 +12,7 @@ import { Button } from "../ui/Button";
 import { Glyph } from "../ui/Glyph";
 import { FlagIcon, type Icon, KeyRoundIcon, MapPinIcon, NotebookPenIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { NoteSheet } from "./NoteSheet";
 import { StopSheet } from "./StopSheet";
 
@@ -43,7 +44,7 @@ interface QuickActionProps {
 function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       onPress={withFeedback(onPress)}
@@ -53,7 +54,7 @@ function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
       <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label.replace("Add ", "")}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -20,7 +20,7 @@ export function TodayCard({ totals, isSinceYesterday }: { totals: Totals; isSinc
         accessible
         role="group"
         aria-label={`Net ${period}:  ${money(net)}`}
-        className="gap-1 rounded-hero border border-hairline bg-card p-5"
+        className="gap-1 rounded-hero border border-divider bg-card p-5"
       >
         <Text variant="label">{period} · net</Text>
         <Figure variant="hero" insetPt={42} tone={net < 0 ? "danger" : "ink"}>

@@ -3,6 +3,7 @@ import type { Month } from "@/domain/calendar";
 import { type MoneyTotals, netCents } from "@/domain/money";
 import type { NamedTransaction } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
+import { useRowInView } from "@/hooks/useRowInView";
 import { type Narrowing, narrowLedger, useLedger } from "@/store/ledger";
 import { METRIC_TONES } from "@/theme/tokens";
 import { Tiles } from "../ui/Card";
@@ -23,7 +24,10 @@ interface LedgerProps {
 export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
   const { money } = useFormat();
   const isNarrowed = Boolean(narrowing.kind ?? narrowing.sourceId);
-  const savedId = useLedger((state) => state.savedId);
+  const showingSaved = useRowInView(
+    page.rows,
+    useLedger((state) => state.savedId),
+  );
 
   const header = (
     <>
@@ -45,7 +49,7 @@ export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
     <List
       data={page.rows}
       header={header}
-      shownId={savedId}
+      {...showingSaved}
       renderItem={renderRow}
       ListEmptyComponent={
         <EmptyState

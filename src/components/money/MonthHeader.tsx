@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { formatMonth, type Month, monthOf, shiftMonth } from "@/domain/calendar";
 import { useToday } from "@/hooks/useNow";
 import { chooseMonth, stepMonth } from "@/store/month";
@@ -13,6 +13,7 @@ import { ChevronDownIcon } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";
 import { Stepper } from "../ui/Stepper";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 function MonthSheet({ month }: { month: Month }) {
   const [january, setJanuary] = useState(`${month.slice(0, 4)}-01`);
@@ -55,18 +56,18 @@ export function MonthHeader({ month, total, caption }: MonthHeaderProps) {
     <View>
       {" "}
       <View className="flex-row flex-wrap items-center justify-center gap-x-1">
-        <Pressable
+        <Touchable
           role="button"
           onPress={() => openSheet(<MonthSheet month={month} />)}
           className="min-h-12 justify-center active:opacity-60"
         >
-          <View className="flex-row items-center gap-1.5 rounded-full border border-hairline bg-raised px-4 py-2.5">
+          <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-raised px-4 py-2.5">
             <Text variant="label" tone="ink">
               {formatMonth(month)}
             </Text>
             <Glyph icon={ChevronDownIcon} size={14} color={palette.soft} />
           </View>
-        </Pressable>
+        </Touchable>
         {month !== present && <Button kind="link" label="This month" onPress={() => chooseMonth(present)} />}
       </View>
       <Stepper noun="month" onStep={stepMonth}>

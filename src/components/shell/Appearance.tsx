@@ -7,6 +7,7 @@ import { ThemeProvider as PaperThemeProvider, useTheme } from "react-native-pape
 import { paperTheme } from "@/theme/paperTheme";
 import { MAX_CONTENT_WIDTH, PALETTES } from "@/theme/tokens";
 import { PaletteContext } from "@/theme/usePalette";
+import { TapShield } from "../ui/Touchable";
 
 /** Follows the system's dark or light setting, and keeps a phone's width on anything wider. */
 export function Appearance({ children }: { children: ReactNode }) {
@@ -19,7 +20,7 @@ export function Appearance({ children }: { children: ReactNode }) {
       ...base.colors,
       background: palette.canvas,
       card: palette.canvas,
-      border: palette.hairline,
+      border: palette.divider,
     };
     return { paper, navigation: { ...base, colors } };
   }, [paperDefault, palette]);
@@ -33,6 +34,7 @@ export function Appearance({ children }: { children: ReactNode }) {
           </View>
         </ThemeProvider>
       </PaperThemeProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

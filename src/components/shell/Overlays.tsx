@@ -2,14 +2,15 @@ import { usePathname } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { Keyboard, View } from "react-native";
 import { Dialog, Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useShallow } from "zustand/react/shallow";
 import { closeSheet, hideToast, useOverlays } from "@/store/overlays";
 import { RADII } from "@/theme/tokens";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
+import { shielded } from "../ui/Touchable";
 
 const TOAST_MS = 6000;
-/** Clears the tab bar and a row of buttons. */
-const TOAST_LIFT = 136;
 
 function SheetHost() {
   const pathname = usePathname();
@@ -47,6 +48,10 @@ function QuestionHost() {
 
 function ToastHost() {
   const toast = useOverlays((state) => state.toast);
+  const { top } = useSafeAreaInsets();
+  const place = useOverlays(
+    useShallow(({ sheet, footPt }) => (sheet ? { top, bottom: undefined } : { bottom: footPt })),
+  );
   if (!toast) return null;
   return (
     <Snackbar
@@ -54,9 +59,9 @@ function ToastHost() {
       visible
       duration={TOAST_MS}
       onDismiss={hideToast}
-      action={toast.action}
+      action={toast.action && { ...toast.action, onPress: shielded(toast.action.onPress) }}
       elevation={0}
-      wrapperStyle={{ bottom: TOAST_LIFT }}
+      wrapperStyle={place}
       style={{ borderRadius: RADII.button }}
     >
       {toast.message}

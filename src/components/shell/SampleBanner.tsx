@@ -15,7 +15,7 @@ export function exitSample(): void {
 export function SampleBanner() {
   if (!useIsSample()) return null;
   return (
-    <View className="flex-row items-center border-b border-hairline bg-raised pl-4 pr-1">
+    <View className="flex-row items-center border-b border-divider bg-raised pl-4 pr-1">
       <Text variant="smallStrong" tone="warning" className="flex-1" maxFontSizeMultiplier={1.2}>
         Sample data. Nothing is kept.
       </Text>

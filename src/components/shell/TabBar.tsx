@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { memo } from "react";
 import { Platform, Pressable, View } from "react-native";
+import { TAB_BAR_PT } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Glyph } from "../ui/Glyph";
 import { ChartColumnIcon, HouseIcon, RouteIcon, WalletIcon } from "../ui/icons";
@@ -27,7 +28,8 @@ const Tab = memo(function Tab({ tab: { name, title, icon }, isShown, navigation 
       aria-label={title}
       aria-selected={isShown}
       onPress={() => navigation.navigate(name)}
-      className="h-14 flex-1 items-center justify-center gap-1 active:opacity-60"
+      className="flex-1 items-center justify-center gap-1 active:opacity-60"
+      style={{ height: TAB_BAR_PT }}
     >
       <Glyph icon={icon} size={22} color={usePalette()[tone]} />
       <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.2}>
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-hairline bg-canvas"
+      className="flex-row border-t border-divider bg-canvas"
       style={{ paddingBottom: insets.bottom }}
     >
       {TABS.map((tab) => (

@@ -121,7 +121,7 @@ export function BarChart({ periods, by, measure, overall }: BarChartProps) {
         )}
         <Path
           d={axis.ticks.map((tick) => `M${left} ${axis.y(tick)}H${width}`).join("")}
-          stroke={palette.hairline}
+          stroke={palette.divider}
         />
         {axis.ticks.map((tick) => (
           <SvgLabel key={tick} x={left - 6} y={axis.y(tick) + 4} textAnchor="end" fill={palette.soft}>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
 import type { Efficiency, RecordsFilter } from "@/database/queries/stats";
 import { formatDuration, type Month, monthRange } from "@/domain/calendar";
@@ -13,6 +13,7 @@ import { TitledCard } from "../ui/Card";
 import { Chips } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { openRecords, useChartWidth } from "./chartParts";
 import { UnlinkedNote } from "./UnlinkedNote";
 
@@ -104,11 +105,11 @@ export function ClientRanking({ month, efficiency }: { month: Month; efficiency:
       <Chips label="Rank by" options={options} value={rankBy} onChange={setRankBy} shownAtFirst={3} />
       <UnlinkedNote money={efficiency.hours} />
       {rows.map((row, index) => (
-        <Pressable
+        <Touchable
           key={row.records.clientId ?? "unlinked"}
           role="button"
           onPress={() => openRecords(row)}
-          className="gap-2 border-t border-hairline pt-3 active:opacity-60"
+          className="gap-2 border-t border-divider pt-3 active:opacity-60"
         >
           <View className="flex-row gap-3">
             <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
@@ -136,7 +137,7 @@ export function ClientRanking({ month, efficiency }: { month: Month; efficiency:
                 </View>
               ))}
           </View>
-        </Pressable>
+        </Touchable>
       ))}
     </TitledCard>
   );

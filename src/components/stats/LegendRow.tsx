@@ -1,7 +1,8 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 interface LegendRowProps {
   /** The number that the slice carries too, so that colour isn't the only link between them. */
@@ -16,10 +17,10 @@ interface LegendRowProps {
 export function LegendRow({ badge, tone, name, share, value, onPress }: LegendRowProps) {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-2.5 border-t border-hairline active:opacity-60"
+      className="min-h-12 flex-row items-center gap-2.5 border-t border-divider active:opacity-60"
     >
       <View
         className="h-6 w-6 items-center justify-center rounded-chip"
@@ -43,6 +44,6 @@ export function LegendRow({ badge, tone, name, share, value, onPress }: LegendRo
           </Text>
         </View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,9 +1,10 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 import { RADII, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Glyph } from "./Glyph";
 import type { Icon } from "./icons";
+import { shielded, Touchable } from "./Touchable";
 
 const KINDS = {
   primary: { fill: "accent", ink: "onAccent" },
@@ -40,7 +41,7 @@ export function Button({
     <PaperButton
       mode={fill === "accent" ? "contained" : fill ? "outlined" : "text"}
       compact
-      onPress={onPress}
+      onPress={shielded(onPress)}
       disabled={disabled}
       loading={busy}
       accessibilityLabel={label}
@@ -63,25 +64,28 @@ interface RoundButtonProps {
   onPress(): void;
   /** Fills the button, to show that it is switched on. */
   activeTone?: Tone;
+  /** See Touchable. */
+  repeats?: boolean;
   disabled?: boolean;
 }
 
-export function RoundButton({ label, icon, onPress, activeTone, disabled }: RoundButtonProps) {
+export function RoundButton({ label, icon, onPress, activeTone, repeats, disabled }: RoundButtonProps) {
   const palette = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
+      repeats={repeats}
       disabled={disabled}
       onPress={onPress}
       className="h-12 w-12 items-center justify-center active:opacity-60"
     >
       <View
-        className="h-11 w-11 items-center justify-center rounded-full border border-hairline"
+        className="h-11 w-11 items-center justify-center rounded-full border border-divider"
         style={{ backgroundColor: palette[activeTone ?? "raised"], opacity: disabled ? 0.35 : 1 }}
       >
         <Glyph icon={icon} size={20} color={activeTone ? palette.canvas : palette.ink} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

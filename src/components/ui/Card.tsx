@@ -7,7 +7,7 @@ import { Glyph } from "./Glyph";
 import type { Icon } from "./icons";
 import { Text } from "./Text";
 
-export const CARD = "rounded-card border border-hairline bg-card";
+export const CARD = "rounded-card border border-divider bg-card";
 
 export function Card({ className = "", ...props }: ViewProps) {
   return <View className={`${CARD} gap-3 p-4 ${className}`} {...props} />;
@@ -73,7 +73,7 @@ export function Tiles({ tiles, inCard = false }: { tiles: readonly Tile[]; inCar
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={`flex-1 items-center gap-1 rounded-card border border-hairline px-1 py-3 ${inCard ? "bg-raised" : "bg-card"}`}
+          className={`flex-1 items-center gap-1 rounded-card border border-divider px-1 py-3 ${inCard ? "bg-raised" : "bg-card"}`}
         >
           <Figure variant="subheading" tone={tone} columns={tiles.length} insetPt={inCard ? 28 : 18}>
             {value}

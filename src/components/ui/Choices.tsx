@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { usePalette } from "@/theme/usePalette";
 import { Glyph } from "./Glyph";
 import { CheckIcon, ChevronDownIcon, type Icon, PlusIcon } from "./icons";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 export interface Option<Value> {
   value: Value;
@@ -31,7 +32,7 @@ export function Chip({ label, onPress, icon, checked }: ChipProps) {
   const mark = checked ? CheckIcon : icon;
   const tone = checked ? "canvas" : checked === undefined ? "gain" : "ink";
   return (
-    <Pressable
+    <Touchable
       role={checked === undefined ? "button" : "radio"}
       aria-checked={checked}
       onPress={onPress}
@@ -41,7 +42,7 @@ export function Chip({ label, onPress, icon, checked }: ChipProps) {
       <Text variant="smallStrong" tone={tone} numberOfLines={2} className="shrink py-1">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -89,7 +90,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
       {options.map((option) => {
         const checked = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={String(option.value)}
             role="radio"
             aria-checked={checked}
@@ -108,7 +109,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

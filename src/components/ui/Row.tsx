@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Switch } from "react-native-paper";
 import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -7,6 +7,7 @@ import { CARD, IconTile } from "./Card";
 import { Glyph } from "./Glyph";
 import { ChevronRightIcon, type Icon } from "./icons";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 interface RowProps {
   title: string;
@@ -44,7 +45,7 @@ export function Row({
       style={isMarked && { borderColor: palette.accent }}
     >
       {" "}
-      <Pressable
+      <Touchable
         role="button"
         disabled={disabled}
         onPress={onPress}
@@ -69,7 +70,7 @@ export function Row({
           ) : null}
         </View>
         {!value && !actions && <Glyph icon={ChevronRightIcon} size={18} color={palette.soft} />}
-      </Pressable>
+      </Touchable>
       {actions && <View className="flex-row pr-2">{actions}</View>}
     </View>
   );
@@ -85,7 +86,7 @@ export function SwitchRow({ title, detail, icon, tone, value, disabled, onChange
   return (
     <View className={`${CARD} min-h-16 flex-row items-center gap-3 p-3`}>
       <IconTile icon={icon} tone={tone} />
-      <Pressable
+      <Touchable
         accessible={false}
         tabIndex={-1}
         onPress={() => disabled || onChange(!value)}
@@ -95,7 +96,7 @@ export function SwitchRow({ title, detail, icon, tone, value, disabled, onChange
         <Text variant="small" tone="soft">
           {detail}
         </Text>
-      </Pressable>
+      </Touchable>
       <Switch
         accessibilityLabel={title}
         value={value}

@@ -1,9 +1,10 @@
-import { createContext, type ReactNode, useContext } from "react";
+import { createContext, type ReactNode, type Ref, useContext } from "react";
 import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
 import { useFieldInView } from "@/hooks/useFieldInView";
-import { useRowInView } from "@/hooks/useRowInView";
+import { useFootClear } from "@/hooks/useFootClear";
+import { TAB_BAR_PT } from "@/theme/tokens";
 
 import { RoundButton } from "./Button";
 import { ErrorsInView } from "./ErrorsInView";
@@ -26,6 +27,7 @@ export interface ScreenProps {
 
 export function Screen({ title, subtitle, isTab = false, actions, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const onFooterLayout = useFootClear(isTab ? TAB_BAR_PT : 0);
   const notice = useContext(ScreenNotice);
   return (
     <View className="flex-1 bg-canvas" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
@@ -51,7 +53,11 @@ export function Screen({ title, subtitle, isTab = false, actions, footer, childr
           {actions}
         </View>
         <View className="flex-1">{children}</View>
-        {footer && <View className="gap-2 border-t border-hairline px-4 py-2.5">{footer}</View>}
+        {footer && (
+          <View onLayout={onFooterLayout} className="gap-2 border-t border-divider px-4 py-2.5">
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -90,19 +96,13 @@ const LIST_DEFAULTS = {
   strictMode: true,
 } as const;
 
-interface ListProps<Item> extends FlatListProps<Item> {
-  data: readonly Item[];
-  header?: ReactNode;
-  /** The list scrolls to this row once it has it. */
-  shownId?: string | null;
-}
-
 /** A virtualised list with the screen's padding. `header` scrolls with it. A new `renderItem` redraws every row. */
-export function List<Item extends { id: string }>({ header, shownId, ...props }: ListProps<Item>) {
-  const showing = useRowInView<Item>(props.data, shownId);
+export function List<Item extends { id: string }>({
+  header,
+  ...props
+}: FlatListProps<Item> & { header?: ReactNode; ref?: Ref<FlatList<Item>> }) {
   return (
     <FlatList
-      {...showing}
       {...LIST_DEFAULTS}
       ListHeaderComponent={header ? <View className="gap-3 pb-1">{header}</View> : null}
       {...props}

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetInput } from "@/device/SheetInput";
+import { SheetIsOpen } from "@/device/sheetIsOpen";
 import { mayLeave } from "@/hooks/useEntryForm";
 import { closeSheet, useOverlays } from "@/store/overlays";
 import { RADII } from "@/theme/tokens";
@@ -14,6 +15,7 @@ import { SaveButton, type SaveProps } from "./FormScreen";
 import { XIcon } from "./icons";
 import { Text } from "./Text";
 import { InputContext } from "./TextField";
+import { Touchable } from "./Touchable";
 
 const SLIDE = { duration: 180 };
 
@@ -36,6 +38,10 @@ export function Sheet({ title, actions, onRequestClose, attempts = 0, children }
   const { backdrop } = useTheme().colors;
   const isUnderQuestion = useOverlays((state) => state.question !== null);
   const close = onRequestClose ?? closeSheet;
+  const [isOpen, setOpen] = useState(false);
+
+  // Android sends no event for a keyboard that is open already, so the sheet would come up behind it.
+  useLayoutEffect(() => void Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (Platform.OS !== "android") return;
@@ -45,7 +51,7 @@ export function Sheet({ title, actions, onRequestClose, attempts = 0, children }
 
   return (
     <View role="dialog" aria-label={title} aria-hidden={isUnderQuestion} style={StyleSheet.absoluteFill}>
-      <Pressable
+      <Touchable
         accessible={false}
         tabIndex={-1}
         onPress={close}
@@ -61,6 +67,7 @@ export function Sheet({ title, actions, onRequestClose, attempts = 0, children }
         overDragResistanceFactor={0}
         animationConfigs={SLIDE}
         enablePanDownToClose={!onRequestClose}
+        onChange={(index) => setOpen(index >= 0)}
         onClose={closeSheet}
         keyboardBlurBehavior="restore"
         handleComponent={null}
@@ -90,7 +97,9 @@ export function Sheet({ title, actions, onRequestClose, attempts = 0, children }
               <RoundButton label="Close" icon={XIcon} onPress={close} />
             </View>
             <ErrorsInView attempts={attempts} scroller={scroller} content={content}>
-              <InputContext value={SheetInput}>{children}</InputContext>
+              <SheetIsOpen value={isOpen}>
+                <InputContext value={SheetInput}>{children}</InputContext>
+              </SheetIsOpen>
             </ErrorsInView>
           </View>
         </BottomSheetScrollView>

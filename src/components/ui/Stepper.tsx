@@ -11,7 +11,7 @@ interface StepperProps {
 
 const Arrow = memo(function Arrow({ noun, step, onStep }: Omit<StepperProps, "children"> & { step: -1 | 1 }) {
   const [word, icon] = step < 0 ? ["Previous", ChevronLeftIcon] : ["Next", ChevronRightIcon];
-  return <RoundButton label={`${word} ${noun}`} icon={icon} onPress={() => onStep(step)} />;
+  return <RoundButton label={`${word} ${noun}`} icon={icon} repeats onPress={() => onStep(step)} />;
 });
 
 export function Stepper({ children, ...props }: StepperProps) {
