@@ -1,0 +1,151 @@
+// A hurried driver's slips with money, sources and the lists.
+import { act } from "@testing-library/react-native";
+import { FlatList } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { phone } from "../fakes/phone";
+import * as app from "../support/app";
+import { addClient, addMission, addVehicle, at, moneyOf, vehicleOf } from "../support/records";
+
+const { choose, field, openTab, screen, sees, seesFigure, seesNo, tap, type } = app;
+const amounts = () => screen.queryAllByText(/^\+\$/).map((text) => text.props.children);
+
+let repository;
+beforeEach(async () => {
+  repository = await app.launchWith(async (records) => {
+    await addMission(records, { from: "2026-03-02 09:00", to: "2026-03-02 11:00" });
+    await records.transactions.save(moneyOf(12_000, "2026-03-02", { id: "pay", missionId: "mission" }));
+    jest.setSystemTime(Date.now() + 1000);
+    await records.transactions.save(moneyOf(800, "2026-03-03", { id: "tip", sourceName: "Tips" }));
+  }, "/money");
+});
+
+test("a look at the other type leaves an entry's source as it was", async () => {
+  await tap(/^Platform A/);
+  await choose("Expense");
+  expect(screen.getByRole("radio", { name: "Fuel" })).toBeChecked();
+  await choose("Income");
+  await tap("Save");
+  expect((await repository.transactions.get("pay")).sourceName).toBe("Platform A");
+});
+
+test("Undo brings back every row that was swiped away while it showed", async () => {
+  for (const id of ["pay", "tip"]) {
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId(`swipe ${id}`), [{ translationX: -150 }, { translationX: -150 }]),
+    );
+    await app.settle();
+  }
+  sees("2 transactions deleted");
+  await tap("Undo");
+  expect(await repository.transactions.get("pay")).toMatchObject({ missionId: "mission" });
+  seesFigure("Income: $128.00");
+});
+
+test("money saved outside the filter and the month in view is shown, and scrolled to", async () => {
+  const scroll = jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation(() => {});
+  await choose("Expense");
+  await tap("Previous month", "Add transaction");
+  await type("Amount", "5");
+  await app.pickDate("Date", at("2026-03-01 12:00"));
+  await tap("Save");
+  sees("March 2026");
+  expect(amounts()).toContain("+$5.00");
+  const [[{ index }]] = scroll.mock.calls;
+  expect(scroll.mock.contexts[0].props.data[index]).toMatchObject({ amountCents: 500 });
+  scroll.mockRestore();
+});
+
+test("a far date is questioned, and one tap returns to this month", async () => {
+  seesNo("This month");
+  await tap("Add transaction");
+  await type("Amount", "5");
+  await app.pickDate("Date", at("2072-03-16 12:00"));
+  await tap("Save");
+  sees("Wed, Mar 16, 2072 is more than a month ahead.");
+  await tap("Yes, it's right");
+  sees("March 2072");
+  await tap("This month");
+  sees("March 2026");
+});
+
+test("the form links to the running mission unless the date is moved, and rows show a link", async () => {
+  sees(/Mission for Acme/);
+  await openTab("Home");
+  await app.startMission("1042");
+  await tap("Back");
+  await openTab("Money");
+  for (const [amount, date] of [["5"], ["7", "2026-03-09"]]) {
+    await tap("Add transaction");
+    expect(screen.getByRole("radio", { name: /\(running\)$/ })).toBeChecked();
+    await type("Amount", amount);
+    if (date) await app.pickDate("Date", at(`${date} 12:00`));
+    await tap("Save");
+  }
+  expect((await repository.missions.open()).incomeCents).toBe(500);
+  seesFigure("Income: $140.00");
+});
+
+test("Archive keeps what was edited; an archived source is marked, and comes back by its name", async () => {
+  await tap("Settings", "Sources", /^Platform A/);
+  await type("Source name", "Old app");
+  await tap("Archive", "Back", "Back", "Filter by source");
+  sees("Old app (archived)");
+  await tap("Close", /^Old app/);
+  expect(screen.getByRole("radio", { name: "Old app (archived)" })).toBeChecked();
+  await type("Note (optional)", "Edited");
+  await tap("Save");
+  const oldApp = async () => (await repository.sources.list()).filter(({ name }) => /old app/i.test(name));
+  expect(await oldApp()).toMatchObject([{ archived: true }]);
+
+  await tap("Add transaction", "New source");
+  await type("Amount", "5");
+  await type("New source name", "OLD APP");
+  await tap("Save");
+  expect(await oldApp()).toMatchObject([{ name: "Old app", archived: false }]);
+});
+
+test("a deleted client and an archived vehicle are marked, and come back by their names", async () => {
+  await addClient(repository, "Other");
+  await addVehicle(repository, "Spare");
+  await repository.clients.remove("Acme");
+  await repository.vehicles.save(vehicleOf("Van", { archived: true }));
+  await app.relaunch("/mission/edit?id=mission");
+  for (const name of ["Acme (deleted)", "Van (archived)"])
+    expect(screen.getByRole("radio", { name })).toBeChecked();
+
+  await app.relaunch("/mission/start");
+  await tap("New client");
+  await type("Client name", "Acme");
+  await tap("Save client", "New vehicle");
+  await type("Vehicle name", "van");
+  await tap("Save vehicle");
+  expect(field("Start odometer")).toHaveDisplayValue("1042");
+  await type("Start location", "Depot");
+  await tap("Start");
+  expect(await (await app.records()).missions.open()).toMatchObject({ clientId: "Acme", vehicleId: "Van" });
+});
+
+test("digits and signs are no currency symbol", async () => {
+  await tap("Settings", /^Currency symbol/);
+  for (const symbol of ["1", "-", "$5"]) {
+    await type("Currency symbol", symbol);
+    await tap("Save");
+    sees(/^A currency symbol is letters or a sign/);
+  }
+  await type("Currency symbol", "kr.");
+  await tap("Save");
+  expect((await repository.settings.get()).currency).toBe("kr.");
+});
+
+test("the sample leaves the month as it found it", async () => {
+  await repository.missions.remove("mission", "unlink");
+  await tap("Previous month");
+  await app.relaunch();
+  await tap("Look around with sample data");
+  await openTab("Money");
+  await tap("Previous month", "Previous month");
+  expect(phone.flags.get("month")).toBe("2026-02");
+  await tap("Exit sample");
+  await openTab("Money");
+  sees("February 2026");
+});
