@@ -5,7 +5,7 @@ import { phone } from "./phone";
 
 class Entry {
   constructor(...parts) {
-    this.uri = join(...parts);
+    this.uri = join(...parts).replace(/^file:/, "");
   }
   get exists() {
     return fs.existsSync(this.uri);
@@ -18,6 +18,11 @@ class Entry {
 class File extends Entry {
   get size() {
     return fs.statSync(this.uri).size;
+  }
+  rename(name) {
+    const target = join(dirname(this.uri), name);
+    if (fs.existsSync(target)) throw new Error("The destination already exists");
+    fs.renameSync(this.uri, target);
   }
   create() {
     fs.mkdirSync(dirname(this.uri), { recursive: true });

@@ -6,6 +6,8 @@ import { phone } from "./phone";
 /** An empty blob has no address, which SQLite takes for NULL. */
 const asBound = (param) => (ArrayBuffer.isView(param) && param.length === 0 ? null : param);
 
+Object.defineProperty(exports, "defaultDatabaseDirectory", { get: () => phone.folder });
+
 export async function openDatabaseAsync(name) {
   const driver = nodeSqlite(name === ":memory:" ? name : join(phone.folder, name));
   phone.connections.push(driver);
