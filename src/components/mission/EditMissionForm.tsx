@@ -15,7 +15,7 @@ import { useDeleteMission } from "@/hooks/useDeleteMission";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
 import { confirmMission } from "@/services/missionDoubts";
-import { Button } from "../ui/Button";
+import { RoundButton } from "../ui/Button";
 import { FormInstant, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
 import { TrashIcon } from "../ui/icons";
@@ -129,11 +129,19 @@ export function EditMissionForm({
   const showsReadings = hasReadings(vehicleId);
   const reading = { control, kind: "number", suffix: vehicleWith(vehicleId)?.unit } as const;
   const zone = edited ? zoneOf(edited) : undefined;
+  const discard = isRunning && (
+    <RoundButton
+      label="Discard this mission"
+      icon={TrashIcon}
+      onPress={async () => (await deleteMission(edited)) && status.leave(goHome)}
+    />
+  );
   return (
     <FormScreen
       title={edited ? "Edit mission" : "Add a past mission"}
       subtitle={edited ? (isRunning ? "It keeps running" : undefined) : "It will be marked “entered later”"}
       status={status}
+      actions={discard}
     >
       <PartyField control={control} name="clientId" party="client" choices={clients} />
       <PartyField control={control} name="vehicleId" party="vehicle" choices={vehicles} />
@@ -164,14 +172,6 @@ export function EditMissionForm({
       />
       {!isRunning && <FormText control={control} name="endLabel" label="End location (optional)" />}
       <FormText control={control} name="notes" kind="note" label="Notes (optional)" />
-      {isRunning && (
-        <Button
-          kind="danger"
-          icon={TrashIcon}
-          label="Discard this mission"
-          onPress={async () => (await deleteMission(edited)) && status.leave(goHome)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -61,6 +61,7 @@ function ToastHost() {
       onDismiss={hideToast}
       action={toast.action && { ...toast.action, onPress: shielded(toast.action.onPress) }}
       elevation={0}
+      pointerEvents={toast.action ? "auto" : "none"}
       wrapperStyle={place}
       style={{ borderRadius: RADII.button }}
     >
