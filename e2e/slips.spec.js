@@ -1,0 +1,122 @@
+// Slips that depend on where and when a thumb lands.
+const { expect, test } = require("./driver");
+
+async function middleOf(locator) {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2, left: x + width / 4 };
+}
+
+/** Two touches on the left half of the button, which is where Pause is. */
+async function doubleTap(page, locator, apartMs) {
+  const { left, y } = await middleOf(locator);
+  const first = page.touchscreen.tap(left, y);
+  await page.waitForTimeout(apartMs);
+  await Promise.all([first, page.touchscreen.tap(left + 4, y - 3)]);
+  await page.waitForTimeout(700);
+}
+
+for (const apartMs of [150, 350]) {
+  test(`the second touch of a double tap, ${apartMs} ms later, reaches nothing`, async ({ page, driver }) => {
+    const twice = (name) => doubleTap(page, driver.button(name), apartMs);
+    const staysActive = () => expect(driver.button("Pause")).toBeVisible();
+    await driver.setUp();
+    await twice("Start Mission");
+    await driver.type("Start odometer", "1000");
+    await driver.type("Start location", "Depot");
+    await twice("Start");
+    await staysActive();
+    for (const [opener, label, save] of [
+      ["Add Stop", "Label", "Save stop"],
+      ["Add Income", "Amount", "Save income"],
+      ["Add Expense", "Amount", "Save expense"],
+      ["Add Note", "Note", "Save note"],
+    ]) {
+      await twice(opener);
+      await driver.type(label, "12");
+      await twice(save);
+      await expect(page.getByRole("dialog")).toHaveCount(0);
+      await staysActive();
+    }
+    await driver.seesFigure("Stops: 1");
+    await twice("Pause");
+    await expect(driver.button("Resume")).toBeVisible();
+  });
+}
+
+test("a quick tap elsewhere works, just after Start and just after End", async ({ page, driver }) => {
+  async function touch(name) {
+    const { x, y, width, height } = await driver.button(name).boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+  await driver.setUp();
+  await driver.tap("Start Mission");
+  await driver.type("Start odometer", "1000");
+  await driver.type("Start location", "Depot");
+  await driver.tap("Start");
+  await driver.sees("Active Mission");
+  await touch("Add Note");
+  await driver.sees("Add note");
+  await driver.tap("Close");
+  await driver.tap("End Mission");
+  await driver.type("End odometer", "1010");
+  await driver.tap("Save mission");
+  await driver.sees("Mission saved");
+  await touch("Add Stop");
+  await expect(page.getByRole("heading", { name: "Start Mission" })).toBeVisible();
+});
+
+test("a forgotten pause, a mistyped start and a refusal out of view", async ({ page, driver }) => {
+  await page.setViewportSize({ width: 320, height: 560 });
+  await page.clock.install({ time: new Date("2026-03-16T09:00:00-05:00") });
+  await driver.sees("Add a vehicle and client to start");
+  await page.reload();
+  await driver.setUp();
+  await driver.tap("Start Mission");
+  await driver.type("Start odometer", "10000");
+  await driver.type("Start location", "Depot");
+  await driver.tap("Start");
+  await driver.tap("Edit mission");
+  await driver.type("Start odometer", "1000");
+  await driver.tap("Save");
+  await page.clock.fastForward("01:00:00");
+  await driver.tap("Pause");
+  await driver.button("Resume").waitFor();
+  await page.clock.fastForward("07:00:00");
+  await driver.addMoney("Income", "150");
+  await driver.tap("I went back to work earlier");
+  await driver.type("Resumed time", "10:30");
+  await driver.save("Save break");
+
+  await driver.tap("End Mission");
+  await driver.tap("Set an earlier end time");
+  await driver.type("End time", "18:00");
+  await driver.type("End odometer", "1050");
+  await driver.tap("Save mission");
+  await expect(driver.text("The end time is in the future.")).toBeInViewport();
+  await driver.type("End time", "17:00");
+  await driver.tap("Save mission");
+  await driver.sees(/7:30 h · 50.0 mi/);
+});
+
+test("money that is saved far down the month is scrolled into view", async ({ page, driver }) => {
+  await driver.tap("Look around with sample data");
+  await driver.tab("Money");
+  await driver.tap("Add transaction");
+  await driver.type("Amount", "4321");
+  const firstOfLastMonth = await page.evaluate(() => {
+    const now = new Date();
+    return new Date(Date.UTC(now.getFullYear(), now.getMonth() - 1)).toISOString().slice(0, 10);
+  });
+  await driver.type("Date", firstOfLastMonth);
+  await driver.tap("Save");
+  await expect(driver.button(/\+\$4,321\.00/)).toBeInViewport();
+});
+
+test.describe("in Ireland", () => {
+  test.use({ locale: "en-IE" });
+  test("a fresh install is in euros and kilometres", async ({ driver }) => {
+    await driver.seesFigure("Income: €0.00");
+    await driver.seesFigure("Driven: 0.0 km");
+  });
+});
