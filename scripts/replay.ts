@@ -13,6 +13,7 @@ const ACCURACY_WHEN_BLANK_M = 10;
 const MISSION = "replayed";
 
 const COLUMNS = ["t", "lat", "lng", "accuracyM", "speedMps"];
+const KNOWN_COLUMNS = [...COLUMNS, "event", "receivedAt"];
 const plain = (name: string) => name.toLowerCase().replace(/[^a-z]/g, "");
 
 function readTrace(file: string) {
@@ -21,7 +22,7 @@ function readTrace(file: string) {
     {
       header: true,
       skipEmptyLines: "greedy",
-      transformHeader: (name) => COLUMNS.find((column) => plain(column) === plain(name)) ?? plain(name),
+      transformHeader: (name) => KNOWN_COLUMNS.find((column) => plain(column) === plain(name)) ?? plain(name),
       transform: (value) => value.trim(),
     },
   );
@@ -41,6 +42,7 @@ function readTrace(file: string) {
       accuracyM: row.accuracyM ? number("accuracyM") : ACCURACY_WHEN_BLANK_M,
       speedMps: row.speedMps ? number("speedMps") : null,
       event: row.event?.toLowerCase(),
+      receivedAt: row.receivedAt ? number("receivedAt") : null,
     };
   });
 }
@@ -52,21 +54,26 @@ async function replay(file: string) {
   const repository = await openRepository(driver);
   const { clients, vehicles, missions, routes, close } = repository;
   await clients.save({ id: "client", name: "Client", notes: null });
-  await vehicles.save({ id: "vehicle", name: "Vehicle", plate: null, unit: "km" });
-  let now = rows[0].t;
+  const kind = rows[0].event === "on-foot" ? "foot" : "car";
+  await vehicles.save({ id: "vehicle", name: "Vehicle", kind, plate: null, unit: "km" });
+  let latest = rows[0].t;
+  let now = rows[0].receivedAt ?? latest;
   await missions.start(missionStart(MISSION, now, await missions.choices()));
   for (const row of rows) {
-    now = Math.max(now, row.t);
-    if (row.event === "pause") await missions.pause(MISSION, row.t);
-    if (row.event === "resume") await missions.resume(MISSION, row.t);
+    latest = Math.max(latest, row.t);
+    now = row.receivedAt ?? latest;
+    if (row.event === "pause") await missions.pause(MISSION, now);
+    if (row.event === "resume") await missions.resume(MISSION, now);
+    if (row.event === "back") await routes.noteOutage(null, now);
     await recordBatch(repository, [row], now);
+    if (row.event === "away") await routes.noteOutage("away", now);
   }
   await missions.end(missionEnd(MISSION, now));
 
   const mission = await missions.detail(MISSION);
-  if (!mission) throw new Error("The mission was not stored");
-  const points = await routes.points(MISSION);
-  const { gaps } = measureRoute(points, workingSpans({ ...mission, endAt: now }, mission.pauses));
+  if (!mission?.endAt) throw new Error("The mission was not stored");
+  const route = await routes.get(MISSION);
+  const { gaps } = measureRoute(route, workingSpans({ ...mission, endAt: mission.endAt }, mission.pauses));
   const size = await driver.prepare(
     "select (select total(length(points)) from routes) + (select total(length(route_preview)) from missions)",
   );
@@ -74,9 +81,12 @@ async function replay(file: string) {
   await close();
   return {
     distanceM: Math.round(mission.gpsDistanceM * 10) / 10,
-    points: points.length,
+    points: route.points.length,
     bytes,
     gaps: gaps.length,
+    startAt: mission.startAt,
+    movingMs: mission.movingMs,
+    stops: mission.foundStops.map(({ startAt, endAt }) => ({ from: startAt, to: endAt })),
   };
 }
 

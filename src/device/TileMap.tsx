@@ -1,10 +1,12 @@
-import { memo, useEffect, useMemo, useRef } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
-import MapView, { Marker, Polyline } from "react-native-maps";
+import MapView, { Marker, Polyline, type Region } from "react-native-maps";
 import type { Coordinates } from "@/domain/records";
 import { type RouteDrawing, thinLines } from "@/domain/route/drawing";
+import { METRES_PER_DEGREE } from "@/domain/route/geometry";
+import { MARKER, type Pin, PIN_TONES, pinLook } from "@/domain/route/pins";
 import { usePalette } from "@/theme/usePalette";
-import type { MapPin, MapProps } from "./controlProps";
+import type { MapProps } from "./controlProps";
 
 const MAX_DRAWN_POINTS = 800;
 const CENTRED = { x: 0.5, y: 0.5 };
@@ -27,28 +29,53 @@ function regionAround(places: readonly Coordinates[]) {
   };
 }
 
-function Pin({ pin }: { pin: MapPin }) {
+/** Whether the place lies in the middle share of the region. */
+const isWithin = ({ lat, lng }: Coordinates, region: Region, share: number) =>
+  Math.abs(lat - region.latitude) <= (region.latitudeDelta * share) / 2 &&
+  Math.abs(lng - region.longitude) <= (region.longitudeDelta * share) / 2;
+
+interface SpotProps {
+  pin: Coordinates & Pick<Pin, "kind" | "text" | "roomM">;
+  scale: number;
+  zIndex: number;
+  onPress?(): void;
+}
+
+function Spot({ pin, scale, zIndex, onPress }: SpotProps) {
   const palette = usePalette();
-  const size = pin.text ? 26 : 16;
+  const color = palette[PIN_TONES[pin.kind]];
+  const { radiusPt, text, isHollow } = pinLook(pin, scale);
+  const size = 2 * radiusPt + 4;
   return (
-    <Marker coordinate={toLatLng(pin)} anchor={CENTRED}>
-      <View
-        className="items-center justify-center rounded-full border-2 border-canvas"
-        style={{ minWidth: size, height: size, backgroundColor: palette[pin.tone] }}
-      >
-        <Text allowFontScaling={false} className="text-label font-bold text-canvas">
-          {pin.text}
-        </Text>
+    <Marker coordinate={toLatLng(pin)} anchor={CENTRED} zIndex={zIndex} onPress={onPress}>
+      {/* A dot is too small to tap, so each pin has a clear margin. */}
+      <View collapsable={false} className="h-9 w-9 items-center justify-center">
+        <View
+          className="items-center justify-center rounded-full border-2"
+          style={{
+            minWidth: size,
+            height: size,
+            backgroundColor: isHollow ? palette.raised : color,
+            borderColor: isHollow ? color : palette.canvas,
+          }}
+        >
+          {text && (
+            <Text allowFontScaling={false} className="text-label font-bold text-canvas">
+              {text}
+            </Text>
+          )}
+        </View>
       </View>
     </Marker>
   );
 }
 
-const Route = memo(function Route({
-  lines,
-  bridges,
-  pins,
-}: Pick<RouteDrawing, "bridges"> & { lines: Coordinates[][]; pins: readonly MapPin[] }) {
+interface RouteProps extends Pick<RouteDrawing, "bridges">, Pick<MapProps, "pins" | "onPinPress"> {
+  lines: Coordinates[][];
+  scale: number;
+}
+
+const Route = memo(function Route({ lines, bridges, pins, scale, onPinPress }: RouteProps) {
   const { info, soft } = usePalette();
   return (
     <>
@@ -64,32 +91,52 @@ const Route = memo(function Route({
           lineDashPattern={[6, 8]}
         />
       ))}
-      {pins.map((pin) => (
-        <Pin key={`${pin.id} ${pin.tone}`} pin={pin} />
+      {pins.map((pin, index) => (
+        <Spot
+          key={`${pin.id} ${pin.kind}`}
+          pin={pin}
+          scale={scale}
+          zIndex={index}
+          onPress={() => onPinPress(pin)}
+        />
       ))}
     </>
   );
 });
 
-export function TileMap({ drawing, pins, marker }: MapProps) {
+export function TileMap({ drawing, pins, marker, onPinPress, height }: MapProps) {
   const map = useRef<MapView>(null);
   const isMovedByHand = useRef(false);
   const lines = useMemo(() => thinLines(drawing.lines, MAX_DRAWN_POINTS), [drawing]);
   const region = useMemo(() => regionAround([...lines.flat(), ...pins]), [lines, pins]);
   // A growing route stays in view until the driver takes the map over.
   useEffect(() => void (isMovedByHand.current || map.current?.animateToRegion(region)), [region]);
+
+  const [shown, setShown] = useState<Region>(region);
+  const scale = height / (shown.latitudeDelta * METRES_PER_DEGREE);
+  const lastMarker = useRef(marker);
+  useEffect(() => {
+    const from = lastMarker.current;
+    lastMarker.current = marker;
+    // As on the plain map: a marker that the driver has panned away from is not followed.
+    const isLeaving =
+      marker && marker !== from && (!from || isWithin(from, shown, 1)) && !isWithin(marker, shown, 0.8);
+    if (isLeaving && isMovedByHand.current) map.current?.setCamera({ center: toLatLng(marker) });
+  }, [marker, shown]);
   return (
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       onTouchMove={() => (isMovedByHand.current = true)}
+      onRegionChangeComplete={setShown}
+      moveOnMarkerPress={false}
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      <Route lines={lines} bridges={drawing.bridges} pins={pins} />
-      {marker && <Pin pin={{ ...marker, id: "marker", tone: "ink" }} />}
+      <Route lines={lines} bridges={drawing.bridges} pins={pins} scale={scale} onPinPress={onPinPress} />
+      {marker && <Spot pin={{ ...marker, ...MARKER }} scale={scale} zIndex={pins.length} />}
     </MapView>
   );
 }

@@ -5,6 +5,7 @@ import { PALETTES } from "@/theme/tokens";
 import { FIX_REQUEST, toRawFix } from "./locationFix";
 
 const TASK = "record-route";
+const BATCH_MS = 20_000;
 
 export const canRecordInBackground: boolean = true;
 
@@ -18,6 +19,8 @@ export function defineBackgroundTask(onFixes: (fixes: RawFix[]) => Promise<void>
 export function startBackgroundTask(): Promise<void> {
   return Location.startLocationUpdatesAsync(TASK, {
     ...FIX_REQUEST,
+    // Behind another app each delivery is a job, and Android 16 silently drops jobs past a quota.
+    deferredUpdatesInterval: BATCH_MS,
     // Documented as off by default, but really on; and nothing resumes after such a pause.
     pausesUpdatesAutomatically: false,
     activityType: Location.ActivityType.AutomotiveNavigation,
@@ -25,7 +28,7 @@ export function startBackgroundTask(): Promise<void> {
     // Without the service, Android gives a few fixes an hour.
     foregroundService: {
       notificationTitle: "Recording your mission",
-      notificationBody: "The route stays on this phone.",
+      notificationBody: "The app uploads no route.",
       notificationColor: PALETTES.dark.accent,
     },
   });

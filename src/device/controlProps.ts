@@ -1,7 +1,7 @@
 // Props shared by a phone control and its web twin.
 import type { Coordinates } from "@/domain/records";
 import type { RouteDrawing } from "@/domain/route/drawing";
-import type { Tone } from "@/theme/tokens";
+import type { Pin } from "@/domain/route/pins";
 
 /** Pickers deal in what a calendar or a clock shows, never in instants, so no clock change can move a pick. */
 export interface PickerProps<Value> {
@@ -18,15 +18,13 @@ export interface ScrubberProps {
   onChange(value: number): void;
 }
 
-export interface MapPin extends Coordinates {
-  id: string;
-  tone: Tone;
-  text?: string;
-}
-
 export interface MapProps {
   drawing: RouteDrawing;
-  pins: readonly MapPin[];
+  /** From the lowest drawn to the topmost. */
+  pins: readonly Pin[];
   /** Where the vehicle is, or was at the replayed moment. */
   marker?: Coordinates | null;
+  onPinPress(pin: Pin): void;
+  width: number;
+  height: number;
 }

@@ -1,7 +1,8 @@
 import * as Location from "expo-location";
 import { Linking, PermissionsAndroid, Platform } from "react-native";
 
-export type Grant = "granted" | "unasked" | "denied";
+/** "lapsed" is not allowed now, but may be asked for again, as after Android's "Only this time". */
+export type Grant = "granted" | "unasked" | "lapsed" | "denied";
 
 export interface LocationAccess {
   foreground: Grant;
@@ -16,8 +17,11 @@ export interface LocationAccess {
 const NOTIFICATIONS = "android.permission.POST_NOTIFICATIONS";
 const asksForNotifications = () => Platform.OS === "android" && Platform.Version >= 33;
 
-const grantOf = ({ status }: Location.PermissionResponse): Grant =>
-  status === "undetermined" ? "unasked" : status === "granted" ? "granted" : "denied";
+function grantOf({ status, canAskAgain }: Location.PermissionResponse): Grant {
+  if (status === "granted") return "granted";
+  if (status === "undetermined") return "unasked";
+  return canAskAgain && Platform.OS === "android" ? "lapsed" : "denied";
+}
 
 /** Read live each time: the driver can change any of it in the phone's settings, and "Allow once" expires. */
 export async function readLocationAccess(): Promise<LocationAccess> {

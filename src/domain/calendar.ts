@@ -108,6 +108,12 @@ export function formatDuration(ms: number): string {
   return `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
 }
 
+/** "45 s", "12 min" or "2:05 h": for a stop or a gap, which may be very short. */
+export function formatSpell(ms: number): string {
+  const [seconds, minutes] = [Math.round(ms / 1000), Math.round(ms / MINUTE_MS)];
+  return seconds < 60 ? `${seconds} s` : minutes < 60 ? `${minutes} min` : `${formatDuration(ms)} h`;
+}
+
 /** "2:05:09" */
 export function formatStopwatch(ms: number): string {
   const seconds = Math.floor(ms / 1000);

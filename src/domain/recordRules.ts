@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { RuleError } from "./errors";
 import { fields, fitsIn } from "./fields";
 import { MAX_AMOUNT_CENTS } from "./money";
-import { MONEY_KINDS, STOP_STATUSES, VEHICLE_KINDS } from "./records";
+import { FAILURE_REASONS, MONEY_KINDS, STOP_STATUSES, VEHICLE_KINDS } from "./records";
 import { MAX_ODOMETER } from "./typedNumber";
 import { UNITS } from "./units";
 
@@ -61,7 +61,17 @@ export const RULES = {
     endLng: lng,
     notes: note,
   },
-  stop: { id, label: fields.stopLabel, lat, lng, status: oneOf(STOP_STATUSES), note },
+  stop: {
+    id,
+    label: fields.stopLabel,
+    lat,
+    lng,
+    status: oneOf(STOP_STATUSES),
+    note,
+    markedLat: lat,
+    markedLng: lng,
+    reason: z.nullable(oneOf(FAILURE_REASONS)),
+  },
   activityNote: { id, text: fields.noteText },
   transaction: {
     id,

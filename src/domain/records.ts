@@ -1,16 +1,19 @@
 // The stored records. Instants (`…At`) are epoch milliseconds.
 import type { Day } from "./calendar";
 import type { MissionClock } from "./missionClock";
+import type { FoundStop } from "./route/fix";
 import type { Unit } from "./units";
 
 export const MISSION_STATUSES = ["active", "paused", "completed"] as const;
 export const STOP_STATUSES = ["pending", "done", "failed"] as const;
+export const FAILURE_REASONS = ["noAnswer", "noAccess", "refused", "wrongAddress"] as const;
 export const MONEY_KINDS = ["income", "expense"] as const;
 export const VEHICLE_KINDS = ["car", "motorbike", "bicycle", "foot"] as const;
 
 export type VehicleKind = (typeof VEHICLE_KINDS)[number];
 export type MissionStatus = (typeof MISSION_STATUSES)[number];
 export type StopStatus = (typeof STOP_STATUSES)[number];
+export type FailureReason = (typeof FAILURE_REASONS)[number];
 export type MoneyKind = (typeof MONEY_KINDS)[number];
 
 export interface Coordinates {
@@ -46,6 +49,8 @@ export interface RouteFigures {
   gpsDistanceM: number;
   movingMs: number;
   standingMs: number;
+  /** The part of the standing time that was spent at stops. The rest is waiting. */
+  atStopsMs: number;
   /** A tiny outline for thumbnails; null where there is no line to draw. */
   routePreview: string | null;
 }
@@ -88,11 +93,22 @@ export interface Stop {
   missionId: string;
   seq: number;
   label: string;
+  /** Where it was added. `stopPlace` gives its pin. */
   lat: number | null;
   lng: number | null;
+  /** When it was added or, once it has a time spent, when the vehicle arrived. */
   arrivedAt: number;
   status: StopStatus;
   note: string | null;
+  /** When and where it was marked done or failed, if that was during the mission. */
+  markedAt: number | null;
+  markedLat: number | null;
+  markedLng: number | null;
+  reason: FailureReason | null;
+  /** How long the vehicle stood there, where the recorder saw it. */
+  spentMs: number | null;
+  /** Kept from the recorder's suggestions, which is no proof of delivery. */
+  foundByGps: boolean;
 }
 
 export interface ActivityNote {
@@ -148,6 +164,8 @@ export interface MissionSummary extends Mission {
 export interface MissionDetail extends MissionSummary {
   pauses: Pause[];
   stops: Stop[];
+  /** All that the recorder found; `suggestedStops` leaves out those that a stop has taken over. */
+  foundStops: FoundStop[];
   activityNotes: ActivityNote[];
   transactions: NamedTransaction[];
 }

@@ -1,8 +1,10 @@
 import { MINUTE_MS } from "./calendar";
 import type { ActivityNote, MissionDetail, NamedTransaction, Pause, Stop } from "./records";
 import type { RoutePoint } from "./route/fix";
+import { GAP_MS } from "./route/gaps";
 import { haversineM } from "./route/geometry";
-import { GAP_MS, MIN_STEP_M } from "./route/measure";
+import { MIN_STEP_M } from "./route/measure";
+import { stopTime } from "./stops";
 
 export const defaultStopLabel = (seq: number): string => `Stop ${seq}`;
 
@@ -45,11 +47,11 @@ export function lastActivityAt(mission: MissionDetail, points: readonly RoutePoi
 
 /** Everything that happened on a mission, oldest first. */
 export function timelineOf(mission: MissionDetail): TimelineEntry[] {
-  // Stops keep their order even if the phone's clock was set back between them.
+  // Stops keep their order, whenever each was marked.
   let latestStopAt = -Infinity;
   const entries: TimelineEntry[] = [
     ...mission.stops.map((stop) => {
-      latestStopAt = Math.max(latestStopAt, stop.arrivedAt);
+      latestStopAt = Math.max(latestStopAt, stopTime(stop));
       return { type: "stop", id: stop.id, at: latestStopAt, stop } as const;
     }),
     ...mission.activityNotes.map(

@@ -17,12 +17,12 @@ export const useSourceChoices = () =>
 const refreshMs = (pointCount: number) => 2000 + 2 * pointCount;
 
 /** Read afresh by each screen that shows it and, if `isLive`, from time to time. */
-export function useRoutePoints(missionId: string, isLive = false) {
+export function useRoute(missionId: string, isLive = false) {
   const repository = useRepository();
   return useQuery({
     queryKey: [ROUTE_KEY, missionId],
-    queryFn: () => repository.routes.points(missionId),
-    refetchInterval: ({ state }) => isLive && refreshMs(state.data?.length ?? 0),
+    queryFn: () => repository.routes.get(missionId),
+    refetchInterval: ({ state }) => isLive && refreshMs(state.data?.points.length ?? 0),
     refetchOnMount: "always",
     gcTime: 0,
     structuralSharing: false,

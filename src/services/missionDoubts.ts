@@ -20,10 +20,10 @@ export async function confirmMission(
   const stored = await missions.detail(draft.id);
   checkTimes(draft, Math.max(now, stored?.endAt ?? stored?.startAt ?? now));
   checkReadings(draft);
-  const points = stored ? await routes.points(draft.id) : [];
+  const route = stored && (await routes.get(draft.id));
   const doubts = doubtsAboutMission(draft, {
     stored,
-    measure: points.length > 0 ? (spans) => measureRoute(points, spans) : null,
+    measure: route?.points.length ? (spans) => measureRoute(route, spans) : null,
     readings: await missions.readingsAround(draft),
     overlapping: await missions.overlapping(spanOf(draft, now), draft.id),
     now,

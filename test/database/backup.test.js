@@ -29,7 +29,7 @@ async function everything(repository) {
   const { lastExportAt, ...settings } = await repository.settings.get();
   return {
     settings,
-    ...(await dump(repository, { without: ["route_chunks", "settings"] })),
+    ...(await dump(repository, { without: ["route_chunks", "route_clocks", "settings"] })),
     soFar: open && (await repository.routes.points(open.id)),
   };
 }
@@ -136,7 +136,14 @@ describe("importing into a phone that has records", () => {
     })),
   });
   const IN_2090 = { startAt: "2090-02-01T10:00:00Z", endAt: "2090-02-01T20:00:00Z" };
-  const RUNNING = { status: "active", endAt: null, endOdometer: null, movingMs: 0, standingMs: 0 };
+  const RUNNING = {
+    status: "active",
+    endAt: null,
+    endOdometer: null,
+    movingMs: 0,
+    standingMs: 0,
+    atStopsMs: 0,
+  };
 
   test.each([
     [

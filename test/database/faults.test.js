@@ -85,8 +85,8 @@ const WRITES = {
   "missions.pause": { args: ["mission", NOW] },
   "missions.resume": { args: ["mission", NOW], first: ({ missions }) => missions.pause("mission", NOW - 1) },
   "missions.correctPause": {
-    args: [{ missionId: "mission", startAt: NOW - 1, corrected: null, now: NOW }],
-    first: ({ missions }) => missions.pause("mission", NOW - 1),
+    args: [{ missionId: "mission", startAt: NOW, corrected: null, now: NOW }],
+    first: ({ missions }) => missions.pause("mission", NOW),
   },
   "missions.correctRunning": { args: [startOf({ startAt: NOW - HOUR, startOdometer: 1001 }), NOW] },
   "missions.end": {
@@ -97,6 +97,16 @@ const WRITES = {
   },
   "missions.remove": { args: ["done", "delete"] },
   "routes.record": { args: [driveNorth(NOW - HOUR, 600), NOW] },
+  "routes.foldWaiting": {
+    args: [],
+    first: (_, rows) =>
+      rows("insert into waiting_batches values ('mission', ?, ?)", [
+        NOW,
+        JSON.stringify(driveNorth(NOW - 20_000, 20)),
+      ]),
+  },
+  "routes.noteOutage": { args: ["away", NOW] },
+  "routes.noteLaunch": { args: [NOW + HOUR] },
   "settings.update": { args: [{ unit: "km" }] },
   "sources.save": { args: [{ id: "source", kind: "income", name: "Renamed", archived: true }] },
   "transactions.save": { args: [moneyOf(-900, "2026-03-20")] },
@@ -115,7 +125,7 @@ test.each(allWrites)("%s.%s saves nothing if any one of its statements fails", a
   const { repository, watcher, rows } = await watched(() => {
     if (untilFault-- === 0) throw new Error("disk I/O error");
   });
-  await first?.(repository);
+  await first?.(repository, rows);
   const before = await dump({ rows });
   watcher.isOn = true;
   for (let statement = 0; ; statement++) {

@@ -31,10 +31,14 @@ const COLUMNS = {
   missions: [...keysOf(PARTS.missions), "day", "pausedMs", "durationMs", "distanceM"],
   pauses: partOfMission("pauses"),
   stops: partOfMission("stops"),
+  found_stops: partOfMission("foundStops"),
+  outages: partOfMission("outages"),
   activity_notes: partOfMission("activityNotes"),
   transactions: keysOf(PARTS.transactions),
   routes: ["missionId", "points"],
   route_chunks: ["missionId", "points", "lastFixAt", "trackerJson", "fixesJson"],
+  route_clocks: ["missionId", "clocksJson"],
+  waiting_batches: ["missionId", "receivedAt", "fixesJson"],
 };
 
 const TABLES = Object.values(schema).filter((value) => is(value, SQLiteTable));

@@ -41,7 +41,7 @@ async function expectWhole(repository) {
   });
   expect(await repository.routes.points("1")).toHaveLength(151);
   expect(await repository.missions.open()).toMatchObject({ status: "paused" });
-  expect((await repository.routes.progress("running")).distanceM).toBeCloseTo(3000, -1);
+  expect((await repository.routes.progress()).distanceM).toBeCloseTo(3000, -1);
   await repository.missions.resume("running", at("2026-04-20 09:10"));
   const more = driveNorth(at("2026-04-20 09:10"), 200, { fromM: 3000 });
   expect((await repository.routes.record(more, more.at(-1).t)).distanceM).toBeCloseTo(6000, -1);

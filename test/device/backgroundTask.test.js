@@ -1,7 +1,9 @@
 // The recorder with no screen at all, as when the phone starts the app just to hand it fixes.
+import { join } from "node:path";
 import { randomLcg } from "d3-random";
+import { nodeSqlite } from "../../scripts/nodeSqlite";
 import { emitFixes, runTask, taskEvent } from "../fakes/location";
-import { newPhone, phone } from "../fakes/phone";
+import { newPhone, phone, setAppState } from "../fakes/phone";
 import { allowLocation, kill, records, startProcess } from "../support/app";
 import { driveNorth, endOf, fixAt, HOUR, MINUTE, setUp, startOf } from "../support/records";
 
@@ -34,11 +36,12 @@ test("eight hours with restarts and late, reordered and repeated batches give th
   const startAt = Date.now();
   const fixes = workingDay(startAt);
 
-  async function routeFrom(batches, shouldRestart) {
+  async function routeFrom(batches, shouldRestart, hasScreen) {
     kill();
     newPhone();
     jest.setSystemTime(startAt);
     await startRecording();
+    const { name, options } = phone.task;
     phone.appState = "background";
     for (const batch of batches) {
       jest.setSystemTime(Math.max(Date.now(), ...batch.map(({ t }) => t)));
@@ -46,12 +49,13 @@ test("eight hours with restarts and late, reordered and repeated batches give th
         kill();
         require("@/services/recording/task");
       }
-      await emitFixes(batch);
+      require("@/store/recorder").useRecorder.setState({ hasScreen: hasScreen() });
+      await runTask(name, taskEvent(batch, options));
     }
     const { missions, routes } = await records();
     await missions.end(endOf({ now: startAt + 8 * HOUR }));
-    const { gpsDistanceM, movingMs, standingMs } = await missions.detail("mission");
-    return { gpsDistanceM, movingMs, standingMs, points: await routes.points("mission") };
+    const { gpsDistanceM, movingMs, standingMs, foundStops } = await missions.detail("mission");
+    return { gpsDistanceM, movingMs, standingMs, foundStops, points: await routes.points("mission") };
   }
 
   const random = randomLcg(2);
@@ -66,15 +70,21 @@ test("eight hours with restarts and late, reordered and repeated batches give th
   }
   messy.sort((one, other) => one.arrivesAt - other.arrivesAt);
 
-  const unbroken = await routeFrom([fixes], () => false);
+  const unbroken = await routeFrom(
+    [fixes],
+    () => false,
+    () => true,
+  );
   expect(
     await routeFrom(
       messy.map(({ batch }) => batch),
       () => random() < 0.02,
+      () => random() < 0.95,
     ),
   ).toEqual(unbroken);
   const drivenM = fixes.filter(({ speedMps }) => speedMps > 0).length * 24;
   expect(Math.abs(unbroken.gpsDistanceM / drivenM - 1)).toBeLessThan(0.02);
+  expect(unbroken.foundStops.length).toBeGreaterThanOrEqual(59);
   expect(unbroken.standingMs / (8 * HOUR)).toBeCloseTo(110 / 240, 1);
 });
 
@@ -105,6 +115,107 @@ test("a batch that arrives after End changes nothing, and stops a task that outl
   expect(phone.task).toBeNull();
 });
 
+describe("with no screen", () => {
+  let spy;
+  afterEach(() => spy?.mockRestore());
+
+  async function leaveNoScreen() {
+    await startRecording();
+    kill();
+    setAppState("background");
+    require("@/services/recording/task");
+  }
+
+  async function driveOn(seconds, fromM) {
+    const fixes = driveNorth(Date.now(), seconds, { fromM });
+    jest.setSystemTime(fixes.at(-1).t);
+    await emitFixes(fixes);
+  }
+
+  /** Each native call of the connections opened from now on goes through `before`, which may hold it up. */
+  function watchNativeCalls(before) {
+    const sqlite = require("../fakes/sqlite");
+    spy?.mockRestore();
+    const open = sqlite.openDatabaseAsync;
+    const watched = (native) =>
+      Object.fromEntries(
+        Object.entries(native).map(([name, call]) => [
+          name,
+          async (...args) => {
+            await before(typeof args[0] === "string" ? args[0] : name);
+            const result = await call(...args);
+            return name === "prepareAsync" || name.startsWith("execute") ? watched(result) : result;
+          },
+        ]),
+      );
+    spy = jest
+      .spyOn(sqlite, "openDatabaseAsync")
+      .mockImplementation(async (...args) => watched(await open(...args)));
+  }
+
+  /** Android destroys the runtime before that native call: it never answers, and its connection stays open. */
+  function destroyRuntimeAt(call) {
+    return new Promise((destroyed) => {
+      watchNativeCalls(() => call-- <= 0 && (destroyed(true), new Promise(() => {})));
+    });
+  }
+
+  test("a runtime that is destroyed at any native call leaves no lock, and loses at most its own batch", async () => {
+    await leaveNoScreen();
+    let fromM = 0;
+    for (let call = 0, isDestroyed = true; isDestroyed; call++, fromM += 300) {
+      isDestroyed = await Promise.race([destroyRuntimeAt(call), driveOn(20, fromM)]);
+      spy.mockRestore();
+      forgetAppModules();
+      require("@/services/recording/task");
+      const other = nodeSqlite(join(phone.folder, "records.db"));
+      await other.exec("PRAGMA busy_timeout = 0; BEGIN IMMEDIATE; COMMIT");
+      await other.close();
+    }
+    const { missions } = await records();
+    await missions.end(endOf());
+    const { gpsDistanceM } = await missions.detail("mission");
+    expect(gpsDistanceM).toBeGreaterThan(1000);
+    expect(gpsDistanceM).toBeLessThanOrEqual(fromM);
+  });
+
+  test("a batch is one statement on a connection that is then closed, and counts before it is folded in", async () => {
+    await leaveNoScreen();
+    const calls = [];
+    watchNativeCalls((call) => void calls.push(call));
+    await driveOn(200, 0);
+    expect(calls.filter((call) => /insert|update|delete|begin/i.test(call))).toEqual([
+      expect.stringMatching(/^insert into waiting_batches/),
+    ]);
+    expect(calls.at(-1)).toBe("closeAsync");
+    const repository = await records();
+    expect((await repository.routes.points("mission")).length).toBeGreaterThan(90);
+    await repository.missions.end(endOf());
+    expect((await repository.missions.detail("mission")).gpsDistanceM).toBeCloseTo(3000, -1);
+  });
+
+  test("fixes every 2 s wake the app once in 20 s", async () => {
+    await leaveNoScreen();
+    for (const fix of driveNorth(Date.now(), 600)) {
+      jest.setSystemTime(fix.t);
+      await emitFixes([fix]);
+    }
+    expect(phone.task.jobs).toBe(30);
+  });
+});
+
+test("a damaged chunk or batch costs only its own part of the route", async () => {
+  const { missions, routes } = await startRecording();
+  const startAt = Date.now();
+  await routes.record(driveNorth(startAt, 600), startAt + 600_000);
+  await phone.connections[0]
+    .exec(`update route_chunks set points = x'0aff', tracker_json = '{', fixes_json = '7'
+    where rowid in (2, (select max(rowid) from route_chunks)); insert into waiting_batches values ('mission', ${startAt + 600_000}, '[')`);
+  await routes.record(driveNorth(startAt + 602_000, 200, { fromM: 9030 }), startAt + 802_000);
+  await missions.end(endOf({ now: startAt + 802_000 }));
+  expect((await missions.detail("mission")).gpsDistanceM).toBeCloseTo(12_030, -1);
+});
+
 test("an error event without data is ignored, and recording goes on", async () => {
   const { routes } = await startRecording();
   await runTask(phone.task.name, { data: null, error: { message: "kCLErrorDomain 0" } });
@@ -121,7 +232,10 @@ test.each([20, 21])("%i racing pauses and resumes leave the GPS as the last one 
     ]).flat(),
   );
   expect([phone.task !== null, phone.watchers.size]).toEqual([count % 2 === 0, 0]);
-  expect(require("@/store/recorder").useRecorder.getState().fault).toBeNull();
+  expect(require("@/store/recorder").useRecorder.getState()).toMatchObject({
+    sourceFault: null,
+    saveFault: null,
+  });
 });
 
 test("the entry file defines the task before the router loads", () => {

@@ -1,7 +1,7 @@
 import { randomLcg, randomNormal } from "d3-random";
 import * as fc from "fast-check";
 import { drawRoute, playbackOf, thinLines } from "@/domain/route/drawing";
-import { usableFix } from "@/domain/route/fix";
+import { usableFix, usableFixes } from "@/domain/route/fix";
 import { haversineM } from "@/domain/route/geometry";
 import { measureRoute } from "@/domain/route/measure";
 import { packPoints, unpackPoints } from "@/domain/route/packing";
@@ -12,17 +12,13 @@ import { driveNorth, fixAt, MINUTE } from "../support/records";
 const T0 = 1_780_000_000_000;
 const second = (count) => T0 + count * 1000;
 
-function record(raw, spans = [{ startAt: T0, endAt: raw.at(-1).t }]) {
-  const tracker = newTracker();
-  const points = [
-    ...track(
-      tracker,
-      raw.flatMap((fix) => usableFix(fix) ?? []),
-      spans,
-    ),
-    ...finishTracking(tracker),
-  ];
-  return { points, spans, liveM: tracker.meter.distanceM, ...measureRoute(points, spans) };
+function record(
+  raw,
+  { spans = [{ startAt: T0, endAt: raw.at(-1).t }], outages = [], isOnFoot = false } = {},
+) {
+  const [tracker, course] = [newTracker(), { spans, outages, isOnFoot }];
+  const route = { ...finishTracking(tracker, course, track(tracker, usableFixes(raw), course)), outages };
+  return { ...route, spans, liveM: tracker.meter.distanceM, ...measureRoute(route, spans) };
 }
 
 const expectWithin = (actual, truth, share) => expect(Math.abs(actual / truth - 1)).toBeLessThan(share);
@@ -67,7 +63,10 @@ test("a degree of latitude is 111.195 km, and the date line is no barrier", () =
 test("distance counts from the last counted point, and skips points worse than 50 m", () => {
   const points = [0, 6, 12, 18, 24].map((north, index) => fixAt(second(index), north));
   points.splice(2, 0, fixAt(second(1.5), 0, 900, { accuracyM: 51 }));
-  expect(measureRoute(points, [{ startAt: T0, endAt: second(4) }]).gpsDistanceM).toBeCloseTo(24, 2);
+  expect(measureRoute({ points, outages: [] }, [{ startAt: T0, endAt: second(4) }]).gpsDistanceM).toBeCloseTo(
+    24,
+    2,
+  );
 });
 
 test.each([
@@ -173,6 +172,125 @@ test("a parked phone that jumps about, and a walk to the door, add nothing", () 
   expect([record(jumps).gpsDistanceM, record(walk).gpsDistanceM]).toEqual([0, 0]);
 });
 
+/** A fix every 2 s along legs of [metres north, metres east, seconds], with a little wandering noise. */
+function travel(legs, { knowsSpeed = true, accuracyM = 6, noiseM = 0.4, seed = 1 } = {}) {
+  const normal = randomNormal.source(randomLcg(seed))();
+  const [place, error, fixes] = [[0, 0], [0, 0], []];
+  for (const [north, east, seconds] of legs) {
+    for (let step = 0; step < seconds / 2; step++) {
+      const at = [north, east].map((metres, axis) => {
+        error[axis] = error[axis] * 0.95 + normal() * noiseM;
+        return (place[axis] += (metres * 2) / seconds) + error[axis];
+      });
+      const speedMps = knowsSpeed ? Math.hypot(north, east) / seconds + 0.1 : null;
+      fixes.push(fixAt(second(fixes.length * 2), ...at, { accuracyM, speedMps }));
+    }
+  }
+  return fixes;
+}
+const stand = (seconds) => [0, 0, seconds];
+const DRIVE = [400, 0, 40];
+const toDoor = (metres) => [
+  stand(10),
+  [0, metres, metres * 0.8],
+  stand(20),
+  [0, -metres, metres * 0.8],
+  stand(10),
+];
+
+describe.each([true, false])("on a round, where the phone knows its speed: %s", (knowsSpeed) => {
+  const round = (legs, options) =>
+    record(travel([stand(10), ...legs, stand(10)], { knowsSpeed, ...options }));
+
+  test("walks to doors add nothing, and each is a found stop with its arrival and time spent", () => {
+    const route = round([15, 90, 200].flatMap((metres) => [DRIVE, ...toDoor(metres)]).concat([DRIVE]));
+    expectWithin(route.gpsDistanceM, 1600, 0.01);
+    const seconds = route.foundStops.map(({ startAt, endAt }) => [
+      (startAt - T0) / 1000,
+      (endAt - startAt) / 1000,
+    ]);
+    expect(seconds.flat()).toEqual([50, 64, 154, 184, 378, 360].map((value) => expect.closeTo(value, -1.2)));
+    expect(haversineM(route.foundStops[1], fixAt(0, 800))).toBeLessThan(10);
+    expectWithin(route.movingMs, 160_000, 0.15);
+  });
+
+  test("a red light is no stop, but a long wait is", () => {
+    expect(round([DRIVE, stand(56), DRIVE, stand(120), DRIVE]).foundStops).toHaveLength(1);
+  });
+
+  test("a slow roll to the next house makes two stops", () => {
+    const route = round([DRIVE, ...toDoor(15), [22, 0, 16], ...toDoor(15), DRIVE]);
+    expect(route.foundStops).toHaveLength(2);
+    expectWithin(route.gpsDistanceM, 822, 0.01);
+  });
+
+  test("a queue that creeps round a corner at walking pace is driven, and is no stop", () => {
+    const route = round([DRIVE, [200, 0, 160], [0, 200, 160], DRIVE]);
+    expectWithin(route.gpsDistanceM, 1200, 0.02);
+    expect(route.movingMs).toBeGreaterThan(330_000);
+    expect(route.foundStops).toEqual([]);
+  });
+
+  test.each([1, 2, 3])("half an hour parked at 30 m accuracy adds nothing (seed %i)", (seed) => {
+    const route = round([stand(1800)], { accuracyM: 30, noiseM: 6, seed });
+    expect([route.gpsDistanceM, route.movingMs]).toEqual([0, 0]);
+  });
+
+  test("for a courier on foot, walking is the route", () => {
+    const blocks = Array.from({ length: 12 }, (_, turn) => (turn % 2 ? [0, 140, 100] : [140, 0, 100]));
+    const route = record(travel(blocks, { knowsSpeed }), { isOnFoot: true });
+    expectWithin(route.gpsDistanceM, 1680, 0.03);
+    expect(route.movingMs).toBeGreaterThan(0.95 * 1_200_000);
+  });
+});
+
+test("with fixes 5 s apart and no speed, a dead end driven both ways stays", () => {
+  const { fixes, truthM } = driveThrough(DEAD_ENDS, {
+    everyS: 5,
+    speedMps: 8,
+    reported: null,
+    accuracyM: 10,
+  });
+  expectWithin(record(fixes).gpsDistanceM, truthM, 0.03);
+});
+
+test("places seen only between absences are joined by dashed lines, out and back, however short the absence", () => {
+  const visits = [0, 900, 0, -700, 0].map((north, visit) =>
+    Array.from({ length: 6 }, (_, step) => fixAt(second(visit * 95 + step * 2), north)),
+  );
+  const outages = visits
+    .slice(1)
+    .map((visit) => ({ startAt: visit[0].t - 84_000, endAt: visit[0].t, cause: "away" }));
+  const route = record(visits.flat(), { outages });
+  expectWithin(route.gpsDistanceM, 3200, 0.001);
+  expect(route.gaps.map(({ startAt, endAt, cause }) => [endAt - startAt, cause])).toEqual(
+    Array(4).fill([85_000, "away"]),
+  );
+  expect(drawRoute(route, route.spans).bridges).toHaveLength(4);
+  expect(route.movingMs).toBe(0);
+});
+
+test.each([
+  ["none is known", [], "noSignal"],
+  ["a glance at another app began it", [[0, 5, "away"]], "noSignal"],
+  [
+    "location was off for most of it",
+    [
+      [0, 60, "away"],
+      [60, 590, "off"],
+    ],
+    "off",
+  ],
+  ["access is still denied", [[10, null, "denied"]], "denied"],
+])("a gap's cause where %s", (_, known, cause) => {
+  const outages = known.map(([from, to, why]) => ({
+    startAt: second(from),
+    endAt: to && second(to),
+    cause: why,
+  }));
+  expect(record([fixAt(T0, 0), fixAt(second(600), 0)], { outages }).gaps).toMatchObject([{ cause }]);
+});
+
 test("a silence of over two minutes is a gap: bridged, dashed, and neither moving nor standing", () => {
   const route = record([...driveNorth(T0, 60), ...driveNorth(second(360), 60, { fromM: 5400 })]);
   expect(route).toMatchObject({
@@ -181,9 +299,9 @@ test("a silence of over two minutes is a gap: bridged, dashed, and neither movin
     standingMs: 0,
   });
   expectWithin(route.gpsDistanceM, 6300, 0.001);
-  const { lines, bridges } = drawRoute(route.points, route.spans);
+  const { lines, bridges } = drawRoute(route, route.spans);
   expect([lines.length, bridges.length]).toEqual([2, 1]);
-  expect(playbackOf(route.points, route.spans).at(0.5)).toMatchObject({ t: second(210), speedMps: null });
+  expect(playbackOf(route, route.spans).at(0.5)).toMatchObject({ t: second(210), speedMps: null });
 });
 
 test("nothing is counted, drawn or replayed across a pause", () => {
@@ -191,14 +309,15 @@ test("nothing is counted, drawn or replayed across a pause", () => {
     { startAt: T0, endAt: second(100) },
     { startAt: second(500), endAt: second(600) },
   ];
-  const route = record(driveNorth(T0, 600), spans);
+  const route = record(driveNorth(T0, 600), { spans });
   expectWithin(route.gpsDistanceM, 3000, 0.001);
   expect(route.gaps).toEqual([]);
-  expect(drawRoute(route.points, spans)).toMatchObject({
+  expect(drawRoute(route, spans)).toMatchObject({
     lines: [expect.anything(), expect.anything()],
     bridges: [],
   });
-  const moment = playbackOf(route.points, spans).at(0.75);
+  expect(playbackOf(route, spans).at(0).speedMps).toBeNull();
+  const moment = playbackOf(route, spans).at(0.75);
   expect(moment.t).toBe(second(550));
   expectWithin(moment.distanceM, 2250, 0.002);
   expectWithin(moment.speedMps, 15, 0.05);
@@ -220,6 +339,12 @@ test("whatever the fixes, points rise in time, the live distance is the stored o
       ),
     );
     expect(route.points.every((point, index) => point.t > (route.points[index - 1]?.t ?? 0))).toBe(true);
+    expect(
+      route.foundStops.every(
+        (stop, index) =>
+          stop.endAt > stop.startAt && stop.startAt >= (route.foundStops[index - 1]?.endAt ?? 0),
+      ),
+    ).toBe(true);
     expect(route.liveM).toBe(route.gpsDistanceM);
     expect(route.movingMs + route.standingMs).toBeLessThanOrEqual(place.t - T0);
     expect(unpackPoints(packPoints(route.points))).toEqual(route.points);

@@ -12,11 +12,14 @@ function permission(which) {
   const accuracy = isAndroid()
     ? { android: { accuracy: phone.precise ? "fine" : "coarse" } }
     : { ios: { accuracy: phone.precise ? "full" : "reduced" } };
-  return { status: phone.grants[which], ...accuracy };
+  // Android reads an expired "Only this time" as denied, but lets the app ask again.
+  const isExpired = phone.grants[which] === "expired";
+  const status = isExpired ? (isAndroid() ? "denied" : "undetermined") : phone.grants[which];
+  return { status, canAskAgain: isExpired || status !== "denied", ...accuracy };
 }
 
 function request(which) {
-  if (phone.grants[which] === "undetermined") {
+  if (["undetermined", "expired"].includes(phone.grants[which])) {
     phone.prompts.push(which);
     phone.grants[which] =
       which === "background" && phone.grants.foreground !== "granted" ? "denied" : phone.answers[which];
@@ -42,7 +45,11 @@ export const getBackgroundPermissionsAsync = async () => permission("background"
 export const requestForegroundPermissionsAsync = async () => request("foreground");
 export const requestBackgroundPermissionsAsync = async () => request("background");
 export const hasServicesEnabledAsync = async () => phone.locationOn;
-export const getLastKnownPositionAsync = async () => null;
+
+export async function getLastKnownPositionAsync({ maxAge }) {
+  const isRecent = phone.lastKnown && Date.now() - phone.lastKnown.t <= maxAge;
+  return isRecent ? toLocation(phone.lastKnown, { accuracy: Accuracy.High }) : null;
+}
 
 export async function getCurrentPositionAsync(options) {
   requirePermission();
@@ -51,8 +58,8 @@ export async function getCurrentPositionAsync(options) {
 
 export async function watchPositionAsync(options, callback) {
   requirePermission();
-  if (!phone.locationOn) throw new Error("Location services are disabled");
-  const watcher = { options, callback };
+  // With location off, it resolves and delivers nothing.
+  const watcher = { options, callback: phone.locationOn ? callback : () => {} };
   phone.watchers.add(watcher);
   return { remove: () => phone.watchers.delete(watcher) };
 }
@@ -63,7 +70,7 @@ export async function startLocationUpdatesAsync(name, options) {
   requirePermission();
   if (isAndroid() && !isInFront()) throw new Error("Couldn't start the foreground service");
   // With location off, the start resolves without subscribing.
-  phone.task = { name, options, isSubscribed: phone.locationOn };
+  phone.task = { deferred: [], jobs: 0, ...phone.task, name, options, isSubscribed: phone.locationOn };
 }
 
 export async function stopLocationUpdatesAsync(name) {
@@ -97,6 +104,14 @@ export async function emitFixes(fixes) {
     ? Boolean(options.foregroundService)
     : options.pausesUpdatesAutomatically === false;
   // A distance filter would silence a parked phone.
-  if ((isInFront() || survivesBackground) && !options.distanceInterval)
-    await runTask(name, taskEvent(fixes, options));
+  if (!(isInFront() || survivesBackground) || options.distanceInterval) return;
+  // Behind another app, fixes wait in memory until they span the interval. Stopping the task loses them.
+  const { task } = phone;
+  task.deferred = task.deferred.concat(fixes);
+  const newestAt = fixes.at(-1).t ?? Date.now();
+  const spanMs = Math.abs(newestAt - (task.reportedAt ?? task.deferred[0].t));
+  if (!isInFront() && spanMs < (options.deferredUpdatesInterval ?? 0)) return;
+  task.reportedAt = newestAt;
+  task.jobs += 1;
+  await runTask(name, taskEvent(task.deferred.splice(0), options));
 }

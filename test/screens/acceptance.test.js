@@ -71,7 +71,7 @@ test("acceptance 5: with location denied, Start is blocked until a label is type
   expect(await repository.missions.open()).toBeNull();
   await type("Start location", "12 Mill Road");
   await tap("Start");
-  sees("Route not being recorded");
+  sees("Not recording: location is denied");
   expect(await repository.missions.open()).toMatchObject({ startLabel: "12 Mill Road", startLat: null });
 });
 

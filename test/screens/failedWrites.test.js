@@ -58,6 +58,11 @@ const WRITES = {
   "missions.saveFinished": ["/mission/done", typesThenTaps("Edit mission", "End odometer", "1040", /^Save/)],
   "missions.remove": ["/mission/done", taps("Delete mission", "Delete")],
   "routes.record": [ACTIVE, () => (fail(), app.drive(driveNorth(Date.now(), 20)))],
+  "routes.foldWaiting": [ACTIVE, () => (fail(), app.wait(30_000))],
+  "routes.noteOutage": [
+    ACTIVE,
+    () => ((phone.failingSql = /insert into "outages"/), (phone.locationOn = false), app.wait(30_000)),
+  ],
   "settings.update": ["/settings", () => (fail(), app.choose("Kilometres"))],
   "sources.save": ["/sources", typesThenTaps(/^Fuel/, "Source name", "Diesel", "Save source")],
   "transactions.save": ["/", () => (fail(), app.addMoney("Income", "12"))],
@@ -81,9 +86,10 @@ async function addRecords(repository) {
   });
 }
 
-const allWrites = Object.entries(SUBJECTS).flatMap(([subject, { writes }]) =>
-  Object.keys(writes).map((name) => `${subject}.${name}`),
-);
+const allWrites = Object.entries(SUBJECTS)
+  .flatMap(([subject, { writes }]) => Object.keys(writes).map((name) => `${subject}.${name}`))
+  // It only names a gap's cause, before any screen is drawn.
+  .filter((write) => write !== "routes.noteLaunch");
 
 test.each(allWrites)("when %s fails, the driver sees why and nothing is saved", async (write) => {
   const [path, attempt, first] = WRITES[write];

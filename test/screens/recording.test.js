@@ -39,6 +39,7 @@ test("with Plus the route is recorded behind other apps; pause, Plus off and wip
   seesFigure("So far: 5.6 mi");
 
   await tap("Pause");
+  await app.wait(3000);
   expect(isGpsOn()).toBe(false);
   await tap("Resume", "Back", "Settings");
   expect(phone.task).not.toBeNull();
@@ -68,11 +69,10 @@ test.each([
     await app.endMission("1005.6");
     expect(isGpsOn()).toBe(false);
     await tap(/Acme/);
-    sees("No signal 09:02–09:09");
+    await tap("1 gap · 7 min · App not in front");
+    sees(/^0?9:02.*–0?9:09.* · App not in front/);
     sees("30% of the time");
-    expect(screen.queryAllByRole("button", { name: "Battery settings" })).toHaveLength(
-      plusMode && isAndroid ? 1 : 0,
-    );
+    expect(screen.queryAllByText(/^Plus mode, free/)).toHaveLength(plusMode ? 0 : 1);
   },
 );
 
@@ -80,7 +80,7 @@ test.each([
   ["location is denied", () => (phone.grants.foreground = "denied"), /^Location is denied/, "Open settings"],
   [
     "“Allow once” expires",
-    () => (phone.grants.foreground = "undetermined"),
+    () => (phone.grants.foreground = "expired"),
     /^Allow location to record/,
     "Allow location",
   ],

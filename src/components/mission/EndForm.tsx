@@ -9,13 +9,12 @@ import { hasOdometer, suggestedReading, workedMs, workingSpans } from "@/domain/
 import { zoneOf } from "@/domain/missionClock";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
-import type { RoutePoint } from "@/domain/route/fix";
-import { coveredShare, measureRoute } from "@/domain/route/measure";
+import { coveredShare, measureRoute, type Route } from "@/domain/route/measure";
 import type { SourceChoices } from "@/domain/sourceChoices";
 import { lastActivityAt, pausesWithin } from "@/domain/timeline";
 import { formatReading, toMetres } from "@/domain/units";
 import { goHome } from "@/hooks/navigation";
-import { useRoutePoints } from "@/hooks/reads";
+import { useRoute } from "@/hooks/reads";
 import { useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
@@ -34,16 +33,18 @@ import { OutcomeTiles } from "./OutcomeTiles";
 import { PauseRow } from "./PauseSheet";
 import { PlaceField, usePlace } from "./PlaceField";
 
+const NO_ROUTE: Route = { points: [], outages: [] };
+
 /** The mission's time and route if it ends then. */
-function useEnding(mission: MissionDetail, points: RoutePoint[] | undefined, endAt: number) {
+function useEnding(mission: MissionDetail, route: Route, endAt: number) {
   return useMemo(() => {
     const span = { startAt: mission.startAt, endAt };
     const ending = {
-      ...measureRoute(points ?? [], workingSpans(span, mission.pauses)),
+      ...measureRoute(route, workingSpans(span, mission.pauses)),
       durationMs: workedMs(span, mission.pauses),
     };
     return { ...ending, coveredShare: coveredShare(ending) };
-  }, [points, mission.startAt, mission.pauses, endAt]);
+  }, [route, mission.startAt, mission.pauses, endAt]);
 }
 
 export function EndForm({ mission, sources }: { mission: MissionDetail; sources: SourceChoices }) {
@@ -51,7 +52,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const write = useWrite();
   const place = usePlace();
   const now = useNow(20_000);
-  const points = useRoutePoints(mission.id);
+  const route = useRoute(mission.id) ?? NO_ROUTE;
   const { money, currency, distance, unit } = useFormat();
   const [wantsDistance, setWantsDistance] = useState(false);
   const { id, odometerUnit } = mission;
@@ -114,7 +115,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     control,
     name: ["endOdometer", "distance", "amountCents", "endAt"],
   });
-  const ending = useEnding(mission, points, endAt ?? now);
+  const ending = useEnding(mission, route, endAt ?? now);
   const suggestion =
     startOdometer === null ? null : suggestedReading(startOdometer, ending.gpsDistanceM, odometerUnit);
   const isPartly = ending.gpsDistanceM > 0 && ending.coveredShare < WELL_COVERED_SHARE;
@@ -128,7 +129,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   };
   const earlierEnd = {
     label: "Set an earlier end time",
-    onPress: () => setValue("endAt", lastActivityAt(mission, points ?? [], Date.now())),
+    onPress: () => setValue("endAt", lastActivityAt(mission, route.points, Date.now())),
   };
   const isForgotten = workedMs({ startAt: mission.startAt, endAt: now }, mission.pauses) > LONGEST_DAY_MS;
   const endTime = endAt !== null && (

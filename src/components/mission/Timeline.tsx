@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { formatDay } from "@/domain/calendar";
 import { timeOn } from "@/domain/missionClock";
 import type { MissionDetail, Stop, StopStatus } from "@/domain/records";
+import { stopTime } from "@/domain/stops";
 import { type TimelineEntry, timelineOf } from "@/domain/timeline";
 
 import { useAction } from "@/hooks/records";
@@ -80,7 +81,13 @@ function Entry({ entry, mission }: { entry: TimelineEntry; mission: MissionDetai
   const time = timeOn(mission, entry.at);
   switch (entry.type) {
     case "stop":
-      return <StopRow stop={entry.stop} time={time} canMark={mission.status !== "completed"} />;
+      return (
+        <StopRow
+          stop={entry.stop}
+          time={timeOn(mission, stopTime(entry.stop))}
+          canMark={mission.status !== "completed"}
+        />
+      );
     case "note":
       return (
         <Row

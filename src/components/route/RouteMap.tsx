@@ -1,39 +1,42 @@
-import { useMemo } from "react";
+import { router } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
-import type { MapPin, MapProps } from "@/device/controlProps";
+import type { MapProps } from "@/device/controlProps";
 import { hasTileMap, TileMap } from "@/device/TileMap";
 import type { MissionDetail } from "@/domain/records";
-import type { RouteDrawing } from "@/domain/route/drawing";
+import { type Pin, pinsOf } from "@/domain/route/pins";
 import { useSettings } from "@/hooks/records";
-import { STOP_TONES } from "@/theme/tokens";
+import { useWidth } from "@/hooks/useWidth";
+import { openSheet } from "@/store/overlays";
+import { StopSheet } from "../mission/StopSheet";
+import { useSuggestedStops } from "../stops/useSuggestedStops";
+import { RoundButton } from "../ui/Button";
+import { MaximizeIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
 import { SvgMap } from "./SvgMap";
 
-const place = (lat: number | null, lng: number | null) =>
-  lat === null || lng === null ? undefined : { lat, lng };
+const CARD_INSET_PT = 34;
 
-function pinsOf(mission: MissionDetail, { lines }: RouteDrawing): MapPin[] {
-  const start = lines[0]?.[0] ?? place(mission.startLat, mission.startLng);
-  const end =
-    mission.status === "completed" && (lines.at(-1)?.at(-1) ?? place(mission.endLat, mission.endLng));
-  const pins: MapPin[] = mission.stops.flatMap(({ id, lat, lng, status, seq }) => {
-    const at = place(lat, lng);
-    return at ? { ...at, id, tone: STOP_TONES[status], text: String(seq) } : [];
-  });
-  if (end) pins.unshift({ lat: end.lat, lng: end.lng, id: "end", tone: "danger" });
-  if (start) pins.unshift({ lat: start.lat, lng: start.lng, id: "start", tone: "gain" });
-  return pins;
-}
-
-interface RouteMapProps extends Omit<MapProps, "pins"> {
+interface RouteMapProps extends Pick<MapProps, "drawing" | "marker"> {
   mission: MissionDetail;
-  height: number;
+  /** In a card. Without it, the map fills the screen. */
+  height?: number;
   emptyMessage: string;
 }
 
 export function RouteMap({ mission, drawing, marker, height, emptyMessage }: RouteMapProps) {
   const { mapTiles } = useSettings();
-  const pins = useMemo(() => pinsOf(mission, drawing), [mission, drawing]);
+  const found = useSuggestedStops(mission);
+  const pins = useMemo(() => pinsOf(mission, found, drawing), [mission, found, drawing]);
+  const width = useWidth(height ? CARD_INSET_PT : 0);
+  const [filledHeight, setFilledHeight] = useState(width);
+  const onPinPress = useCallback(
+    ({ id }: Pin) => {
+      const stop = mission.stops.find((each) => each.id === id);
+      if (stop) openSheet(<StopSheet missionId={mission.id} stop={stop} />);
+    },
+    [mission],
+  );
   if (pins.length === 0) {
     return (
       <Text variant="small" tone="soft" className="bg-raised p-5 text-center">
@@ -41,10 +44,23 @@ export function RouteMap({ mission, drawing, marker, height, emptyMessage }: Rou
       </Text>
     );
   }
-  const map = { drawing, pins, marker };
+  const map = { drawing, pins, marker, onPinPress, width, height: height ?? filledHeight };
   return (
-    <View className="bg-raised" style={{ height }}>
-      {hasTileMap && mapTiles ? <TileMap {...map} /> : <SvgMap {...map} height={height} />}
+    <View
+      className="overflow-hidden bg-raised"
+      style={height ? { height } : { flex: 1 }}
+      onLayout={height ? undefined : ({ nativeEvent }) => setFilledHeight(nativeEvent.layout.height)}
+    >
+      {hasTileMap && mapTiles ? <TileMap {...map} /> : <SvgMap {...map} />}
+      {height ? (
+        <View className="absolute bottom-1 right-1">
+          <RoundButton
+            label="Full-screen map"
+            icon={MaximizeIcon}
+            onPress={() => router.navigate({ pathname: "/map", params: { id: mission.id } })}
+          />
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { formatNumber, NO_VALUE } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
 import { drawRoute, playbackOf } from "@/domain/route/drawing";
 import { inUnit } from "@/domain/units";
-import { useRoutePoints } from "@/hooks/reads";
+import { useRoute } from "@/hooks/reads";
 import { useFormat } from "@/hooks/useFormat";
 import { RoundButton } from "../ui/Button";
 import { PauseIcon, PlayIcon } from "../ui/icons";
@@ -38,17 +38,23 @@ function usePlayhead() {
   };
 }
 
-export function RouteReplay({ mission }: { mission: MissionDetail }) {
+export function RouteReplay({
+  mission,
+  isFullScreen = false,
+}: {
+  mission: MissionDetail;
+  isFullScreen?: boolean;
+}) {
   const { unit, distance } = useFormat();
-  const points = useRoutePoints(mission.id);
+  const stored = useRoute(mission.id);
   const { share, isPlaying, toggle, seek } = usePlayhead();
   const route = useMemo(() => {
     const spans = workingSpans(
       { startAt: mission.startAt, endAt: mission.endAt ?? Infinity },
       mission.pauses,
     );
-    return points && { drawing: drawRoute(points, spans), playback: playbackOf(points, spans) };
-  }, [points, mission.startAt, mission.endAt, mission.pauses]);
+    return stored && { drawing: drawRoute(stored, spans), playback: playbackOf(stored, spans) };
+  }, [stored, mission.startAt, mission.endAt, mission.pauses]);
   if (!route) return <View className="bg-raised" style={{ height: mission.routePreview ? MAP_HEIGHT : 0 }} />;
 
   const moment = route.playback.at(share);
@@ -63,11 +69,11 @@ export function RouteReplay({ mission }: { mission: MissionDetail }) {
         mission={mission}
         drawing={route.drawing}
         marker={share > 0 ? moment : null}
-        height={MAP_HEIGHT}
+        height={isFullScreen ? undefined : MAP_HEIGHT}
         emptyMessage="No route was recorded."
       />
       {readout && (
-        <View className="border-b border-hairline">
+        <View className="border-b border-divider">
           <View className="flex-row items-center gap-2 pl-2 pr-4 pt-1">
             <RoundButton
               label={isPlaying ? "Pause replay" : "Play replay"}
@@ -79,7 +85,7 @@ export function RouteReplay({ mission }: { mission: MissionDetail }) {
           <Text variant="smallStrong" tone="soft" className="pb-2 text-center">
             {readout}
           </Text>
-          <GapList clock={mission} gaps={route.playback.gaps} />
+          {!isFullScreen && <GapList clock={mission} gaps={route.playback.gaps} />}
         </View>
       )}
     </>

@@ -1,10 +1,11 @@
 import { memo, useMemo } from "react";
 import { View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import type { MapPin, MapProps } from "@/device/controlProps";
+import type { MapProps } from "@/device/controlProps";
 import type { RouteDrawing } from "@/domain/route/drawing";
 import { boundsOf, planeAround, type PlanePoint } from "@/domain/route/geometry";
+import { MARKER, type Pin, PIN_TONES, pinLook, pinNear } from "@/domain/route/pins";
 import {
   type Camera,
   cameraOver,
@@ -16,18 +17,16 @@ import {
   toScreen,
 } from "@/domain/route/planeView";
 import { useSettings } from "@/hooks/records";
-import { useWidth } from "@/hooks/useWidth";
 import { usePalette } from "@/theme/usePalette";
 import { RoundButton } from "../ui/Button";
-import { MaximizeIcon, MinusIcon, PlusIcon } from "../ui/icons";
+import { RouteIcon, MinusIcon, PlusIcon } from "../ui/icons";
 import { SvgLabel } from "../ui/SvgLabel";
 import { useCamera } from "./useCamera";
 
-const CARD_INSET_PT = 34;
 const BUTTONS_PT = 32;
 const SCALE_BAR_PT = 90;
 
-function layOut({ lines, bridges }: RouteDrawing, pins: readonly MapPin[]) {
+function layOut({ lines, bridges }: RouteDrawing, pins: readonly Pin[]) {
   const project = planeAround(lines[0]?.[0] ?? pins[0] ?? { lat: 0, lng: 0 });
   const projected = lines.map((line) => line.map(project));
   return {
@@ -38,19 +37,28 @@ function layOut({ lines, bridges }: RouteDrawing, pins: readonly MapPin[]) {
   };
 }
 
-function Pin({ at, tone, text }: { at: PlanePoint } & Pick<MapPin, "tone" | "text">) {
+function Spot({
+  at,
+  pin,
+  scale,
+}: {
+  at: PlanePoint;
+  pin: Pick<Pin, "kind" | "text" | "roomM">;
+  scale: number;
+}) {
   const palette = usePalette();
+  const color = palette[PIN_TONES[pin.kind]];
+  const { radiusPt, text, hasHalo, isHollow } = pinLook(pin, scale);
   return (
     <>
-      {/* The halo keeps the start and end in sight under a stop's pin. */}
-      {!text && <Circle cx={at.x} cy={at.y} r={16} fill={palette[tone]} fillOpacity={0.3} />}
+      {hasHalo && <Circle cx={at.x} cy={at.y} r={16} fill={color} fillOpacity={0.3} />}
       <Circle
         cx={at.x}
         cy={at.y}
-        r={text ? 10.5 : 7}
-        fill={palette[tone]}
-        stroke={palette.canvas}
-        strokeWidth={2}
+        r={radiusPt}
+        fill={isHollow ? palette.raised : color}
+        stroke={isHollow ? color : palette.canvas}
+        strokeWidth={text || hasHalo ? 2 : 1.2}
       />
       {text && (
         <SvgLabel x={at.x} y={at.y + 4} textAnchor="middle" fontWeight="700" fill={palette.canvas}>
@@ -63,7 +71,7 @@ function Pin({ at, tone, text }: { at: PlanePoint } & Pick<MapPin, "tone" | "tex
 
 interface LayerProps {
   layout: ReturnType<typeof layOut>;
-  pins: readonly MapPin[];
+  pins: readonly Pin[];
   camera: Camera;
   size: Size;
 }
@@ -96,7 +104,7 @@ const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: Laye
         ) : null}
       </G>
       {pins.map((pin) => (
-        <Pin key={pin.id} at={toScreen(layout.project(pin), camera, size)} tone={pin.tone} text={pin.text} />
+        <Spot key={pin.id} at={toScreen(layout.project(pin), camera, size)} pin={pin} scale={scale} />
       ))}
       <Path
         d={`M12 ${size.height - 14}v4h${bar.lengthPt}v-4`}
@@ -112,27 +120,36 @@ const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: Laye
 });
 
 /** The route on a plain ground: it needs no network and tells no one where the driver has been. */
-export function SvgMap({ drawing, pins, marker, height }: MapProps & { height: number }) {
-  const width = useWidth(CARD_INSET_PT);
+export function SvgMap({ drawing, pins, marker, onPinPress, width, height }: MapProps) {
   // The route is centred in what the buttons leave free.
   const size = useMemo(() => ({ width: width - BUTTONS_PT, height }), [width, height]);
   const layout = useMemo(() => layOut(drawing, pins), [drawing, pins]);
   const whole = useMemo(() => cameraOver(layout.bounds, size), [layout, size]);
-  const { camera, isZoomed, zoom, showWhole, gesture } = useCamera(whole);
+  const markerAt = marker ? layout.project(marker) : null;
+  const { camera, isZoomed, zoom, showWhole, gesture: panOrPinch } = useCamera(whole, size, markerAt);
+  const tap = Gesture.Tap()
+    .withTestId("map tap")
+    .runOnJS(true)
+    .maxDistance(10)
+    .onEnd((touch) => {
+      const pin = pinNear(touch, pins, (place) => toScreen(layout.project(place), camera, size));
+      if (pin) onPinPress(pin);
+    });
+  const gesture = Gesture.Race(panOrPinch, tap);
   return (
     <>
       <GestureDetector gesture={gesture} touchAction={isZoomed ? "none" : "pan-y"}>
         <View accessible role="img" aria-label="Map of the route and its stops" collapsable={false}>
           <Svg width={width} height={height}>
             <RouteLayer layout={layout} pins={pins} camera={camera} size={size} />
-            {marker && <Pin at={toScreen(layout.project(marker), camera, size)} tone="ink" />}
+            {markerAt && <Spot at={toScreen(markerAt, camera, size)} pin={MARKER} scale={camera.scale} />}
           </Svg>
         </View>
       </GestureDetector>
       <View className="absolute right-1 top-1">
-        <RoundButton label="Zoom in" icon={PlusIcon} onPress={() => zoom(2)} />
-        {isZoomed && <RoundButton label="Zoom out" icon={MinusIcon} onPress={() => zoom(0.5)} />}
-        {isZoomed && <RoundButton label="Show the whole route" icon={MaximizeIcon} onPress={showWhole} />}
+        <RoundButton label="Zoom in" icon={PlusIcon} repeats onPress={() => zoom(2)} />
+        {isZoomed && <RoundButton label="Zoom out" icon={MinusIcon} repeats onPress={() => zoom(0.5)} />}
+        {isZoomed && <RoundButton label="Show the whole route" icon={RouteIcon} onPress={showWhole} />}
       </View>
     </>
   );

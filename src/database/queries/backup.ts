@@ -3,6 +3,7 @@ import { dayAt } from "@/domain/calendar";
 import { RuleError, rootCause } from "@/domain/errors";
 import { missionTotals, workingSpans } from "@/domain/mission";
 import { importedChunk } from "@/domain/route/chunks";
+import { newClocks } from "@/domain/route/clocks";
 import { unpackPoints } from "@/domain/route/packing";
 import type { Unit } from "@/domain/units";
 import { insertRows } from "../bulkRows";
@@ -10,9 +11,12 @@ import type { Db } from "../connection";
 import {
   activityNotes,
   clients,
+  foundStops,
   missions,
+  outages,
   pauses,
   routeChunks,
+  routeClocks,
   routes,
   settings,
   sources,
@@ -40,6 +44,9 @@ async function insertRouteSoFar(db: Db, { id, route, startAt, pauses }: WholeMis
   if (!route?.length) return;
   const chunk = importedChunk(unpackPoints(route), workingSpans({ startAt, endAt: Infinity }, pauses));
   await insertRows(db, routeChunks, [{ ...chunk, missionId: id }]);
+  // This phone's clock may be behind the one that the route was recorded by.
+  const clocksJson = JSON.stringify({ ...newClocks(), heardAt: chunk.lastFixAt, newestAt: chunk.lastFixAt });
+  await insertRows(db, routeClocks, [{ missionId: id, clocksJson }]);
 }
 
 /** Each vehicle's unit, by its id. */
@@ -63,6 +70,8 @@ async function insertMissions(db: Db, whole: readonly WholeMission[], units: Uni
   const rows = {
     pauses: owned((mission) => mission.pauses),
     stops: owned((mission) => mission.stops),
+    foundStops: owned((mission) => mission.foundStops),
+    outages: owned((mission) => mission.outages),
     notes: owned((mission) => mission.activityNotes),
     routes: owned(({ route, endAt }) => (route?.length && endAt !== null ? [{ points: route }] : [])),
   };
@@ -73,6 +82,8 @@ async function insertMissions(db: Db, whole: readonly WholeMission[], units: Uni
   );
   await insertRows(db, pauses, rows.pauses);
   await insertRows(db, stops, rows.stops);
+  await insertRows(db, foundStops, rows.foundStops);
+  await insertRows(db, outages, rows.outages);
   await insertRows(db, activityNotes, rows.notes);
   await insertRows(db, routes, rows.routes);
   for (const mission of whole) if (mission.endAt === null) await insertRouteSoFar(db, mission);

@@ -8,7 +8,9 @@ import type { Db } from "../connection";
 import {
   activityNotes,
   clients,
+  foundStops,
   missions,
+  outages,
   pauses,
   routes,
   sources,
@@ -49,6 +51,8 @@ async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): P
   const ofPage = "where mission_id in (select value from json_each(?)) order by mission_id";
   const pausesOf = byMission(await selectRows(db, pauses, `${ofPage}, start_at`, ids));
   const stopsOf = byMission(await selectRows(db, stops, `${ofPage}, seq`, ids));
+  const foundOf = byMission(await selectRows(db, foundStops, `${ofPage}, start_at`, ids));
+  const outagesOf = byMission(await selectRows(db, outages, `${ofPage}, start_at`, ids));
   const notesOf = byMission(await selectRows(db, activityNotes, ofPage, ids));
   const routeOf = byMission(await selectRows(db, routes, ofPage, ids));
   const open = page.find(({ status }) => status !== "completed");
@@ -58,6 +62,8 @@ async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): P
     Object.assign(mission, {
       pauses: pausesOf(mission.id),
       stops: stopsOf(mission.id),
+      foundStops: foundOf(mission.id),
+      outages: outagesOf(mission.id),
       activityNotes: notesOf(mission.id),
       route:
         mission.id === open?.id && soFar.length > 0

@@ -3,10 +3,29 @@ import type { DayRange } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
 import type { LoggedMission } from "@/domain/mileageLog";
 import type { Span } from "@/domain/mission";
-import type { Mission, MissionDetail, MissionSummary, MoneyKind, Pause, Vehicle } from "@/domain/records";
+import type {
+  Mission,
+  MissionDetail,
+  MissionSummary,
+  MoneyKind,
+  Pause,
+  Stop,
+  Vehicle,
+} from "@/domain/records";
+import type { FoundStop } from "@/domain/route/fix";
 import { builtOnce } from "../builtOnce";
 import type { Db } from "../connection";
-import { activityNotes, clients, isOpen, missions, pauses, stops, transactions, vehicles } from "../schema";
+import {
+  activityNotes,
+  clients,
+  foundStops,
+  isOpen,
+  missions,
+  pauses,
+  stops,
+  transactions,
+  vehicles,
+} from "../schema";
 import { byMission } from "./byMission";
 import { readingsAround } from "./odometer";
 import { selectNamedTransactions, sumOfKind } from "./transactions";
@@ -56,6 +75,10 @@ const pausesOf = builtOnce((db) =>
     .orderBy(pauses.startAt),
 );
 const stopsOf = builtOnce((db) => db.select().from(stops).where(eq(stops.missionId, ID)).orderBy(stops.seq));
+const foundOf = builtOnce((db) => {
+  const { missionId, ...columns } = getTableColumns(foundStops);
+  return db.select(columns).from(foundStops).where(eq(missionId, ID)).orderBy(foundStops.startAt);
+});
 const notesOf = builtOnce((db) =>
   db.select().from(activityNotes).where(eq(activityNotes.missionId, ID)).orderBy(activityNotes.writtenAt),
 );
@@ -80,6 +103,8 @@ export async function requireVehicle(db: Db, id: string): Promise<Vehicle> {
 }
 
 export const listPauses = (db: Db, id: string): Promise<Pause[]> => pausesOf(db).all({ id });
+export const listStops = (db: Db, id: string): Promise<Stop[]> => stopsOf(db).all({ id });
+export const listFoundStops = (db: Db, id: string): Promise<FoundStop[]> => foundOf(db).all({ id });
 
 async function inDetail(db: Db, mission: MissionSummary | undefined): Promise<MissionDetail | null> {
   if (!mission) return null;
@@ -87,7 +112,8 @@ async function inDetail(db: Db, mission: MissionSummary | undefined): Promise<Mi
   return {
     ...mission,
     pauses: await listPauses(db, id),
-    stops: await stopsOf(db).all({ id }),
+    stops: await listStops(db, id),
+    foundStops: await listFoundStops(db, id),
     activityNotes: await notesOf(db).all({ id }),
     transactions: await moneyOf(db).all({ id }),
   };

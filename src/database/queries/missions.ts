@@ -12,6 +12,7 @@ import { changeMission } from "./missionFigures";
 import { findOpenMission, missionReads, newestFirst, requireMission, requireVehicle } from "./missionReads";
 import { refreshLastOdometer } from "./odometer";
 import { closePause, pauseWrites } from "./pauses";
+import { missionNow, retrack } from "./routeRecording";
 import { saveTransaction, type TransactionInput } from "./transactions";
 import { vehicleQueries } from "./vehicles";
 
@@ -93,13 +94,15 @@ async function correctRunning(db: Db, input: MissionBeginning, now: number): Pro
   checkTimes({ startAt: change.startAt, endAt: null }, Math.max(now, before.startAt));
   await checkBeginning(db, { ...before, ...change }, before);
   await changeMission(db, before, change);
+  if (change.startAt !== before.startAt || change.vehicleId !== before.vehicleId)
+    await retrack(db, change.id);
 }
 
 async function end(db: Db, { now, endAt, income, ...input }: MissionEnd): Promise<void> {
   const change = checked(RULES.mission, input);
   const mission = await requireMission(db, change.id);
   if (mission.status === "completed") return;
-  if (endAt !== null) checkTimes({ startAt: mission.startAt, endAt }, now);
+  if (endAt !== null) checkTimes({ startAt: mission.startAt, endAt }, await missionNow(db, now));
   const latest = await closePause(db, mission, now);
   await changeMission(db, mission, { ...change, endAt: endAt ?? latest, status: "completed" });
   if (income) await saveTransaction(db, income);

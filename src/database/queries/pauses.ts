@@ -7,11 +7,12 @@ import type { Db } from "../connection";
 import { missions, pauses } from "../schema";
 import { changeMission } from "./missionFigures";
 import { listPauses, requireMission } from "./missionReads";
+import { missionNow, retrack } from "./routeRecording";
 
 /** `now`, but never before what the mission has already recorded: the phone's clock can be set back. */
 async function latestTime(db: Db, mission: Mission, now: number): Promise<number> {
   const last = (await listPauses(db, mission.id)).at(-1);
-  return Math.max(now, mission.startAt, last?.endAt ?? last?.startAt ?? now);
+  return Math.max(await missionNow(db, now), mission.startAt, last?.endAt ?? last?.startAt ?? now);
 }
 
 async function pause(db: Db, id: string, now: number): Promise<void> {
@@ -54,7 +55,7 @@ async function correctPause(db: Db, { missionId, startAt, corrected, now }: Paus
   // Pauses share a start only if the earlier ones have no length.
   const index = known.map((stored) => stored.startAt).lastIndexOf(startAt);
   if (index < 0) throw new RuleError("That break no longer exists.");
-  if (corrected) checkPauseIsWithin(corrected, mission, now);
+  if (corrected) checkPauseIsWithin(corrected, mission, await missionNow(db, now));
   const next = known.flatMap((stored, place) => (place === index ? (corrected ?? []) : stored));
   checkPauses(next);
 
@@ -66,6 +67,7 @@ async function correctPause(db: Db, { missionId, startAt, corrected, now }: Paus
   );
   const status = mission.endAt !== null ? "completed" : next.at(-1)?.endAt === null ? "paused" : "active";
   await changeMission(db, mission, { status }, { hasNewPauses: true });
+  await retrack(db, missionId);
 }
 
 export const pauseWrites = { pause, resume, correctPause };

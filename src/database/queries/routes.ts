@@ -1,12 +1,23 @@
 import { eq } from "drizzle-orm";
-import type { Span } from "@/domain/mission";
+import { type Span, workingSpans } from "@/domain/mission";
 import type { RouteFigures } from "@/domain/records";
 import type { RoutePoint } from "@/domain/route/fix";
+import type { Route } from "@/domain/route/measure";
 import { packPoints, unpackPoints } from "@/domain/route/packing";
-import { summariseRoute } from "@/domain/route/summary";
+import { standingWithin, summariseRoute } from "@/domain/route/summary";
+import { foundStopOf, spansAtStops } from "@/domain/stops";
 import type { Db } from "../connection";
-import { routeChunks, routes } from "../schema";
-import { recordedPoints, recordFixes, routeProgress } from "./routeRecording";
+import { missions, routes } from "../schema";
+import { listFoundStops, listPauses, listStops, requireMission } from "./missionReads";
+import { noteLaunch, noteOutage } from "./routeOutages";
+import {
+  finishRecording,
+  foldWaiting,
+  listOutages,
+  recordedPoints,
+  recordFixes,
+  routeProgress,
+} from "./routeRecording";
 
 async function sealedPoints(db: Db, missionId: string): Promise<RoutePoint[] | undefined> {
   const row = await db
@@ -22,20 +33,56 @@ async function points(db: Db, missionId: string): Promise<RoutePoint[]> {
   return (await sealedPoints(db, missionId)) ?? recordedPoints(db, missionId);
 }
 
+async function get(db: Db, missionId: string): Promise<Route> {
+  return { points: await points(db, missionId), outages: await listOutages(db, missionId) };
+}
+
+/** Gives each stop the arrival and time of the found stop that it takes over, and returns the time at stops. */
+async function timeStops(db: Db, missionId: string): Promise<Span[]> {
+  const [stops, foundStops] = [await listStops(db, missionId), await listFoundStops(db, missionId)];
+  for (const stop of stops) {
+    const found = foundStopOf(stop, foundStops);
+    if (!found || (stop.arrivedAt === found.startAt && stop.spentMs === found.endAt - found.startAt))
+      continue;
+    Object.assign(stop, { arrivedAt: found.startAt, spentMs: found.endAt - found.startAt });
+    await db.rows("update stops set arrived_at = ?, spent_ms = ? where id = ?", [
+      stop.arrivedAt,
+      stop.spentMs,
+      stop.id,
+    ]);
+  }
+  return spansAtStops(stops);
+}
+
 /** Packs the recording into one row, if that is still to do, and measures the route over these spans. */
 export async function sealRoute(
   db: Db,
   missionId: string,
   spans: readonly Span[],
 ): Promise<Partial<RouteFigures>> {
-  let route = await sealedPoints(db, missionId);
-  if (!route) {
-    route = await recordedPoints(db, missionId);
-    if (route.length > 0) await db.insert(routes).values({ missionId, points: packPoints(route) });
-    await db.delete(routeChunks).where(eq(routeChunks.missionId, missionId));
-  }
+  const sealed = await sealedPoints(db, missionId);
+  const route = {
+    points: sealed ?? (await finishRecording(db, missionId)),
+    outages: await listOutages(db, missionId),
+  };
   // A mission imported without its route has nothing to measure again, and its distance may be its only mileage.
-  return route.length > 0 ? summariseRoute(route, spans) : { movingMs: 0, standingMs: 0 };
+  if (route.points.length === 0) return { movingMs: 0, standingMs: 0, atStopsMs: 0 };
+  if (!sealed) await db.insert(routes).values({ missionId, points: packPoints(route.points) });
+  return summariseRoute(route, spans, await timeStops(db, missionId));
 }
 
-export const routeQueries = { reads: { points, progress: routeProgress }, writes: { record: recordFixes } };
+/** After a finished mission has gained or lost a stop. */
+export async function remeasureStops(db: Db, missionId: string): Promise<void> {
+  const { startAt, endAt, standingMs } = await requireMission(db, missionId);
+  if (endAt === null || standingMs === 0) return;
+  const spans = workingSpans({ startAt, endAt }, await listPauses(db, missionId));
+  const route = await get(db, missionId);
+  if (route.points.length === 0) return;
+  const atStopsMs = Math.min(standingMs, standingWithin(route, spans, await timeStops(db, missionId)));
+  await db.update(missions).set({ atStopsMs }).where(eq(missions.id, missionId));
+}
+
+export const routeQueries = {
+  reads: { points, get, progress: routeProgress },
+  writes: { record: recordFixes, foldWaiting, noteOutage, noteLaunch },
+};

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, index, integer, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
-import { MISSION_STATUSES, STOP_STATUSES } from "@/domain/records";
+import { FAILURE_REASONS, MISSION_STATUSES, STOP_STATUSES } from "@/domain/records";
 import { flag, oneOf } from "./columns";
 import { clients, vehicles } from "./setup";
 
@@ -33,6 +33,7 @@ export const missions = sqliteTable(
     gpsDistanceM: real().notNull().default(0),
     movingMs: integer().notNull().default(0),
     standingMs: integer().notNull().default(0),
+    atStopsMs: integer().notNull().default(0),
     enteredLater: flag(),
     startLabel: text(),
     startLat: real(),
@@ -89,6 +90,12 @@ export const stops = sqliteTable(
     arrivedAt: integer().notNull(),
     status: text({ enum: STOP_STATUSES }).notNull(),
     note: text(),
+    markedAt: integer(),
+    markedLat: real(),
+    markedLng: real(),
+    reason: text({ enum: FAILURE_REASONS }),
+    spentMs: integer(),
+    foundByGps: flag(),
   },
   (table) => [
     uniqueIndex("stops_in_order").on(table.missionId, table.seq),

@@ -1,4 +1,5 @@
-import { customType, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { customType, index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { OUTAGE_CAUSES } from "@/domain/route/gaps";
 import { ownedByMission } from "./missions";
 
 // Drizzle's own blob column needs Node's Buffer.
@@ -21,4 +22,40 @@ export const routeChunks = sqliteTable(
     fixesJson: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.missionId, table.lastFixAt] })],
+);
+
+/** How the open mission's clocks stand to each other; see domain/route/clocks.ts. */
+export const routeClocks = sqliteTable("route_clocks", {
+  missionId: ownedByMission().primaryKey(),
+  clocksJson: text().notNull(),
+});
+
+/** Batches that came with no screen, in order, until they are taken into the open mission's route. */
+export const waitingBatches = sqliteTable("waiting_batches", {
+  missionId: ownedByMission(),
+  receivedAt: integer().notNull(),
+  fixesJson: text().notNull(),
+});
+
+export const foundStops = sqliteTable(
+  "found_stops",
+  {
+    missionId: ownedByMission(),
+    startAt: integer().notNull(),
+    endAt: integer().notNull(),
+    lat: real().notNull(),
+    lng: real().notNull(),
+  },
+  (table) => [index("found_stops_in_order").on(table.missionId, table.startAt)],
+);
+
+export const outages = sqliteTable(
+  "outages",
+  {
+    missionId: ownedByMission(),
+    startAt: integer().notNull(),
+    endAt: integer(),
+    cause: text({ enum: OUTAGE_CAUSES }).notNull(),
+  },
+  (table) => [index("outages_in_order").on(table.missionId, table.startAt)],
 );

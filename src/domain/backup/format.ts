@@ -1,8 +1,9 @@
 // The backup file as it is written now. docs/backup-format.md specifies it; upgrade.ts reads earlier versions.
 import * as z from "zod/mini";
 import { isInstant, YEARS } from "../calendar";
-import { exactText, flag, id, metres, oneOf, RULES, wholeBetween } from "../recordRules";
+import { between, exactText, flag, id, metres, oneOf, RULES, wholeBetween } from "../recordRules";
 import { MISSION_STATUSES, type Settings } from "../records";
+import { OUTAGE_CAUSES } from "../route/gaps";
 import { PREVIEW_PATTERN } from "../route/preview";
 import { VAULT_CATEGORIES, VAULT_LIMITS } from "../vault";
 
@@ -63,11 +64,25 @@ export const PARTS = {
     gpsDistanceM: metres,
     movingMs: count,
     standingMs: count,
+    atStopsMs: count,
     routePreview: z.nullable(
       z.string("must be text").check(z.regex(PREVIEW_PATTERN, "is not a route outline")),
     ),
     pauses: listOf(record({ startAt: instant, endAt: z.nullable(instant) })),
-    stops: listOf(record({ ...RULES.stop, seq: wholeBetween(1, 1e6), arrivedAt: instant })),
+    stops: listOf(
+      record({
+        ...RULES.stop,
+        seq: wholeBetween(1, 1e6),
+        arrivedAt: instant,
+        markedAt: z.nullable(instant),
+        spentMs: z.nullable(count),
+        foundByGps: flag,
+      }),
+    ),
+    foundStops: listOf(
+      record({ startAt: instant, endAt: instant, lat: between(-90, 90), lng: between(-180, 180) }),
+    ),
+    outages: listOf(record({ startAt: instant, endAt: z.nullable(instant), cause: oneOf(OUTAGE_CAUSES) })),
     activityNotes: listOf(record({ ...RULES.activityNote, writtenAt: instant })),
     route: z.nullable(z.string("must be text")),
   }),

@@ -68,6 +68,11 @@ export function checkedMission(
     mission.movingMs + mission.standingMs <= durationMs,
     "Its moving and standing time are longer than the mission.",
   );
+  check(mission.atStopsMs <= mission.standingMs, "Its time at stops is longer than its standing time.");
+  check(
+    [...mission.foundStops, ...mission.outages].every((span) => (span.endAt ?? Infinity) >= span.startAt),
+    "One of its found stops or outages ends before it starts.",
+  );
   check(new Set(stops.map(({ seq }) => seq)).size === stops.length, "Two of its stops have the same number.");
   return { ...mission, route: mission.route ? readRoute(mission.route, options) : null };
 }

@@ -1,5 +1,6 @@
 // Brings each record of an earlier version's backup up to the present one, before it is checked.
 import type { NamedList } from "../names";
+import { UNMARKED } from "../stops";
 import { createNameMender, mendBlank, mendCurrency } from "../version1";
 import type { PartName } from "./format";
 
@@ -27,8 +28,8 @@ function fromVersion1(): Step {
     vehicles: (vehicle) => Object.assign(named("vehicles", vehicle), { kind: "car" }),
     sources: (source) => named("sources", source),
     missions(mission) {
-      mission.typedDistanceM = null;
-      for (const stop of recordsIn(mission.stops)) mend(stop, "label", mendBlank);
+      Object.assign(mission, { typedDistanceM: null, atStopsMs: 0, foundStops: [], outages: [] });
+      for (const stop of recordsIn(mission.stops)) Object.assign(mend(stop, "label", mendBlank), UNMARKED);
       for (const note of recordsIn(mission.activityNotes)) mend(note, "text", mendBlank);
     },
   };

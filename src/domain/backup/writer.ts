@@ -23,6 +23,10 @@ export interface RecordPages {
 
 const iso = (instant: number) => new Date(instant).toISOString();
 const isoOrNull = (instant: number | null) => (instant === null ? null : iso(instant));
+const isoSpan = (startAt: number, endAt: number | null) => ({
+  startAt: iso(startAt),
+  endAt: isoOrNull(endAt),
+});
 
 type Lists = RecordLists & { vault: VaultEntry[] };
 
@@ -34,8 +38,18 @@ function missionJson({ route, ...mission }: WholeMission): string {
     startAt: iso(mission.startAt),
     endAt: isoOrNull(mission.endAt),
     clockChangeAt: isoOrNull(mission.clockChangeAt),
-    pauses: mission.pauses.map(({ startAt, endAt }) => ({ startAt: iso(startAt), endAt: isoOrNull(endAt) })),
-    stops: mission.stops.map((stop) => ({ ...stop, arrivedAt: iso(stop.arrivedAt) })),
+    pauses: mission.pauses.map(({ startAt, endAt }) => isoSpan(startAt, endAt)),
+    outages: mission.outages.map(({ startAt, endAt, cause }) => ({ ...isoSpan(startAt, endAt), cause })),
+    foundStops: mission.foundStops.map((found) => ({
+      ...found,
+      startAt: iso(found.startAt),
+      endAt: iso(found.endAt),
+    })),
+    stops: mission.stops.map((stop) => ({
+      ...stop,
+      arrivedAt: iso(stop.arrivedAt),
+      markedAt: isoOrNull(stop.markedAt),
+    })),
     activityNotes: mission.activityNotes.map((note) => ({ ...note, writtenAt: iso(note.writtenAt) })),
   };
   // Routes are four fifths of the file, and base64 needs no escaping.

@@ -3,8 +3,10 @@ import simplify from "simplify-js";
 import type { Span } from "../mission";
 import type { Coordinates } from "../records";
 import type { RoutePoint } from "./fix";
+import { type Gap, isGapBetween } from "./gaps";
 import { boundsOf, degreesEast, haversineM, planeAround } from "./geometry";
-import { firstIndexWhere, GAP_MS, measureRoute, pointsBySpan } from "./measure";
+import { measureRoute, pointsBySpan, type Route } from "./measure";
+import { firstIndexWhere } from "./search";
 
 export interface RouteDrawing {
   /** Unbroken stretches. A pause or a gap starts a new one. */
@@ -13,13 +15,13 @@ export interface RouteDrawing {
   bridges: [RoutePoint, RoutePoint][];
 }
 
-export function drawRoute(points: readonly RoutePoint[], spans: readonly Span[]): RouteDrawing {
+export function drawRoute({ points, outages }: Route, spans: readonly Span[]): RouteDrawing {
   const drawing: RouteDrawing = { lines: [], bridges: [] };
   for (const leg of pointsBySpan(points, spans)) {
     let line: RoutePoint[] = [];
     for (const point of leg) {
       const previous = line[line.length - 1];
-      if (previous && point.t - previous.t > GAP_MS) {
+      if (previous && isGapBetween(previous.t, point.t, outages)) {
         drawing.bridges.push([previous, point]);
         line = [];
       }
@@ -47,20 +49,20 @@ export function thinLines(lines: readonly RoutePoint[][], maxPoints: number): Co
 export interface Moment extends Coordinates {
   t: number;
   distanceM: number;
-  /** Null inside a gap. */
+  /** Null inside a gap, and before the replay has begun. */
   speedMps: number | null;
 }
 
 export interface Playback {
-  gaps: Span[];
+  gaps: Gap[];
   /** The moment at that share of the recorded time, pauses left out; null with no points. */
   at(share: number): Moment | null;
 }
 
-export function playbackOf(points: readonly RoutePoint[], spans: readonly Span[]): Playback {
+export function playbackOf(route: Route, spans: readonly Span[]): Playback {
   const frames: { point: RoutePoint; distanceM: number; playedMs: number }[] = [];
-  const legStarts = new Set(pointsBySpan(points, spans).map((leg) => leg[0]));
-  const { gaps } = measureRoute(points, spans, (point, distanceM) => {
+  const legStarts = new Set(pointsBySpan(route.points, spans).map((leg) => leg[0]));
+  const { gaps } = measureRoute(route, spans, (point, distanceM) => {
     const last = frames[frames.length - 1];
     const playedMs = last ? last.playedMs + (legStarts.has(point) ? 0 : point.t - last.point.t) : 0;
     frames.push({ point, distanceM, playedMs });
@@ -77,12 +79,13 @@ export function playbackOf(points: readonly RoutePoint[], spans: readonly Span[]
     const stepMs = to.playedMs - from.playedMs;
     const part = stepMs > 0 ? (playedMs - from.playedMs) / stepMs : 1;
     const between = (start: number, end: number) => start + (end - start) * part;
+    const hasSpeed = share > 0 && stepMs > 0 && !isGapBetween(from.point.t, to.point.t, route.outages);
     return {
       t: between(from.point.t, to.point.t),
       lat: between(from.point.lat, to.point.lat),
       lng: from.point.lng + degreesEast(from.point.lng, to.point.lng) * part,
       distanceM: between(from.distanceM, to.distanceM),
-      speedMps: stepMs > 0 && stepMs <= GAP_MS ? haversineM(from.point, to.point) / (stepMs / 1000) : null,
+      speedMps: hasSpeed ? haversineM(from.point, to.point) / (stepMs / 1000) : null,
     };
   }
   return { gaps, at };

@@ -1,3 +1,4 @@
+import type { Span } from "../mission";
 import type { Coordinates } from "../records";
 
 export const MAX_ACCURACY_M = 50;
@@ -14,6 +15,9 @@ export interface RoutePoint extends Coordinates {
 export interface Fix extends RoutePoint {
   speedMps: number | null;
 }
+
+/** Where the vehicle stood while the driver seems to have got out. A suggestion, until the driver keeps it. */
+export type FoundStop = Span & Coordinates;
 
 /** A fix as the phone hands it over. */
 export interface RawFix extends Coordinates {
@@ -39,4 +43,9 @@ export function usableFix({ t, lat, lng, accuracyM, speedMps }: RawFix): Fix | n
   };
 }
 
+export const usableFixes = (fixes: readonly RawFix[]): Fix[] => fixes.flatMap((raw) => usableFix(raw) ?? []);
+
 export const isDriving = (fix: Fix): boolean => (fix.speedMps ?? 0) >= DRIVING_MPS;
+
+/** How far a standing phone's position strays. A good one barely does; a poor one, by several times its accuracy. */
+export const driftM = ({ accuracyM }: Fix): number => 4 * Math.max(0, accuracyM - 6);

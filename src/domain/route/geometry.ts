@@ -2,7 +2,7 @@ import type { Coordinates } from "../records";
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** Metres east (x) and south (y) of an origin, as a screen draws them. */
 export interface PlanePoint {

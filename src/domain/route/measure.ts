@@ -1,10 +1,10 @@
-import { MINUTE_MS } from "../calendar";
 import type { Span } from "../mission";
 import { MAX_ACCURACY_M, type RoutePoint } from "./fix";
+import { type Gap, gapBetween, isGapBetween, type Outage } from "./gaps";
 import { haversineM } from "./geometry";
+import { firstIndexWhere } from "./search";
 
 export const MIN_STEP_M = 10;
-export const GAP_MS = 2 * MINUTE_MS;
 const MOVING_M_PER_MS = 0.5 / 1000;
 
 /** The running sum of steps of 10 m or more, each measured from the last counted point. */
@@ -24,17 +24,6 @@ export function count(meter: Meter, point: RoutePoint): number {
   return stepM;
 }
 
-/** Binary search in a list where the test, once true, stays true. The list's length if it never is. */
-export function firstIndexWhere<Item>(items: readonly Item[], test: (item: Item) => boolean): number {
-  let [low, high] = [0, items.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (test(items[middle] as Item)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
 /** The points of each unpaused stretch. Points outside them stay stored, but count for nothing. */
 export function pointsBySpan(points: readonly RoutePoint[], spans: readonly Span[]): RoutePoint[][] {
   const countWhile = (holds: (t: number) => boolean) => firstIndexWhere(points, ({ t }) => !holds(t));
@@ -46,21 +35,25 @@ export function pointsBySpan(points: readonly RoutePoint[], spans: readonly Span
   );
 }
 
+export interface Route {
+  points: readonly RoutePoint[];
+  outages: readonly Outage[];
+}
+
 export interface RouteMeasure {
   gpsDistanceM: number;
   movingMs: number;
   standingMs: number;
-  /** Unpaused stretches of over two minutes with no usable fix. */
-  gaps: Span[];
+  gaps: Gap[];
 }
 
 export function measureRoute(
-  points: readonly RoutePoint[],
+  { points, outages }: Route,
   spans: readonly Span[],
   onPoint?: (point: RoutePoint, distanceM: number) => void,
 ): RouteMeasure {
   const meter: Meter = { distanceM: 0, counted: null };
-  const gaps: Span[] = [];
+  const gaps: Gap[] = [];
   const time = { movingMs: 0, standingMs: 0 };
   const legs = pointsBySpan(points, spans);
 
@@ -73,7 +66,7 @@ export function measureRoute(
       onPoint?.(point, meter.distanceM);
       const startAt = previous?.t ?? span.startAt;
       const elapsedMs = point.t - startAt;
-      if (elapsedMs > GAP_MS) gaps.push({ startAt, endAt: point.t });
+      if (isGapBetween(startAt, point.t, outages)) gaps.push(gapBetween(startAt, point.t, outages));
       else if (previous) {
         const movedM = isCountedPrevious ? stepM : haversineM(previous, point);
         time[movedM >= elapsedMs * MOVING_M_PER_MS ? "movingMs" : "standingMs"] += elapsedMs;
@@ -81,7 +74,7 @@ export function measureRoute(
       previous = point;
     }
     const startAt = previous?.t ?? span.startAt;
-    if (span.endAt - startAt > GAP_MS) gaps.push({ startAt, endAt: span.endAt });
+    if (isGapBetween(startAt, span.endAt, outages)) gaps.push(gapBetween(startAt, span.endAt, outages));
   });
   return { gpsDistanceM: meter.distanceM, ...time, gaps };
 }

@@ -32,6 +32,31 @@ export function toScreen(point: PlanePoint, camera: Camera, size: Size): PlanePo
   };
 }
 
+/** Scales the view so that the plane point under that screen point stays there. */
+export function zoomAbout(camera: Camera, scale: number, focus: PlanePoint, size: Size): Camera {
+  const shift = 1 / camera.scale - 1 / scale;
+  return {
+    x: camera.x + (focus.x - size.width / 2) * shift,
+    y: camera.y + (focus.y - size.height / 2) * shift,
+    scale,
+  };
+}
+
+/** How far inside the screen's edge the point is; negative outside. */
+export function insetPt(point: PlanePoint, camera: Camera, size: Size): number {
+  const { x, y } = toScreen(point, camera, size);
+  return Math.min(x, y, size.width - x, size.height - y);
+}
+
+/**
+ * Centres a marker when it nears the edge, so that the map is redrawn only now and then. One that was out of
+ * view already is left there: the driver is looking at something else.
+ */
+export function follow(camera: Camera, from: PlanePoint | null, to: PlanePoint, size: Size): Camera {
+  const wasInView = !from || insetPt(from, camera, size) >= 0;
+  return wasInView && insetPt(to, camera, size) < MARGIN_PT ? { ...camera, x: to.x, y: to.y } : camera;
+}
+
 export const pathThrough = (points: readonly PlanePoint[]): string =>
   points
     .map(({ x, y }, index) => `${index ? "L" : "M"}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`)

@@ -1,12 +1,11 @@
-// Picks the points to store from trusted fixes: every 15 s or 25 m, whichever comes first, and on turns.
-import { type Fix, isDriving, type RoutePoint } from "./fix";
+// Picks the points to store from the vehicle's fixes: every 15 s or 25 m, whichever comes first, and on turns.
+import { isDriving, type RoutePoint } from "./fix";
 import { haversineM, offsetFromStretchM } from "./geometry";
 import { MIN_STEP_M } from "./measure";
+import type { Judged } from "./stretches";
 
 const EVERY_MS = 15_000;
 const EVERY_M = 25;
-/** A phone that reports walking pace must leave the parking place by this much. */
-const LEAVING_M = 50;
 const TURN_M = 3;
 const SPEED_SLACK = { factor: 1.2, metres: 5 };
 
@@ -15,16 +14,10 @@ export interface Sampling {
   held: RoutePoint | null;
   isMoving: boolean;
   /** The fixes since that point. */
-  passed: Fix[];
+  passed: Judged[];
 }
 
 export const newSampling = (): Sampling => ({ held: null, isMoving: false, passed: [] });
-
-/** The slower and the less exact a fix, the farther it must be before it counts as movement. */
-function movementNeededM(held: RoutePoint, fix: Fix): number {
-  if (isDriving(fix)) return Math.max(EVERY_M, 1.5 * fix.accuracyM);
-  return Math.max(fix.speedMps === null ? EVERY_M : LEAVING_M, 2.5 * Math.max(held.accuracyM, fix.accuracyM));
-}
 
 /**
  * The most that the vehicle can have covered since the held point, going by the reported speeds. These come from
@@ -40,17 +33,14 @@ function reachM({ passed }: Sampling, held: RoutePoint): number {
 }
 
 /** The passed fix at which the road bent most, where a straight line would cut a corner or a dead end. */
-function turnBefore(state: Sampling, held: RoutePoint, fix: Fix): Fix | undefined {
-  const { passed, isMoving } = state;
+function turnBefore(state: Sampling, held: RoutePoint, fix: Judged): Judged | undefined {
   const longestWayM = reachM(state, held);
-  let turn: Fix | undefined;
+  let turn: Judged | undefined;
   let widestM = 0;
-  for (const candidate of passed) {
+  for (const candidate of state.passed) {
     const offsetM = offsetFromStretchM(candidate, held, fix);
-    const isOnTheRoad = isDriving(candidate) || (isMoving && !candidate.speedMps);
-    const noiseM = isOnTheRoad ? Math.max(TURN_M, candidate.accuracyM / 2) : 2 * candidate.accuracyM;
     if (
-      offsetM > Math.max(noiseM, widestM) &&
+      offsetM > Math.max(TURN_M, candidate.accuracyM / 2, widestM) &&
       haversineM(held, candidate) + haversineM(candidate, fix) <= longestWayM
     ) {
       turn = candidate;
@@ -63,15 +53,13 @@ function turnBefore(state: Sampling, held: RoutePoint, fix: Fix): Fix | undefine
 /** Holds a new point, and returns the one that it releases. */
 function hold(state: Sampling, { t, lat, lng, accuracyM }: RoutePoint, isMoving: boolean): RoutePoint[] {
   const released = state.held ? [state.held] : [];
-  Object.assign(state, {
-    held: { t, lat, lng, accuracyM },
-    isMoving,
-    passed: state.passed.filter((fix) => fix.t > t),
-  });
+  state.held = { t, lat, lng, accuracyM };
+  state.isMoving = isMoving;
+  state.passed = state.passed.filter((fix) => fix.t > t);
   return released;
 }
 
-function moveTo(state: Sampling, held: RoutePoint, fix: Fix): RoutePoint[] {
+function moveTo(state: Sampling, held: RoutePoint, fix: Judged): RoutePoint[] {
   const turn = turnBefore(state, held, fix);
   const isTooNear = turn !== undefined && haversineM(held, turn) < MIN_STEP_M;
   if (!turn || (isTooNear && !state.isMoving)) return hold(state, fix, true);
@@ -81,14 +69,13 @@ function moveTo(state: Sampling, held: RoutePoint, fix: Fix): RoutePoint[] {
   return haversineM(turn, fix) >= MIN_STEP_M ? [...released, ...hold(state, fix, true)] : released;
 }
 
-/** Makes a point at the latest fix's time. While standing it repeats the held position, so drift adds nothing. */
+/** Makes a point at the latest fix's time. */
 function catchUp(state: Sampling): RoutePoint[] {
   const { held, passed } = state;
   const latest = passed.at(-1);
   if (!held || !latest) return [];
-  const hasDriven =
-    passed.some(isDriving) && haversineM(held, latest) >= Math.max(MIN_STEP_M, latest.accuracyM);
-  return hasDriven ? moveTo(state, held, latest) : hold(state, { ...held, t: latest.t }, false);
+  const released = passed.some((fix) => fix.isMoving) ? moveTo(state, held, latest) : [];
+  return state.passed.length > 0 ? [...released, ...hold(state, latest, false)] : released;
 }
 
 /** The last points, for when no more fixes will come. */
@@ -97,16 +84,17 @@ export function finishSampling(state: Sampling): RoutePoint[] {
   return state.held ? [...released, state.held] : released;
 }
 
-/** Takes the next trusted fix, and returns the points that are now final. */
-export function sample(state: Sampling, fix: Fix): RoutePoint[] {
+/** Takes the vehicle's next fix, and returns the points that are now final. */
+export function sample(state: Sampling, fix: Judged): RoutePoint[] {
   const previous = state.passed.at(-1);
-  // The last fix before a silence is kept, so that a gap begins where the signal was lost.
-  const points = previous && fix.t - previous.t > EVERY_MS ? catchUp(state) : [];
+  // A point marks each arrival and departure, and the last fix before a silence, so that their times are exact.
+  const isAtEdge = previous && (fix.t - previous.t > EVERY_MS || fix.isMoving !== previous.isMoving);
+  const points = isAtEdge ? catchUp(state) : [];
   const { held } = state;
   if (!held) return hold(state, fix, false);
   state.passed.push(fix);
   const movedM = haversineM(held, fix);
-  if (movedM >= movementNeededM(held, fix) && movedM <= reachM(state, held))
+  if (movedM >= Math.max(EVERY_M, 1.5 * fix.accuracyM) && movedM <= reachM(state, held))
     points.push(...moveTo(state, held, fix));
   else if (fix.t - held.t >= EVERY_MS) points.push(...catchUp(state));
   return points;

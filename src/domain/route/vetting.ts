@@ -1,6 +1,7 @@
 // Tells true fixes from false ones. A fix that jumps is held back until what follows shows which it was.
 import { MINUTE_MS } from "../calendar";
 import { type Fix, isDriving } from "./fix";
+import { isGapBetween, type Outage } from "./gaps";
 import { haversineM } from "./geometry";
 
 const TOP_SPEED_MPS = 70;
@@ -11,6 +12,7 @@ const PROOF_M = 50;
 const PROOF_AFTER_IMPOSSIBLE_JUMP_MS = 30_000;
 /** Longer than a phone stays stuck in a tunnel. */
 const MAX_DOUBT_MS = 10 * MINUTE_MS;
+const UNDER_WAY_MS = 20_000;
 const MAX_RUNS = 4;
 const STANDING_SAMPLE_MS = 5000;
 
@@ -19,6 +21,8 @@ type Run = [Fix, ...Fix[]];
 
 export interface Vetting {
   trusted: Fix | null;
+  /** The trusted fix before that one. */
+  earlier?: Fix | null;
   doubted: Run[];
 }
 
@@ -34,8 +38,18 @@ function isReachable(from: Fix, to: Fix): boolean {
   return haversineM(from, to) <= speed * seconds + from.accuracyM + to.accuracyM + 10;
 }
 
-function followsOn(from: Fix, to: Fix): boolean {
-  return haversineM(from, to) <= JUMP_M[isDriving(to) ? "driving" : "standing"] && isReachable(from, to);
+/** Where a phone gives no speed, a step is no jump if the one before it was at least half as fast. */
+function followsOn(earlier: Fix | null | undefined, from: Fix, to: Fix): boolean {
+  const isUnderWay = earlier && !to.speedMps && to.t - earlier.t <= UNDER_WAY_MS;
+  const carriedM = isUnderWay ? (haversineM(earlier, from) * (to.t - from.t)) / (from.t - earlier.t) : 0;
+  const limitM = isDriving(to) ? JUMP_M.driving : JUMP_M.standing + Math.min(2 * carriedM, JUMP_M.driving);
+  return haversineM(from, to) <= limitM && isReachable(from, to);
+}
+
+function trust(state: Vetting, fixes: Run): Fix[] {
+  state.earlier = fixes.at(-2);
+  state.trusted = lastOf(fixes);
+  return fixes;
 }
 
 function isProven(run: Run, trusted: Fix | null): boolean {
@@ -53,10 +67,7 @@ function settle(state: Vetting, proven: Run): Fix[] {
     const isOnTheWay =
       before !== null && haversineM(before, first) + haversineM(last, next) <= 1.2 * haversineM(before, next);
     const fits = (!before || isReachable(before, first)) && (isOnTheWay || isReachable(last, next));
-    if (run === proven || fits) {
-      passed.push(...run);
-      state.trusted = last;
-    }
+    if (run === proven || fits) passed.push(...trust(state, run));
   }
   state.doubted = [];
   return passed;
@@ -66,7 +77,7 @@ function settle(state: Vetting, proven: Run): Fix[] {
 function runContinuedBy(state: Vetting, fix: Fix): Run | undefined {
   for (let index = state.doubted.length - 1; index >= 0; index--) {
     const run = state.doubted[index];
-    if (run && followsOn(lastOf(run), fix)) {
+    if (run && followsOn(run.at(-2), lastOf(run), fix)) {
       state.doubted.length = index + 1;
       return run;
     }
@@ -82,16 +93,15 @@ function extend(run: Run, fix: Fix): void {
   run.push(fix);
 }
 
-/** Takes the next fix in time, and returns the fixes that can now be trusted. */
-export function vet(state: Vetting, fix: Fix): Fix[] {
+function weigh(state: Vetting, fix: Fix): Fix[] {
   const latest = state.doubted.at(-1);
   const isReachableFromLatest = latest !== undefined && isReachable(lastOf(latest), fix);
   // Driving out and back is a dead-end street; only a standing phone's round trip is drift.
   const drivesOn = isReachableFromLatest && isDriving(fix) && isDriving(lastOf(latest));
   let run = drivesOn ? latest : runContinuedBy(state, fix);
-  if (!run && state.trusted && followsOn(state.trusted, fix)) {
+  if (!run && state.trusted && followsOn(state.earlier, state.trusted, fix)) {
     state.doubted = [];
-    state.trusted = fix;
+    trust(state, [state.trusted, fix]);
     return [fix];
   }
   // With fixes far apart in time, every step is a jump; a second one onward bears out the first.
@@ -120,4 +130,17 @@ export function finishVetting(state: Vetting): Fix[] {
     : [...doubted].sort((one, other) => other.length - one.length)[0];
   state.doubted = likeliest ? doubted.slice(0, doubted.indexOf(likeliest) + 1) : [];
   return likeliest ? settle(state, likeliest) : [];
+}
+
+/** Takes the next fix in time, and returns the fixes that can now be trusted. */
+export function vet(state: Vetting, fix: Fix, outages: readonly Outage[]): Fix[] {
+  const { trusted, doubted } = state;
+  const [first, last] = [doubted[0]?.[0], doubted.at(-1)?.at(-1)];
+  // A place seen between two gaps can never travel on, yet the vehicle was there: a customer between two pickups.
+  const isBetweenGaps =
+    first &&
+    last &&
+    isGapBetween(last.t, fix.t, outages) &&
+    (!trusted || isGapBetween(trusted.t, first.t, outages));
+  return isBetweenGaps ? [...finishVetting(state), ...weigh(state, fix)] : weigh(state, fix);
 }

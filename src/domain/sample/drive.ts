@@ -19,7 +19,7 @@ interface Waypoint {
 
 export interface Drive {
   points: RoutePoint[];
-  stops: (Coordinates & { arrivedAt: number })[];
+  stops: (Coordinates & { arrivedAt: number; spentMs: number })[];
 }
 
 const coordinatesOf = (east: number, north: number): Coordinates => ({
@@ -97,7 +97,11 @@ export function makeDrive(
     for (let index = 1; index <= legs; index++) {
       waypoints.push(...leg(at, nextAddress(), legMs * 0.8, random));
       const arrival = waypoints.at(-1) ?? at;
-      drive.stops.push({ ...coordinatesOf(arrival.east, arrival.north), arrivedAt: Math.round(arrival.t) });
+      drive.stops.push({
+        ...coordinatesOf(arrival.east, arrival.north),
+        arrivedAt: Math.round(arrival.t),
+        spentMs: Math.round(legMs * 0.15),
+      });
       at = { ...arrival, t: span.startAt + index * legMs };
       waypoints.push(at);
     }

@@ -7,6 +7,7 @@ import { clockBetween } from "../missionClock";
 import type { MoneyKind } from "../records";
 import { packPoints } from "../route/packing";
 import { summariseRoute } from "../route/summary";
+import { spansAtStops, UNMARKED } from "../stops";
 import { inUnit } from "../units";
 import { makeDrive, type Random } from "./drive";
 
@@ -84,7 +85,7 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
         : [];
     const spans = workingSpans({ startAt, endAt }, pauses);
     const { points, stops } = makeDrive(spans, Math.round(around(10)), pointsPerMission, random);
-    const figures = summariseRoute(points, spans);
+    const figures = summariseRoute({ points, outages: [] }, spans, spansAtStops(stops));
     const startOdometer = odometer + Math.round(random() * 12);
     odometer = startOdometer + Math.round(inUnit(figures.gpsDistanceM, "mi") * 1.02);
     return {
@@ -107,9 +108,13 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
       },
       ...{ startLabel: "Depot", startLat: null, startLng: null, endLabel: null, endLat: null, endLng: null },
       ...figures,
+      foundStops: [],
+      outages: [],
       route: packPoints(points),
       stops: stops.map((stop, index) => ({
+        ...UNMARKED,
         ...stop,
+        markedAt: stop.arrivedAt + stop.spentMs,
         id: newId(),
         seq: index + 1,
         label: `${Math.ceil(random() * 400)} ${pick(STREETS)}`,

@@ -20,7 +20,7 @@ export async function askForLocation(): Promise<boolean> {
     foreground === "denied" ||
     (await explain(
       "Use your location?",
-      "It marks where a mission starts and stops, and draws the route. It stays on this phone. Choose precise location when the phone asks.",
+      "It marks where a mission starts and stops, and draws the route. The app never uploads it. Choose precise location when the phone asks.",
     ));
   if (isExplained) await requestForeground();
   await reconcileRecording();
