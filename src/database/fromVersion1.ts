@@ -1,4 +1,6 @@
 // The part of the step from version 1 that needs the domain's rules. It runs after the SQL migrations.
+import { eq } from "drizzle-orm";
+import { soundsLikeRunningCost } from "@/domain/earned/sourceNames";
 import { NAMED_LISTS } from "@/domain/names";
 import { createNameMender, mendBlank, mendCurrency } from "@/domain/version1";
 import type { Db } from "./connection";
@@ -32,5 +34,8 @@ export async function finishFromVersion1(db: Db): Promise<void> {
       if (mended !== text) await db.rows(`update ${table} set ${column} = ? where id = ?`, [mended, id]);
     }
   }
+  for (const { id, name } of await db.select().from(sources).where(eq(sources.kind, "expense")))
+    if (soundsLikeRunningCost(name))
+      await db.update(sources).set({ isRunningCost: true }).where(eq(sources.id, id));
   await refreshAllOdometers(db);
 }

@@ -42,9 +42,8 @@ export const shiftDay = (day: Day, count: number): Day => dayAt(Date.parse(day) 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 export function shiftMonth(month: Month, count: number): Month {
-  const date = new Date(`${month}-01T00:00:00Z`);
-  date.setUTCMonth(date.getUTCMonth() + count);
-  return date.toISOString().slice(0, 7);
+  const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + count;
+  return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 }
 
 /** Noon on the phone's clock: the one hour that no clock change pushes into another day. */
@@ -59,6 +58,15 @@ export interface DayRange {
 export function monthRange(month: Month): DayRange {
   const from = `${month}-01`;
   return { from, to: `${month}-${getDaysInMonth(noonOf(from))}` };
+}
+
+export const isWithin = (day: Day, { from, to }: DayRange): boolean => from <= day && day <= to;
+
+/** Each month that the days touch. */
+export function monthsOf({ from, to }: DayRange): Month[] {
+  const months: Month[] = [];
+  for (let month = monthOf(from); month <= monthOf(to); month = shiftMonth(month, 1)) months.push(month);
+  return months;
 }
 
 export function daysOf(month: Month): Day[] {
@@ -78,9 +86,9 @@ export const yearRangeUpTo = (month: Month): DayRange => ({
 /** Monday is 0. */
 export const weekdayOfDay = (day: Day): number => (new Date(day).getUTCDay() + 6) % 7;
 
-/** The week that holds the day, as the phone's region begins it. */
-export function weekRange(day: Day): DayRange {
-  const from = shiftDay(day, -((weekdayOfDay(day) - region().firstWeekday + 7) % 7));
+/** The week that holds the day, as the phone's region begins it unless told. */
+export function weekRange(day: Day, firstWeekday = region().firstWeekday): DayRange {
+  const from = shiftDay(day, -((weekdayOfDay(day) - firstWeekday + 7) % 7));
   return { from, to: shiftDay(from, 6) };
 }
 
@@ -99,6 +107,18 @@ export function formatTime(minute: number, is24Hour = region().is24Hour): string
 }
 
 export const formatFullDay = (day: Day): string => formatDay(day, "EEE, MMM d, yyyy");
+
+/** "Dec 21–27" or "21–27 Dec", with both months where they differ, and both years. */
+export function formatDays({ from, to }: DayRange): string {
+  const short = (day: Day) => formatDay(day, "MMM d");
+  if (from === to) return short(from);
+  if (daysBetween(from, to) > 300)
+    return `${formatDay(from, "MMM d, yyyy")} – ${formatDay(to, "MMM d, yyyy")}`;
+  if (monthOf(from) !== monthOf(to)) return `${short(from)} – ${short(to)}`;
+  return region().isDayFirst
+    ? `${formatDay(from, "d")}–${short(to)}`
+    : `${short(from)}–${formatDay(to, "d")}`;
+}
 
 export const formatMonth = (month: Month, pattern = "MMMM yyyy"): string => formatDay(`${month}-01`, pattern);
 

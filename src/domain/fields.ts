@@ -2,7 +2,7 @@
 import * as z from "zod/mini";
 import { isDay, YEARS } from "./calendar";
 import { RuleError } from "./errors";
-import { readAmountCents, readDistance, readOdometer } from "./typedNumber";
+import { readAmountCents, readDistance, readOdometer, readRateMills } from "./typedNumber";
 
 /** In characters as people count them: an emoji is one. */
 export const TEXT_LIMITS = {
@@ -104,6 +104,7 @@ export const fields = {
   ),
   optionalDistance: typed(unlessBlank(readDistance)),
   amountCents: (currency: string) => typed((text) => readAmountCents(text, { currency })),
+  optionalRateMills: (currency: string) => typed(unlessBlank((text) => readRateMills(text, currency))),
   optionalAmountCents: (currency: string) =>
     typed(unlessBlank((text) => readAmountCents(text, { currency }))),
 };

@@ -6,6 +6,12 @@ export const NO_VALUE = "—";
 export const ratio = (value: number, divisor: number): number | null =>
   divisor > 0 ? value / divisor : null;
 
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  let sum = 0;
+  for (const item of items) sum += valueOf(item);
+  return sum;
+}
+
 export function formatNumber(value: number, decimals = 0): string {
   const { group, decimal } = region().marks;
   const scaled = Math.round(Math.abs(value) * 10 ** decimals);

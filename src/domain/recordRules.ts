@@ -3,8 +3,8 @@ import * as z from "zod/mini";
 import { RuleError } from "./errors";
 import { fields, fitsIn } from "./fields";
 import { MAX_AMOUNT_CENTS } from "./money";
-import { FAILURE_REASONS, MONEY_KINDS, STOP_STATUSES, VEHICLE_KINDS } from "./records";
-import { MAX_ODOMETER } from "./typedNumber";
+import { FAILURE_REASONS, MONEY_KINDS, PAY_TIMINGS, REPEATS, STOP_STATUSES, VEHICLE_KINDS } from "./records";
+import { MAX_ODOMETER, MAX_RATE_MILLS } from "./typedNumber";
 import { UNITS } from "./units";
 
 export const between = (min: number, max: number) => {
@@ -27,6 +27,8 @@ export const metres = between(0, 1e10);
 export const lat = z.nullable(between(-90, 90));
 export const lng = z.nullable(between(-180, 180));
 const note = z.nullable(fields.note);
+const amountCents = wholeBetween(1, MAX_AMOUNT_CENTS);
+const rateMills = z.nullable(wholeBetween(1, MAX_RATE_MILLS));
 const place = z.nullable(fields.placeLabel);
 const reading = z.nullable(
   between(0, MAX_ODOMETER).check(
@@ -36,7 +38,16 @@ const reading = z.nullable(
 
 export const RULES = {
   settings: { unit: oneOf(UNITS), currency: fields.currency, plusMode: flag, mapTiles: flag },
-  client: { id, name: fields.clientName, notes: note },
+  client: {
+    id,
+    name: fields.clientName,
+    notes: note,
+    payTiming: oneOf(PAY_TIMINGS),
+    perStopMills: rateMills,
+    perHourMills: rateMills,
+    perDistanceMills: rateMills,
+    rateUnit: oneOf(UNITS),
+  },
   vehicle: {
     id,
     name: fields.vehicleName,
@@ -45,7 +56,8 @@ export const RULES = {
     unit: oneOf(UNITS),
     archived: flag,
   },
-  source: { id, kind: oneOf(MONEY_KINDS), name: fields.sourceName, archived: flag },
+  source: { id, kind: oneOf(MONEY_KINDS), name: fields.sourceName, archived: flag, isRunningCost: flag },
+  bill: { id, amountCents, note, repeats: oneOf(REPEATS), firstDay: fields.day, dueDay: fields.day },
   mission: {
     id,
     clientId: id,
@@ -76,9 +88,12 @@ export const RULES = {
   transaction: {
     id,
     kind: oneOf(MONEY_KINDS),
-    amountCents: wholeBetween(1, MAX_AMOUNT_CENTS),
+    amountCents,
     date: fields.day,
     missionId: z.nullable(id),
+    coversFrom: z.nullable(fields.day),
+    coversTo: z.nullable(fields.day),
+    coversClientId: z.nullable(id),
     note,
   },
 };

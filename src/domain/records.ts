@@ -8,6 +8,8 @@ export const MISSION_STATUSES = ["active", "paused", "completed"] as const;
 export const STOP_STATUSES = ["pending", "done", "failed"] as const;
 export const FAILURE_REASONS = ["noAnswer", "noAccess", "refused", "wrongAddress"] as const;
 export const MONEY_KINDS = ["income", "expense"] as const;
+export const PAY_TIMINGS = ["byRecords", "later", "atOnce"] as const;
+export const REPEATS = ["weekly", "monthly", "yearly"] as const;
 export const VEHICLE_KINDS = ["car", "motorbike", "bicycle", "foot"] as const;
 
 export type VehicleKind = (typeof VEHICLE_KINDS)[number];
@@ -21,7 +23,20 @@ export interface Coordinates {
   lng: number;
 }
 
-export interface Client {
+/** What a client pays, in thousandths of the currency. */
+export interface ClientRates {
+  perStopMills: number | null;
+  perHourMills: number | null;
+  perDistanceMills: number | null;
+  rateUnit: Unit;
+}
+
+export interface ClientTerms extends ClientRates {
+  /** By the records, it pays later once a payout has covered its missions. */
+  payTiming: (typeof PAY_TIMINGS)[number];
+}
+
+export interface Client extends ClientTerms {
   id: string;
   name: string;
   notes: string | null;
@@ -123,9 +138,30 @@ export interface Source {
   kind: MoneyKind;
   name: string;
   archived: boolean;
+  /** Its expenses are shared by the month's missions, linked or not. */
+  isRunningCost: boolean;
 }
 
-export interface Transaction {
+/** An amount that comes round again, and is booked when the driver confirms it. */
+export interface Bill {
+  id: string;
+  sourceId: string;
+  amountCents: number;
+  note: string | null;
+  repeats: (typeof REPEATS)[number];
+  /** The day that its due days are counted from. */
+  firstDay: Day;
+  dueDay: Day;
+}
+
+/** The days that money is for and, for income, the one client; see earned/cover.ts. */
+export interface Cover {
+  coversFrom: Day | null;
+  coversTo: Day | null;
+  coversClientId: string | null;
+}
+
+export interface Transaction extends Cover {
   id: string;
   kind: MoneyKind;
   amountCents: number;
@@ -138,7 +174,7 @@ export interface Transaction {
 
 export interface NamedTransaction extends Transaction {
   sourceName: string;
-  /** The client of the mission that it is linked to. */
+  /** The client of the mission that it is linked to, or whose work it covers. */
   clientName: string | null;
 }
 

@@ -25,8 +25,13 @@ function toAscii(text: string): string {
     .trim();
 }
 
-/** Reads digits straight into hundredths, never through a float. `marksThousands` settles "1,250". */
-function readHundredths(text: string, noun: string, marksThousands: (mark: string) => boolean): number {
+/** Reads digits straight into hundredths or thousandths, never through a float. `marksThousands` settles "1,250". */
+function readScaled(
+  text: string,
+  noun: string,
+  marksThousands: (mark: string) => boolean,
+  places: 2 | 3 = 2,
+): number {
   if (text === "") throw new RuleError(`Enter the ${noun}.`);
   if (/^[-−–]|-$/.test(text)) throw new RuleError(`The ${noun} can't be negative.`);
   const plain = PLAIN.exec(text);
@@ -35,20 +40,25 @@ function readHundredths(text: string, noun: string, marksThousands: (mark: strin
   const [whole = "", decimals = ""] = isGrouped ? [grouped[1], grouped[3]] : [plain?.[1], plain?.[2]];
   if (whole + decimals === "")
     throw new RuleError(`The ${noun} must be a number: digits and one decimal mark.`);
-  if (decimals.length > 2) throw new RuleError(`The ${noun} can have at most two decimals.`);
-  return Number(whole.replace(/\D/g, "") + decimals.padEnd(2, "0"));
+  if (decimals.length > places)
+    throw new RuleError(`The ${noun} can have at most ${places === 2 ? "two" : "three"} decimals.`);
+  return Number(whole.replace(/\D/g, "") + decimals.padEnd(places, "0"));
+}
+
+function withoutCurrency(typed: string, currency: string): string {
+  let text = toAscii(typed).replace(AROUND_AMOUNT, "");
+  if (/^[^\d.,-]/.test(currency)) {
+    if (text.startsWith(currency)) text = text.slice(currency.length);
+    else if (text.endsWith(currency)) text = text.slice(0, -currency.length);
+  }
+  return text.trim() || typed.trim();
 }
 
 export function readAmountCents(
   typed: string,
   { currency = "", groupMark = region().marks.group } = {},
 ): number {
-  let text = toAscii(typed).replace(AROUND_AMOUNT, "");
-  if (/^[^\d.,-]/.test(currency)) {
-    if (text.startsWith(currency)) text = text.slice(currency.length);
-    else if (text.endsWith(currency)) text = text.slice(0, -currency.length);
-  }
-  const cents = readHundredths(text.trim() || typed.trim(), "amount", (mark) => mark === groupMark);
+  const cents = readScaled(withoutCurrency(typed, currency), "amount", (mark) => mark === groupMark);
   if (cents === 0) throw new RuleError("The amount must be more than zero.");
   if (cents > MAX_AMOUNT_CENTS) {
     throw new RuleError(`The amount can be at most ${formatNumber(MAX_AMOUNT_CENTS / 100, 2)}.`);
@@ -56,11 +66,27 @@ export function readAmountCents(
   return cents;
 }
 
+export const MAX_RATE_MILLS = 1_000_000_000;
+
+/** In thousandths, since a rate for a mile is often such as 0.725. */
+export function readRateMills(typed: string, currency = ""): number {
+  const mills = readScaled(
+    withoutCurrency(typed, currency),
+    "rate",
+    (mark) => mark === region().marks.group,
+    3,
+  );
+  if (mills === 0) throw new RuleError("The rate must be more than zero.");
+  if (mills > MAX_RATE_MILLS)
+    throw new RuleError(`The rate can be at most ${formatNumber(MAX_RATE_MILLS / 1000)}.`);
+  return mills;
+}
+
 const withoutUnit = (typed: string) => toAscii(typed).replace(/ ?(mi|km)$/i, "");
 
 /** An odometer never shows three decimals, so a mark before three digits always groups thousands. */
 export function readOdometer(typed: string): number {
-  const reading = readHundredths(withoutUnit(typed), "odometer reading", () => true) / 100;
+  const reading = readScaled(withoutUnit(typed), "odometer reading", () => true) / 100;
   if (reading > MAX_ODOMETER) {
     throw new RuleError(`The odometer reading can be at most ${formatNumber(MAX_ODOMETER)}.`);
   }
@@ -71,8 +97,7 @@ const MAX_DISTANCE = 99_999;
 
 /** In the unit that the field shows. */
 export function readDistance(typed: string): number {
-  const distance =
-    readHundredths(withoutUnit(typed), "distance", (mark) => mark === region().marks.group) / 100;
+  const distance = readScaled(withoutUnit(typed), "distance", (mark) => mark === region().marks.group) / 100;
   if (distance > MAX_DISTANCE)
     throw new RuleError(`The distance can be at most ${formatNumber(MAX_DISTANCE)}.`);
   return distance;

@@ -28,6 +28,7 @@ const COLUMNS = {
   clients: keysOf(PARTS.clients),
   vehicles: [...keysOf(PARTS.vehicles), "lastOdometer", "lastOdometerDay", "estimatedPart"],
   sources: keysOf(PARTS.sources),
+  bills: ["sourceId", ...keysOf(PARTS.sources.shape.bills.def.element)],
   missions: [...keysOf(PARTS.missions), "day", "pausedMs", "durationMs", "distanceM"],
   pauses: partOfMission("pauses"),
   stops: partOfMission("stops"),

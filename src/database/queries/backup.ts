@@ -10,6 +10,7 @@ import { insertRows } from "../bulkRows";
 import type { Db } from "../connection";
 import {
   activityNotes,
+  bills,
   clients,
   foundStops,
   missions,
@@ -108,6 +109,11 @@ async function insertBatch(db: Db, batch: RecordBatch, units: Units): Promise<vo
     (batch.vehicles ?? []).map((vehicle) => ({ ...vehicle, ...NOT_YET_READ })),
   );
   await insertRows(db, sources, batch.sources ?? []);
+  await insertRows(
+    db,
+    bills,
+    (batch.sources ?? []).flatMap(({ id, bills }) => bills.map((bill) => ({ ...bill, sourceId: id }))),
+  );
   await insertMissions(db, batch.missions ?? [], units);
   await insertRows(db, transactions, batch.transactions ?? []);
   if (batch.settings) await insertRows(db, settings, [{ ...batch.settings, id: 1 }]);

@@ -7,6 +7,7 @@ import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import {
   activityNotes,
+  bills,
   clients,
   foundStops,
   missions,
@@ -73,6 +74,14 @@ async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): P
   );
 }
 
+async function withTheirBills(db: Db, page: (typeof sources.$inferSelect)[]) {
+  const all = await selectRows(db, bills, "", []);
+  return page.map((source) => ({
+    ...source,
+    bills: all.flatMap(({ sourceId, ...bill }) => (sourceId === source.id ? bill : [])),
+  }));
+}
+
 /** Lends the records to `write`. Nothing else runs on the connection meanwhile, so they are of one moment. */
 export async function readAll(db: Db, write: (records: RecordPages) => Promise<void>): Promise<void> {
   const { others } = PAGE_SIZES;
@@ -84,7 +93,7 @@ export async function readAll(db: Db, write: (records: RecordPages) => Promise<v
       eachPage(db, vehicles, others, (page) =>
         take(page.map(({ lastOdometer, lastOdometerDay, estimatedPart, ...vehicle }) => vehicle)),
       ),
-    sources: (take) => eachPage(db, sources, others, take),
+    sources: (take) => eachPage(db, sources, others, async (page) => take(await withTheirBills(db, page))),
     missions: (take) =>
       eachPage(db, missions, PAGE_SIZES.missions, async (page) => take(await withTheirParts(db, page))),
     transactions: (take) => eachPage(db, transactions, others, take),

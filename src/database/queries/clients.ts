@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import { RuleError } from "@/domain/errors";
 import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
-import type { Client } from "@/domain/records";
+import type { Client, ClientTerms } from "@/domain/records";
 import type { Db } from "../connection";
 import { clients } from "../schema";
 import { findOpenMission } from "./missionReads";
@@ -14,11 +14,14 @@ function list(db: Db): Promise<Client[]> {
 }
 
 /** Returns its id: a new client with a deleted one's name is that client again. */
-async function save(db: Db, input: Pick<Client, "id" | "name" | "notes">): Promise<string> {
+async function save(
+  db: Db,
+  input: Pick<Client, "id" | "name" | "notes"> & Partial<ClientTerms>,
+): Promise<string> {
   const client = checked(RULES.client, input);
   const back = namesakeToBringBack(client, await db.select().from(clients), ({ deleted }) => deleted);
   checkNameIsFree(client, await list(db), "client");
-  const saved = { id: back?.id ?? client.id, name: client.name, notes: client.notes ?? back?.notes ?? null };
+  const saved = { ...client, id: back?.id ?? client.id, notes: client.notes ?? back?.notes ?? null };
   await db
     .insert(clients)
     .values({ ...saved, createdAt: Date.now() })

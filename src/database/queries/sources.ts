@@ -1,4 +1,5 @@
 import { desc, eq } from "drizzle-orm";
+import { soundsLikeRunningCost } from "@/domain/earned/sourceNames";
 import { checkNameIsFree, namesakeToBringBack, sameName } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
 import type { MoneyKind, Source } from "@/domain/records";
@@ -31,7 +32,7 @@ async function choices(db: Db): Promise<SourceChoices> {
 const listOfKind = (db: Db, kind: MoneyKind) => db.select().from(sources).where(eq(sources.kind, kind));
 
 /** Returns its id: a new source with an archived one's name brings that one back. It never changes its kind. */
-async function save(db: Db, input: Source): Promise<string> {
+async function save(db: Db, input: Omit<Source, "isRunningCost"> & Partial<Source>): Promise<string> {
   const source = checked(RULES.source, input);
   const known = await listOfKind(db, source.kind);
   const back = namesakeToBringBack(source, known, ({ archived }) => archived);
@@ -39,7 +40,7 @@ async function save(db: Db, input: Source): Promise<string> {
   checkNameIsFree(saved, known, "source");
   await db
     .insert(sources)
-    .values({ ...saved, kind })
+    .values({ isRunningCost: kind === "expense" && soundsLikeRunningCost(saved.name), ...saved, kind })
     .onConflictDoUpdate({ target: sources.id, set: saved });
   return saved.id;
 }

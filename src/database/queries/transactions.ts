@@ -1,15 +1,18 @@
 import { and, between, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { type Month, monthRange } from "@/domain/calendar";
+import { coverFault, NO_COVER } from "@/domain/earned/cover";
+import { RuleError } from "@/domain/errors";
 import type { MoneyTotals } from "@/domain/money";
 import { checked, RULES } from "@/domain/recordRules";
-import type { MoneyKind, NamedTransaction, Transaction } from "@/domain/records";
+import type { Cover, MoneyKind, NamedTransaction, Transaction } from "@/domain/records";
 import type { SourceChoice } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
-import { clients, missions, sources, transactions } from "../schema";
+import { sources, transactions } from "../schema";
 import { pinSettings } from "./settings";
 import { resolveSource } from "./sources";
 
-export interface TransactionInput extends Omit<Transaction, "sourceId" | "createdAt"> {
+export interface TransactionInput
+  extends Omit<Transaction, "sourceId" | "createdAt" | keyof Cover>, Partial<Cover> {
   source: SourceChoice;
   /** Used if the source turns out to be a new one. */
   newSourceId: string;
@@ -26,8 +29,10 @@ export const sumOfKind = (kind: MoneyKind): SQL<number> =>
 
 export const moneyTotals = { incomeCents: sumOfKind("income"), expenseCents: sumOfKind("expense") };
 
-const linkedClient = sql<string | null>`(select ${clients}.name from ${missions}
-  join ${clients} on ${clients}.id = ${missions}.client_id where ${missions}.id = ${transactions}.mission_id)`;
+const linkedClient = sql<
+  string | null
+>`(select name from clients where id = coalesce(transactions.covers_client_id,
+  (select client_id from missions where id = transactions.mission_id)))`;
 
 export function selectNamedTransactions(db: Db) {
   return db
@@ -64,7 +69,9 @@ async function get(db: Db, id: string): Promise<NamedTransaction | null> {
 }
 
 export async function saveTransaction(db: Db, input: TransactionInput): Promise<void> {
-  const { source, newSourceId, ...values } = checked(RULES.transaction, input);
+  const { source, newSourceId, ...values } = checked(RULES.transaction, { ...NO_COVER, ...input });
+  const fault = coverFault(values);
+  if (fault) throw new RuleError(fault, "cover");
   await pinSettings(db);
   const sourceId = await resolveSource(db, values.kind, source, newSourceId);
   await db

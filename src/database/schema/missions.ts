@@ -99,6 +99,10 @@ export const stops = sqliteTable(
   },
   (table) => [
     uniqueIndex("stops_in_order").on(table.missionId, table.seq),
+    // Small, since most stops are done: those are counted as all less these.
+    index("stops_not_done")
+      .on(table.missionId, table.status)
+      .where(sql`status <> 'done'`),
     check("stop_status", oneOf(table.status, STOP_STATUSES)),
   ],
 );

@@ -1,9 +1,10 @@
 import { sql } from "drizzle-orm";
 import { check, foreignKey, index, integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
 import { MAX_AMOUNT_CENTS } from "@/domain/money";
-import { MONEY_KINDS } from "@/domain/records";
+import { MONEY_KINDS, REPEATS } from "@/domain/records";
 import { flag, oneOf } from "./columns";
 import { missions } from "./missions";
+import { clients } from "./setup";
 
 export const sources = sqliteTable(
   "sources",
@@ -12,6 +13,7 @@ export const sources = sqliteTable(
     kind: text({ enum: MONEY_KINDS }).notNull(),
     name: text().notNull(),
     archived: flag(),
+    isRunningCost: flag(),
   },
   (table) => [
     uniqueIndex("sources_by_id_and_kind").on(table.id, table.kind),
@@ -31,12 +33,21 @@ export const transactions = sqliteTable(
     missionId: text().references(() => missions.id, { onDelete: "set null" }),
     note: text(),
     createdAt: integer().notNull(),
+    coversFrom: text(),
+    coversTo: text(),
+    coversClientId: text().references(() => clients.id),
   },
   (table) => [
     // With the kind in the key, an expense can never be filed under an income source.
     foreignKey({ columns: [table.sourceId, table.kind], foreignColumns: [sources.id, sources.kind] }),
     index("transactions_by_date").on(table.date, table.createdAt),
-    index("transactions_by_mission").on(table.missionId, table.kind, table.amountCents),
+    index("transactions_by_mission").on(table.missionId, table.kind, table.amountCents, table.sourceId),
+    index("transactions_by_cover")
+      .on(table.coversTo)
+      .where(sql`covers_to is not null`),
+    index("payouts_by_client")
+      .on(table.coversClientId, table.coversTo, table.amountCents)
+      .where(sql`covers_to is not null and kind = 'income'`),
     index("transactions_by_entry").on(table.kind, table.createdAt),
     check(
       "amount_range",
@@ -44,3 +55,15 @@ export const transactions = sqliteTable(
     ),
   ],
 );
+
+export const bills = sqliteTable("bills", {
+  id: text().primaryKey(),
+  sourceId: text()
+    .notNull()
+    .references(() => sources.id),
+  amountCents: integer().notNull(),
+  note: text(),
+  repeats: text({ enum: REPEATS }).notNull(),
+  firstDay: text().notNull(),
+  dueDay: text().notNull(),
+});

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { VEHICLE_KINDS } from "@/domain/records";
+import { PAY_TIMINGS, VEHICLE_KINDS } from "@/domain/records";
 import { UNITS } from "@/domain/units";
 import { flag, oneOf } from "./columns";
 
@@ -10,6 +10,11 @@ export const clients = sqliteTable("clients", {
   notes: text(),
   createdAt: integer().notNull(),
   deleted: flag(),
+  payTiming: text({ enum: PAY_TIMINGS }).notNull().default("byRecords"),
+  perStopMills: integer(),
+  perHourMills: integer(),
+  perDistanceMills: integer(),
+  rateUnit: text({ enum: UNITS }).notNull().default("mi"),
 });
 
 export const vehicles = sqliteTable(

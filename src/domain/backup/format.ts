@@ -1,6 +1,7 @@
 // The backup file as it is written now. docs/backup-format.md specifies it; upgrade.ts reads earlier versions.
 import * as z from "zod/mini";
 import { isInstant, YEARS } from "../calendar";
+import { coverFault } from "../earned/cover";
 import { between, exactText, flag, id, metres, oneOf, RULES, wholeBetween } from "../recordRules";
 import { MISSION_STATUSES, type Settings } from "../records";
 import { OUTAGE_CAUSES } from "../route/gaps";
@@ -51,7 +52,7 @@ export const PARTS = {
   settings: record(RULES.settings),
   clients: record({ ...RULES.client, createdAt: instant, deleted: flag }),
   vehicles: record(RULES.vehicle),
-  sources: record(RULES.source),
+  sources: record({ ...RULES.source, bills: listOf(record(RULES.bill)) }),
   missions: record({
     ...RULES.mission,
     status: oneOf(MISSION_STATUSES),
@@ -86,7 +87,12 @@ export const PARTS = {
     activityNotes: listOf(record({ ...RULES.activityNote, writtenAt: instant })),
     route: z.nullable(z.string("must be text")),
   }),
-  transactions: record({ ...RULES.transaction, sourceId: id, createdAt: instant }),
+  transactions: record({ ...RULES.transaction, sourceId: id, createdAt: instant }).check(
+    z.superRefine((transaction, context) => {
+      const message = coverFault(transaction);
+      if (message) context.addIssue({ code: "custom", message });
+    }),
+  ),
   vault: record({
     id,
     title: exactText(VAULT_LIMITS.title),

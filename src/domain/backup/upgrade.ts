@@ -1,4 +1,7 @@
 // Brings each record of an earlier version's backup up to the present one, before it is checked.
+import { USUAL_TERMS } from "../clientRates";
+import { NO_COVER } from "../earned/cover";
+import { soundsLikeRunningCost } from "../earned/sourceNames";
 import type { NamedList } from "../names";
 import { UNMARKED } from "../stops";
 import { createNameMender, mendBlank, mendCurrency } from "../version1";
@@ -24,9 +27,13 @@ function fromVersion1(): Step {
     mend(record, "name", (name) => mendName(list, { ...record, name }));
   return {
     settings: (settings) => mend(settings, "currency", mendCurrency),
-    clients: (client) => named("clients", client),
+    clients: (client) => Object.assign(named("clients", client), USUAL_TERMS),
     vehicles: (vehicle) => Object.assign(named("vehicles", vehicle), { kind: "car" }),
-    sources: (source) => named("sources", source),
+    sources(source) {
+      const isRunningCost = source.kind === "expense" && soundsLikeRunningCost(String(source.name));
+      Object.assign(named("sources", source), { isRunningCost, bills: [] });
+    },
+    transactions: (transaction) => Object.assign(transaction, NO_COVER),
     missions(mission) {
       Object.assign(mission, { typedDistanceM: null, atStopsMs: 0, foundStops: [], outages: [] });
       for (const stop of recordsIn(mission.stops)) Object.assign(mend(stop, "label", mendBlank), UNMARKED);

@@ -2,6 +2,9 @@
 import { randomLcg } from "d3-random";
 import type { RecordBatch, RecordLists, WholeMission } from "../backup/format";
 import { type Day, dayAt, HOUR_MS, MINUTE_MS, noonOf, shiftDay } from "../calendar";
+import { USUAL_TERMS } from "../clientRates";
+import { NO_COVER } from "../earned/cover";
+import { soundsLikeRunningCost } from "../earned/sourceNames";
 import { workedMs, workingSpans } from "../mission";
 import { clockBetween } from "../missionClock";
 import type { MoneyKind } from "../records";
@@ -69,7 +72,14 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
     archived: false,
   };
   const sources = (["income", "expense"] as const).flatMap((kind) =>
-    SOURCES[kind].map((name) => ({ id: newId(), kind, name, archived: false })),
+    SOURCES[kind].map((name) => ({
+      id: newId(),
+      kind,
+      name,
+      archived: false,
+      isRunningCost: soundsLikeRunningCost(name),
+      bills: [],
+    })),
   );
   let odometer = 41_200;
 
@@ -153,6 +163,7 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
         missionId,
         note: null,
         createdAt: endAt,
+        ...NO_COVER,
       });
     }
     into.missions.push(mission);
@@ -168,7 +179,14 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
 
   const createdAt = noonOf(firstDay).getTime();
   const setup = {
-    clients: clients.map(({ id, name }) => ({ id, name, notes: null, createdAt, deleted: false })),
+    clients: clients.map(({ id, name }) => ({
+      id,
+      name,
+      notes: null,
+      createdAt,
+      deleted: false,
+      ...USUAL_TERMS,
+    })),
     vehicles: [van],
     sources,
   };
