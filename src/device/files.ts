@@ -7,19 +7,25 @@ export interface PickedFile extends ByteSource {
   discard(): void;
 }
 
-export type Produce = (write: (text: string) => Promise<void>) => Promise<void>;
+export type Produce = (write: (part: string | Uint8Array) => Promise<void>) => Promise<void>;
 
 const EXPORTS = "exports";
 /** Where the picker puts its copies. */
 const PICKED = "DocumentPicker";
+/** Where expo-print puts its PDFs. */
+const PRINTED = "Print";
 const APPLE_TYPES: Record<string, string> = {
   "application/json": "public.json",
   "text/csv": "public.comma-separated-values-text",
+  "application/pdf": "com.adobe.pdf",
+  "application/gpx+xml": "com.topografix.gpx",
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet":
+    "org.openxmlformats.spreadsheetml.sheet",
 };
 
 /** Sharing resolves before the other app has read the file, so exports are cleared at launch and on wipe. */
 export function clearCachedFiles(): void {
-  for (const name of [EXPORTS, PICKED]) {
+  for (const name of [EXPORTS, PICKED, PRINTED]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }
@@ -32,7 +38,9 @@ export async function shareFile(name: string, mimeType: string, produce: Produce
   try {
     const handle = file.open(FileMode.WriteOnly);
     const encoder = new TextEncoder();
-    await produce(async (text) => handle.writeBytes(encoder.encode(text))).finally(() => handle.close());
+    await produce(async (part) =>
+      handle.writeBytes(typeof part === "string" ? encoder.encode(part) : part),
+    ).finally(() => handle.close());
   } catch (error) {
     file.delete();
     throw error;

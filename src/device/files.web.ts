@@ -9,7 +9,7 @@ export function clearCachedFiles(): void {}
 export async function shareFile(name: string, type: string, produce: Produce): Promise<void> {
   // Blobs live outside the JavaScript heap, and the browser moves large ones to disk.
   const parts: Blob[] = [];
-  await produce(async (text) => void parts.push(new Blob([text])));
+  await produce(async (part) => void parts.push(new Blob([part as BlobPart])));
   const href = URL.createObjectURL(new Blob(parts, { type }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);

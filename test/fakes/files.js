@@ -19,6 +19,9 @@ class File extends Entry {
   get size() {
     return fs.statSync(this.uri).size;
   }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.uri));
+  }
   rename(name) {
     const target = join(dirname(this.uri), name);
     if (fs.existsSync(target)) throw new Error("The destination already exists");
@@ -57,6 +60,16 @@ export const fileSystem = { File, Directory: Entry, Paths, FileMode: { ReadOnly:
 export const sharing = {
   shareAsync: async (uri) =>
     void phone.shared.push({ name: basename(uri), text: fs.readFileSync(uri, "utf8") }),
+};
+
+/** Its "PDF" holds what it was asked to print. */
+export const print = {
+  async printToFileAsync(options) {
+    const file = new File(Paths.cache, "Print", "1b9d6bcd.pdf");
+    file.create();
+    fs.writeFileSync(file.uri, JSON.stringify(options));
+    return { uri: file.uri };
+  },
 };
 
 export const documentPicker = {

@@ -8,6 +8,7 @@ jest.mock("expo-location", () => require("../fakes/location"));
 jest.mock("expo-task-manager", () => require("../fakes/location").taskManager);
 jest.mock("expo-file-system", () => require("../fakes/files").fileSystem);
 jest.mock("expo-sharing", () => require("../fakes/files").sharing);
+jest.mock("expo-print", () => require("../fakes/files").print);
 jest.mock("expo-document-picker", () => require("../fakes/files").documentPicker);
 jest.mock("expo-secure-store", () => require("../fakes/modules").secureStore);
 jest.mock("expo-crypto", () => require("../fakes/modules").crypto);
