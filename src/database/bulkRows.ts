@@ -16,6 +16,7 @@ function layoutOf(table: SQLiteTable) {
     keys: columns.map(([key]) => key),
     names: columns.map(([key]) => `"${toSnakeCase(key)}"`).join(),
     isFlag: columns.map(([, column]) => column.dataType === "boolean"),
+    json: columns.flatMap(([key, column]) => (column.dataType === "json" ? [key] : [])),
     /** By number of rows. */
     inserts: {} as Record<number, string>,
   };
@@ -34,14 +35,14 @@ export async function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table["$inferSelect"][],
 ): Promise<void> {
-  const { name, keys, names, inserts } = layout(table);
+  const { name, keys, names, json, inserts } = layout(table);
   let size = MAX_ROWS_PER_STATEMENT;
   for (let done = 0; done < rows.length; done += size) {
     while (size > rows.length - done) size /= 2;
     const params: SqlValue[] = [];
     for (const row of rows.slice(done, done + size)) {
       for (const key of keys) {
-        const value = row[key] as SqlValue | boolean;
+        const value = (json.includes(key) ? JSON.stringify(row[key]) : row[key]) as SqlValue | boolean;
         params.push(typeof value === "boolean" ? Number(value) : value);
       }
     }
@@ -59,10 +60,11 @@ export async function selectRows<Table extends SQLiteTable>(
   clause: string,
   params: SqlValue[],
 ): Promise<Table["$inferSelect"][]> {
-  const { name, keys, names, isFlag } = layout(table);
+  const { name, keys, names, json, isFlag } = layout(table);
   return (await db.rows(`select ${names} from ${name} ${clause}`, params)).map((values) => {
     const row: Record<string, unknown> = {};
     keys.forEach((key, index) => (row[key] = isFlag[index] ? values[index] === 1 : values[index]));
+    for (const key of json) row[key] = JSON.parse(String(row[key]));
     return row;
   });
 }

@@ -85,6 +85,11 @@ export const fields = {
   anySource,
   stopLabel: requiredText("label", TEXT_LIMITS.label),
   placeLabel: optionalText("place", TEXT_LIMITS.label),
+  purpose: optionalText("purpose", TEXT_LIMITS.label),
+  reportName: optionalText("name", TEXT_LIMITS.label),
+  yearStart: z
+    .string("must be text")
+    .check(z.refine((text) => isDay(`2001-${text}`), "A year must begin on a day that every year has.")),
   noteText: requiredText("note", TEXT_LIMITS.note),
   note: optionalText("note", TEXT_LIMITS.note),
   // Anything else would be read as part of the amount beside it.
@@ -104,6 +109,7 @@ export const fields = {
   ),
   optionalDistance: typed(unlessBlank(readDistance)),
   amountCents: (currency: string) => typed((text) => readAmountCents(text, { currency })),
+  rateMills: (currency: string) => typed((text) => readRateMills(text, currency)),
   optionalRateMills: (currency: string) => typed(unlessBlank((text) => readRateMills(text, currency))),
   optionalAmountCents: (currency: string) =>
     typed(unlessBlank((text) => readAmountCents(text, { currency }))),

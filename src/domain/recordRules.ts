@@ -4,6 +4,7 @@ import { RuleError } from "./errors";
 import { fields, fitsIn } from "./fields";
 import { MAX_AMOUNT_CENTS } from "./money";
 import { FAILURE_REASONS, MONEY_KINDS, PAY_TIMINGS, REPEATS, STOP_STATUSES, VEHICLE_KINDS } from "./records";
+import { ratesFault } from "./report/allowance";
 import { MAX_ODOMETER, MAX_RATE_MILLS } from "./typedNumber";
 import { UNITS } from "./units";
 
@@ -28,7 +29,8 @@ export const lat = z.nullable(between(-90, 90));
 export const lng = z.nullable(between(-180, 180));
 const note = z.nullable(fields.note);
 const amountCents = wholeBetween(1, MAX_AMOUNT_CENTS);
-const rateMills = z.nullable(wholeBetween(1, MAX_RATE_MILLS));
+const mills = wholeBetween(1, MAX_RATE_MILLS);
+const rateMills = z.nullable(mills);
 const place = z.nullable(fields.placeLabel);
 const reading = z.nullable(
   between(0, MAX_ODOMETER).check(
@@ -36,8 +38,34 @@ const reading = z.nullable(
   ),
 );
 
+const mileageRate = z.object(
+  {
+    from: fields.day,
+    vehicleKind: oneOf(VEHICLE_KINDS),
+    unit: oneOf(UNITS),
+    rateMills: mills,
+    lowerMills: rateMills,
+    lowerAfter: z.nullable(between(0, MAX_ODOMETER)),
+  },
+  "must be an object",
+);
+const mileageRates = z.array(mileageRate, "must be a list").check(
+  z.superRefine((rates, context) => {
+    const fault = ratesFault(rates);
+    if (fault) context.addIssue({ code: "custom", message: fault.message });
+  }),
+);
+
 export const RULES = {
-  settings: { unit: oneOf(UNITS), currency: fields.currency, plusMode: flag, mapTiles: flag },
+  settings: {
+    unit: oneOf(UNITS),
+    currency: fields.currency,
+    plusMode: flag,
+    mapTiles: flag,
+    yearStart: fields.yearStart,
+    reportName: z.nullable(fields.reportName),
+    mileageRates,
+  },
   client: {
     id,
     name: fields.clientName,
@@ -71,6 +99,7 @@ export const RULES = {
     endLabel: place,
     endLat: lat,
     endLng: lng,
+    purpose: z.nullable(fields.purpose),
     notes: note,
   },
   stop: {

@@ -18,6 +18,13 @@ export type StopStatus = (typeof STOP_STATUSES)[number];
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 export type MoneyKind = (typeof MONEY_KINDS)[number];
 
+export const VEHICLE_KIND_NAMES: Record<VehicleKind, string> = {
+  car: "Car or van",
+  motorbike: "Motorbike or scooter",
+  bicycle: "Bicycle",
+  foot: "On foot",
+};
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -93,6 +100,8 @@ export interface Mission extends MissionClock, RouteFigures {
   endLabel: string | null;
   endLat: number | null;
   endLng: number | null;
+  /** Null where it is the client's name. */
+  purpose: string | null;
   notes: string | null;
   enteredLater: boolean;
 }
@@ -178,12 +187,28 @@ export interface NamedTransaction extends Transaction {
   clientName: string | null;
 }
 
+/** What the driver may claim for each mile or kilometre, from a day until the next rate's. */
+export interface MileageRate {
+  from: Day;
+  vehicleKind: VehicleKind;
+  unit: Unit;
+  /** In thousandths of the currency. */
+  rateMills: number;
+  /** The lower rate past that distance in a year: both, or neither. */
+  lowerMills: number | null;
+  lowerAfter: number | null;
+}
+
 export interface Settings {
   unit: Unit;
   currency: string;
   plusMode: boolean;
   mapTiles: boolean;
   lastExportAt: number | null;
+  /** The month and day on which the driver's year begins: "04-06". */
+  yearStart: string;
+  reportName: string | null;
+  mileageRates: MileageRate[];
 }
 
 /** A mission as lists show it. */
@@ -195,6 +220,8 @@ export interface MissionSummary extends Mission {
   incomeCents: number;
   expenseCents: number;
   stopCount: number;
+  doneStopCount: number;
+  failedStopCount: number;
 }
 
 export interface MissionDetail extends MissionSummary {

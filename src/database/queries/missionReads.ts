@@ -42,6 +42,11 @@ export const driven = ({ from, to }: DayRange) => and(between(missions.day, from
 const linkedSum = (kind: MoneyKind): SQL<number> =>
   sql`(select ${sumOfKind(kind)} from ${transactions} where ${transactions.missionId} = ${missions.id})`;
 
+const countStops = (condition: string) =>
+  sql<number>`(select count(*) from ${stops} where ${stops.missionId} = ${missions.id} ${sql.raw(condition)})`;
+// Each is written so that an index alone answers it.
+const [allStops, notDone] = [countStops(""), "and stops.status <> 'done'"];
+
 const summaryColumns = {
   ...getTableColumns(missions),
   clientName: clients.name,
@@ -50,7 +55,9 @@ const summaryColumns = {
   odometerUnit: vehicles.unit,
   incomeCents: linkedSum("income"),
   expenseCents: linkedSum("expense"),
-  stopCount: sql<number>`(select count(*) from ${stops} where ${stops.missionId} = ${missions.id})`,
+  stopCount: allStops,
+  doneStopCount: sql<number>`${allStops} - ${countStops(notDone)}`,
+  failedStopCount: countStops(`${notDone} and stops.status = 'failed'`),
 };
 
 export function selectSummaries(db: Db) {

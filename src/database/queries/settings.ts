@@ -1,12 +1,13 @@
 import { checked, RULES } from "@/domain/recordRules";
 import type { Settings } from "@/domain/records";
 import { region } from "@/domain/region";
+import { FIRST_REPORT_SETTINGS } from "@/domain/report/allowance";
 import type { Db } from "../connection";
 import { settings } from "../schema";
 
 export function freshSettings(): Settings {
   const { unit, currency } = region();
-  return { unit, currency, plusMode: false, mapTiles: true, lastExportAt: null };
+  return { unit, currency, plusMode: false, mapTiles: true, lastExportAt: null, ...FIRST_REPORT_SETTINGS };
 }
 
 export async function readSettings(db: Db): Promise<Settings> {

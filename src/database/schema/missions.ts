@@ -7,6 +7,10 @@ import { clients, vehicles } from "./setup";
 /** Written out, since SQLite uses a partial index only for the very same expression. */
 export const isOpen = sql.raw("status <> 'completed'");
 
+/** A label that the driver typed, and the latitude of the stop's pin. No commas, which drizzle-kit splits on. */
+export const hasOwnLabel = "label <> 'Stop ' || seq";
+export const pinLat = "case when marked_lat is null then lat else marked_lat end";
+
 export const missions = sqliteTable(
   "missions",
   {
@@ -42,6 +46,7 @@ export const missions = sqliteTable(
     endLat: real(),
     endLng: real(),
     routePreview: text(),
+    purpose: text(),
     notes: text(),
   },
   (table) => [
@@ -52,6 +57,12 @@ export const missions = sqliteTable(
     index("missions_by_day").on(table.day),
     index("missions_by_vehicle").on(table.vehicleId, table.startAt),
     index("missions_by_client").on(table.clientId, table.day),
+    index("named_starts")
+      .on(table.startLat)
+      .where(sql`start_label is not null`),
+    index("named_ends")
+      .on(table.endLat)
+      .where(sql`end_label is not null`),
     check("mission_status", oneOf(table.status, MISSION_STATUSES)),
     check("completed_has_end", sql`(${table.status} = 'completed') = (${table.endAt} is not null)`),
     check("end_after_start", sql`${table.endAt} >= ${table.startAt}`),
@@ -103,6 +114,7 @@ export const stops = sqliteTable(
     index("stops_not_done")
       .on(table.missionId, table.status)
       .where(sql`status <> 'done'`),
+    index("named_stops").on(sql.raw(pinLat)).where(sql.raw(hasOwnLabel)),
     check("stop_status", oneOf(table.status, STOP_STATUSES)),
   ],
 );

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { check, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
-import { PAY_TIMINGS, VEHICLE_KINDS } from "@/domain/records";
+import { type MileageRate, PAY_TIMINGS, VEHICLE_KINDS } from "@/domain/records";
 import { UNITS } from "@/domain/units";
 import { flag, oneOf } from "./columns";
 
@@ -43,6 +43,9 @@ export const settings = sqliteTable(
     plusMode: flag(),
     mapTiles: flag(true),
     lastExportAt: integer(),
+    yearStart: text().notNull().default("01-01"),
+    reportName: text(),
+    mileageRates: text({ mode: "json" }).$type<MileageRate[]>().notNull().default([]),
   },
   (table) => [
     check("one_settings_row", sql`${table.id} = 1`),

@@ -3,6 +3,7 @@ import { USUAL_TERMS } from "../clientRates";
 import { NO_COVER } from "../earned/cover";
 import { soundsLikeRunningCost } from "../earned/sourceNames";
 import type { NamedList } from "../names";
+import { FIRST_REPORT_SETTINGS } from "../report/allowance";
 import { UNMARKED } from "../stops";
 import { createNameMender, mendBlank, mendCurrency } from "../version1";
 import type { PartName } from "./format";
@@ -26,7 +27,7 @@ function fromVersion1(): Step {
   const named = (list: NamedList, record: Fields) =>
     mend(record, "name", (name) => mendName(list, { ...record, name }));
   return {
-    settings: (settings) => mend(settings, "currency", mendCurrency),
+    settings: (settings) => Object.assign(mend(settings, "currency", mendCurrency), FIRST_REPORT_SETTINGS),
     clients: (client) => Object.assign(named("clients", client), USUAL_TERMS),
     vehicles: (vehicle) => Object.assign(named("vehicles", vehicle), { kind: "car" }),
     sources(source) {
@@ -35,7 +36,13 @@ function fromVersion1(): Step {
     },
     transactions: (transaction) => Object.assign(transaction, NO_COVER),
     missions(mission) {
-      Object.assign(mission, { typedDistanceM: null, atStopsMs: 0, foundStops: [], outages: [] });
+      Object.assign(mission, {
+        typedDistanceM: null,
+        purpose: null,
+        atStopsMs: 0,
+        foundStops: [],
+        outages: [],
+      });
       for (const stop of recordsIn(mission.stops)) Object.assign(mend(stop, "label", mendBlank), UNMARKED);
       for (const note of recordsIn(mission.activityNotes)) mend(note, "text", mendBlank);
     },

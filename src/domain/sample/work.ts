@@ -115,6 +115,7 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
         startOdometer,
         endOdometer: odometer,
         typedDistanceM: null,
+        purpose: null,
       },
       ...{ startLabel: "Depot", startLat: null, startLng: null, endLabel: null, endLat: null, endLng: null },
       ...figures,
