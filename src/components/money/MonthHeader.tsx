@@ -1,45 +1,17 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { formatMonth, type Month, monthOf, shiftMonth } from "@/domain/calendar";
+import { formatMonth, type Month, monthOf } from "@/domain/calendar";
 import { useToday } from "@/hooks/useNow";
 import { chooseMonth, stepMonth } from "@/store/month";
-import { closeSheet, openSheet } from "@/store/overlays";
+import { openSheet } from "@/store/overlays";
 import { usePalette } from "@/theme/usePalette";
 import { Button } from "../ui/Button";
-import { Chip } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
 import { Glyph } from "../ui/Glyph";
 import { ChevronDownIcon } from "../ui/icons";
-import { Sheet } from "../ui/Sheet";
 import { Stepper } from "../ui/Stepper";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-
-function MonthSheet({ month }: { month: Month }) {
-  const [january, setJanuary] = useState(`${month.slice(0, 4)}-01`);
-  function choose(chosen: Month) {
-    chooseMonth(chosen);
-    closeSheet();
-  }
-  return (
-    <Sheet title="Choose a month">
-      <Stepper noun="year" onStep={(step) => setJanuary(shiftMonth(january, 12 * step))}>
-        <Text variant="heading">{january.slice(0, 4)}</Text>
-      </Stepper>
-      <View role="radiogroup" aria-label="Month" className="flex-row flex-wrap gap-2">
-        {Array.from({ length: 12 }, (_, index) => shiftMonth(january, index)).map((option) => (
-          <View key={option} className="grow basis-1/4">
-            <Chip
-              label={formatMonth(option, "MMM")}
-              checked={option === month}
-              onPress={() => choose(option)}
-            />
-          </View>
-        ))}
-      </View>
-    </Sheet>
-  );
-}
+import { MonthSheet } from "./MonthSheet";
 
 interface MonthHeaderProps {
   /** The month of the figures on screen, which for a moment may not be the chosen one. */
@@ -54,11 +26,10 @@ export function MonthHeader({ month, total, caption }: MonthHeaderProps) {
   const present = monthOf(useToday());
   return (
     <View>
-      {" "}
       <View className="flex-row flex-wrap items-center justify-center gap-x-1">
         <Touchable
           role="button"
-          onPress={() => openSheet(<MonthSheet month={month} />)}
+          onPress={() => openSheet(<MonthSheet month={month} onChoose={chooseMonth} />)}
           className="min-h-12 justify-center active:opacity-60"
         >
           <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-raised px-4 py-2.5">
