@@ -1,15 +1,8 @@
-import { openSqlite } from "@/device/sqlite";
-import { openRepository, type Repository } from "./repository";
+import { databaseFolder } from "@/device/databaseFolder";
+import { createRecordsFile } from "./recordsFile";
 
-let opening: Promise<Repository> | undefined;
+/** The driver's real records. */
+export const recordsFile = createRecordsFile(databaseFolder);
 
-/** The driver's real records. Screens and the background task share this one connection. */
-export function getRepository(): Promise<Repository> {
-  opening ??= openSqlite("records.db")
-    .then(openRepository)
-    .catch((error: unknown) => {
-      opening = undefined;
-      throw error;
-    });
-  return opening;
-}
+/** Always the same repository on the same queue, whichever file has been switched in. */
+export const getRepository = recordsFile.repository;

@@ -20,10 +20,10 @@ export type Db = SqliteRemoteDatabase &
   Pick<SqlDriver, "exec"> & { rows(sql: string, params?: SqlValue[]): Promise<unknown[][]> };
 
 const WRITE_MODES = {
-  /** The write-ahead log makes a small write, such as a fix, one sync of the disk. */
+  /** The write-ahead log makes a small write, such as a fix, one sync of the disk. Once on, it stays on. */
   records: "PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL",
-  /** For whole tables, which the log would write twice. Nothing cascades, and the work checks its own keys. */
-  tables: "PRAGMA foreign_keys = OFF; PRAGMA journal_mode = DELETE",
+  /** For whole tables: nothing cascades, and the work checks its own keys. A fresh file gets no log to write twice. */
+  tables: "PRAGMA foreign_keys = OFF",
 };
 export type WriteMode = keyof typeof WRITE_MODES;
 
@@ -32,13 +32,31 @@ export interface Connection {
   read<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs the work alone on the connection, as one transaction. */
   write<Result>(work: (db: Db) => Promise<Result>, mode?: WriteMode): Promise<Result>;
+  /** Closes the file, and runs the work before anything can open it again. */
+  whileClosed<Result>(work: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
 const MAX_CACHED_STATEMENTS = 200;
 
-export function connect(driver: SqlDriver): Connection {
+/** `open` is called for the first work, and again for the first after a close. */
+export function connect(open: () => Promise<SqlDriver>): Connection {
   const statements = new Map<string, SqlStatement>();
+  let opened: SqlDriver | undefined;
+  let modeInForce: WriteMode | undefined;
+
+  async function openDriver(): Promise<SqlDriver> {
+    const driver = await open();
+    try {
+      await driver.exec("PRAGMA busy_timeout = 5000; PRAGMA synchronous = FULL");
+    } catch (error) {
+      await driver.close();
+      throw error;
+    }
+    return (opened = driver);
+  }
+
+  const exec = async (sql: string) => (opened ?? (await openDriver())).exec(sql);
 
   async function discard(sql: string) {
     const statement = statements.get(sql);
@@ -52,7 +70,7 @@ export function connect(driver: SqlDriver): Connection {
     if (!statement) {
       const [oldest] = statements.keys();
       if (oldest && statements.size >= MAX_CACHED_STATEMENTS) await discard(oldest);
-      statement = await driver.prepare(sql);
+      statement = await (opened ?? (await openDriver())).prepare(sql);
       statements.set(sql, statement);
     }
     try {
@@ -73,38 +91,42 @@ export function connect(driver: SqlDriver): Connection {
     undefined,
     { casing: "snake_case" },
   );
-  const db: Db = Object.assign(orm, { rows, exec: driver.exec });
+  const db: Db = Object.assign(orm, { rows, exec });
 
   // Reads queue too: anything run inside another's transaction would be rolled back with it.
   const inTurn = createQueue();
   const read: Connection["read"] = (work) => inTurn(() => work(db));
-  let modeInForce: WriteMode | undefined;
+  const whileClosed: Connection["whileClosed"] = (work) =>
+    inTurn(async () => {
+      const driver = opened;
+      [opened, modeInForce] = [undefined, undefined];
+      for (const sql of [...statements.keys()]) await discard(sql);
+      await driver?.close();
+      return work();
+    });
 
   return {
     read,
+    whileClosed,
+    close: () => whileClosed(async () => {}),
     write: (work, mode = "records") =>
       read(async () => {
         // Set before the write that needs it rather than restored after one, so no fault can leave the wrong one.
         if (mode !== modeInForce) {
           modeInForce = undefined;
-          await driver.exec(WRITE_MODES[mode]);
+          await exec(WRITE_MODES[mode]);
           modeInForce = mode;
         }
-        await driver.exec("BEGIN IMMEDIATE");
+        await exec("BEGIN IMMEDIATE");
         try {
           const result = await work(db);
-          await driver.exec("COMMIT");
+          await exec("COMMIT");
           return result;
         } catch (error) {
           // After some faults, such as a full disk, SQLite has rolled back already.
-          await driver.exec("ROLLBACK").catch(() => {});
+          await exec("ROLLBACK").catch(() => {});
           throw error;
         }
-      }),
-    close: () =>
-      read(async () => {
-        for (const sql of [...statements.keys()]) await discard(sql);
-        await driver.close();
       }),
   };
 }

@@ -8,10 +8,7 @@ const MIGRATIONS: string[] = Object.values(generated.migrations);
 
 /** Brings the database up to this release, and returns how many migrations it had had (`user_version`). */
 export async function migrate(connection: Connection): Promise<number> {
-  const version = await connection.read(async (db) => {
-    await db.exec("PRAGMA busy_timeout = 5000; PRAGMA synchronous = FULL");
-    return Number((await db.rows("PRAGMA user_version"))[0]?.[0]);
-  });
+  const version = Number((await connection.read((db) => db.rows("PRAGMA user_version")))[0]?.[0]);
   if (version > MIGRATIONS.length)
     throw new RuleError(
       "These records were saved by a newer version of the app. Update the app to open them.",

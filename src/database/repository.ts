@@ -1,4 +1,6 @@
+import { isDamage } from "@/domain/errors";
 import { connect, type Connection, type Db, type SqlDriver, type WriteMode } from "./connection";
+import { mendRecording } from "./mendRecording";
 import { migrate } from "./migrate";
 import { activityQueries } from "./queries/activity";
 import { backupQueries } from "./queries/backup";
@@ -56,19 +58,29 @@ function bind(queries: Queries, run: Connection["read"]) {
   ]);
 }
 
+/** Runs once more if it met damage in the running mission's route, which can be mended on the spot. */
+function mending(connection: Connection, run: Connection["read"]): Connection["read"] {
+  return (work) =>
+    run(work).catch(async (error: unknown) => {
+      if (!isDamage(error) || !(await mendRecording(connection).catch(() => false))) throw error;
+      return run(work);
+    });
+}
+
 /** A database that fails to open is closed and left as it is, never replaced. */
-export async function openRepository(driver: SqlDriver): Promise<Repository> {
-  const connection = connect(driver);
+export async function repositoryOn(connection: Connection): Promise<Repository> {
   const versionFound = await migrate(connection).catch(async (error: unknown) => {
     await connection.close();
     throw error;
   });
-  const subjects = Object.entries<Subject>(SUBJECTS).map(([name, { reads, writes, writeMode }]) => [
-    name,
-    Object.fromEntries([
-      ...bind(reads, connection.read),
-      ...bind(writes, (work) => connection.write(work, writeMode)),
-    ]),
-  ]);
+  const subjects = Object.entries<Subject>(SUBJECTS).map(([name, { reads, writes, writeMode }]) => {
+    // An export or import can't be taken up twice, and an export must name what it leaves out.
+    const guarded = (run: Connection["read"]) => (name === "backup" ? run : mending(connection, run));
+    const write = guarded((work) => connection.write(work, writeMode));
+    return [name, Object.fromEntries([...bind(reads, guarded(connection.read)), ...bind(writes, write)])];
+  });
   return { ...Object.fromEntries(subjects), isNew: versionFound === 0, close: connection.close };
 }
+
+export const openRepository = (driver: SqlDriver): Promise<Repository> =>
+  repositoryOn(connect(async () => driver));

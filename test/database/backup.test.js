@@ -34,15 +34,14 @@ async function everything(repository) {
   };
 }
 
-test("export, wipe and import restore every record and every point exactly", async () => {
+test("export and import restore every record and every point exactly", async () => {
   const property = fc.asyncProperty(fc.nat(), async (seed) => {
     const repository = await openTestRepository();
     await doRandomWork(repository, { seed, steps: 200, startAt: at("2026-03-05 08:00") });
     const [before, file] = [await everything(repository), await exportText(repository)];
-    await repository.backup.removeAll();
-    expect(Object.values(await dump(repository)).flat()).toEqual([]);
-    await importText(repository, file);
-    expect(await everything(repository)).toEqual(before);
+    const fresh = await openTestRepository();
+    await importText(fresh, file);
+    expect(await everything(fresh)).toEqual(before);
   });
   await fc.assert(property, { seed: 5, numRuns: 20, endOnFailure: true });
 });
@@ -210,7 +209,7 @@ describe("importing into a phone that has records", () => {
     ["cut short", () => file.slice(0, -40_000)],
     ["cut short", () => file.trim().slice(0, -1)],
     ["not a Courier Mileage backup", () => '{"version": 1, "name": "another app"}'],
-    ["not a backup, or is damaged", () => "Date,Miles\n"],
+    ["not a Courier Mileage backup", () => "Date,Miles\n"],
     ["not a backup, or is damaged", () => file + file],
     ["empty", () => ""],
     ["nested more than 8 levels", () => `{"a":${"[".repeat(1e6)}`],

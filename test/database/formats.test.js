@@ -60,13 +60,13 @@ test("the migrations make the tables and columns that the schema declares", asyn
   expect(Object.fromEntries(made)).toEqual(Object.fromEntries(declared));
 });
 
-test("a table that is added later is wiped, and its references are checked", async () => {
+test("a table that is added later is emptied by an import, and its references are checked", async () => {
   const repository = await setUp(await openTestRepository());
   const file = await exportText(repository);
   await repository.driver.exec(
     "create table later (mission_id text references missions (id)); insert into later values (null)",
   );
-  await repository.backup.removeAll();
+  await importText(repository, file);
   expect(await repository.rows("select * from later")).toEqual([]);
   await repository.driver.exec(
     "create trigger orphan after insert on clients begin insert into later values ('gone'); end",

@@ -53,12 +53,10 @@ test("its database opens whole", async () => {
 });
 
 test("its backup file imports whole", async () => {
-  const [repository, prepareVault] = [await openTestRepository(), jest.fn()];
-  await importText(repository, readFileSync(fixture("version-1.json")), { prepareVault });
+  const repository = await openTestRepository();
+  const vault = await importText(repository, readFileSync(fixture("version-1.json")));
   await expectWhole(repository);
-  expect(prepareVault.mock.calls).toEqual([
-    [[expect.objectContaining({ title: "Depot gate", secret: "#4471" })]],
-  ]);
+  expect(vault).toMatchObject([{ title: "Depot gate", secret: "#4471" }]);
 });
 
 test("a mission that was still recording goes on, and ends with its whole route", async () => {

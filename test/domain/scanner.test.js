@@ -53,7 +53,11 @@ test("with a character added, changed or lost, it is refused exactly when JSON.p
   fc.assert(property, { seed: 2, numRuns: 5000 });
 });
 
-test.each(['{"a":1,}', "{,}", '{"a":[1,]}', '{"a":[,1]}', '{"a":[1}}', '{"a":[1]]', '{"a":[1][2]}', "[]"])(
+test.each(['{"a":1,}', "{,}", '{"a":[1,]}', '{"a":[,1]}', '{"a":[1}}', '{"a":[1]]', '{"a":[1][2]}'])(
   "%s is refused",
   (json) => expect(() => scanned(json, 100)).toThrow("can't be read as UTF-8 JSON"),
+);
+
+test.each(["[]", "Date,Miles", "%PDF-1.7"])("%s is not a backup at all", (text) =>
+  expect(() => scanned(text, 100)).toThrow("not a Courier Mileage backup"),
 );

@@ -180,7 +180,7 @@ test("acceptance 12: export, wipe and import restore all records, and the totals
   const before = await everything();
 
   await tap("Settings", /^Export and import/, "Export all data");
-  sees("Last export: Mon, Mar 16, 2026");
+  sees("Last file made: Mon, Mar 16, 2026");
   await tap("Back", "Wipe all data", "Wipe everything");
   sees("Add a vehicle and client to start");
 

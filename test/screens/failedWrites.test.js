@@ -2,7 +2,6 @@
 import { SUBJECTS } from "@/database/repository";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
-import { backupWithoutVault } from "../support/backupFile";
 import { addMission, driveNorth, dump, HOUR, moneyOf, startOf, stopOf } from "../support/records";
 
 const { tap, type } = app;
@@ -19,11 +18,6 @@ const typesThenTaps = (opener, label, text, save) => async () => {
   await type(label, text);
   await taps(save)();
 };
-
-async function importBackup() {
-  phone.fileToPick = JSON.stringify(backupWithoutVault());
-  await taps("Import a backup", "Replace")();
-}
 
 let findPosition;
 function addStopWithoutPosition() {
@@ -45,8 +39,6 @@ const WRITES = {
   "activity.removeStop": [ACTIVE, taps("Mill Rd", "Delete stop", "Delete")],
   "activity.saveNote": [ACTIVE, typesThenTaps("Add Note", "Note", "New", "Save note")],
   "activity.removeNote": [ACTIVE, taps(/Dog at the gate/, "Delete note", "Delete")],
-  "backup.replaceAll": ["/backup", importBackup],
-  "backup.removeAll": ["/settings", taps("Wipe all data", "Wipe everything")],
   "clients.save": ["/clients", typesThenTaps("Add client", "Client name", "New", "Save client")],
   "clients.remove": ["/clients", taps("Idle", "Delete client", "Delete")],
   "missions.start": ["/", () => (fail(), app.startMission("1050")), () => app.endMission("1050")],
@@ -89,7 +81,9 @@ async function addRecords(repository) {
 const allWrites = Object.entries(SUBJECTS)
   .flatMap(([subject, { writes }]) => Object.keys(writes).map((name) => `${subject}.${name}`))
   // It only names a gap's cause, before any screen is drawn.
-  .filter((write) => write !== "routes.noteLaunch");
+  .filter((write) => write !== "routes.noteLaunch")
+  // It writes to a fresh file; see backup.test.js.
+  .filter((write) => write !== "backup.replaceAll");
 
 test.each(allWrites)("when %s fails, the driver sees why and nothing is saved", async (write) => {
   const [path, attempt, first] = WRITES[write];
@@ -104,6 +98,6 @@ test.each(allWrites)("when %s fails, the driver sees why and nothing is saved", 
   await attempt();
   await app.settle();
   expect(call).toHaveBeenCalled();
-  app.sees(/database or disk is full/);
+  app.sees(/This phone is full|The route .* disk is full/);
   expect(await stored()).toEqual(before);
 });

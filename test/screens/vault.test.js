@@ -3,10 +3,9 @@ import { join } from "node:path";
 import { filesOnPhone } from "../fakes/files";
 import { killProcess, phone } from "../fakes/phone";
 import * as app from "../support/app";
-import { backupWithoutVault } from "../support/backupFile";
 import { addMission, at, driveNorth, MINUTE } from "../support/records";
 
-const { button, field, screen, sees, seesNo, tap, type } = app;
+const { field, screen, sees, seesNo, tap, type } = app;
 const PIN = "4821";
 const storedEntries = () => require("@/store/vault").useVault.getState().entries;
 
@@ -164,120 +163,4 @@ test("a version 1 vault opens whole, with its own PIN only", async () => {
     { title: "Depot gate", category: "gate", secret: "#4471", note: "Behind the café" },
     { title: "Portal", secret: "pass 🚚", note: "李".repeat(400) },
   ]);
-});
-
-describe("export, import and wipe", () => {
-  const openBackup = () => tap("Settings", /^Export and import/);
-  beforeEach(() => tap("Back"));
-
-  async function importFile(text) {
-    phone.fileToPick = text;
-    await tap("Import a backup", "Replace");
-  }
-
-  test("a backup with a damaged route is imported only once the driver agrees to leave it out", async () => {
-    const backup = backupWithoutVault();
-    backup.missions[0].route = "CgQBAgM=";
-    const file = JSON.stringify(backup);
-    const missionCount = async () => (await (await app.records()).backup.counts()).missions;
-    await openBackup();
-    await importFile(file);
-    await tap("Cancel");
-    sees(/mission no. 1 is not valid. Its route is damaged/);
-    expect(await missionCount()).toBe(1);
-    await importFile(file);
-    await tap("Import without them");
-    sees("Backup imported");
-    expect(await missionCount()).toBe(backup.missions.length);
-  });
-
-  test("the vault is exported only when ticked, with the PIN, and never its hash", async () => {
-    await openBackup();
-    await tap("Export all data");
-    await app.toggle("Include vault", true);
-    await tap("Export all data");
-    await app.enterPin("0000", "Confirm");
-    expect(phone.shared).toHaveLength(1);
-    await app.enterPin(PIN, "Confirm");
-    expect(phone.shared.map(({ text }) => JSON.parse(text).vault.length)).toEqual([0, 1]);
-    expect(phone.shared[1].text).not.toMatch(/pinHash|pinSalt|biometric/);
-
-    await app.relaunch("/backup");
-    await importFile(phone.shared[1].text.replace("#4471", "#0000"));
-    sees("The backup holds vault entries.");
-    await app.enterPin(PIN, "Confirm");
-    expect(storedEntries()).toMatchObject([{ secret: "#0000" }]);
-
-    await app.relaunch("/settings");
-    await tap("Wipe all data", "Wipe everything");
-    await openBackup();
-    await importFile(phone.shared[1].text);
-    for (const label of ["New PIN", "New PIN again"]) await type(label, "1111");
-    await tap("Save PIN");
-    await expectOpens("1111");
-  });
-
-  test.each([null, "another hash"])(
-    "a backup with pinHash %j leaves the vault behind the present PIN",
-    async (pinHash) => {
-      await openBackup();
-      await tap("Export all data");
-      const backup = JSON.parse(phone.shared[0].text);
-      await importFile(
-        JSON.stringify({ ...backup, pinHash, settings: { ...backup.settings, pinHash, biometricOn: true } }),
-      );
-      sees("Backup imported");
-      await expectOpens();
-    },
-  );
-
-  test("a bad file shows its cause, changes nothing and leaves no copy", async () => {
-    await openBackup();
-    await tap("Export all data");
-    await importFile(phone.shared[0].text.slice(0, -30));
-    sees("The file is cut short.");
-    expect(filesOnPhone().filter(({ name }) => name.includes("picked"))).toEqual([]);
-    await tap("Back", "Back");
-    sees(/42.0 mi/);
-  });
-
-  test("if storage fills during an export there is an error, and no partial file", async () => {
-    phone.freeBytes = 600;
-    await openBackup();
-    await tap("Export all data");
-    sees("The export failed, and no file was made: No space left on device");
-    sees("Never exported");
-    expect([phone.shared, filesOnPhone().filter(({ name }) => name.endsWith(".json"))]).toEqual([[], []]);
-    expect(button("Export all data")).toBeEnabled();
-  });
-
-  test("the mileage log is shared for a month or a year", async () => {
-    await tap("Settings", /^Mileage log/, "Next month", "Share CSV");
-    sees("There are no finished missions in that period.");
-    await app.choose("A year");
-    await tap("Share CSV");
-    expect(phone.shared).toEqual([
-      {
-        name: "mileage-log-2026.csv",
-        text: expect.stringContaining('"Acme","Depot","",0,"",1000,1042,"mi",42,"mi","odometer"'),
-      },
-    ]);
-  });
-
-  test("a wipe leaves no record, route, secret, PIN, flag or cached export", async () => {
-    await tap("Vault", "Copy Depot gate", "Back");
-    await app.openTab("Money");
-    await tap("Previous month");
-    await openBackup();
-    await tap("Export all data", "Back", "Wipe all data", "Wipe everything");
-    expect([phone.keychain.size, phone.flags.size, phone.clipboard, storedEntries()]).toEqual([
-      0,
-      0,
-      "",
-      null,
-    ]);
-    expect(
-      filesOnPhone().filter(({ name, text }) => name.startsWith("cache") || /Acme|Depot/.test(text)),
-    ).toEqual([]);
-  });
 });

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { dayAt, formatFullDay } from "@/domain/calendar";
+import { backupGapsText, lastExportText } from "@/domain/backupAge";
 import { goHome } from "@/hooks/navigation";
 import { useAction, useSettings } from "@/hooks/records";
+import { vaultExportedAt } from "@/services/vault/backups";
 import { wipeEverything } from "@/services/wipe";
 import { confirm, openSheet, showToast } from "@/store/overlays";
 import { SectionTitle } from "../ui/Card";
@@ -9,15 +10,13 @@ import { DownloadIcon, FileTextIcon, TrashIcon } from "../ui/icons";
 import { Row } from "../ui/Row";
 import { MileageLogSheet } from "./MileageLogSheet";
 
-export const lastExportText = (at: number | null): string =>
-  at === null ? "Never exported" : `Last export: ${formatFullDay(dayAt(at))}`;
-
 export function DataSettings() {
   const act = useAction();
-  const lastExport = lastExportText(useSettings().lastExportAt);
+  const { lastExportAt } = useSettings();
 
   async function askAndWipe() {
-    const message = `Every mission, route, transaction and vault entry on this phone is deleted for good, with the PIN and the settings. ${lastExport}.`;
+    const gaps = backupGapsText(lastExportAt, await vaultExportedAt().catch(() => null));
+    const message = `Every mission, route, transaction and vault entry on this phone is deleted for good, with the PIN and the settings.\n\n${gaps}`;
     const isSure = await confirm({
       title: "Wipe all data?",
       message,
@@ -41,7 +40,7 @@ export function DataSettings() {
       />
       <Row
         title="Export and import"
-        detail={lastExport}
+        detail={lastExportText(lastExportAt)}
         icon={DownloadIcon}
         tone="info"
         onPress={() => router.navigate("/backup")}

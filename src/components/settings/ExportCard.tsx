@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { lastExportText } from "@/domain/backupAge";
 import type { VaultEntry } from "@/domain/vault";
-import { useSettings, useWrite } from "@/hooks/records";
 import { useTask } from "@/hooks/useTask";
 import { useVaultSetup } from "@/hooks/useVaultSetup";
 import { shareBackup } from "@/services/backup/files";
@@ -9,21 +9,30 @@ import { openSheet } from "@/store/overlays";
 import { Button } from "../ui/Button";
 import { TitledCard } from "../ui/Card";
 import { KeyRoundIcon, UploadIcon } from "../ui/icons";
+import { Banner } from "../ui/Notice";
 import { SwitchRow } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { PinSheet } from "../vault/PinForms";
-import { lastExportText } from "./DataSettings";
 import { TaskStatus } from "./TaskStatus";
 
-export function ExportCard() {
-  const write = useWrite();
+interface ExportCardProps {
+  /** Left out where the settings can't be read. */
+  lastExportAt?: number | null;
+  onExported?(): void;
+}
+
+export function ExportCard({ lastExportAt, onExported }: ExportCardProps) {
   const task = useTask("The export failed, and no file was made");
-  const { lastExportAt } = useSettings();
   const hasVault = useVaultSetup() === "ready";
   const [includesVault, setIncludesVault] = useState(false);
+  const [warning, setWarning] = useState<string | null>(null);
 
   const share = (vault: VaultEntry[]) =>
-    void task.run((onProgress) => write((repository) => shareBackup(repository, vault, onProgress)));
+    void task.run(async (onProgress) => {
+      setWarning(null);
+      setWarning(await shareBackup(vault, onProgress));
+      onExported?.();
+    });
   // Asked every time, even while the vault is unlocked.
   const askForPin = () =>
     openSheet(
@@ -35,7 +44,7 @@ export function ExportCard() {
   return (
     <TitledCard
       title="Export"
-      caption="One JSON file with every record and route. It is your only copy off this phone, so keep it somewhere safe."
+      caption="One JSON file with every record and route that can be read. Save it somewhere safe, off this phone."
     >
       {hasVault && (
         <SwitchRow
@@ -48,6 +57,7 @@ export function ExportCard() {
         />
       )}
       <TaskStatus task={task} label="Exporting" />
+      {warning && <Banner message={warning} />}
       <Button
         kind="primary"
         large
@@ -56,9 +66,11 @@ export function ExportCard() {
         busy={task.isBusy}
         onPress={() => (hasVault && includesVault ? askForPin() : share([]))}
       />
-      <Text variant="small" tone="soft" className="text-center">
-        {lastExportText(lastExportAt)}
-      </Text>
+      {lastExportAt !== undefined && (
+        <Text variant="small" tone="soft" className="text-center">
+          {lastExportText(lastExportAt)}
+        </Text>
+      )}
     </TitledCard>
   );
 }

@@ -1,11 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useState } from "react";
+import { Component, type ReactNode, useEffect, useState } from "react";
 import type { Repository } from "@/database/repository";
-import { rootCause } from "@/domain/errors";
+import { isDamage } from "@/domain/errors";
 import { createQueryClient, RepositoryContext, SettingsContext, useRead } from "@/hooks/records";
 import { launch } from "@/services/launch";
 import { useSample } from "@/store/sample";
-import { Trouble } from "./Trouble";
+import { ClosedRecords } from "./ClosedRecords";
 
 function WithSettings({ children }: { children: ReactNode }) {
   const settings = useRead(["settings"], (repository) => repository.settings.get());
@@ -24,36 +24,45 @@ function WithCache({ repository, children }: { repository: Repository; children:
   );
 }
 
-function explain(error: unknown): string {
-  const cause = rootCause(error);
-  return /NoModificationAllowed|Access Handle/.test(cause)
-    ? "The app is open in another tab. Close that one, then reload this page."
-    : `${cause}\nNothing has been changed or deleted.`;
+/** Catches damage that is met outside any screen, as in the settings or the running mission. */
+class DamageBoundary extends Component<{ onDamage(error: unknown): void; children: ReactNode }> {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError(error: unknown) {
+    if (!isDamage(error)) throw error;
+    return { hasFailed: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    this.props.onDamage(error);
+  }
+
+  render() {
+    return this.state.hasFailed ? null : this.props.children;
+  }
 }
 
 export function RecordsProvider({ children }: { children: ReactNode }) {
   const sample = useSample((state) => state.repository);
-  const [opened, setOpened] = useState<{ repository?: Repository; failure?: string }>({});
+  const [opened, setOpened] = useState<{ repository?: Repository; failure?: unknown }>({});
   const isOpening = !opened.repository && !opened.failure;
 
   useEffect(() => {
     if (!isOpening) return;
     launch().then(
       (repository) => setOpened({ repository }),
-      (error: unknown) => setOpened({ failure: explain(error) }),
+      (failure: unknown) => setOpened({ failure }),
     );
   }, [isOpening]);
 
-  if (opened.failure) {
-    return (
-      <Trouble title="Your records can't be opened" message={opened.failure} onRetry={() => setOpened({})} />
-    );
-  }
+  if (opened.failure) return <ClosedRecords failure={opened.failure} onRetry={() => setOpened({})} />;
   return (
     opened.repository && (
-      <WithCache key={sample ? "sample" : "real"} repository={sample ?? opened.repository}>
-        {children}
-      </WithCache>
+      <DamageBoundary onDamage={(failure) => setOpened({ failure })}>
+        <WithCache key={sample ? "sample" : "real"} repository={sample ?? opened.repository}>
+          {children}
+        </WithCache>
+      </DamageBoundary>
     )
   );
 }

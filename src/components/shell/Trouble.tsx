@@ -1,11 +1,16 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { type ErrorBoundaryProps } from "expo-router";
+import { type ErrorBoundaryProps, router } from "expo-router";
+import { NavigationContext } from "expo-router/react-navigation";
+import { useCallback, useContext, useEffect } from "react";
 import { View } from "react-native";
-import { rootCause } from "@/domain/errors";
+import { causeOf, isDamage } from "@/domain/errors";
 import { goHome } from "@/hooks/navigation";
+import { useOpenMission } from "@/hooks/reads";
+import { useRefresh } from "@/hooks/useRefresh";
 import { Button } from "../ui/Button";
 import { TriangleAlertIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
+import { Rescue } from "./Rescue";
 
 interface TroubleProps {
   title: string;
@@ -25,19 +30,43 @@ export function Trouble({ title, message, onRetry, onLeave }: TroubleProps) {
   );
 }
 
+/** A damaged page can take Home away, and with it the way to End. */
+function RunningMissionButton() {
+  if (!useOpenMission()) return null;
+  return <Button label="End Mission" onPress={() => router.navigate("/mission/end")} />;
+}
+
 /** Stands in for one screen that threw. Recording lives above the screens, so it goes on. */
 export function ScreenTrouble({ error, retry }: ErrorBoundaryProps) {
   const queryClient = useQueryClient();
-  async function tryAgain() {
+  const refresh = useRefresh();
+  const navigation = useContext(NavigationContext);
+  const tryAgain = useCallback(async () => {
     await queryClient.resetQueries({ predicate: (query) => query.state.status === "error" });
     await retry();
+  }, [queryClient, retry]);
+  // What was wrong may have been mended on another screen.
+  useEffect(() => navigation?.addListener("focus", () => void tryAgain()), [navigation, tryAgain]);
+  const leave = () => (goHome(), void tryAgain());
+
+  if (isDamage(error)) {
+    return (
+      <Rescue
+        title="Some records can't be read"
+        failure={error}
+        onRetry={() => void refresh().then(tryAgain)}
+      >
+        <RunningMissionButton />
+        <Button label="Back to Home" onPress={leave} />
+      </Rescue>
+    );
   }
   return (
     <Trouble
       title="This screen ran into a problem"
-      message={`${rootCause(error)}\nYour records are safe, and a running mission goes on.`}
+      message={`${causeOf(error)}\nYour records are safe, and a running mission goes on.`}
       onRetry={tryAgain}
-      onLeave={() => (goHome(), void tryAgain())}
+      onLeave={leave}
     />
   );
 }

@@ -31,17 +31,8 @@ export function usePinForm(check: (pin: string) => Promise<void>, onAccepted: ()
   return { field, status: { ...form.status, hasUnsavedText: () => false } };
 }
 
-interface PinSheetProps {
-  reason: string;
-  check(pin: string): Promise<void>;
-  onAccepted?(): void;
-}
-
-export function PinSheet({ reason, check, onAccepted }: PinSheetProps) {
-  const { field, status } = usePinForm(check, () => {
-    closeSheet();
-    onAccepted?.();
-  });
+export function PinSheet({ reason, check }: { reason: string; check(pin: string): Promise<void> }) {
+  const { field, status } = usePinForm(check, closeSheet);
   return (
     <FormSheet title="Enter your PIN" status={status} saveLabel="Confirm">
       <Text tone="soft">{reason}</Text>
@@ -57,19 +48,26 @@ const newPinSchema = (hasPin: boolean) =>
       z.refine(({ next, again }) => next === again, { path: ["again"], message: "The two PINs differ." }),
     );
 
-export function NewPinSheet({ hasPin, onSaved }: { hasPin: boolean; onSaved?(): void }) {
+interface NewPinSheetProps {
+  hasPin: boolean;
+  reason?: string;
+  /** Takes a first PIN in place of storing it. */
+  onChosen?(pin: string): void;
+}
+
+export function NewPinSheet({ hasPin, reason, onChosen }: NewPinSheetProps) {
   const { control, status } = useEntryForm({
     schema: newPinSchema(hasPin),
     initial: { pin: "", next: "", again: "" },
-    save: ({ pin, next }) => (hasPin ? changePin(pin, next) : setFirstPin(next)),
+    save: async ({ pin, next }) => (hasPin ? changePin(pin, next) : (onChosen ?? setFirstPin)(next)),
     onSaved() {
       closeSheet();
       if (hasPin) showToast("PIN changed");
-      onSaved?.();
     },
   });
   return (
     <FormSheet title={hasPin ? "Change the PIN" : "Set a PIN"} status={status} saveLabel="Save PIN">
+      {reason && <Text tone="soft">{reason}</Text>}
       {hasPin && <FormText control={control} name="pin" kind="pin" label="Current PIN" autoFocus />}
       <FormText
         control={control}

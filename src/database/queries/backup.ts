@@ -28,18 +28,9 @@ import {
 import { findBrokenReference, tableNames } from "../tables";
 import { countRecords, readAll } from "./backupExport";
 import { refreshAllOdometers } from "./odometer";
+import { oldestWorkAfter } from "./unsavedWork";
 
 const OPEN_TOTALS = { durationMs: 0, pausedMs: 0, distanceM: 0, gpsDistanceM: 0 };
-
-async function removeAll(db: Db): Promise<void> {
-  for (const table of await tableNames(db)) await db.exec(`delete from "${table}"`);
-}
-
-/** Gives the freed pages back, so that no deleted record lingers in the files. It can't run in a transaction. */
-async function scrub(db: Db): Promise<void> {
-  await db.exec("VACUUM");
-  await db.exec("PRAGMA wal_checkpoint(TRUNCATE)");
-}
 
 async function insertRouteSoFar(db: Db, { id, route, startAt, pauses }: WholeMission): Promise<void> {
   if (!route?.length) return;
@@ -139,7 +130,7 @@ export interface Replacement {
 
 /** One transaction: the old records stay whole unless every new one is in. */
 async function replaceAll(db: Db, { fill, beforeCommit }: Replacement): Promise<void> {
-  await removeAll(db);
+  for (const table of await tableNames(db)) await db.exec(`delete from "${table}"`);
   const units: Units = new Map();
   await fill((batch) => insertBatch(db, batch, units).catch(explainClash));
   await checkReferences(db);
@@ -148,7 +139,7 @@ async function replaceAll(db: Db, { fill, beforeCommit }: Replacement): Promise<
 }
 
 export const backupQueries = {
-  reads: { counts: countRecords, readAll, scrub },
-  writes: { replaceAll, removeAll },
+  reads: { counts: countRecords, readAll, oldestWorkAfter },
+  writes: { replaceAll },
   writeMode: "tables" as const,
 };

@@ -1,7 +1,9 @@
 import { count, getTableName } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { RecordCounts, RecordLists, WholeMission } from "@/domain/backup/format";
+import { endsInZeros, routeLength } from "@/domain/backup/routeRules";
 import type { RecordPages } from "@/domain/backup/writer";
+import { DamageError } from "@/domain/errors";
 import { packPoints } from "@/domain/route/packing";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
@@ -13,6 +15,7 @@ import {
   missions,
   outages,
   pauses,
+  routeChunks,
   routes,
   sources,
   stops,
@@ -55,8 +58,15 @@ async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): P
   const foundOf = byMission(await selectRows(db, foundStops, `${ofPage}, start_at`, ids));
   const outagesOf = byMission(await selectRows(db, outages, `${ofPage}, start_at`, ids));
   const notesOf = byMission(await selectRows(db, activityNotes, ofPage, ids));
-  const routeOf = byMission(await selectRows(db, routes, ofPage, ids));
+  const sealed = await selectRows(db, routes, ofPage, ids);
+  const routeOf = byMission(sealed);
   const open = page.find(({ status }) => status !== "completed");
+  const chunks = open ? await selectRows(db, routeChunks, ofPage, ids) : [];
+  if (
+    sealed.some(({ points }) => endsInZeros(points)) ||
+    chunks.some(({ points }) => routeLength(points) === null)
+  )
+    throw new DamageError("A route is damaged.");
   const soFar = open ? await recordedPoints(db, open.id) : [];
   // Not a spread, with which peak memory crept up by a fifth over fifty years of missions.
   return page.map(({ day, pausedMs, durationMs, distanceM, ...mission }) =>

@@ -12,7 +12,13 @@ export const FORMAT = "courier-mileage-tracker";
 export const VERSION = 2;
 
 /** Ten years of full-time work make a file of about 160 MB, whose largest record is under 200 kB. */
-export const LIMITS = { fileBytes: 1024 ** 3, recordBytes: 16 * 1024 ** 2, nesting: 8 };
+export const LIMITS = {
+  fileBytes: 1024 ** 3,
+  recordBytes: 16 * 1024 ** 2,
+  recordValues: 200_000,
+  routePoints: 500_000,
+  nesting: 8,
+};
 
 const MAX_OFFSET_MIN = 24 * 60;
 

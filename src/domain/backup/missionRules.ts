@@ -2,9 +2,10 @@ import { fromBase64 } from "@exodus/bytes/base64.js";
 import { dayAt, formatFullDay } from "../calendar";
 import { RuleError } from "../errors";
 import { checkPauses, checkReadings, checkTimes, workedMs } from "../mission";
-import { MAX_ACCURACY_M, STEPS_PER_DEGREE } from "../route/fix";
-import { visitPoints } from "../route/packing";
-import type { Parsed, WholeMission } from "./format";
+import { formatNumber } from "../numberFormat";
+import { unlessDamaged } from "../route/chunks";
+import { LIMITS, type Parsed, type WholeMission } from "./format";
+import { routeLength } from "./routeRules";
 
 /** Faults that the driver may overrule, since a backup that the app made can have them. */
 export const WAIVERS = ["damagedRoutes", "futureMissions"] as const;
@@ -22,22 +23,13 @@ function check(holds: boolean, otherwise: string): void {
   if (!holds) throw new RuleError(otherwise);
 }
 
-function checkPoint(elapsedMs: number, latSteps: number, lngSteps: number, accuracyM: number): void {
-  const isOnEarth =
-    Math.abs(latSteps) <= 90 * STEPS_PER_DEGREE && Math.abs(lngSteps) <= 180 * STEPS_PER_DEGREE;
-  if (!(isOnEarth && elapsedMs > 0 && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M))
-    throw new Error("Impossible point");
-}
-
 function readRoute(base64: string, { waived }: ReadOptions): Uint8Array | null {
-  try {
-    const packed = fromBase64(base64);
-    visitPoints(packed, checkPoint);
-    return packed;
-  } catch {
-    if (waived?.includes("damagedRoutes")) return null;
-    throw new RuleError("Its route is damaged.", "damagedRoutes");
-  }
+  const packed = unlessDamaged(() => fromBase64(base64));
+  const length = packed ? routeLength(packed) : null;
+  if (packed && length !== null && length <= LIMITS.routePoints) return packed;
+  if (waived?.includes("damagedRoutes")) return null;
+  const fault = length === null ? "is damaged" : `has more than ${formatNumber(LIMITS.routePoints)} points`;
+  throw new RuleError(`Its route ${fault}.`, "damagedRoutes");
 }
 
 /** Holds a mission of the right shape to the rules that the app's own missions keep. */

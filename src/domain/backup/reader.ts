@@ -1,4 +1,4 @@
-import { compile, type ZodMiniType } from "zod/mini";
+import { compile, type core, type ZodMiniType } from "zod/mini";
 import { DAY_MS } from "../calendar";
 import { RuleError } from "../errors";
 import { createNameRegister, nameIsTaken } from "../names";
@@ -18,7 +18,7 @@ import {
   VERSION,
 } from "./format";
 import { checkedMission, type ReadOptions } from "./missionRules";
-import { createScanner, type Scanned } from "./scanner";
+import { createScanner, NOT_A_BACKUP, type Scanned } from "./scanner";
 import { upgraderFrom } from "./upgrade";
 
 /** A file that is read a piece at a time. */
@@ -36,16 +36,29 @@ export interface BackupHeader {
 /** Small enough that its text is never a "large object", which an engine allocates and frees slowly. */
 const CHUNK_BYTES = 120 * 1024;
 const HEADER_KEYS = ["format", "version", "exportedAt", "counts"];
-const NOT_A_BACKUP = "This file is not a Courier Mileage backup.";
+
+/** Of these lists, the entries or names are held in memory. */
+const LIST_LIMITS: Partial<Record<ListName, number>> = {
+  clients: 50_000,
+  vehicles: 50_000,
+  sources: 50_000,
+  vault: VAULT_LIMITS.entries,
+};
 
 const isList = (key: string): key is ListName => LIST_NAMES.some((name) => name === key);
 
 /** Compiled on first use, which makes checking a record several times faster. */
 const compiled: Partial<Record<PartName, ZodMiniType>> = {};
 
+/** Zod would otherwise gather every fault, which for a long list takes more memory than a phone has. */
+const FIRST_FAULT: core.ParseContextInternal<core.$ZodIssue> = { abortEarly: true };
+
 function parse<Name extends PartName>(name: Name, value: unknown): Parsed<Name> {
   if (value === undefined) throw new RuleError(`The backup has no “${name}”.`);
-  const { data, error } = (compiled[name] ??= compile<ZodMiniType>(PARTS[name])).safeParse(value);
+  const { data, error } = (compiled[name] ??= compile<ZodMiniType>(PARTS[name])).safeParse(
+    value,
+    FIRST_FAULT,
+  );
   const issue = error?.issues[0];
   if (!issue) return data as Parsed<Name>;
   throw new RuleError(faultText(issue.path.join(".") || (isList(name) ? "" : name), issue.message));
@@ -101,6 +114,7 @@ export async function readHeader(source: ByteSource): Promise<BackupHeader> {
 function createRecordReader(header: BackupHeader, options: ReadOptions) {
   const upgrade = upgraderFrom(header.version);
   const takeName = createNameRegister();
+  const counts = new Map<ListName, number>();
   // Two phones' clocks never quite agree.
   const latestAt = Math.max(Date.now(), header.exportedAt) + DAY_MS;
 
@@ -113,8 +127,17 @@ function createRecordReader(header: BackupHeader, options: ReadOptions) {
   }
 
   return {
+    checkCount(list: ListName) {
+      const [said, held] = [header.counts[list], counts.get(list) ?? 0];
+      if (said !== held)
+        throw new RuleError(`The backup's “counts” gives ${said} for ${list}, but it holds ${held}.`);
+    },
     settings: (value: unknown) => parse("settings", upgrade("settings", value)),
     record(list: ListName, index: number, value: unknown): object {
+      const count = counts.get(list) ?? 0;
+      if (count === LIST_LIMITS[list])
+        throw new RuleError(`The backup's “${list}” has more than ${formatNumber(count)} entries.`);
+      counts.set(list, count + 1);
       try {
         return checkedRecord(list, upgrade(list, value));
       } catch (error) {
@@ -126,6 +149,12 @@ function createRecordReader(header: BackupHeader, options: ReadOptions) {
       }
     },
   };
+}
+
+function checkedVault(vault: VaultEntry[]): VaultEntry[] {
+  if (new Set(vault.map(({ id }) => id)).size < vault.length)
+    throw new RuleError("Two vault entries in the backup have the same id.");
+  return vault;
 }
 
 export interface BackupBody {
@@ -142,7 +171,6 @@ export async function readBody(
   options: ReadOptions = {},
 ): Promise<BackupBody> {
   const vault: VaultEntry[] = [];
-  const counts = new Map<string, number>();
   const topLevel = new Map<string, unknown>();
 
   const read = createRecordReader(header, options);
@@ -154,11 +182,8 @@ export async function readBody(
       for (const { key, index, value } of found) {
         if (index === null && key in PARTS) topLevel.set(key, value);
         if (index === null || !isList(key) || !isWanted(key)) continue;
-        counts.set(key, (counts.get(key) ?? 0) + 1);
         (batch[key] ??= []).push(read.record(key, index, value));
       }
-      if (vault.length > VAULT_LIMITS.entries)
-        throw new RuleError(`The backup has more than ${formatNumber(VAULT_LIMITS.entries)} vault entries.`);
       await take(batch as RecordBatch, until ? 0 : share);
       return !until || !topLevel.has(until);
     });
@@ -168,20 +193,32 @@ export async function readBody(
 
   const missing = LIST_NAMES.find((name) => name !== "vault" && !Array.isArray(topLevel.get(name)));
   if (missing) throw new RuleError(`The backup has no list of ${missing}.`);
-  if (new Set(vault.map(({ id }) => id)).size < vault.length)
-    throw new RuleError("Two vault entries in the backup have the same id.");
   // The file itself is the latest export of the records that it brings.
   await take(
     { settings: { ...read.settings(topLevel.get("settings")), lastExportAt: header.exportedAt } },
     1,
   );
 
-  function checkCounts() {
-    for (const name of LIST_NAMES) {
-      const [said, held] = [header.counts[name], counts.get(name) ?? 0];
-      if (said !== held)
-        throw new RuleError(`The backup's “counts” gives ${said} for ${name}, but it holds ${held}.`);
-    }
-  }
-  return { vault, checkCounts };
+  return {
+    vault: checkedVault(vault),
+    checkCounts: () => LIST_NAMES.forEach(read.checkCount),
+  };
+}
+
+/** The file's vault entries alone. No other record is looked at, so a fault in one doesn't stand in the way. */
+export async function readVault(
+  source: ByteSource,
+  header: BackupHeader,
+  onProgress: (share: number) => void,
+): Promise<VaultEntry[]> {
+  const read = createRecordReader(header, {});
+  const vault: VaultEntry[] = [];
+  await scan(source, async (found, share) => {
+    for (const { key, index, value } of found)
+      if (key === "vault" && index !== null) vault.push(read.record(key, index, value) as VaultEntry);
+    onProgress(share);
+    return true;
+  });
+  read.checkCount("vault");
+  return checkedVault(vault);
 }

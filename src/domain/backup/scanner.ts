@@ -1,6 +1,7 @@
 // Cuts a backup into its top-level values and the records of its lists, holding one at a time. It only finds where
 // each ends; JSON.parse reads them, several times faster than a streaming parser written in JavaScript.
-import { RuleError, rootCause } from "../errors";
+import { RuleError } from "../errors";
+import { formatNumber } from "../numberFormat";
 import { LIMITS } from "./format";
 
 export interface Scanned {
@@ -16,6 +17,8 @@ export interface Scanner {
   /** Throws unless the file was whole. */
   end(): void;
 }
+
+export const NOT_A_BACKUP = "This file is not a Courier Mileage backup.";
 
 const BYTE_ORDER_MARK = "\ufeff";
 
@@ -43,6 +46,8 @@ export function createScanner(): Scanner {
   /** Where the next text takes up a string that the last one ended in, or -1. */
   let stringGoesOnAt = -1;
   let depth = 0;
+  /** Commas and brackets in the unfinished value. Parsed, each costs far more memory than its few bytes. */
+  let values = 0;
   let stage: "before" | "first member" | "more members" | "after" = "before";
   let list: { key: string; length: number } | null = null;
   let found: Scanned[] = [];
@@ -61,11 +66,18 @@ export function createScanner(): Scanner {
     if (mark !== ",") [held, list] = [`${JSON.stringify(within.key)}:[${mark}`, null];
   }
 
+  function countValue() {
+    if (++values > LIMITS.recordValues)
+      throw new RuleError(
+        `A record in the file holds more than ${formatNumber(LIMITS.recordValues)} values.`,
+      );
+  }
+
   function cut(text: string) {
     let from = 0;
     function takeUpTo(end: number) {
       const taken = held + text.slice(from, end - 1);
-      [held, from] = ["", end];
+      [held, from, values] = ["", end, 0];
       return taken;
     }
     let at = stringGoesOnAt < 0 ? 0 : afterString(text, stringGoesOnAt);
@@ -80,10 +92,12 @@ export function createScanner(): Scanner {
       } else if (mark === "{" || mark === "[") {
         if (++depth > LIMITS.nesting)
           throw new RuleError(`The file is nested more than ${LIMITS.nesting} levels deep.`);
+        countValue();
         if (depth === 2 && mark === "[") list = { key: member(`${takeUpTo(at)}[]`)?.[0] ?? "", length: 0 };
       } else if (mark === "," || mark === "}" || mark === "]") {
         if (depth === 1) endMember(takeUpTo(at), mark);
         else if (depth === 2 && list) endRecord(takeUpTo(at), mark, list);
+        else if (mark === ",") countValue();
         if (mark !== ",") depth--;
       }
     }
@@ -101,8 +115,12 @@ export function createScanner(): Scanner {
         cut(decoder.decode(bytes, { stream: (bytes[bytes.length - 1] ?? 0) > 0x7f }));
       } catch (error) {
         if (error instanceof RuleError) throw error;
+        const isOtherKind =
+          stage === "before" && !/^(\xef\xbb\xbf)?\s*\{/.test(String.fromCharCode(...bytes.subarray(0, 16)));
         throw new RuleError(
-          `The file is not a backup, or is damaged: it can't be read as UTF-8 JSON (${rootCause(error)}).`,
+          isOtherKind
+            ? NOT_A_BACKUP
+            : "The file is not a backup, or is damaged: it can't be read as UTF-8 JSON.",
         );
       }
       return found;

@@ -1,60 +1,54 @@
+import { getRepository, recordsFile } from "@/database/client";
 import type { Repository } from "@/database/repository";
-import { type PickedFile, pickFile, shareFile } from "@/device/files";
-import { type BackupHeader, readHeader } from "@/domain/backup/reader";
+import { type Produce, shareFile } from "@/device/files";
 import { type DayRange, today } from "@/domain/calendar";
-import { RuleError } from "@/domain/errors";
+import { salvageReport } from "@/domain/damage";
+import { failureMessage, isDamage, RuleError } from "@/domain/errors";
 import { mileageLogCsv } from "@/domain/mileageLog";
 import type { VaultEntry } from "@/domain/vault";
-import { reconcileRecording } from "../recording/reconcile";
-import { stageEntries } from "../vault/entries";
-import { exportRecords, type ImportOptions, importRecords } from "./transfer";
+import { noteExport } from "../vault/backups";
+import { exportRecords } from "./transfer";
 
-type OnProgress = (share: number) => void;
-
+/** Resolves, once a file has been offered, to whatever the driver should know about it. */
 export async function shareBackup(
-  repository: Repository,
   vault: VaultEntry[],
-  onProgress: OnProgress,
-): Promise<void> {
+  onProgress: (share: number) => void,
+): Promise<string | null> {
   const exportedAt = Date.now();
-  await shareFile(`courier-backup-${today()}.json`, "application/json", (write) =>
-    exportRecords(repository, { exportedAt, vault, write, onProgress }),
-  );
-  await repository.settings.update({ lastExportAt: exportedAt });
-}
+  const repository = await getRepository().catch(() => null);
+  let warning: string | null = null;
 
-export interface ChosenBackup extends BackupHeader {
-  file: PickedFile;
-}
-
-/** Null if the driver picked nothing. The caller discards the file when done with it. */
-export async function chooseBackup(): Promise<ChosenBackup | null> {
-  const file = await pickFile();
-  try {
-    return file && { file, ...(await readHeader(file)) };
-  } catch (error) {
-    file?.discard();
-    throw error;
-  }
-}
-
-export async function restoreBackup(
-  repository: Repository,
-  { file }: ChosenBackup,
-  options: Omit<ImportOptions, "prepareVault">,
-): Promise<void> {
-  // The vault's entries are written beside the present ones, and take their place only after the records are in.
-  let switchVault: (() => Promise<void>) | undefined;
-  await importRecords(repository, file, {
-    ...options,
-    prepareVault: async (entries) => void (switchVault = await stageEntries(entries)),
-  });
-  await reconcileRecording();
-  await switchVault?.().catch(() => {
-    throw new RuleError(
-      "The records were imported, but the vault couldn't be written and is as it was. Import again.",
+  const share = (name: string, produce: Produce) =>
+    shareFile(`${name}-${today()}.json`, "application/json", produce);
+  const options = { exportedAt, vault, onProgress };
+  /** False if it runs into damage. */
+  const orDamaged = (work: Promise<void>) =>
+    work.then(
+      () => true,
+      (error: unknown) => (isDamage(error) ? false : Promise.reject(error)),
     );
+
+  const isWhole =
+    repository &&
+    (await orDamaged(share("courier-backup", (write) => exportRecords(repository, { ...options, write }))));
+  // Under another name, so that it can't be saved over a whole backup.
+  const isShared =
+    isWhole ||
+    (await orDamaged(
+      share("courier-rescued", async (write) => {
+        warning = salvageReport(
+          await recordsFile.salvage((copy) => exportRecords(copy, { ...options, write })),
+        );
+      }),
+    ));
+  if (!isShared)
+    throw new RuleError("None of the records can be read, so no file was made. Import a backup.");
+
+  if (vault.length > 0) await noteExport(vault, exportedAt);
+  await repository?.settings.update({ lastExportAt: exportedAt }).catch((error: unknown) => {
+    warning ??= failureMessage(error, "The file was made, but its date couldn't be noted");
   });
+  return warning;
 }
 
 export async function shareMileageLog(

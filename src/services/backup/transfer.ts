@@ -12,16 +12,14 @@ export function exportRecords(repository: Repository, options: WriteOptions): Pr
 
 export interface ImportOptions extends ReadOptions {
   onProgress?(share: number): void;
-  /** Runs once the whole file has passed, before anything is committed; it may throw to call the import off. */
-  prepareVault?(entries: VaultEntry[]): Promise<void>;
 }
 
-/** Replaces every record with the file's, or changes nothing. */
+/** Replaces every record with the file's, or changes nothing. Returns the file's vault entries. */
 export async function importRecords(
   repository: Repository,
   source: ByteSource,
   options: ImportOptions = {},
-): Promise<void> {
+): Promise<VaultEntry[]> {
   const header = await readHeader(source);
   let body: BackupBody | undefined;
   await repository.backup.replaceAll({
@@ -32,9 +30,7 @@ export async function importRecords(
       }
       body = await readBody(source, header, take, options);
     },
-    async beforeCommit() {
-      body?.checkCounts();
-      if (body?.vault.length) await options.prepareVault?.(body.vault);
-    },
+    beforeCommit: async () => body?.checkCounts(),
   });
+  return body?.vault ?? [];
 }

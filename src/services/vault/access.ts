@@ -97,6 +97,9 @@ export const lockVault = (): void => useVault.setState({ entries: null, recentId
 
 export const unlockWithPin = (pin: string): Promise<void> => inTurn(() => verify(pin).then(open));
 
+/** For an import, which changes nothing until it has worked. */
+export const checkPin = (pin: string): Promise<void> => inTurn(async () => void (await verify(pin)));
+
 /** For an export: reads the entries without unlocking the vault. */
 export const entriesWithPin = (pin: string): Promise<VaultEntry[]> =>
   inTurn(async () => {
@@ -116,14 +119,16 @@ export async function unlockWithBiometrics(): Promise<void> {
   });
 }
 
-export const setFirstPin = (pin: string): Promise<void> =>
-  inTurn(async () => {
-    await readSetup();
-    if (useVault.getState().setup !== "noPin") throw new RuleError("The vault already has a PIN.");
-    await saveAttempts(NO_ATTEMPTS);
-    await storePin(pin, false);
-    useVault.setState({ setup: "ready", entries: [] });
-  });
+/** Within a turn. It leaves the vault locked. */
+export async function storeFirstPin(pin: string): Promise<void> {
+  await readSetup();
+  if (useVault.getState().setup !== "noPin") throw new RuleError("The vault already has a PIN.");
+  await saveAttempts(NO_ATTEMPTS);
+  await storePin(pin, false);
+  useVault.setState({ setup: "ready" });
+}
+
+export const setFirstPin = (pin: string): Promise<void> => inTurn(() => storeFirstPin(pin).then(open));
 
 export const changePin = (current: string, next: string): Promise<void> =>
   inTurn(async () => storePin(next, (await verify(current)).biometricOn));

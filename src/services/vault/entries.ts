@@ -3,7 +3,7 @@ import { formatNumber } from "@/domain/numberFormat";
 import { VAULT_LIMITS, type VaultEntry } from "@/domain/vault";
 import { useVault } from "@/store/vault";
 import { inTurn } from "./access";
-import { stageStoredEntries, writeRecentIds } from "./storage";
+import { stageEntries, writeRecentIds } from "./storage";
 
 const RECENT_COUNT = 20;
 
@@ -13,23 +13,17 @@ export function unlockedEntries(): VaultEntry[] {
   return entries;
 }
 
-/** Writes these entries in place of all others, to take effect when the returned function is called. */
-export async function stageEntries(entries: VaultEntry[]): Promise<() => Promise<void>> {
-  unlockedEntries();
-  const switchOver = await stageStoredEntries(entries);
-  return async () => {
-    await switchOver();
-    useVault.setState((state) => ({ entries: state.entries && entries }));
-  };
-}
+/** A vault that has locked meanwhile stays locked. */
+export const showEntries = (entries: VaultEntry[]): void =>
+  useVault.setState((state) => ({ entries: state.entries && entries }));
 
 function change(edit: (entries: VaultEntry[]) => VaultEntry[]): Promise<void> {
   return inTurn(async () => {
     const entries = edit(unlockedEntries());
     if (entries.length > VAULT_LIMITS.entries)
       throw new RuleError(`The vault holds at most ${formatNumber(VAULT_LIMITS.entries)} entries.`);
-    const switchOver = await stageEntries(entries);
-    await switchOver();
+    await (await stageEntries(entries)).commit();
+    showEntries(entries);
   });
 }
 

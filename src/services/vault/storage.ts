@@ -23,7 +23,22 @@ async function readJson<Value>(key: string): Promise<Value | null> {
   return JSON.parse((await readSecret(key)) ?? "null") as Value | null;
 }
 
-const readIndex = () => readJson<{ slot: Slot; pieces: number }>(INDEX_KEY);
+interface Index {
+  slot: Slot;
+  pieces: number;
+  /** When a backup was made that holds these very entries. */
+  exportedAt?: number;
+}
+
+const readIndex = () => readJson<Index>(INDEX_KEY);
+const writeIndex = (index: Index) => writeSecret(INDEX_KEY, JSON.stringify(index));
+
+export const readExportedAt = async (): Promise<number | null> => (await readIndex())?.exportedAt ?? null;
+
+export async function writeExportedAt(exportedAt: number): Promise<void> {
+  const index = await readIndex();
+  if (index) await writeIndex({ ...index, exportedAt });
+}
 
 export const readPin = (): Promise<PinRecord | null> => readJson(PIN_KEY);
 export const writePin = (pin: PinRecord): Promise<void> => writeSecret(PIN_KEY, JSON.stringify(pin));
@@ -52,9 +67,16 @@ export async function readEntries(): Promise<VaultEntry[] | null> {
   return pieces.includes(null) ? null : (JSON.parse(pieces.join("")) as VaultEntry[]);
 }
 
-/** Writes the entries without yet using them; the returned function switches to them. */
-export async function stageStoredEntries(entries: readonly VaultEntry[]): Promise<() => Promise<void>> {
+export interface StagedEntries {
+  commit(exportedAt?: number): Promise<void>;
+  /** Never fails: what can't be cleared now is cleared by the next save. */
+  discard(): Promise<void>;
+}
+
+/** Writes the entries without yet using them. */
+export async function stageEntries(entries: readonly VaultEntry[]): Promise<StagedEntries> {
   const [slot, oldSlot] = (await readIndex())?.slot === "a" ? (["b", "a"] as const) : SLOTS;
+  const drop = (unused: Slot) => clearSlot(unused).catch(() => {});
   // In ASCII a piece's length is its size, and no cut falls inside a character.
   const json = JSON.stringify(entries).replace(
     /[^\x20-\x7e]/g,
@@ -62,13 +84,16 @@ export async function stageStoredEntries(entries: readonly VaultEntry[]): Promis
   );
   const pieces = Math.ceil(json.length / PIECE_LENGTH);
   await clearSlot(slot);
-  for (let piece = 0; piece < pieces; piece++) {
-    await writeSecret(pieceKey(slot, piece), json.slice(piece * PIECE_LENGTH, (piece + 1) * PIECE_LENGTH));
+  try {
+    for (let piece = 0; piece < pieces; piece++)
+      await writeSecret(pieceKey(slot, piece), json.slice(piece * PIECE_LENGTH, (piece + 1) * PIECE_LENGTH));
+  } catch (error) {
+    await drop(slot);
+    throw error;
   }
-  return async () => {
-    await writeSecret(INDEX_KEY, JSON.stringify({ slot, pieces }));
-    // The save has happened; what can't be cleared now is cleared by the next one.
-    await clearSlot(oldSlot).catch(() => {});
+  return {
+    commit: (exportedAt) => writeIndex({ slot, pieces, exportedAt }).then(() => drop(oldSlot)),
+    discard: () => drop(slot),
   };
 }
 
