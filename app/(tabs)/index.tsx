@@ -5,6 +5,7 @@ import { ActiveMissionCard } from "@/components/mission/ActiveMissionCard";
 import { MissionRow } from "@/components/mission/MissionRow";
 import { EndMissionButton, QuickActions, withFeedback } from "@/components/mission/QuickActions";
 import { TodayCard } from "@/components/mission/TodayCard";
+import { LocationBanner } from "@/components/recording/LocationBanner";
 import { FirstSteps, SampleOffer } from "@/components/setup/FirstSteps";
 import { useIsSample } from "@/components/shell/SampleBanner";
 import { TabScreen } from "@/components/shell/TabScreen";
@@ -47,6 +48,7 @@ export default memo(function Dashboard() {
     <TabScreen title="Today" subtitle={formatDay(day, "EEEE, MMMM d")} footer={footer}>
       <Scroll>
         {mission && <ActiveMissionCard mission={mission} />}
+        {mission && <LocationBanner />}
         {!mission && !isSetUp && <FirstSteps choices={choices} />}
         {!mission && !isSample && totals.recent.length === 0 && <SampleOffer />}
         {!mission && <TodayCard totals={totals} isSinceYesterday={totals.from < day} />}

@@ -6,6 +6,7 @@ import { NoMission } from "@/components/mission/NoMission";
 import { OutcomeTiles } from "@/components/mission/OutcomeTiles";
 import { Timeline } from "@/components/mission/Timeline";
 import { RouteReplay } from "@/components/route/RouteReplay";
+import { FoundStopsOffer } from "@/components/stops/FoundStops";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { CARD } from "@/components/ui/Card";
 import { PlusIcon, TrashIcon } from "@/components/ui/icons";
@@ -49,6 +50,7 @@ export default function MissionDetail() {
             <OutcomeTiles outcome={mission} />
           </View>
         </View>
+        <FoundStopsOffer mission={mission} />
         <MissionFacts mission={mission} />
         <Button
           icon={PlusIcon}

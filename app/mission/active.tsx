@@ -8,6 +8,7 @@ import { Timeline } from "@/components/mission/Timeline";
 import { LocationBanner } from "@/components/recording/LocationBanner";
 import { RecordingStatus } from "@/components/recording/RecordingStatus";
 import { LiveRoute } from "@/components/route/LiveRoute";
+import { StopButtons } from "@/components/stops/StopButtons";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { KeyRoundIcon, PauseIcon, PlayIcon } from "@/components/ui/icons";
 import { Screen } from "@/components/ui/Screen";
@@ -24,6 +25,7 @@ export default function ActiveMission() {
     act(({ missions }) => missions[isPaused ? "resume" : "pause"](mission.id, Date.now()));
   const footer = (
     <>
+      <StopButtons mission={mission} />
       <QuickActions mission={mission} last="note" />
       <View className="flex-row gap-2">
         <Button

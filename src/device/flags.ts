@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 /** Light flags only; records belong in the database and secrets in the secure store. */
-const FLAGS = ["month", "vaultAttempts", "clipboardClearAt"] as const;
+const FLAGS = ["month", "vaultAttempts", "clipboardClearAt", "plusOffered"] as const;
 type Flag = (typeof FLAGS)[number];
 
 export const readFlag = (flag: Flag): Promise<string | null> => AsyncStorage.getItem(flag);

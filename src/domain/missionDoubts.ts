@@ -1,6 +1,6 @@
 // Every question about a mission that is about to be saved. Starting, ending and editing all ask through here,
 // and only about what is new.
-import { dayAt, formatDuration, HOUR_MS } from "./calendar";
+import { dayAt, formatDuration, formatSpell, HOUR_MS, MINUTE_MS } from "./calendar";
 import {
   type Doubt,
   doubtAboutDay,
@@ -23,12 +23,15 @@ import {
 import { timeOn } from "./missionClock";
 import { countOf } from "./numberFormat";
 import type { MissionDetail, MissionSummary } from "./records";
+import type { ClockFaults } from "./route/clocks";
 import { coveredShare, type RouteMeasure } from "./route/measure";
+import { stopTime } from "./stops";
 import { pausesWithin } from "./timeline";
 import { formatDistance, type Unit } from "./units";
 
 /** Less than this doesn't show in a distance. */
 const NOTICEABLE_M = 80;
+const WRONG_CLOCK_MS = 2 * MINUTE_MS;
 const LONGEST_BREAK_MS = 4 * HOUR_MS;
 
 /** The mission as it would be saved. It has no end while it runs. */
@@ -42,7 +45,12 @@ export type Draft = Pick<
   | "startOdometer"
   | "endOdometer"
   | "typedDistanceM"
->;
+> & {
+  /** The driver has chosen the GPS distance already. */
+  acceptsGps?: boolean;
+};
+
+type Field = keyof Draft & keyof MissionDetail;
 
 export interface Surroundings {
   /** Null for a new mission. */
@@ -52,6 +60,8 @@ export interface Surroundings {
   readings: { before: KnownReading | null; after: KnownReading | null };
   overlapping: MissionSummary | null;
   now: number;
+  /** For a running mission. */
+  clocks?: ClockFaults;
   /** The unit that distances are shown in. */
   unit: Unit;
 }
@@ -74,7 +84,7 @@ function cutOff(draft: Draft, stored: MissionDetail, around: Surroundings): stri
     endAt: Math.min(was.endAt, draft.endAt ?? Infinity),
   };
   const stopsIn = ({ startAt, endAt }: Span) =>
-    stored.stops.filter(({ arrivedAt }) => arrivedAt >= startAt && arrivedAt <= endAt).length;
+    stored.stops.map(stopTime).filter((at) => at >= startAt && at <= endAt).length;
   const pausedIn = (span: Span) => Math.max(0, span.endAt - span.startAt) - workedMs(span, stored.pauses);
   const routeM = gpsDistanceOver(was, around) - gpsDistanceOver(kept, around);
   const stops = stopsIn(was) - stopsIn(kept);
@@ -113,7 +123,7 @@ function doubtAboutLoss(draft: Draft, stored: MissionDetail, around: Surrounding
 function doubtAboutBreaks(ended: MissionDetail & Span): Doubt | null {
   for (const { startAt, endAt } of pausesWithin(ended)) {
     const until = endAt ?? ended.endAt;
-    const stops = ended.stops.filter(({ arrivedAt }) => arrivedAt > startAt && arrivedAt <= until).length;
+    const stops = ended.stops.map(stopTime).filter((at) => at > startAt && at <= until).length;
     if (stops === 0 && until - startAt <= LONGEST_BREAK_MS) continue;
     const logged = stops > 0 ? `, though you logged ${countOf(stops, "stop")} in it` : "";
     return {
@@ -124,8 +134,23 @@ function doubtAboutBreaks(ended: MissionDetail & Span): Doubt | null {
   return null;
 }
 
+function doubtAboutClock(ended: MissionDetail & Span, { setBackMs, aheadMs }: ClockFaults): Doubt | null {
+  const isOff = Math.abs(aheadMs) >= WRONG_CLOCK_MS;
+  if (setBackMs < WRONG_CLOCK_MS && !isOff) return null;
+  const fault =
+    setBackMs >= WRONG_CLOCK_MS
+      ? "The phone's clock was set back during this mission."
+      : `The phone's clock is ${formatSpell(Math.abs(aheadMs))} ${aheadMs > 0 ? "ahead of" : "behind"} GPS time.`;
+  const times = `${timeOn(ended, ended.startAt)}–${timeOn(ended, ended.endAt)}`;
+  return {
+    title: "Are the times right?",
+    message: `${fault} The mission will be saved as ${times}, ${formatDuration(workedMs(ended, ended.pauses))} h of work. You can edit that afterwards.`,
+    label: "Save these times",
+  };
+}
+
 function doubtAboutNoReading(draft: Draft, gpsDistanceM: number, unit: Unit): Doubt | null {
-  if (measuredBy(draft) !== "GPS") return null;
+  if (measuredBy(draft) !== "GPS" || draft.acceptsGps) return null;
   if (gpsDistanceM === 0) {
     const message = "No route was recorded, so the mission would count no mileage. You can add it later.";
     return { title: "End without a distance?", message, label: "End anyway" };
@@ -135,7 +160,7 @@ function doubtAboutNoReading(draft: Draft, gpsDistanceM: number, unit: Unit): Do
   return { title: "End without a reading?", message, label: "Use GPS distance" };
 }
 
-function readingDoubts(draft: Draft, isNew: (...keys: (keyof Draft)[]) => boolean, around: Surroundings) {
+function readingDoubts(draft: Draft, isNew: (...keys: Field[]) => boolean, around: Surroundings) {
   const { startOdometer, endOdometer, typedDistanceM, odometerUnit } = draft;
   const { before, after } = around.readings;
   const lastReading = endOdometer ?? startOdometer;
@@ -165,7 +190,7 @@ function readingDoubts(draft: Draft, isNew: (...keys: (keyof Draft)[]) => boolea
 /** In the order in which to ask them. */
 export function doubtsAboutMission(draft: Draft, around: Surroundings): Doubt[] {
   const { stored, now } = around;
-  const isNew = (...keys: (keyof Draft)[]) => keys.some((key) => draft[key] !== stored?.[key]);
+  const isNew = (...keys: Field[]) => keys.some((key) => draft[key] !== stored?.[key]);
   const span = spanOf(draft, now);
   const isRetimed = isNew("startAt", "endAt");
   const ended = stored?.endAt === null && draft.endAt !== null && { ...stored, ...span };
@@ -173,6 +198,7 @@ export function doubtsAboutMission(draft: Draft, around: Surroundings): Doubt[] 
   const doubts = [
     isNew("startAt") && doubtAboutDay(dayAt(draft.startAt), dayAt(now)),
     isRetimed && doubtAboutDuration(workedMs(span, stored?.pauses ?? []), { mayBeShort }),
+    ended && around.clocks && doubtAboutClock(ended, around.clocks),
     ended && doubtAboutBreaks(ended),
     stored && doubtAboutLoss(draft, stored, around),
     isRetimed && doubtAboutOverlap(around.overlapping),

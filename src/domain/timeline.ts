@@ -1,15 +1,16 @@
 import { MINUTE_MS } from "./calendar";
 import type { ActivityNote, MissionDetail, NamedTransaction, Pause, Stop } from "./records";
-import type { RoutePoint } from "./route/fix";
+import type { FoundStop, RoutePoint } from "./route/fix";
 import { GAP_MS } from "./route/gaps";
 import { haversineM } from "./route/geometry";
 import { MIN_STEP_M } from "./route/measure";
-import { stopTime } from "./stops";
+import { foundStopKey, stopTime } from "./stops";
 
 export const defaultStopLabel = (seq: number): string => `Stop ${seq}`;
 
 export type TimelineEntry = { id: string; at: number } & (
   | { type: "stop"; stop: Stop }
+  | { type: "found"; found: FoundStop }
   | { type: "note"; note: ActivityNote }
   | { type: "money"; transaction: NamedTransaction }
   | { type: "pause"; pause: ShownPause }
@@ -46,7 +47,7 @@ export function lastActivityAt(mission: MissionDetail, points: readonly RoutePoi
 }
 
 /** Everything that happened on a mission, oldest first. */
-export function timelineOf(mission: MissionDetail): TimelineEntry[] {
+export function timelineOf(mission: MissionDetail, suggested: readonly FoundStop[] = []): TimelineEntry[] {
   // Stops keep their order, whenever each was marked.
   let latestStopAt = -Infinity;
   const entries: TimelineEntry[] = [
@@ -54,6 +55,9 @@ export function timelineOf(mission: MissionDetail): TimelineEntry[] {
       latestStopAt = Math.max(latestStopAt, stopTime(stop));
       return { type: "stop", id: stop.id, at: latestStopAt, stop } as const;
     }),
+    ...suggested.map(
+      (found) => ({ type: "found", id: foundStopKey(found), at: found.startAt, found }) as const,
+    ),
     ...mission.activityNotes.map(
       (note) => ({ type: "note", id: note.id, at: note.writtenAt, note }) as const,
     ),

@@ -15,9 +15,11 @@ export async function confirmMission(
   { missions, routes, settings }: Repository,
   draftAt: (now: number) => Draft,
 ): Promise<boolean> {
-  const now = Date.now();
+  const phoneNow = Date.now();
+  const stored = await missions.detail(draftAt(phoneNow).id);
+  const clocks = stored?.endAt === null ? await routes.clockFaults(phoneNow) : undefined;
+  const now = phoneNow + (clocks?.setBackMs ?? 0);
   const draft = draftAt(now);
-  const stored = await missions.detail(draft.id);
   checkTimes(draft, Math.max(now, stored?.endAt ?? stored?.startAt ?? now));
   checkReadings(draft);
   const route = stored && (await routes.get(draft.id));
@@ -27,6 +29,7 @@ export async function confirmMission(
     readings: await missions.readingsAround(draft),
     overlapping: await missions.overlapping(spanOf(draft, now), draft.id),
     now,
+    clocks,
     unit: (await settings.get()).unit,
   });
   for (const doubt of doubts) if (!(await confirmDoubt(doubt))) return false;

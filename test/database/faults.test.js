@@ -65,6 +65,22 @@ const WRITES = {
   "activity.saveStop": { args: [stopOf({ id: "new" })] },
   "activity.locateStop": { args: ["stop", { lat: 1, lng: 2 }] },
   "activity.markStop": { args: ["stop", "done"] },
+  "activity.locateMarking": {
+    args: ["stop", { lat: 1, lng: 2 }],
+    first: ({ activity }) => activity.markStop("stop", "done"),
+  },
+  "activity.clearPin": {
+    args: ["stop"],
+    first: ({ activity }) => activity.locateStop("stop", { lat: 1, lng: 2 }),
+  },
+  "activity.keepFoundStops": {
+    args: ["done", [{ id: "kept", startAt: at("2026-03-19 09:01") }]],
+    first: (_, rows) =>
+      rows("insert into found_stops values ('done', ?, ?, 1, 2)", [
+        at("2026-03-19 09:01"),
+        at("2026-03-19 09:03"),
+      ]),
+  },
   "activity.removeStop": { args: ["stop"] },
   "activity.saveNote": { args: [{ id: "new", missionId: "mission", writtenAt: NOW, text: "New" }] },
   "activity.removeNote": { args: ["note"] },
@@ -81,6 +97,7 @@ const WRITES = {
     args: [startOf({ id: "new" })],
     first: ({ missions }) => missions.end(endOf({ now: NOW })),
   },
+  "missions.locateStart": { args: ["mission", { lat: 1, lng: 2 }] },
   "missions.pause": { args: ["mission", NOW] },
   "missions.resume": { args: ["mission", NOW], first: ({ missions }) => missions.pause("mission", NOW - 1) },
   "missions.correctPause": {

@@ -2,7 +2,7 @@
 import { SUBJECTS } from "@/database/repository";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
-import { addMission, driveNorth, dump, HOUR, moneyOf, startOf, stopOf } from "../support/records";
+import { addMission, driveNorth, dump, HOUR, moneyOf, roundNorth, startOf, stopOf } from "../support/records";
 
 const { tap, type } = app;
 
@@ -20,9 +20,21 @@ const typesThenTaps = (opener, label, text, save) => async () => {
 };
 
 let findPosition;
-function addStopWithoutPosition() {
+function withoutPosition(...names) {
   phone.position = new Promise((resolve) => (findPosition = resolve));
-  return tap("Add Stop", "Save stop");
+  return tap(...names);
+}
+const failToFindPosition = () => (fail(), findPosition({ lat: 41.9, lng: -87.7 }));
+
+async function startWithoutPosition() {
+  await app.endMission("1050");
+  await withoutPosition("Start Mission", "Use current location", "Start");
+}
+
+async function driveRoundWithPlus() {
+  await app.drive(roundNorth(Date.now(), 2));
+  await (await app.records()).settings.update({ plusMode: true });
+  await tap("Mark Mill Rd done");
 }
 
 const ACTIVE = "/mission/active";
@@ -30,18 +42,18 @@ const ACTIVE = "/mission/active";
 /** The screen, what the driver does there, and what comes before the disk fills up. */
 const WRITES = {
   "activity.saveStop": [ACTIVE, taps("Add Stop", "Save stop")],
-  "activity.locateStop": [
-    ACTIVE,
-    () => (fail(), findPosition({ lat: 41.9, lng: -87.7 })),
-    addStopWithoutPosition,
-  ],
+  "activity.locateStop": [ACTIVE, failToFindPosition, () => withoutPosition("Add Stop", "Save stop")],
   "activity.markStop": [ACTIVE, taps("Mark Mill Rd done")],
-  "activity.removeStop": [ACTIVE, taps("Mill Rd", "Delete stop", "Delete")],
+  "activity.locateMarking": [ACTIVE, failToFindPosition, () => withoutPosition("Done: Mill Rd")],
+  "activity.clearPin": [ACTIVE, taps(/· Done/, "Clear its pin on the map"), () => tap("Done: Mill Rd")],
+  "activity.keepFoundStops": [ACTIVE, taps("End Mission", "Keep as done"), driveRoundWithPlus],
+  "activity.removeStop": [ACTIVE, taps(/· Pending/, "Delete stop", "Delete")],
   "activity.saveNote": [ACTIVE, typesThenTaps("Add Note", "Note", "New", "Save note")],
   "activity.removeNote": [ACTIVE, taps(/Dog at the gate/, "Delete note", "Delete")],
   "clients.save": ["/clients", typesThenTaps("Add client", "Client name", "New", "Save client")],
   "clients.remove": ["/clients", taps("Idle", "Delete client", "Delete")],
   "missions.start": ["/", () => (fail(), app.startMission("1050")), () => app.endMission("1050")],
+  "missions.locateStart": ["/", failToFindPosition, startWithoutPosition],
   "missions.pause": [ACTIVE, taps("Pause")],
   "missions.resume": [ACTIVE, taps("Resume"), () => tap("Pause")],
   "missions.correctPause": [ACTIVE, taps(/^Break/, "Delete break", "Delete"), () => tap("Pause")],
@@ -98,6 +110,6 @@ test.each(allWrites)("when %s fails, the driver sees why and nothing is saved", 
   await attempt();
   await app.settle();
   expect(call).toHaveBeenCalled();
-  app.sees(/This phone is full|The route .* disk is full/);
+  app.sees(/This phone is full/);
   expect(await stored()).toEqual(before);
 });

@@ -120,6 +120,7 @@ test("with the clock set back, no duration is negative", async () => {
   await app.skipTo(Date.now() - HOUR);
   sees("0:00:00");
   await app.endMission("1001");
+  await tap("Save these times");
   sees(/0:00 h · 1.0 mi/);
 });
 
@@ -153,6 +154,8 @@ describe("after a recorded drive of 5.6 miles", () => {
     sees("The odometer gives 56.0 mi, but the recorded route is 5.6 mi.");
     await tap("Go back", "GPS suggests 1,005.6 mi", "Save mission");
     seesFigure("Driven: 5.6 mi");
+    sees(/5.6 mi by GPS/);
+    expect((await (await app.records()).missions.history())[0].endOdometer).toBeNull();
   });
 
   test("without a reading, the mileage is the GPS distance and is marked so", async () => {
@@ -164,7 +167,7 @@ describe("after a recorded drive of 5.6 miles", () => {
     await type("End odometer", "1005.6");
     phone.failingSql = /update "vehicles"/;
     await tap("Save mission");
-    sees("Couldn't save, so nothing was changed: database or disk is full");
+    sees("Couldn't save, so nothing was changed: This phone is full. Free some space, then try again.");
     expect(field("End odometer")).toHaveDisplayValue("1005.6");
     expect(await (await app.records()).missions.open()).toMatchObject({ status: "active" });
     phone.failingSql = null;
@@ -302,7 +305,9 @@ test("the ticking clock and arriving fixes redraw nothing else", async () => {
   await app.startMission();
   await tap("Add Stop", "Save stop");
   const drawn = () =>
-    ["Stop 1", "Active Mission", "Note", "Activity"].map((text) => screen.getByText(text).props);
+    ["09:00 · Pending", "Failed", "Active Mission", "Note", "Activity"].map(
+      (text) => screen.getByText(text).props,
+    );
   const before = drawn();
   await app.drive(driveNorth(Date.now(), 60));
   await app.wait(5000);

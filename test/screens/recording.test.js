@@ -1,8 +1,9 @@
+import { act } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { emitFixes } from "../fakes/location";
-import { phone } from "../fakes/phone";
+import { phone, setAppState } from "../fakes/phone";
 import * as app from "../support/app";
-import { addMission, at, driveNorth, MINUTE, stopOf } from "../support/records";
+import { addMission, at, driveNorth, HOUR, MINUTE, stopOf } from "../support/records";
 
 const { screen, sees, seesFigure, seesNo, tap } = app;
 const isAndroid = Platform.OS === "android";
@@ -135,6 +136,171 @@ test.each([
   },
 );
 
+async function startWithPlus() {
+  app.allowLocation({ background: true });
+  await app.launchWith(withPlus);
+  await app.startMission();
+}
+
+test.each([
+  ["off", "location is off", "Location off", (isOn) => (phone.locationOn = isOn)],
+  [
+    "denied",
+    "location is denied",
+    "Location not allowed",
+    (isOn) => (phone.grants.foreground = isOn ? "granted" : "denied"),
+  ],
+])(
+  "with location %s, status and banner agree on both screens, and the gap names the cause",
+  async (_, status, cause, set) => {
+    await startWithPlus();
+    await app.drive(driveNorth(Date.now(), 60));
+    await app.switchAway(5 * MINUTE, () => set(false));
+    for (const next of ["Back", /Active mission/]) {
+      sees(`Not recording: ${status}`);
+      sees(/^Location is (switched off|denied)/);
+      await tap(next);
+    }
+    await app.switchAway(MINUTE, () => set(true));
+    await app.drive(driveNorth(Date.now(), 60, { fromM: 5000 }));
+    await app.wait(3000);
+    sees(`1 gap · 6 min · ${cause}`);
+  },
+);
+
+test.each([
+  ["in Settings", () => app.switchAway(5000, () => (phone.locationOn = true))],
+  ["in the quick settings, which send no event", () => ((phone.locationOn = true), app.wait(1000))],
+])("location that is switched on %s records again, though the driver leaves at once", async (_, switchOn) => {
+  phone.locationOn = false;
+  await startWithPlus();
+  await switchOn();
+  await driveBehindAnotherApp(600);
+  seesFigure("So far: 5.6 mi");
+});
+
+test("Start waits for no position, so GPS runs behind the map app, and the place is attached later", async () => {
+  let findPosition;
+  phone.position = new Promise((resolve) => (findPosition = resolve));
+  app.allowLocation({ background: true });
+  const { missions } = await app.launchWith(withPlus);
+  await tap("Start Mission", "Use current location");
+  await app.type("Start odometer", "1000");
+  await tap("Start");
+  expect(phone.task).not.toBeNull();
+  await app.switchAway(5000, () => findPosition({ lat: 41.9, lng: -87.7 }));
+  expect(await missions.open()).toMatchObject({ startLat: 41.9 });
+});
+
+describe.each([
+  ["Pause", () => tap("Pause")],
+  ["End", () => app.endMission("1000.7")],
+])("%s", (_, stop) => {
+  const recordedM = async () => {
+    const { missions, routes } = await app.records();
+    return (await routes.progress())?.distanceM ?? (await missions.history())[0].gpsDistanceM;
+  };
+
+  test("counts the batch that the phone was still holding back", async () => {
+    await startWithPlus();
+    await driveBehindAnotherApp(60);
+    await driveBehindAnotherApp(16, 900);
+    expect(phone.task.deferred).not.toEqual([]);
+    await stop();
+    await app.drive(driveNorth(Date.now(), 0, { fromM: 1140 }));
+    expect(isGpsOn()).toBe(false);
+    expect(await recordedM()).toBeCloseTo(1140, -1);
+  });
+
+  test("counts the fixes that were waiting for a retry", async () => {
+    await startWithPlus();
+    phone.failingSql = /insert .*"route_chunks"/;
+    await app.drive(driveNorth(Date.now(), 76));
+    sees("Route not being saved");
+    phone.failingSql = null;
+    await stop();
+    expect(await recordedM()).toBeCloseTo(1140, -1);
+  });
+});
+
+test("after the app was swiped away, what came with no screen is in the route; after a force stop, the gap says so", async () => {
+  await startWithPlus();
+  screen.unmount();
+  app.kill();
+  setAppState("background");
+  require("@/services/recording/task");
+  const fixes = driveNorth(Date.now(), 600);
+  jest.setSystemTime(fixes.at(-1).t);
+  await emitFixes(fixes);
+  app.kill();
+  jest.setSystemTime(Date.now() + 10 * MINUTE);
+  phone.appState = "active";
+  await app.launch("/mission/active");
+  seesFigure("So far: 5.6 mi");
+  await app.drive(driveNorth(Date.now(), 60, { fromM: 12_000 }));
+  await app.wait(3000);
+  await tap("1 gap · 10 min · App not running");
+  expect(screen.queryAllByRole("button", { name: "Battery settings" })).toHaveLength(isAndroid ? 1 : 0);
+});
+
+/** Five minutes of driving, a batch every 20 s, with fixes that far from the phone's clock. */
+async function driveByClock(fromM, skewMs = 0) {
+  const fixes = driveNorth(Date.now(), 300, { fromM }).slice(1);
+  while (fixes.length > 0) {
+    const batch = fixes.splice(0, 10);
+    jest.setSystemTime(batch.at(-1).t);
+    await act(() => emitFixes(batch.map((fix) => ({ ...fix, t: fix.t + skewMs }))));
+  }
+  await app.wait(1000);
+}
+
+test("with the clock set back an hour, the route and the stopwatch go on, and End asks about the times", async () => {
+  await startWithPlus();
+  await driveByClock(0);
+  jest.setSystemTime(Date.now() - HOUR);
+  await driveByClock(4500);
+  seesFigure("So far: 5.6 mi");
+  sees(/^0:10:0\d$/);
+  await app.endMission("1005.6");
+  sees(/^The phone's clock was set back .* saved as 09:00–09:10, 0:10 h/);
+  await tap("Save these times");
+  expect((await (await app.records()).missions.history())[0].gpsDistanceM).toBeCloseTo(9000, -2);
+});
+
+test("with the clock 3 minutes slow, the status is green, and End says so", async () => {
+  await startWithPlus();
+  await driveByClock(0, 3 * MINUTE);
+  sees("Recording, also in the background");
+  seesFigure("So far: 2.8 mi");
+  await app.endMission("1002.8");
+  sees(/^The phone's clock is 3 min behind GPS time/);
+});
+
+test("the live distance follows a corrected break", async () => {
+  await startWithPlus();
+  await driveByClock(0);
+  await tap("Pause", "Resume");
+  const { missions } = await app.records();
+  const [{ startAt }] = (await missions.open()).pauses;
+  const corrected = { startAt: startAt - 150_000, endAt: startAt };
+  await missions.correctPause({ missionId: (await missions.open()).id, startAt, corrected, now: Date.now() });
+  await app.wait(30_000);
+  seesFigure("So far: 1.4 mi");
+});
+
+test.each([
+  ["Yes, turn Plus on", true],
+  ["No", false],
+])("before the first mission, Plus is offered once: %s", async (answer, plusMode) => {
+  app.allowLocation({ background: true });
+  const { settings } = await app.launchWith();
+  await tap("Start Mission");
+  sees("Will another app be in front?");
+  await tap(answer, "Back", "Start Mission");
+  seesNo("Will another app be in front?");
+  expect(await settings.get()).toMatchObject({ plusMode });
+});
+
 test("a task that is registered but silent is started again, and the silence is shown", async () => {
   app.allowLocation({ background: true });
   await app.launchWith(withPlus);
@@ -164,7 +330,7 @@ test("fixes that can't be saved raise a banner, and are saved once there is room
   await app.startMission();
   phone.failingSql = /insert .*"route_chunks"/;
   await driveBehindAnotherApp(600);
-  sees("The route can't be saved: database or disk is full");
+  sees(/^The route can't be saved: This phone is full/);
   phone.failingSql = null;
   await app.drive(driveNorth(Date.now(), 2, { fromM: 9000 }));
   seesNo(/can't be saved/);
@@ -186,6 +352,7 @@ describe("Mission Detail", () => {
 
   test("plays, pauses and scrubs, with the time, speed and distance at the marker", async () => {
     await open({ unit: "km" });
+    sees("09:00 · — km/h · 0.0 km");
     await app.fire(app.field("Replay position"), "valueChange", 0.5);
     sees("09:05 · 54 km/h · 4.5 km");
     await tap("Play replay");

@@ -115,3 +115,13 @@ export function driveNorth(startAt, seconds, { speedMps = 15, fromM = 0 } = {}) 
     fixAt(startAt + step * 2000, fromM + step * 2 * speedMps, 0, { speedMps }),
   );
 }
+
+/** Two minutes a door: 600 m north, then a walk of 30 m east and back. It ends with a last drive. */
+export function roundNorth(startAt, doors) {
+  return Array.from({ length: doors * 60 + 21 }, (_, step) => {
+    const [door, second] = [Math.floor(step / 60), (step % 60) * 2];
+    const east = Math.max(0, 30 - Math.abs(second - 80) * 1.25);
+    const speedMps = second > 0 && second <= 40 ? 15 : east > 0 ? 1.25 : 0;
+    return fixAt(startAt + step * 2000, door * 600 + Math.min(second, 40) * 15, east, { speedMps });
+  });
+}

@@ -18,10 +18,12 @@ import { useRoute } from "@/hooks/reads";
 import { useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
-import { useNow } from "@/hooks/useNow";
+import { useMissionNow } from "@/hooks/useMissionNow";
 import { confirmMission } from "@/services/missionDoubts";
+import { settleRecording } from "@/services/recording/reconcile";
 import { showToast } from "@/store/overlays";
 import { SourceField } from "../money/SourceField";
+import { FoundStopsOffer } from "../stops/FoundStops";
 import { Button } from "../ui/Button";
 import { CARD } from "../ui/Card";
 import { FormInstant, FormText } from "../ui/FormFields";
@@ -51,10 +53,13 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const repository = useRepository();
   const write = useWrite();
   const place = usePlace();
-  const now = useNow(20_000);
+  const now = useMissionNow(mission.id, 20_000);
   const route = useRoute(mission.id) ?? NO_ROUTE;
   const { money, currency, distance, unit } = useFormat();
   const [wantsDistance, setWantsDistance] = useState(false);
+  // A reading that GPS filled in was never read off the odometer, so the mission keeps its GPS distance instead.
+  const [filled, setFilled] = useState<number>();
+  const asRead = (reading: number | null) => (reading === filled ? null : reading);
   const { id, odometerUnit } = mission;
   const startOdometer = wantsDistance || !hasOdometer(mission.vehicleKind) ? null : mission.startOdometer;
   const entries = {
@@ -78,10 +83,13 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
       endAt: null,
     },
     async save({ amountCents, source, distance: typedDistance, ...values }) {
-      const change = { ...values, id, typedDistanceM: toMetres(typedDistance, unit) };
+      await settleRecording();
+      const endOdometer = asRead(values.endOdometer);
+      const change = { ...values, id, endOdometer, typedDistanceM: toMetres(typedDistance, unit) };
       const draftAt = (at: number) => ({
         ...mission,
         ...change,
+        acceptsGps: endOdometer !== values.endOdometer,
         endAt: values.endAt ?? Math.max(at, mission.startAt),
       });
       if (!(await confirmMission(repository, draftAt))) return false;
@@ -120,16 +128,18 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     startOdometer === null ? null : suggestedReading(startOdometer, ending.gpsDistanceM, odometerUnit);
   const isPartly = ending.gpsDistanceM > 0 && ending.coveredShare < WELL_COVERED_SHARE;
   const partly = isPartly ? ` GPS covers ${formatShare(ending.coveredShare)} of the time.` : "";
+  const reading = entries.endOdometer.safeParse(typedReading).data ?? null;
+  const isFilled = reading === filled;
   const outcome = {
     ...mission,
     ...ending,
-    endOdometer: entries.endOdometer.safeParse(typedReading).data ?? null,
+    endOdometer: asRead(reading),
     typedDistanceM: toMetres(entries.distance.safeParse(typedDistance).data ?? null, unit),
     incomeCents: mission.incomeCents + (entries.amountCents.safeParse(typedIncome).data ?? 0),
   };
   const earlierEnd = {
     label: "Set an earlier end time",
-    onPress: () => setValue("endAt", lastActivityAt(mission, route.points, Date.now())),
+    onPress: () => setValue("endAt", lastActivityAt(mission, route.points, Math.max(now, Date.now()))),
   };
   const isForgotten = workedMs({ startAt: mission.startAt, endAt: now }, mission.pauses) > LONGEST_DAY_MS;
   const endTime = endAt !== null && (
@@ -175,7 +185,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
             kind="number"
             label="End odometer"
             suffix={odometerUnit}
-            hint={`Started at ${formatReading(startOdometer, odometerUnit)}.${partly}`}
+            hint={`Started at ${formatReading(startOdometer, odometerUnit)}.${isFilled ? " This one is from GPS, and is saved as a GPS distance." : ""}${partly}`}
             autoFocus={!isForgotten}
           />
         )}
@@ -183,7 +193,10 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
           <Button
             label={`GPS suggests ${formatReading(suggestion, odometerUnit)}`}
             icon={GaugeIcon}
-            onPress={() => setValue("endOdometer", editableNumber(suggestion), { shouldDirty: true })}
+            onPress={() => {
+              setFilled(suggestion);
+              setValue("endOdometer", editableNumber(suggestion), { shouldDirty: true });
+            }}
           />
         )}
         {(wantsDistance || (startOdometer !== null && typedReading === "")) && (
@@ -194,6 +207,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
           />
         )}
       </View>
+      <FoundStopsOffer mission={{ ...mission, endAt }} />
       <View className="gap-2">
         {pausesWithin({ ...mission, endAt }).map((pause) => (
           <PauseRow key={pause.storedStartAt} mission={mission} pause={pause} />

@@ -4,13 +4,13 @@ import { workedMs } from "@/domain/mission";
 import { netCents } from "@/domain/money";
 import type { MissionDetail } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
-import { useNow } from "@/hooks/useNow";
+import { useMissionNow } from "@/hooks/useMissionNow";
 import { useRecorder } from "@/store/recorder";
 import { Tiles } from "../ui/Card";
 import { Figure } from "../ui/Figure";
 
 export function Stopwatch({ mission }: { mission: MissionDetail }) {
-  const elapsedMs = workedMs({ startAt: mission.startAt, endAt: useNow() }, mission.pauses);
+  const elapsedMs = workedMs({ startAt: mission.startAt, endAt: useMissionNow(mission.id) }, mission.pauses);
   return (
     <Figure variant="hero" role="timer" insetPt={40} tone={mission.status === "paused" ? "soft" : "ink"}>
       {formatStopwatch(elapsedMs)}

@@ -25,8 +25,10 @@ export function MissionFacts({ mission }: { mission: MissionDetail }) {
     From: placeText(mission.startLabel, mission.startLat, mission.startLng),
     To: placeText(mission.endLabel, mission.endLat, mission.endLng),
     Paused: mission.pausedMs > 0 && `${formatDuration(mission.pausedMs)} h`,
-    Moving: hasRoute && `${formatDuration(mission.movingMs)} h`,
-    Standing: hasRoute && `${formatDuration(mission.standingMs)} h`,
+    [mission.vehicleKind === "foot" ? "Walking" : "Driving"]:
+      hasRoute && `${formatDuration(mission.movingMs)} h`,
+    "At stops": mission.atStopsMs > 0 && `${formatDuration(mission.atStopsMs)} h`,
+    Waiting: hasRoute && `${formatDuration(mission.standingMs - mission.atStopsMs)} h`,
     "Route covers": hasRoute && `${formatShare(coveredShare(mission))} of the time`,
   };
   return (

@@ -6,13 +6,15 @@ import { formatDay } from "@/domain/calendar";
 import { choice, fields } from "@/domain/fields";
 import { hasOdometer } from "@/domain/mission";
 import { editableNumber } from "@/domain/numberFormat";
-import type { MissionChoices, Vehicle } from "@/domain/records";
+import type { Coordinates, MissionChoices, Vehicle } from "@/domain/records";
 import { formatReading } from "@/domain/units";
-import { useRepository, useWrite } from "@/hooks/records";
+import { useAction, useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecordId } from "@/hooks/useRecordId";
 import { confirmMission } from "@/services/missionDoubts";
+import { showToast } from "@/store/overlays";
 import { LocationBanner } from "../recording/LocationBanner";
+import { PlusOffer } from "../recording/PlusOffer";
 import { FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
 
@@ -43,9 +45,15 @@ function hintFor({ lastOdometer, lastOdometerDay, estimatedPart, unit }: Vehicle
 export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isBlocked: boolean }) {
   const repository = useRepository();
   const write = useWrite();
+  const act = useAction();
   const id = useRecordId();
   const place = usePlace();
   const vehicleWith = (vehicleId: string) => choices.vehicles.find((vehicle) => vehicle.id === vehicleId);
+
+  function attachPlace(found: Coordinates | undefined, isNamed: boolean) {
+    if (found) void act(({ missions }) => missions.locateStart(id, found));
+    else if (!isNamed) showToast("No position was found for the start. You can type it under Edit mission.");
+  }
 
   const { control, status, getValues, setValue } = useEntryForm({
     schema: (typed: { vehicleId: string }) => schemaFor(vehicleWith(typed.vehicleId)),
@@ -67,7 +75,8 @@ export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isB
         typedDistanceM: null,
       };
       if (!(await confirmMission(repository, (startAt) => ({ ...draft, startAt })))) return false;
-      const position = await place.settled();
+      // GPS can be started only while the app is in front, so the start waits for no position.
+      const { position, pending } = place;
       const start = {
         ...values,
         id,
@@ -75,7 +84,8 @@ export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isB
         startLat: position?.lat ?? null,
         startLng: position?.lng ?? null,
       };
-      return write(({ missions }) => missions.start(start));
+      await write(({ missions }) => missions.start(start, { isLocating: pending !== undefined }));
+      void pending?.then((found) => attachPlace(found, values.startLabel !== null));
     },
     onSaved: () => router.replace("/mission/active"),
   });
@@ -97,6 +107,7 @@ export function StartForm({ choices, isBlocked }: { choices: MissionChoices; isB
       saveLabel="Start"
       saveDisabled={isBlocked}
     >
+      {!isBlocked && <PlusOffer />}
       <PartyField control={control} name="clientId" party="client" choices={choices.clients} />
       <PartyField control={control} name="vehicleId" party="vehicle" choices={choices.vehicles} />
       {needsReading(vehicle) && (

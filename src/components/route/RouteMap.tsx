@@ -5,10 +5,11 @@ import type { MapProps } from "@/device/controlProps";
 import { hasTileMap, TileMap } from "@/device/TileMap";
 import type { MissionDetail } from "@/domain/records";
 import { type Pin, pinsOf } from "@/domain/route/pins";
+import { foundStopKey } from "@/domain/stops";
 import { useSettings } from "@/hooks/records";
 import { useWidth } from "@/hooks/useWidth";
-import { openSheet } from "@/store/overlays";
-import { StopSheet } from "../mission/StopSheet";
+import { openFoundStops } from "../stops/FoundStops";
+import { openStop } from "../stops/StopRow";
 import { useSuggestedStops } from "../stops/useSuggestedStops";
 import { RoundButton } from "../ui/Button";
 import { MaximizeIcon } from "../ui/icons";
@@ -31,11 +32,16 @@ export function RouteMap({ mission, drawing, marker, height, emptyMessage }: Rou
   const width = useWidth(height ? CARD_INSET_PT : 0);
   const [filledHeight, setFilledHeight] = useState(width);
   const onPinPress = useCallback(
-    ({ id }: Pin) => {
+    ({ id, kind }: Pin) => {
       const stop = mission.stops.find((each) => each.id === id);
-      if (stop) openSheet(<StopSheet missionId={mission.id} stop={stop} />);
+      if (stop) openStop(stop);
+      else if (kind === "found")
+        openFoundStops(
+          mission,
+          found.filter((each) => foundStopKey(each) === id),
+        );
     },
-    [mission],
+    [mission, found],
   );
   if (pins.length === 0) {
     return (

@@ -46,6 +46,7 @@ export { default as TrashIcon } from "lucide-react-native/icons/trash";
 export { default as TrendingDownIcon } from "lucide-react-native/icons/trending-down";
 export { default as TrendingUpIcon } from "lucide-react-native/icons/trending-up";
 export { default as TriangleAlertIcon } from "lucide-react-native/icons/triangle-alert";
+export { default as Undo2Icon } from "lucide-react-native/icons/undo-2";
 export { default as UploadIcon } from "lucide-react-native/icons/upload";
 export { default as UsersIcon } from "lucide-react-native/icons/users";
 export { default as WalletIcon } from "lucide-react-native/icons/wallet";

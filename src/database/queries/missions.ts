@@ -4,7 +4,7 @@ import { RuleError } from "@/domain/errors";
 import { checkReadings, checkTimes, hasOdometer, type Span } from "@/domain/mission";
 import { clockBetween } from "@/domain/missionClock";
 import { checked, RULES } from "@/domain/recordRules";
-import type { Mission, MissionChoices } from "@/domain/records";
+import type { Coordinates, Mission, MissionChoices } from "@/domain/records";
 import type { Db } from "../connection";
 import { missions, transactions } from "../schema";
 import { clientQueries } from "./clients";
@@ -72,19 +72,31 @@ async function checkBeginning(db: Db, mission: MissionStart, before?: Mission): 
   const { kind } = await checkParties(db, mission, before);
   if (hasOdometer(kind) && mission.startOdometer === null)
     throw new RuleError("Enter the odometer reading.", "startOdometer");
-  if (mission.startLabel === null && mission.startLat === null)
+}
+
+function checkStartPlace({ startLabel, startLat }: MissionStart): void {
+  if (startLabel === null && startLat === null)
     throw new RuleError("Use your current location or type where you are starting.", "startLabel");
 }
 
 const begun = (startAt: number) => ({ startAt, day: dayAt(startAt), ...clockBetween(startAt, startAt) });
 
-async function start(db: Db, input: MissionStart): Promise<void> {
+/** With `isLocating`, its place is on the way, and `locateStart` adds it. */
+async function start(db: Db, input: MissionStart, { isLocating = false } = {}): Promise<void> {
   const mission = checked(RULES.mission, input);
   const open = await findOpenMission(db);
   if (open?.id === mission.id) return;
   if (open) throw new RuleError("A mission is already running. End it before you start another.");
   await checkBeginning(db, mission);
+  if (!isLocating) checkStartPlace(mission);
   await db.insert(missions).values({ ...mission, ...begun(mission.startAt), status: "active" });
+}
+
+async function locateStart(db: Db, id: string, { lat, lng }: Coordinates): Promise<void> {
+  await db
+    .update(missions)
+    .set(checked(RULES.mission, { startLat: lat, startLng: lng }))
+    .where(eq(missions.id, id));
 }
 
 async function correctRunning(db: Db, input: MissionBeginning, now: number): Promise<void> {
@@ -93,6 +105,7 @@ async function correctRunning(db: Db, input: MissionBeginning, now: number): Pro
   if (before.endAt !== null) throw new RuleError("This mission has ended.");
   checkTimes({ startAt: change.startAt, endAt: null }, Math.max(now, before.startAt));
   await checkBeginning(db, { ...before, ...change }, before);
+  checkStartPlace({ ...before, ...change });
   await changeMission(db, before, change);
   if (change.startAt !== before.startAt || change.vehicleId !== before.vehicleId)
     await retrack(db, change.id);
@@ -137,5 +150,5 @@ async function remove(db: Db, id: string, money: "delete" | "unlink"): Promise<v
 
 export const missionQueries = {
   reads: { ...missionReads, choices },
-  writes: { ...pauseWrites, start, correctRunning, end, saveFinished, remove },
+  writes: { ...pauseWrites, start, locateStart, correctRunning, end, saveFinished, remove },
 };

@@ -12,6 +12,7 @@ import {
 } from "@/domain/route/chunks";
 import {
   type Batch,
+  type ClockFaults,
   type Clocks,
   missionTime,
   newClocks,
@@ -265,10 +266,15 @@ export async function recordedPoints(db: Db, missionId: string): Promise<RoutePo
   return stored.concat(finishTracking(tracker, course, rest).points);
 }
 
-/** The open mission's time when the phone's clock reads `now`: later, if that has been set back. */
-export async function missionNow(db: Db, now: number): Promise<number> {
+export async function clockFaults(db: Db, now: number): Promise<ClockFaults> {
   const recording = await findRecording(db);
-  if (!recording) return now;
+  if (!recording) return { setBackMs: 0, aheadMs: 0 };
+  const { clocks, startAt } = recording;
   timeBatches(recording, await waitingBatches(db, recording, ALL));
-  return missionTime(recording.clocks, now);
+  const setBackMs = Math.max(missionTime(clocks, now), startAt) - now;
+  return { setBackMs, aheadMs: clocks.offsetMs - clocks.setBackMs };
 }
+
+/** The open mission's time when the phone's clock reads `now`: later, if that has been set back. */
+export const missionNow = async (db: Db, now: number): Promise<number> =>
+  now + (await clockFaults(db, now)).setBackMs;

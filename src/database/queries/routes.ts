@@ -11,6 +11,7 @@ import { missions, routes } from "../schema";
 import { listFoundStops, listPauses, listStops, requireMission } from "./missionReads";
 import { noteLaunch, noteOutage } from "./routeOutages";
 import {
+  clockFaults,
   finishRecording,
   foldWaiting,
   listOutages,
@@ -83,6 +84,6 @@ export async function remeasureStops(db: Db, missionId: string): Promise<void> {
 }
 
 export const routeQueries = {
-  reads: { points, get, progress: routeProgress },
+  reads: { points, get, progress: routeProgress, clockFaults },
   writes: { record: recordFixes, foldWaiting, noteOutage, noteLaunch },
 };

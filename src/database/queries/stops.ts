@@ -1,11 +1,12 @@
-import { eq } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Coordinates, Stop, StopStatus } from "@/domain/records";
+import { stopTime, suggestedStops, UNMARKED } from "@/domain/stops";
 import { defaultStopLabel } from "@/domain/timeline";
 import { insertRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { stops } from "../schema";
-import { listStops, requireMission } from "./missionReads";
+import { listFoundStops, listStops, requireMission } from "./missionReads";
 import { missionNow } from "./routeRecording";
 import { remeasureStops } from "./routes";
 
@@ -18,14 +19,17 @@ async function change(db: Db, id: string, values: Partial<Stop>): Promise<void> 
   await db.update(stops).set(checked(RULES.stop, values)).where(eq(stops.id, id));
 }
 
-/** A correction after the mission has ended keeps the time and place of the marking that it corrects. */
+/**
+ * A correction, whether from done to failed or after the mission, keeps the marking's time and place. A failed stop
+ * that is done after all was tried again: at a new time, but at the same door.
+ */
 async function markStop(db: Db, id: string, status: StopStatus, now = Date.now()): Promise<void> {
   const stop = await findStop(db, id);
   if (!stop || stop.status === status) return;
-  const isRunning = (await requireMission(db, stop.missionId)).endAt === null;
-  const markedAt = status === "pending" ? null : await missionNow(db, now);
-  const marking = isRunning && { markedAt, markedLat: null, markedLng: null };
-  await change(db, id, { status, reason: null, ...marking });
+  await change(db, id, { status, reason: null });
+  if ((await requireMission(db, stop.missionId)).endAt !== null) return;
+  if (status === "pending") await change(db, id, { markedAt: null, markedLat: null, markedLng: null });
+  else if (stop.status !== "done") await change(db, id, { markedAt: await missionNow(db, now) });
 }
 
 /** Adds a stop at the end of the mission's list, or changes the one with that id. `arrivedAt` is the time now. */
@@ -42,6 +46,18 @@ async function saveStop(db: Db, { arrivedAt: now, status, reason, ...input }: St
 
 async function locateStop(db: Db, id: string, { lat, lng }: Coordinates): Promise<void> {
   await change(db, id, { lat, lng });
+}
+
+/** The position can come after the marking has been undone. */
+async function locateMarking(db: Db, id: string, { lat, lng }: Coordinates): Promise<void> {
+  await db
+    .update(stops)
+    .set(checked(RULES.stop, { markedLat: lat, markedLng: lng }))
+    .where(and(eq(stops.id, id), ne(stops.status, "pending")));
+}
+
+async function clearPin(db: Db, id: string): Promise<void> {
+  await change(db, id, { lat: null, lng: null, markedLat: null, markedLng: null });
 }
 
 /** Stores the mission's stops in this order. Labels that are just their numbers follow the numbers. */
@@ -69,4 +85,33 @@ async function removeStop(db: Db, id: string): Promise<void> {
   );
 }
 
-export const stopWrites = { saveStop, markStop, locateStop, removeStop };
+/** Makes done stops of the found ones that began at these times, each in its place in the list. */
+async function keepFoundStops(
+  db: Db,
+  missionId: string,
+  kept: readonly { id: string; startAt: number }[],
+): Promise<void> {
+  const [ordered, foundStops] = [await listStops(db, missionId), await listFoundStops(db, missionId)];
+  const mission = await requireMission(db, missionId);
+  const ids = new Map(kept.map(({ id, startAt }) => [startAt, id]));
+  for (const { startAt, endAt, lat, lng } of suggestedStops({ ...mission, stops: ordered, foundStops })) {
+    const id = ids.get(startAt);
+    if (id === undefined) continue;
+    const later = ordered.findIndex((stop) => stopTime(stop) > startAt);
+    ordered.splice(later < 0 ? ordered.length : later, 0, {
+      ...{ ...UNMARKED, id, missionId, seq: 0, label: defaultStopLabel(0), note: null, status: "done" },
+      ...{ lat, lng, arrivedAt: startAt, spentMs: endAt - startAt, foundByGps: true },
+    });
+  }
+  await storeInOrder(db, missionId, ordered);
+}
+
+export const stopWrites = {
+  saveStop,
+  markStop,
+  locateStop,
+  locateMarking,
+  clearPin,
+  removeStop,
+  keepFoundStops,
+};

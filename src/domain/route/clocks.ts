@@ -41,6 +41,13 @@ export function newClocks(): Clocks {
 export const missionTime = (clocks: Clocks, now: number): number =>
   Math.max(now + clocks.setBackMs, clocks.heardAt);
 
+export interface ClockFaults {
+  /** How far the phone's clock is now behind what the mission has seen of it. */
+  setBackMs: number;
+  /** How far it is ahead of the fixes. */
+  aheadMs: number;
+}
+
 /** Hands over the held fixes that fall inside the mission so far. */
 export function releaseHeld(clocks: Clocks, startAt: number): Fix[] {
   const { held, offsetMs } = clocks;

@@ -5,12 +5,12 @@ import { isInBackground, isInForeground } from "@/device/appState";
 import { canRecordInBackground, startBackgroundTask, stopBackgroundTask } from "@/device/backgroundLocation";
 import { type LocationAccess, readLocationAccess } from "@/device/locationAccess";
 import { watchFixes } from "@/device/positions";
-import { rootCause } from "@/domain/errors";
+import { causeOf } from "@/domain/errors";
 import { createQueue } from "@/domain/queue";
 import type { RawFix } from "@/domain/route/fix";
 import type { OutageCause } from "@/domain/route/gaps";
 import { type RecorderState, useRecorder } from "@/store/recorder";
-import { recordBatch, recordUnsaved } from "./recorder";
+import { hasUnsaved, recordBatch, recordUnsaved } from "./recorder";
 
 /** Fixes are asked for every 2 s, so a source this quiet has probably died. */
 export const SILENCE_MS = 30_000;
@@ -96,6 +96,7 @@ async function takeStock({ routes }: Repository, outage: OutageCause | null): Pr
   while (await routes.foldWaiting());
   await routes.noteOutage(outage, Date.now());
   useRecorder.setState({ progress: await routes.progress() });
+  if (!hasUnsaved()) useRecorder.setState({ saveFault: null });
 }
 
 async function reconcile(): Promise<void> {
@@ -112,16 +113,16 @@ async function reconcile(): Promise<void> {
   useRecorder.setState({ access });
   // Nothing can be started from behind another app; coming to the front reconciles again.
   const listening = isActive && isInForeground() ? listenUnder(access, wantsBackground) : Promise.resolve();
-  useRecorder.setState({ sourceFault: await listening.then(() => null, rootCause) });
+  useRecorder.setState({ sourceFault: await listening.then(() => null, causeOf) });
 
   const isAway = isInBackground() && useRecorder.getState().mode !== "background";
   const outage = isActive ? (accessOutage(access) ?? (isAway ? "away" : null)) : null;
   await takeStock(repository, outage).catch((error: unknown) =>
-    useRecorder.setState({ saveFault: rootCause(error) }),
+    useRecorder.setState({ saveFault: causeOf(error) }),
   );
 }
 
 /** Safe to call at any time and from any screen: calls take turns, and a fault shows as a banner. */
 export function reconcileRecording(): Promise<void> {
-  return inTurn(reconcile).catch((error: unknown) => useRecorder.setState({ sourceFault: rootCause(error) }));
+  return inTurn(reconcile).catch((error: unknown) => useRecorder.setState({ sourceFault: causeOf(error) }));
 }
