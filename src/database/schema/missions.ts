@@ -7,9 +7,10 @@ import { clients, vehicles } from "./setup";
 /** Written out, since SQLite uses a partial index only for the very same expression. */
 export const isOpen = sql.raw("status <> 'completed'");
 
-/** A label that the driver typed, and the latitude of the stop's pin. No commas, which drizzle-kit splits on. */
+/** A label that the driver typed, and the position of the stop's pin. No commas, which drizzle-kit splits on. */
 export const hasOwnLabel = "label <> 'Stop ' || seq";
 export const pinLat = "case when marked_lat is null then lat else marked_lat end";
+export const pinLng = "case when marked_lng is null then lng else marked_lng end";
 
 export const missions = sqliteTable(
   "missions",
@@ -114,7 +115,7 @@ export const stops = sqliteTable(
     index("stops_not_done")
       .on(table.missionId, table.status)
       .where(sql`status <> 'done'`),
-    index("named_stops").on(sql.raw(pinLat)).where(sql.raw(hasOwnLabel)),
+    index("named_stops").on(sql.raw(pinLat), sql.raw(pinLng)).where(sql.raw(hasOwnLabel)),
     check("stop_status", oneOf(table.status, STOP_STATUSES)),
   ],
 );
