@@ -6,6 +6,7 @@ import { MissionRow } from "@/components/mission/MissionRow";
 import { EndMissionButton, QuickActions, withFeedback } from "@/components/mission/QuickActions";
 import { TodayCard } from "@/components/mission/TodayCard";
 import { LocationBanner } from "@/components/recording/LocationBanner";
+import { BackupReminder } from "@/components/settings/BackupReminder";
 import { FirstSteps, SampleOffer } from "@/components/setup/FirstSteps";
 import { useIsSample } from "@/components/shell/SampleBanner";
 import { TabScreen } from "@/components/shell/TabScreen";
@@ -52,6 +53,7 @@ export default memo(function Dashboard() {
         {!mission && !isSetUp && <FirstSteps choices={choices} />}
         {!mission && !isSample && totals.recent.length === 0 && <SampleOffer />}
         {!mission && <TodayCard totals={totals} isSinceYesterday={totals.from < day} />}
+        {!mission && !isSample && <BackupReminder />}
         {totals.recent.length > 0 && <SectionTitle title="Recent missions" />}
         {totals.recent.map((recent) => (
           <MissionRow key={recent.id} mission={recent} />

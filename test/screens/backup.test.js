@@ -158,6 +158,26 @@ describe("export, import and wipe", () => {
     await expectGaps(/made on Tue, Mar 17, 2026.* The vault, as it is now, is in no backup.$/);
   });
 
+  test("Home reminds once work has been in no backup for two weeks, but not during a mission", async () => {
+    const REMINDER = /^Export a backup/;
+    await app.skipTo(at("2026-03-24 08:00"));
+    await app.relaunch();
+    app.seesNo(REMINDER);
+    await app.switchAway(2 * HOUR);
+    sees("Your work since Tue, Mar 10, 2026 is only on this phone.");
+    await app.startMission("1042");
+    await app.relaunch();
+    app.seesNo(REMINDER);
+    await app.endMission("1050");
+    await tap(REMINDER, "Export all data", "Back");
+    app.seesNo(REMINDER);
+    await app.switchAway(30 * 24 * HOUR);
+    app.seesNo(REMINDER);
+    await app.addMoney("Income", "12");
+    await app.switchAway(14 * 24 * HOUR + HOUR);
+    sees("Your work since Thu, Apr 23, 2026 is only on this phone.");
+  });
+
   test("a backup with a damaged route is imported only once the driver agrees to leave it out", async () => {
     const backup = backupWithoutVault();
     backup.missions[0].route = "CgQBAgM=";

@@ -2,6 +2,7 @@
 import { act } from "@testing-library/react-native";
 import { Platform, StyleSheet } from "react-native";
 import { filesOnPhone } from "../fakes/files";
+import { runTask, taskEvent } from "../fakes/location";
 import { phone, setAppState } from "../fakes/phone";
 import * as app from "../support/app";
 import { MINUTE, startOf, stopOf } from "../support/records";
@@ -76,6 +77,32 @@ describe("with face or fingerprint on", () => {
     sees("Locked");
     seesNo("Use face or fingerprint");
   });
+});
+
+/** Android runs timers behind another app only while a task is at work, and a batch comes every 20 s. */
+async function recordBehindAnotherApp(seconds) {
+  let tasksAtWork = 0;
+  for (let second = 1; second <= seconds; second++) {
+    if (tasksAtWork > 0) await app.wait(1000 - 6);
+    else jest.setSystemTime(Date.now() + 1000);
+    if (second % 20 > 0) continue;
+    tasksAtWork++;
+    const event = taskEvent([{ lat: 41.9, lng: -87.7 }], phone.task.options);
+    await act(async () => void runTask(phone.task.name, event).then(() => tasksAtWork--));
+  }
+}
+
+onAndroid("while a recording runs behind another app, a copied code is cleared on time", async () => {
+  await tap("Copy Depot gate");
+  await leave();
+  await recordBehindAnotherApp(29);
+  expect(phone.clipboard).toBe("#4471");
+  await app.wait(1000);
+  expect(phone.clipboard).toBe("");
+  phone.clipboard = "copied elsewhere since";
+  await recordBehindAnotherApp(20);
+  await comeBack();
+  expect(phone.clipboard).toBe("copied elsewhere since");
 });
 
 describe("an entry that is being typed when the vault locks", () => {
