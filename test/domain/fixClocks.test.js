@@ -23,6 +23,7 @@ function deliver({ phone = () => 0, receiver = () => 0, size = 1, latencyMs = ()
 }
 
 const halfway = (ms) => (t) => (t > T0 + 5 * MINUTE ? ms : 0);
+const forAWhile = (ms) => (t) => (t >= T0 + 3 * MINUTE && t < T0 + 6 * MINUTE ? ms : 0);
 
 describe.each([1, 10])("in batches of %i", (size) => {
   test.each([
@@ -37,6 +38,8 @@ describe.each([1, 10])("in batches of %i", (size) => {
     ],
     ["both are set back a minute", { phone: halfway(-MINUTE), receiver: halfway(-MINUTE) }],
     ["the phone alone is set back an hour", { phone: halfway(-HOUR) }],
+    ["the phone reads 1970 for a while", { phone: forAWhile(-T0) }],
+    ["both are an hour back for a while", { phone: forAWhile(-HOUR), receiver: forAWhile(-HOUR) }],
     ["a fast phone is put right", { phone: (t) => 5 * MINUTE - halfway(5 * MINUTE)(t) }],
     ["the receiver alone jumps back", { receiver: (t) => (t >= T0 + 5 * MINUTE ? -2 * MINUTE : 0) }],
   ])("where %s, the drive keeps its order and length, inside the mission", (_, wrong) => {

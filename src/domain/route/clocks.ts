@@ -9,6 +9,7 @@ const AGREES_MS = { ahead: 5000, behind: 20_000 };
 /** Late batches come in a rush; only another clock keeps the same distance for this long. */
 const STEADY = { forMs: 10_000, withinMs: 3000 };
 const USUAL_STEP_MS = 2000;
+const LONGEST_SILENCE_MS = DAY_MS / 2;
 const MAX_HELD_FIXES = 150;
 
 export interface Batch {
@@ -37,9 +38,17 @@ export function newClocks(): Clocks {
   return { setBackMs: 0, offsetMs: 0, heardAt: 0, newestAt: 0, closedUntil: 0, doubt: null, held: [] };
 }
 
+/** A clock that leaps forward by what it was set back has been put right, as after a restart with a flat battery. */
+function setBackAt({ setBackMs, heardAt }: Clocks, now: number): number {
+  const slackMs = setBackMs > LONGEST_SILENCE_MS ? Infinity : MINUTE_MS;
+  const isPutRight =
+    setBackMs > 2 * MINUTE_MS && now >= heardAt - AGREES_MS.ahead && now <= heardAt + slackMs;
+  return isPutRight ? 0 : setBackMs;
+}
+
 /** The mission's time when the phone's clock reads `now`. */
 export const missionTime = (clocks: Clocks, now: number): number =>
-  Math.max(now + clocks.setBackMs, clocks.heardAt);
+  Math.max(now + setBackAt(clocks, now), clocks.heardAt);
 
 export interface ClockFaults {
   /** How far the phone's clock is now behind what the mission has seen of it. */
@@ -60,6 +69,7 @@ export function releaseHeld(clocks: Clocks, startAt: number): Fix[] {
 }
 
 function hear(clocks: Clocks, receivedAt: number, fixCount: number, startAt: number): void {
+  clocks.setBackMs = setBackAt(clocks, receivedAt);
   const lastAt = Math.max(clocks.heardAt, startAt);
   const backMs = lastAt - (receivedAt + clocks.setBackMs);
   if (backMs > AGREES_MS.ahead) {
