@@ -34,6 +34,9 @@ export function startBackgroundTask(): Promise<void> {
   });
 }
 
+/** Registered, which does not prove that it delivers. */
+export const hasBackgroundTask = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK);
+
 export async function stopBackgroundTask(): Promise<void> {
-  if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+  if (await hasBackgroundTask()) await Location.stopLocationUpdatesAsync(TASK);
 }

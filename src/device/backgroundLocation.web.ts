@@ -7,4 +7,6 @@ export async function startBackgroundTask(): Promise<void> {
   throw new Error("A browser can't record in the background.");
 }
 
+export const hasBackgroundTask = async () => false;
+
 export async function stopBackgroundTask(): Promise<void> {}

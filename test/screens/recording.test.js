@@ -243,6 +243,18 @@ test("after the app was swiped away, what came with no screen is in the route; a
   expect(screen.queryAllByRole("button", { name: "Battery settings" })).toHaveLength(isAndroid ? 1 : 0);
 });
 
+test("screens that are mounted behind another app, with the task still running, note no gap", async () => {
+  await startWithPlus();
+  screen.unmount();
+  app.kill();
+  phone.appState = "background";
+  await app.launch();
+  await app.drive(driveNorth(Date.now(), 60));
+  const { missions, routes } = await app.records();
+  const route = await routes.get((await missions.open()).id);
+  expect([route.points.length > 20, route.outages]).toEqual([true, []]);
+});
+
 /** Five minutes of driving, a batch every 20 s, with fixes that far from the phone's clock. */
 async function driveByClock(fromM, skewMs = 0) {
   const fixes = driveNorth(Date.now(), 300, { fromM }).slice(1);

@@ -113,7 +113,7 @@ export function FoundStopsOffer({ mission }: { mission: MissionDetail }) {
       <View>
         <Text variant="strong">{`${countOf(found.length, mission.stops.length > 0 ? "more stop" : "stop")} found`}</Text>
         <Text variant="small" tone="soft">
-          GPS saw you get out there. They count only if you keep them.
+          GPS saw you stop there. They count only if you keep them.
         </Text>
       </View>
       <View className="flex-row gap-2">

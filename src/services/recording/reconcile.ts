@@ -2,7 +2,12 @@
 import { getRepository } from "@/database/client";
 import type { Repository } from "@/database/repository";
 import { isInBackground, isInForeground } from "@/device/appState";
-import { canRecordInBackground, startBackgroundTask, stopBackgroundTask } from "@/device/backgroundLocation";
+import {
+  canRecordInBackground,
+  hasBackgroundTask,
+  startBackgroundTask,
+  stopBackgroundTask,
+} from "@/device/backgroundLocation";
 import { type LocationAccess, readLocationAccess } from "@/device/locationAccess";
 import { watchFixes } from "@/device/positions";
 import { causeOf } from "@/domain/errors";
@@ -115,7 +120,8 @@ async function reconcile(): Promise<void> {
   const listening = isActive && isInForeground() ? listenUnder(access, wantsBackground) : Promise.resolve();
   useRecorder.setState({ sourceFault: await listening.then(() => null, causeOf) });
 
-  const isAway = isInBackground() && useRecorder.getState().mode !== "background";
+  // iOS mounts the screens even when it starts the app behind others, for a task of an earlier process.
+  const isAway = isInBackground() && !(await hasBackgroundTask());
   const outage = isActive ? (accessOutage(access) ?? (isAway ? "away" : null)) : null;
   await takeStock(repository, outage).catch((error: unknown) =>
     useRecorder.setState({ saveFault: causeOf(error) }),
