@@ -1,41 +1,75 @@
 import { router } from "expo-router";
-import { memo } from "react";
-import { MissionRow } from "@/components/mission/MissionRow";
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { MissionsByMonth } from "@/components/history/MissionsByMonth";
+import { SearchResults } from "@/components/history/SearchResults";
+import { MonthSheet } from "@/components/money/MonthSheet";
 import { TabScreen } from "@/components/shell/TabScreen";
-import { Button } from "@/components/ui/Button";
-import { PlusIcon, RouteIcon } from "@/components/ui/icons";
-import { EmptyState } from "@/components/ui/Notice";
-import { List } from "@/components/ui/Screen";
-import type { MissionSummary } from "@/domain/records";
-import { useHistory } from "@/hooks/useHistory";
+import { Button, RoundButton } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Choices";
+import { CalendarIcon, FunnelIcon, PlusIcon, XIcon } from "@/components/ui/icons";
+import { TextField } from "@/components/ui/TextField";
+import { formatMonth, type Month, monthOf, today } from "@/domain/calendar";
+import type { Search } from "@/domain/search";
+import { openSheet } from "@/store/overlays";
 
-const renderRow = ({ item }: { item: MissionSummary }) => <MissionRow mission={item} />;
+const NO_SEARCH: Search = { text: "", onlyFailed: false };
 
 export default memo(function History() {
-  const { missions, loadMore } = useHistory();
+  const [search, setSearch] = useState(NO_SEARCH);
+  const [upTo, setUpTo] = useState<Month | null>(null);
+  const { text, onlyFailed } = search;
+  const isSearching = onlyFailed || text.trim() !== "";
+
+  function jumpTo(month: Month) {
+    setSearch(NO_SEARCH);
+    setUpTo(month < monthOf(today()) ? month : null);
+  }
+  const trailing = text ? (
+    <RoundButton label="Clear the search" icon={XIcon} onPress={() => setSearch({ ...search, text: "" })} />
+  ) : (
+    <RoundButton
+      label="Go to a month"
+      icon={CalendarIcon}
+      onPress={() => openSheet(<MonthSheet month={upTo ?? monthOf(today())} onChoose={jumpTo} />)}
+    />
+  );
+  const header = (
+    <View className="flex-row flex-wrap gap-2">
+      <Chip
+        label={onlyFailed ? "Only failed stops" : "Failed"}
+        icon={onlyFailed ? XIcon : FunnelIcon}
+        onPress={() => setSearch({ text, onlyFailed: !onlyFailed })}
+      />
+      {!isSearching &&
+        (upTo ? (
+          <Chip label={`Up to ${formatMonth(upTo)}`} icon={XIcon} onPress={() => setUpTo(null)} />
+        ) : (
+          <Button
+            grow
+            icon={PlusIcon}
+            label="Add a past mission"
+            onPress={() => router.navigate("/mission/edit")}
+          />
+        ))}
+    </View>
+  );
   return (
     <TabScreen title="History">
-      {missions && (
-        <List
-          data={missions}
-          header={
-            <Button
-              icon={PlusIcon}
-              label="Add a past mission"
-              onPress={() => router.navigate("/mission/edit")}
-            />
-          }
-          renderItem={renderRow}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          ListEmptyComponent={
-            <EmptyState
-              icon={RouteIcon}
-              title="No missions yet"
-              message="Start one from Home. It shows here when it ends."
-            />
-          }
+      <View className="px-4 pb-1">
+        <TextField
+          label="Search"
+          kind="private"
+          placeholder="Stop, note, place or client"
+          value={text}
+          onChangeText={(typed) => setSearch({ onlyFailed, text: typed })}
+          trailing={trailing}
         />
+      </View>
+      {isSearching ? (
+        <SearchResults search={search} header={header} />
+      ) : (
+        <MissionsByMonth key={upTo} upTo={upTo} header={header} />
       )}
     </TabScreen>
   );

@@ -5,11 +5,12 @@ import { MissionFacts } from "@/components/mission/MissionFacts";
 import { NoMission } from "@/components/mission/NoMission";
 import { OutcomeTiles } from "@/components/mission/OutcomeTiles";
 import { Timeline } from "@/components/mission/Timeline";
+import { ShareMissionSheet } from "@/components/reports/Sharing";
 import { RouteReplay } from "@/components/route/RouteReplay";
 import { FoundStopsOffer } from "@/components/stops/FoundStops";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { CARD } from "@/components/ui/Card";
-import { PlusIcon, TrashIcon } from "@/components/ui/icons";
+import { PlusIcon, ShareIcon, TrashIcon } from "@/components/ui/icons";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { formatFullDay } from "@/domain/calendar";
@@ -17,6 +18,7 @@ import { goBack } from "@/hooks/navigation";
 import { useMission } from "@/hooks/reads";
 import { useDeleteMission } from "@/hooks/useDeleteMission";
 import { useLastPresent } from "@/hooks/useLastPresent";
+import { openSheet } from "@/store/overlays";
 
 export default function MissionDetail() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -27,6 +29,11 @@ export default function MissionDetail() {
 
   const actions = (
     <>
+      <RoundButton
+        label="Share mission"
+        icon={ShareIcon}
+        onPress={() => openSheet(<ShareMissionSheet mission={mission} />)}
+      />
       <EditMissionButton id={id} />
       <RoundButton
         label="Delete mission"

@@ -6,7 +6,9 @@ import { activityQueries } from "./queries/activity";
 import { backupQueries } from "./queries/backup";
 import { clientQueries } from "./queries/clients";
 import { missionQueries } from "./queries/missions";
+import { reportQueries } from "./queries/reports";
 import { routeQueries } from "./queries/routes";
+import { searchQueries } from "./queries/search";
 import { settingsQueries } from "./queries/settings";
 import { sourceQueries } from "./queries/sources";
 import { statsQueries } from "./queries/stats";
@@ -33,7 +35,9 @@ export const SUBJECTS = {
   backup: backupQueries,
   clients: clientQueries,
   missions: missionQueries,
+  reports: reportQueries,
   routes: routeQueries,
+  search: searchQueries,
   settings: settingsQueries,
   sources: sourceQueries,
   stats: statsQueries,

@@ -115,9 +115,14 @@ export function checkPauses(pauses: readonly Pause[]): void {
 }
 
 /** A place's label or, failing that, its coordinates. */
-export function placeText(label: string | null, lat: number | null, lng: number | null): string {
+export function placeText(
+  label: string | null,
+  lat: number | null,
+  lng: number | null,
+  decimals = 4,
+): string {
   if (label !== null || lat === null || lng === null) return label ?? "";
   const degrees = (value: number, sides: string) =>
-    `${Math.abs(value).toFixed(4)}°${sides.charAt(value < 0 ? 1 : 0)}`;
+    `${Math.abs(value).toFixed(decimals)}°${sides.charAt(value < 0 ? 1 : 0)}`;
   return `${degrees(lat, "NS")} ${degrees(lng, "EW")}`;
 }

@@ -1,18 +1,48 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { HISTORY_PAGE_SIZE, type HistoryCursor } from "@/database/queries/missionReads";
-import { useRepository, useWhileShown } from "./records";
+import { DAY_MS, type Month, monthOf, shiftMonth } from "@/domain/calendar";
+import { findIn, type Search } from "@/domain/search";
+import { useRead, useRepository, useWhileShown } from "./records";
 
-export function useHistory() {
+/** A mission's day is by its own clock, so the month is sure to be over only a day later in UTC. */
+const afterMonth = (month: Month): HistoryCursor => ({
+  startAt: Date.parse(`${shiftMonth(month, 1)}-01`) + DAY_MS,
+  id: "",
+});
+
+/** Finished missions, from the newest or from the end of that month. */
+export function useHistory(upTo: Month | null) {
   const repository = useRepository();
   const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ["history"],
+    queryKey: ["history", upTo],
     queryFn: ({ pageParam }) => repository.missions.history(pageParam),
-    initialPageParam: undefined as HistoryCursor | undefined,
+    initialPageParam: upTo ? afterMonth(upTo) : undefined,
     ...useWhileShown(),
-    getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1],
+    getNextPageParam: (page): HistoryCursor | undefined => page[HISTORY_PAGE_SIZE - 1],
   });
-  const missions = useMemo(() => data?.pages.flat(), [data]);
+  const missions = useMemo(
+    () => data?.pages.flat().filter(({ day }) => !upTo || monthOf(day) <= upTo),
+    [data, upTo],
+  );
   // Cancelling would drop a refresh that an edit has just started.
   return { missions, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+}
+
+export function useSearch(search: Search) {
+  const texts = useRead(["searchTexts"], (repository) => repository.search.texts());
+  const [longer, setLonger] = useState<{ search: Search; limit: number }>();
+  const limit = longer?.search === search ? longer.limit : HISTORY_PAGE_SIZE;
+  const hits = useMemo(() => texts && findIn(texts, search, limit), [texts, search, limit]);
+  const found = useRead(
+    ["found", hits],
+    async (repository) => (hits ? repository.search.found(hits) : null),
+    {
+      keepPrevious: true,
+    },
+  );
+  return {
+    found: found ?? undefined,
+    loadMore: () => hits?.length === limit && setLonger({ search, limit: limit + HISTORY_PAGE_SIZE }),
+  };
 }

@@ -112,6 +112,7 @@ const WRITES = {
     args: [finishedOf({ id: "new", startAt: NOW - 3 * HOUR, endAt: NOW - 2 * HOUR }), NOW],
   },
   "missions.remove": { args: ["done", "delete"] },
+  "reports.describeMission": { args: ["done", { purpose: "Samples" }] },
   "routes.record": { args: [driveNorth(NOW - HOUR, 600), NOW] },
   "routes.foldWaiting": {
     args: [],
@@ -177,7 +178,10 @@ test("the screens' reads use indexes that are bounded by date or key, and never 
       missions.history(),
       missions.history({ startAt: NOW, id: "x" }),
       missions.onDays(range),
-      missions.logbook(range),
+      repository.reports.make(range, { withStops: true }),
+      repository.reports.make({ ...range, clientId: "Acme" }),
+      repository.reports.make({ ...range, vehicleId: "Van" }),
+      repository.reports.placesOf("done"),
     ],
     ...[
       stats.dashboard("2026-03-20"),

@@ -61,6 +61,7 @@ const WRITES = {
   "missions.end": [ACTIVE, () => (fail(), app.endMission("1050"))],
   "missions.saveFinished": ["/mission/done", typesThenTaps("Edit mission", "End odometer", "1040", /^Save/)],
   "missions.remove": ["/mission/done", taps("Delete mission", "Delete")],
+  "reports.describeMission": ["/mission/done", typesThenTaps("Places and purpose", "Purpose", "New", "Save")],
   "routes.record": [ACTIVE, () => (fail(), app.drive(driveNorth(Date.now(), 20)))],
   "routes.foldWaiting": [ACTIVE, () => (fail(), app.wait(30_000))],
   "routes.noteOutage": [

@@ -124,7 +124,7 @@ describe("after four doors, with Done tapped only at the third", () => {
     sees("1 more stop found");
     sees(/Done · 1 min · found by GPS/);
     expect((await stored()).atStopsMs / before.atStopsMs).toBeCloseTo(3, 1);
-    await tap("Stop 1", "Delete stop", "Delete");
+    await tap("Stop 1", "Edit stop", "Delete stop", "Delete");
     expect((await stored()).atStopsMs / before.atStopsMs).toBeCloseTo(2, 1);
   });
 

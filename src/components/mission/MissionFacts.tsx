@@ -1,29 +1,22 @@
-import { formatDay, formatDuration } from "@/domain/calendar";
-import { MEASURED_TEXT, measuredBy, placeText } from "@/domain/mission";
-import { dayOn, timeOn } from "@/domain/missionClock";
+import { formatDuration } from "@/domain/calendar";
+import { missionFacts } from "@/domain/missionTexts";
 import { formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
 import { coveredShare } from "@/domain/route/measure";
-import { formatReading } from "@/domain/units";
-import { useFormat } from "@/hooks/useFormat";
+import { useRead, useSettings } from "@/hooks/records";
+import { openSheet } from "@/store/overlays";
+import { PlacesSheet } from "../reports/PlacesSheet";
+import { Button } from "../ui/Button";
 import { Card, Fact } from "../ui/Card";
 import { Text } from "../ui/Text";
 
 export function MissionFacts({ mission }: { mission: MissionDetail }) {
-  const { distance } = useFormat();
-  const { odometerUnit: unit, endOdometer, startAt } = mission;
-  const endAt = mission.endAt ?? startAt;
-  const endDay = dayOn(mission, endAt);
+  const { unit } = useSettings();
+  const places = useRead(["places", mission.id], ({ reports }) => reports.placesOf(mission.id));
+  const named = { ...mission, startPlace: "", endPlace: "", lacksName: false, ...places };
   const hasRoute = mission.movingMs + mission.standingMs > 0;
   const facts = {
-    Time: `${timeOn(mission, startAt)}–${timeOn(mission, endAt)}${endDay === mission.day ? "" : ` (${formatDay(endDay)})`}`,
-    Vehicle: mission.vehicleName,
-    Mileage: `${distance(mission.distanceM)} ${MEASURED_TEXT[measuredBy(mission)]}`,
-    Readings:
-      mission.startOdometer !== null &&
-      `${formatReading(mission.startOdometer, unit)} → ${endOdometer === null ? "none" : formatReading(endOdometer, unit)}`,
-    From: placeText(mission.startLabel, mission.startLat, mission.startLng),
-    To: placeText(mission.endLabel, mission.endLat, mission.endLng),
+    ...missionFacts(named, unit),
     Paused: mission.pausedMs > 0 && `${formatDuration(mission.pausedMs)} h`,
     [mission.vehicleKind === "foot" ? "Walking" : "Driving"]:
       hasRoute && `${formatDuration(mission.movingMs)} h`,
@@ -37,6 +30,11 @@ export function MissionFacts({ mission }: { mission: MissionDetail }) {
         value ? <Fact key={label} label={label} value={value} /> : null,
       )}
       {mission.notes !== null && <Text variant="small">{mission.notes}</Text>}
+      <Button
+        kind="link"
+        label="Places and purpose"
+        onPress={() => openSheet(<PlacesSheet mission={named} />)}
+      />
     </Card>
   );
 }

@@ -1,14 +1,13 @@
-import { router } from "expo-router";
 import { memo } from "react";
 import { formatDay, formatDuration } from "@/domain/calendar";
 import { MEASURED_TEXT, measuredBy } from "@/domain/mission";
+import { stopTally } from "@/domain/missionTexts";
 import { netCents, perHour } from "@/domain/money";
 import type { MissionSummary } from "@/domain/records";
+import { openMission } from "@/hooks/navigation";
 import { useFormat } from "@/hooks/useFormat";
 import { RouteThumbnail } from "../route/RouteThumbnail";
 import { Row } from "../ui/Row";
-
-const openMission = (id: string): void => router.navigate({ pathname: "/mission/[id]", params: { id } });
 
 export const MissionRow = memo(function MissionRow({ mission }: { mission: MissionSummary }) {
   const { money, distance } = useFormat();
@@ -23,7 +22,7 @@ export const MissionRow = memo(function MissionRow({ mission }: { mission: Missi
   return (
     <Row
       title={mission.clientName}
-      detail={`${day}\n${driven}${rate}`}
+      detail={[day, driven + rate, stopTally(mission)].filter(Boolean).join("\n")}
       lead={<RouteThumbnail preview={mission.routePreview} />}
       value={{ text: money(net), tone: net < 0 ? "danger" : net > 0 ? "gain" : "soft" }}
       onPress={() => openMission(mission.id)}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 import { fields } from "@/domain/fields";
+import { STOP_LABELS } from "@/domain/missionTexts";
 import { FAILURE_REASONS, type Stop, STOP_STATUSES } from "@/domain/records";
 import { REASON_LABELS, stopPlace } from "@/domain/stops";
 import { defaultStopLabel } from "@/domain/timeline";
@@ -17,7 +18,6 @@ import { FormChoice, FormText } from "../ui/FormFields";
 import { FormSheet } from "../ui/Sheet";
 import { useOfferToResume } from "./useOfferToResume";
 
-export const STOP_LABELS = { pending: "Pending", done: "Done", failed: "Failed" };
 const STATUS_OPTIONS = STOP_STATUSES.map((value) => ({ value, label: STOP_LABELS[value] }));
 const REASON_OPTIONS = FAILURE_REASONS.map((value) => ({ value, label: REASON_LABELS[value] }));
 

@@ -20,21 +20,26 @@ const CARD_INSET_PT = 34;
 
 interface RouteMapProps extends Pick<MapProps, "drawing" | "marker"> {
   mission: MissionDetail;
+  /** In place of the mission's own, and with nothing to open. */
+  onlyPins?: Pin[];
   /** In a card. Without it, the map fills the screen. */
   height?: number;
   emptyMessage: string;
 }
 
-export function RouteMap({ mission, drawing, marker, height, emptyMessage }: RouteMapProps) {
+export function RouteMap({ mission, drawing, marker, onlyPins, height, emptyMessage }: RouteMapProps) {
   const { mapTiles } = useSettings();
   const found = useSuggestedStops(mission);
-  const pins = useMemo(() => pinsOf(mission, found, drawing), [mission, found, drawing]);
+  const pins = useMemo(
+    () => onlyPins ?? pinsOf(mission, found, drawing),
+    [onlyPins, mission, found, drawing],
+  );
   const width = useWidth(height ? CARD_INSET_PT : 0);
   const [filledHeight, setFilledHeight] = useState(width);
   const onPinPress = useCallback(
     ({ id, kind }: Pin) => {
       const stop = mission.stops.find((each) => each.id === id);
-      if (stop) openStop(stop);
+      if (stop) openStop(stop, mission.endAt !== null);
       else if (kind === "found")
         openFoundStops(
           mission,
@@ -50,7 +55,14 @@ export function RouteMap({ mission, drawing, marker, height, emptyMessage }: Rou
       </Text>
     );
   }
-  const map = { drawing, pins, marker, onPinPress, width, height: height ?? filledHeight };
+  const map = {
+    drawing,
+    pins,
+    marker,
+    onPinPress: onlyPins ? () => {} : onPinPress,
+    width,
+    height: height ?? filledHeight,
+  };
   return (
     <View
       className="overflow-hidden bg-raised"
@@ -58,7 +70,7 @@ export function RouteMap({ mission, drawing, marker, height, emptyMessage }: Rou
       onLayout={height ? undefined : ({ nativeEvent }) => setFilledHeight(nativeEvent.layout.height)}
     >
       {hasTileMap && mapTiles ? <TileMap {...map} /> : <SvgMap {...map} />}
-      {height ? (
+      {height && !onlyPins ? (
         <View className="absolute bottom-1 right-1">
           <RoundButton
             label="Full-screen map"

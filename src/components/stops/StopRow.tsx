@@ -1,13 +1,15 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { formatSpell } from "@/domain/calendar";
+import { STOP_LABELS } from "@/domain/missionTexts";
 import type { Stop, StopStatus } from "@/domain/records";
 import { REASON_LABELS } from "@/domain/stops";
+import { openStopPage } from "@/hooks/navigation";
 import { openSheet } from "@/store/overlays";
 import { STOP_TONES } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { withFeedback } from "../mission/QuickActions";
-import { STOP_LABELS, StopSheet } from "../mission/StopSheet";
+import { StopSheet } from "../mission/StopSheet";
 import { useOfferToResume } from "../mission/useOfferToResume";
 import { RoundButton } from "../ui/Button";
 import { CheckIcon, XIcon } from "../ui/icons";
@@ -20,8 +22,9 @@ const MARKS = [
   { mark: "failed", icon: XIcon },
 ] as const;
 
-/** From its row or its pin. */
-export const openStop = (stop: Stop): void => openSheet(<StopSheet missionId={stop.missionId} stop={stop} />);
+/** From its row or its pin: the form while the mission runs, and afterwards the stop's own page. */
+export const openStop = (stop: Stop, isOver: boolean): void =>
+  isOver ? openStopPage(stop) : openSheet(<StopSheet missionId={stop.missionId} stop={stop} />);
 
 interface StopRowProps {
   stop: Stop;
@@ -73,7 +76,7 @@ export const StopRow = memo(function StopRow({ stop, time, canMark }: StopRowPro
       detail={details.filter(Boolean).join(" · ")}
       lead={number}
       actions={canMark && marks}
-      onPress={() => openStop(stop)}
+      onPress={() => openStop(stop, !canMark)}
     />
   );
 });

@@ -5,6 +5,7 @@ export { default as ArrowUpRightIcon } from "lucide-react-native/icons/arrow-up-
 export { default as BanknoteIcon } from "lucide-react-native/icons/banknote";
 export { default as BikeIcon } from "lucide-react-native/icons/bike";
 export { default as BriefcaseIcon } from "lucide-react-native/icons/briefcase";
+export { default as CalendarIcon } from "lucide-react-native/icons/calendar";
 export { default as CarIcon } from "lucide-react-native/icons/car";
 export { default as ChartColumnIcon } from "lucide-react-native/icons/chart-column";
 export { default as CheckIcon } from "lucide-react-native/icons/check";
@@ -39,7 +40,9 @@ export { default as PencilIcon } from "lucide-react-native/icons/pencil";
 export { default as PlayIcon } from "lucide-react-native/icons/play";
 export { default as PlusIcon } from "lucide-react-native/icons/plus";
 export { default as RouteIcon } from "lucide-react-native/icons/route";
+export { default as SearchIcon } from "lucide-react-native/icons/search";
 export { default as SettingsIcon } from "lucide-react-native/icons/settings";
+export { default as ShareIcon } from "lucide-react-native/icons/share-2";
 export { default as SparklesIcon } from "lucide-react-native/icons/sparkles";
 export { default as TagIcon } from "lucide-react-native/icons/tag";
 export { default as TrashIcon } from "lucide-react-native/icons/trash";

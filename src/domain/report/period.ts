@@ -4,10 +4,12 @@ import {
   formatDay,
   formatMonth,
   isDay,
+  isWithin,
   type Month,
   monthOf,
   monthRange,
   shiftDay,
+  today,
   YEARS,
 } from "../calendar";
 
@@ -53,4 +55,21 @@ export interface Period extends DayRange {
 export function rangeOf({ kind, from, to }: Period, yearStart: string): DayRange {
   if (kind === "days") return { from, to };
   return kind === "month" ? monthRange(monthOf(from)) : yearHolding(from, yearStart);
+}
+
+/** Of the days in view, the one nearest to today decides a month or a year. */
+export function periodAs(kind: Period["kind"], range: DayRange): Period {
+  if (kind === "days") return { kind, ...range };
+  const now = today();
+  const day = rangeFault(range) || isWithin(now, range) ? now : now < range.from ? range.from : range.to;
+  return { kind, from: day, to: day };
+}
+
+/** The period to open on, from the days that another screen showed. */
+export function periodOf({ from = "", to = "" }: Partial<DayRange>): Period {
+  const range = { from, to };
+  return periodAs(
+    rangeFault(range) || wholeMonth(range) ? "month" : wholeYear(range) ? "year" : "days",
+    range,
+  );
 }

@@ -1,0 +1,45 @@
+import { inArray } from "drizzle-orm";
+import { fold, type Found, type Hit, LINE_END, type MissionTexts, TEXT_START } from "@/domain/search";
+import { selectRows } from "../bulkRows";
+import type { Db } from "../connection";
+import { missions, stops } from "../schema";
+import { selectSummaries } from "./missionReads";
+
+const MAX_STOPS_A_MISSION = 8;
+
+const TEXTS = `select missions.id,
+    concat_ws(' ', name, start_label, end_label, purpose, missions.notes,
+      (select group_concat(text, ' ') from activity_notes where mission_id = missions.id)),
+    (select group_concat(concat(seq, ' ', status, ?, label, ' ', reason, ' ', note, ?), '')
+      from stops where mission_id = missions.id)
+  from missions join clients on clients.id = client_id
+  where status = 'completed' order by start_at desc, missions.id desc`;
+
+/** All that can be searched for, newest first. */
+async function texts(db: Db): Promise<MissionTexts[]> {
+  return (await db.rows(TEXTS, [TEXT_START, LINE_END])).map(([id, own, stopLines]) => ({
+    id: String(id),
+    own: fold(String(own)),
+    stops: fold(String(stopLines ?? "")),
+  }));
+}
+
+async function found(db: Db, hits: readonly Hit[]): Promise<Found[]> {
+  const ids = hits.map(({ id }) => id);
+  const summaries = await selectSummaries(db).where(inArray(missions.id, ids));
+  const results: Found[] = [];
+  for (const { id, isMatch, stopSeqs } of hits) {
+    const mission = summaries.find((summary) => summary.id === id);
+    if (!mission) continue;
+    const listed = await selectRows(
+      db,
+      stops,
+      "where mission_id = ? and seq in (select value from json_each(?)) order by seq",
+      [id, JSON.stringify(stopSeqs.slice(0, MAX_STOPS_A_MISSION))],
+    );
+    results.push({ id, mission, isMatch, stops: listed, moreStops: stopSeqs.length - listed.length });
+  }
+  return results;
+}
+
+export const searchQueries = { reads: { texts, found }, writes: {} };

@@ -1,0 +1,132 @@
+import { phone } from "../fakes/phone";
+import * as app from "../support/app";
+import { at, driveNorth, endOf, fixAt, MINUTE, moneyOf, startOf, stopOf } from "../support/records";
+import { addWork, tableRows } from "../support/reports";
+
+const { tap, type, sees, seesNo } = app;
+
+const START = at("2026-02-09 12:00");
+const printed = () => JSON.parse(phone.shared.at(-1).text).html;
+
+/** Five weeks back: a drive with a gap and a pause, a delivery, and one that failed. */
+async function addRound({ missions, activity, routes }) {
+  const minute = (count) => START + count * MINUTE;
+  const drive = (from, fromM) => routes.record(driveNorth(minute(from), 120, { fromM }), minute(from + 2));
+  async function stopAt(id, count, northM, change) {
+    await activity.saveStop(stopOf({ id, arrivedAt: minute(count), ...change }));
+    await activity.locateStop(id, fixAt(0, northM));
+  }
+  await missions.start(startOf({ startAt: START, notes: "Tired today" }));
+  await drive(0, 0);
+  await stopAt("done", 2, 1500, { label: "3 Oak <Rd>", status: "done" });
+  await stopAt("failed", 2, 1700, { label: "12 Elm St", note: "Code 4471" });
+  await activity.saveStop(
+    stopOf({
+      id: "failed",
+      label: "12 Elm St",
+      note: "Code 4471",
+      status: "failed",
+      reason: "noAnswer",
+      arrivedAt: minute(3),
+    }),
+  );
+  await drive(10, 5000);
+  await missions.pause("mission", minute(12));
+  await missions.resume("mission", minute(13));
+  await drive(13, 7000);
+  await missions.end(endOf({ now: minute(15), endOdometer: 1006 }));
+}
+
+async function addHistory(repository) {
+  await addWork(repository, "2025-11-30", [900, 910]);
+  await addWork(repository, "2025-12-01", [910, 930]);
+  await addRound(repository);
+  await addWork(repository, "2026-03-02", [1010, 1020]);
+  await addWork(repository, "2026-03-03", [1020, 1050]);
+  await repository.transactions.save(moneyOf(12_000, "2026-03-05"));
+}
+
+test("months are headed with their totals, rows count their stops, and a month can be jumped to", async () => {
+  await app.launchWith(addHistory, "/history");
+  sees("2 missions · 40.0 mi · $120.00 cash net");
+  sees(/1 done · 1 failed/);
+  await tap("Go to a month", "Previous year");
+  await app.choose("Nov");
+  sees("1 mission · 10.0 mi · $0.00 cash net");
+  seesNo("December 2025");
+  await tap("Up to November 2025");
+  sees("March 2026");
+});
+
+test("a failed stop is found, opens on its own page and shares with no other address", async () => {
+  await app.launchWith(addHistory, "/history");
+  await tap("Failed");
+  seesNo("3 Oak <Rd>");
+  await tap(/^12 Elm St/);
+  for (const fact of ["No answer", "Mon, Feb 9, 2026", "12:02", "12:03", "41.91529°N 87.70000°W"]) sees(fact);
+  await tap("Share PDF");
+
+  expect(phone.shared[0].name).toBe("stop-2026-02-09-2.pdf");
+  expect(tableRows(printed())).toEqual(
+    expect.arrayContaining([
+      ["Reason", "No answer"],
+      ["Marked", "12:03"],
+    ]),
+  );
+  expect(printed()).not.toMatch(/Oak|Depot|Tired|4471/);
+  expect(printed().match(/<circle/g)).toHaveLength(1);
+  expect(printed()).toMatch(/<path d="M[^"]+L/);
+  await app.toggle("Include notes", true);
+  await tap("Share PDF");
+  expect(printed()).toContain("Code 4471");
+});
+
+test("results follow what is typed, and an edit or a deletion made from them", async () => {
+  await app.launchWith(addHistory, "/history");
+  await type("Search", "nowhere");
+  sees("Nothing found");
+  await type("Search", "4471");
+  await tap(/^12 Elm St/, "Edit stop");
+  await type("Label", "21 Elm St");
+  await tap("Save stop", "Back", /^21 Elm St/, "Edit stop", "Delete stop", "Delete");
+  sees("Nothing found");
+  await type("Search", "tired");
+  await tap(/^Acme/, /3 Oak/);
+  sees("Open the mission");
+});
+
+test("more results are read as the list is scrolled", async () => {
+  await app.launchWith(async (repository) => {
+    for (let day = 1; day <= 25; day++)
+      await addWork(repository, `2026-01-${String(day).padStart(2, "0")}`, [day, day + 1]);
+  }, "/history");
+  await type("Search", "acme");
+  const count = () =>
+    app.screen.UNSAFE_getAllByProps({ keyboardDismissMode: "on-drag" })[0].props.data.length;
+  expect(count()).toBe(20);
+  await app.scrollToEnd();
+  expect(count()).toBe(25);
+});
+
+test("a mission shares as a PDF, and as GPX with a segment for each unbroken stretch", async () => {
+  await app.launchWith(addHistory, "/mission/mission");
+  await tap("Share mission", "Share PDF");
+  expect(tableRows(printed()).map((row) => row.slice(0, 4))).toEqual(
+    expect.arrayContaining([
+      ["Stops", "1 done · 1 failed"],
+      ["1", "12:02", "3 Oak <Rd>", "Done"],
+      ["2", "12:03", "12 Elm St", "Failed: No answer"],
+    ]),
+  );
+  expect(printed()).toMatch(/<svg.*A dashed line/s);
+  expect(printed()).not.toMatch(/Tired|4471/);
+
+  await tap("Route as GPX");
+  const { name, text } = phone.shared.at(-1);
+  expect(name).toBe("mission-2026-02-09-acme.gpx");
+  expect(text.match(/<trkseg>/g)).toHaveLength(3);
+  expect(text.match(/<wpt.*/g)).toEqual([
+    '<wpt lat="41.913490" lon="-87.700000"><time>2026-02-09T18:02:00.000Z</time><name>3 Oak &lt;Rd&gt;</name><desc>Done</desc></wpt>',
+    expect.stringContaining("<name>12 Elm St</name><desc>Failed: No answer</desc>"),
+  ]);
+});
