@@ -1,6 +1,6 @@
 import { usePathname } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { Dialog, Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useShallow } from "zustand/react/shallow";
@@ -11,6 +11,7 @@ import { Text } from "../ui/Text";
 import { shielded } from "../ui/Touchable";
 
 const TOAST_MS = 6000;
+const DIALOG_MARGINS_PT = 56;
 
 function SheetHost() {
   const pathname = usePathname();
@@ -20,18 +21,20 @@ function SheetHost() {
 
 function QuestionHost() {
   const question = useOverlays((state) => state.question);
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - top - bottom - DIALOG_MARGINS_PT;
   useEffect(() => void (question && Keyboard.dismiss()), [question]);
   if (!question) return null;
   const cancel = () => question.settle(null);
   return (
     <Dialog visible onDismiss={cancel} style={{ borderRadius: RADII.sheet }}>
-      <View role="alertdialog" aria-label={question.title} className="gap-2 px-5 pb-5">
+      <View role="alertdialog" aria-label={question.title} className="gap-2 px-5 pb-5" style={{ maxHeight }}>
         <Text variant="heading" role="heading">
           {question.title}
         </Text>
-        <Text tone="soft" className="mb-3">
-          {question.message}
-        </Text>
+        <ScrollView className="mb-3 grow-0" persistentScrollbar>
+          <Text tone="soft">{question.message}</Text>
+        </ScrollView>
         {question.answers.map((answer) => (
           <Button
             key={answer.label}

@@ -54,13 +54,13 @@ async function whatWillGo(): Promise<string> {
   const records = counts
     ? `This phone's ${inWords(counts)} will go.`
     : "It takes the place of this phone's records, which can't be read.";
-  return running ? `${records} So will the mission that is running now, with its route and stops.` : records;
+  return running ? `${records} So will the mission that is running now.` : records;
 }
 
 async function askWhatToRestore({ exportedAt, counts }: BackupHeader) {
   const hasVault = counts.vault > 0;
   const vault = hasVault
-    ? `The file's vault (${counts.vault} ${counts.vault === 1 ? "entry" : "entries"}) replaces yours. You can also restore the vault alone, and keep the records.`
+    ? `The file's vault (${counts.vault} ${counts.vault === 1 ? "entry" : "entries"}) replaces yours.`
     : "The vault stays as it is.";
   return ask({
     title: "Replace all records?",
