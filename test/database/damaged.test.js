@@ -9,14 +9,14 @@ import { generateWork } from "@/domain/sample/work";
 import { nodeFolder, nodeSqlite } from "../../scripts/nodeSqlite";
 import { exportText, importText } from "../support/backupFile";
 import { pagesOf, zeroPage } from "../support/damage";
-import { at, driveNorth, endOf, HOUR, openTestRepository, startOf, stopOf } from "../support/records";
+import { at, driveNorth, endOf, HOUR, openTestRepository, setUp, startOf, stopOf } from "../support/records";
 
 const root = fs.mkdtempSync(join(tmpdir(), "courier-"));
 const SOUND = join(root, "sound.db");
 const VERSION_1 = join(root, "version-1.db");
 const START = at("2026-03-21 08:00");
 const RECORDING_TABLES = ["route_chunks", "route_clocks", "waiting_batches", "found_stops", "outages"];
-let backup, pages;
+let backup, shortBackup, pages;
 
 beforeAll(async () => {
   const repository = await openTestRepository(SOUND);
@@ -32,6 +32,7 @@ beforeAll(async () => {
   await repository.routes.record(driveNorth(START, 1200), START + 1_200_000);
   backup = await exportText(repository);
   await repository.close();
+  shortBackup = await exportText(await setUp(await openTestRepository()));
   pages = pagesOf(SOUND);
   fs.copyFileSync(join(__dirname, "../fixtures/version-1.db"), VERSION_1);
 });
@@ -86,8 +87,8 @@ describe("damaged database", () => {
     await sweep(pages, async (records, { folder, kind, table }) => {
       await records.repository().catch(() => {});
       const damaged = fs.readFileSync(join(folder, LIVE));
-      await restore(records, backup);
-      expect(await exportText(await records.repository())).toBe(backup);
+      await restore(records, shortBackup);
+      expect(await exportText(await records.repository())).toBe(shortBackup);
       // SQLite can't tell that a free page, or a long value's last, is spoilt.
       if (kind !== "overflow" && table !== "free")
         expect(fs.readFileSync(join(folder, "damaged-1.db")).equals(damaged)).toBe(true);
@@ -186,8 +187,8 @@ describe("damaged database", () => {
           const { transactions } = (await salvaged(records)).file;
           if (table !== "transactions") expect(transactions.length).toBeGreaterThan(4);
         }
-        await restore(records, backup);
-        expect((await (await records.repository()).backup.counts()).missions).toBe(46);
+        await restore(records, shortBackup);
+        expect(await exportText(await records.repository())).toBe(shortBackup);
       },
       VERSION_1,
     ));
