@@ -8,7 +8,7 @@ import { SampleBanner } from "@/components/shell/SampleBanner";
 import { ScreenTrouble, Trouble } from "@/components/shell/Trouble";
 import { ScreenNotice } from "@/components/ui/Screen";
 import { readLocale } from "@/device/locale";
-import { rootCause } from "@/domain/errors";
+import { causeOf } from "@/domain/errors";
 import { regionOf } from "@/domain/locale";
 import { setRegion } from "@/domain/region";
 import { useRecording } from "@/hooks/useRecording";
@@ -23,7 +23,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   return (
     <Appearance>
-      <Trouble title="The app ran into a problem" message={rootCause(error)} onRetry={retry} />
+      <Trouble title="The app ran into a problem" message={causeOf(error)} onRetry={retry} />
     </Appearance>
   );
 }

@@ -14,12 +14,12 @@ async function tidyUp(repository: Repository): Promise<void> {
   const isFirstOpening = repository.isNew && !hasCheckedInstall;
   hasCheckedInstall = true;
   if (isFirstOpening && (await readFlag("vaultAttempts")) === null) await eraseVault();
-  await clearCopiedSecret();
   clearCachedFiles();
 }
 
 /** Opens the records. Tidying runs behind the first screen and can't keep the app from opening. */
 export async function launch(): Promise<Repository> {
+  void clearCopiedSecret();
   const [repository] = await Promise.all([getRepository(), restoreMonth()]);
   tidyUp(repository).catch(() => {});
   return repository;

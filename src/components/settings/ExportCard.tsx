@@ -44,7 +44,7 @@ export function ExportCard({ lastExportAt, onExported }: ExportCardProps) {
   return (
     <TitledCard
       title="Export"
-      caption="One JSON file with every record and route that can be read. Save it somewhere safe, off this phone."
+      caption="One JSON file with every record and route. Save it somewhere safe, off this phone."
     >
       {hasVault && (
         <SwitchRow
