@@ -27,6 +27,15 @@ function driverOn(page, context) {
       await context.grantPermissions(["geolocation"]);
       await context.setGeolocation(at);
     },
+    /** The test then sets the clock, and hands each fix to `window.onPosition`. */
+    async scriptLocation() {
+      await page.clock.install();
+      await driver.sees("Add a vehicle and client to start");
+      await page.evaluate(() => {
+        navigator.geolocation.watchPosition = (onPosition) => void (window.onPosition = onPosition);
+      });
+      await driver.allowLocation();
+    },
     async setUp(vehicle = "White van", client = "Parcel Loop") {
       await driver.tap("Add vehicle");
       await driver.type("Vehicle name", vehicle);

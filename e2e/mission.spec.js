@@ -49,7 +49,7 @@ test("a whole mission, offline once loaded and with a reload in the middle", asy
   await expect(stops).toHaveText([/Stop 1.*Done/, /Stop 2.*Failed/, /Stop 3.*Pending/]);
 
   const map = page.getByRole("img", { name: /^Map of the route/ });
-  await expect(map.locator("text")).toHaveText(["1", "3", "2", /ft$/]);
+  await expect(map.locator("text")).toHaveText(["1", "3", /ft$/, "2"]);
   const pinX = async () => Number(await map.locator("text").first().getAttribute("x"));
   await driver.tap("Zoom in");
   const [before, { x, y }] = [await pinX(), await map.boundingBox()];
@@ -61,12 +61,7 @@ test("a whole mission, offline once loaded and with a reload in the middle", asy
 });
 
 test("a route of several stored chunks is measured whole when its mission ends", async ({ page, driver }) => {
-  await page.clock.install();
-  await driver.sees("Add a vehicle and client to start");
-  await page.evaluate(() => {
-    navigator.geolocation.watchPosition = (onPosition) => void (window.onPosition = onPosition);
-  });
-  await driver.allowLocation();
+  await driver.scriptLocation();
   await driver.setUp();
   await driver.tap("Start Mission");
   await driver.startAt("1000");

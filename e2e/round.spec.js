@@ -35,12 +35,7 @@ test("a round: one tap or none for each stop, and a map that stays readable", as
     await page.screenshot({ path: info.outputPath(`${name}.png`) });
     expect((await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations).toEqual([]);
   }
-  await page.clock.install();
-  await driver.sees("Add a vehicle and client to start");
-  await page.evaluate(() => {
-    navigator.geolocation.watchPosition = (onPosition) => void (window.onPosition = onPosition);
-  });
-  await driver.allowLocation();
+  await driver.scriptLocation();
   await driver.setUp();
   await driver.tap("Settings");
   await driver.field("Plus mode").click();
@@ -80,7 +75,7 @@ test("a round: one tap or none for each stop, and a map that stays readable", as
   for (let zoom = 0; zoom < 2; zoom++) await driver.tap("Zoom in");
   await page.waitForTimeout(4000);
   await driver.tap("Pause replay");
-  await expect(map.locator("circle").last()).toBeInViewport();
+  await expect(map.locator('circle[r="7"]').last()).toBeInViewport();
   await look("zoomed");
   await driver.tap("Show the whole route");
   await map.locator("text", { hasText: /^20$/ }).click({ force: true });

@@ -4,7 +4,7 @@ import MapView, { Marker, Polyline, type Region } from "react-native-maps";
 import type { Coordinates } from "@/domain/records";
 import { type RouteDrawing, thinLines } from "@/domain/route/drawing";
 import { METRES_PER_DEGREE } from "@/domain/route/geometry";
-import { MARKER, type Pin, PIN_TONES, pinLook } from "@/domain/route/pins";
+import { isOnTop, MARKER, type Pin, PIN_TONES, pinLook } from "@/domain/route/pins";
 import { usePalette } from "@/theme/usePalette";
 import type { MapProps } from "./controlProps";
 
@@ -96,7 +96,7 @@ const Route = memo(function Route({ lines, bridges, pins, scale, onPinPress }: R
           key={`${pin.id} ${pin.kind}`}
           pin={pin}
           scale={scale}
-          zIndex={index}
+          zIndex={isOnTop(pin) ? pins.length + 1 : index}
           onPress={() => onPinPress(pin)}
         />
       ))}

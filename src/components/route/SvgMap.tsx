@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 import type { MapProps } from "@/device/controlProps";
 import type { RouteDrawing } from "@/domain/route/drawing";
 import { boundsOf, planeAround, type PlanePoint } from "@/domain/route/geometry";
-import { MARKER, type Pin, PIN_TONES, pinLook, pinNear } from "@/domain/route/pins";
+import { isOnTop, MARKER, type Pin, PIN_TONES, pinLook, pinNear } from "@/domain/route/pins";
 import {
   type Camera,
   cameraOver,
@@ -76,6 +76,12 @@ interface LayerProps {
   size: Size;
 }
 
+function Spots({ layout, pins, camera, size }: LayerProps) {
+  return pins.map((pin) => (
+    <Spot key={pin.id} at={toScreen(layout.project(pin), camera, size)} pin={pin} scale={camera.scale} />
+  ));
+}
+
 // Memoised, so that moving the replay marker redraws nothing else.
 const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: LayerProps) {
   const palette = usePalette();
@@ -103,9 +109,7 @@ const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: Laye
           />
         ) : null}
       </G>
-      {pins.map((pin) => (
-        <Spot key={pin.id} at={toScreen(layout.project(pin), camera, size)} pin={pin} scale={scale} />
-      ))}
+      <Spots layout={layout} pins={pins.filter((pin) => !isOnTop(pin))} camera={camera} size={size} />
       <Path
         d={`M12 ${size.height - 14}v4h${bar.lengthPt}v-4`}
         fill="none"
@@ -143,6 +147,7 @@ export function SvgMap({ drawing, pins, marker, onPinPress, width, height }: Map
           <Svg width={width} height={height}>
             <RouteLayer layout={layout} pins={pins} camera={camera} size={size} />
             {markerAt && <Spot at={toScreen(markerAt, camera, size)} pin={MARKER} scale={camera.scale} />}
+            <Spots layout={layout} pins={pins.filter(isOnTop)} camera={camera} size={size} />
           </Svg>
         </View>
       </GestureDetector>

@@ -31,6 +31,9 @@ export interface Pin extends Coordinates {
 
 export const MARKER = { kind: "marker", roomM: Infinity } as const;
 
+/** Not even the marker covers a failed stop. */
+export const isOnTop = ({ kind }: Pin): boolean => kind === "failed";
+
 export function pinsOf(mission: MissionDetail, found: readonly FoundStop[], { lines }: RouteDrawing): Pin[] {
   const pin = (place: Coordinates | null, id: string, kind: PinKind, text?: string): Pin[] =>
     place ? [{ lat: place.lat, lng: place.lng, id, kind, text, roomM: Infinity }] : [];
