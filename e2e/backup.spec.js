@@ -45,11 +45,11 @@ test("export, wipe and import, through a real downloaded file", async ({ page, d
 
   await driver.tap("Back");
   await driver.tap("Settings");
-  await driver.tap(/^Mileage log/);
-  expect(readFileSync(await download(page, () => driver.tap("Share CSV")), "utf8")).toContain(
+  await driver.tap(/^Reports/);
+  expect(readFileSync(await download(page, () => driver.tap("Mileage CSV")), "utf8")).toContain(
     `"'=SUM(A1) 李 🚚"`,
   );
-  await driver.tap("Close");
+  await driver.tap("Back");
   await driver.tap(/^Export and import/);
   await page.getByRole("switch", { name: "Include vault" }).click();
   await driver.tap("Export all data");

@@ -77,9 +77,12 @@ for (const look of LOOKS) {
         await inspect(page, list.toLowerCase());
         await driver.tap("Back");
       }
-      await driver.tap(/^Mileage log/);
-      await inspect(page, "mileage-log");
+      await driver.tap(/^Reports/);
+      await inspect(page, "reports");
+      await driver.tap(/^Mileage allowance/);
+      await inspect(page, "mileage-rate");
       await driver.tap("Close");
+      await driver.tap("Back");
       await driver.tap(/^Export and import/);
       await inspect(page, "backup");
     });
@@ -90,6 +93,12 @@ for (const look of LOOKS) {
       await inspect(page, "home");
       await driver.tab("History");
       await inspect(page, "history");
+      await driver.tap("Failed");
+      await inspect(page, "history-failed");
+      await driver.tap(/· Failed/);
+      await inspect(page, "stop");
+      await driver.tap("Back");
+      await driver.tap("Only failed stops");
       await driver.tap(/ mi · /);
       await driver.field("Replay position").fill("0.4");
       await inspect(page, "mission");

@@ -256,19 +256,6 @@ describe("export, import and wipe", () => {
     expect(button("Export all data")).toBeEnabled();
   });
 
-  test("the mileage log is shared for a month or a year", async () => {
-    await tap("Settings", /^Mileage log/, "Next month", "Share CSV");
-    sees("There are no finished missions in that period.");
-    await app.choose("A year");
-    await tap("Share CSV");
-    expect(phone.shared).toEqual([
-      {
-        name: "mileage-log-2026.csv",
-        text: expect.stringContaining('"Acme","Depot","",0,"",1000,1042,"mi",42,"mi","odometer"'),
-      },
-    ]);
-  });
-
   test("a wipe leaves no record, route, secret, PIN, flag or cached export", async () => {
     await tap("Vault", "Copy Depot gate", "Back");
     await app.openTab("Money");

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import * as z from "zod/mini";
-import { today } from "@/domain/calendar";
+import { type Day, today } from "@/domain/calendar";
 import { editableRate } from "@/domain/clientRates";
 import { fields } from "@/domain/fields";
 import { editableNumber, formatNumber } from "@/domain/numberFormat";
@@ -31,11 +31,18 @@ const schemaIn = (currency: string) =>
     lowerMills: fields.optionalRateMills(currency),
   });
 
-function RateForm({ rate, kinds }: { rate?: MileageRate; kinds: MileageRate["vehicleKind"][] }) {
+interface RateProps {
+  rate?: MileageRate;
+  /** The first day of the report in view. */
+  viewedDay: Day;
+}
+
+function RateForm({ rate, viewedDay, kinds }: RateProps & { kinds: MileageRate["vehicleKind"][] }) {
   const write = useWrite();
   const { currency, mileageRates, yearStart, ...settings } = useSettings();
   const { unit } = rate ?? settings;
   const [hasLower, setHasLower] = useState(Boolean(rate?.lowerMills));
+  const viewedYear = yearHolding(viewedDay, yearStart);
   const others = mileageRates.filter(
     ({ from, vehicleKind }) => from !== rate?.from || vehicleKind !== rate.vehicleKind,
   );
@@ -46,7 +53,8 @@ function RateForm({ rate, kinds }: { rate?: MileageRate; kinds: MileageRate["veh
   const { control, status } = useEntryForm({
     schema: schemaIn(currency),
     initial: {
-      from: rate?.from ?? (mileageRates.length > 0 ? today() : yearHolding(today(), yearStart).from),
+      from:
+        rate?.from ?? (mileageRates.some(({ from }) => from <= viewedYear.from) ? today() : viewedYear.from),
       vehicleKind: rate?.vehicleKind ?? kinds[0] ?? "car",
       rateMills: rate ? editableRate(rate.rateMills) : "",
       lowerAfter: typeof rate?.lowerAfter === "number" ? editableNumber(rate.lowerAfter) : "",
@@ -97,14 +105,14 @@ function RateForm({ rate, kinds }: { rate?: MileageRate; kinds: MileageRate["veh
   );
 }
 
-export function RateSheet({ rate }: { rate?: MileageRate }) {
+export function RateSheet({ rate, viewedDay }: RateProps) {
   const vehicles = useVehicles();
   const isOffered = (kind: MileageRate["vehicleKind"]) =>
     kind === rate?.vehicleKind || vehicles?.some((vehicle) => vehicle.kind === kind);
-  return vehicles && <RateForm rate={rate} kinds={VEHICLE_KINDS.filter(isOffered)} />;
+  return vehicles && <RateForm rate={rate} viewedDay={viewedDay} kinds={VEHICLE_KINDS.filter(isOffered)} />;
 }
 
-export function RatesSheet() {
+export function RatesSheet({ viewedDay }: { viewedDay: Day }) {
   const { mileageRates, currency } = useSettings();
   const price = (mills: number) => cellText(figure("mills", mills), currency);
   return (
@@ -123,11 +131,15 @@ export function RatesSheet() {
             title={`${price(rateMills)} a ${UNIT_NAMES[unit].one}${lower}`}
             detail={`${VEHICLES[vehicleKind].label}, from ${formatDate(from)}`}
             icon={VEHICLES[vehicleKind].icon}
-            onPress={() => openSheet(<RateSheet rate={rate} />)}
+            onPress={() => openSheet(<RateSheet rate={rate} viewedDay={viewedDay} />)}
           />
         );
       })}
-      <Button icon={PlusIcon} label="Add a rate" onPress={() => openSheet(<RateSheet />)} />
+      <Button
+        icon={PlusIcon}
+        label="Add a rate"
+        onPress={() => openSheet(<RateSheet viewedDay={viewedDay} />)}
+      />
     </Sheet>
   );
 }

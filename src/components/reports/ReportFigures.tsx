@@ -16,7 +16,7 @@ import { Text } from "../ui/Text";
 import { PlacesSheet } from "./PlacesSheet";
 import { RateSheet, RatesSheet } from "./RateSheets";
 
-function AllowanceRow({ report: { allowance, totals } }: { report: Report }) {
+function AllowanceRow({ report: { allowance, totals, scope } }: { report: Report }) {
   const { money, distance } = useFormat();
   const unrated = allowance && allowance.unratedM > 0 ? `\n${distance(allowance.unratedM)} with no rate` : "";
   return (
@@ -28,7 +28,9 @@ function AllowanceRow({ report: { allowance, totals } }: { report: Report }) {
       icon={GaugeIcon}
       tone="info"
       value={allowance ? { text: money(allowance.totalCents), tone: "ink" } : undefined}
-      onPress={() => openSheet(allowance ? <RatesSheet /> : <RateSheet />)}
+      onPress={() =>
+        openSheet(allowance ? <RatesSheet viewedDay={scope.from} /> : <RateSheet viewedDay={scope.from} />)
+      }
     />
   );
 }

@@ -4,11 +4,10 @@ import { goHome } from "@/hooks/navigation";
 import { useAction, useSettings } from "@/hooks/records";
 import { vaultExportedAt } from "@/services/vault/backups";
 import { wipeEverything } from "@/services/wipe";
-import { confirm, openSheet, showToast } from "@/store/overlays";
+import { confirm, showToast } from "@/store/overlays";
 import { SectionTitle } from "../ui/Card";
 import { DownloadIcon, FileTextIcon, TrashIcon } from "../ui/icons";
 import { Row } from "../ui/Row";
-import { MileageLogSheet } from "./MileageLogSheet";
 
 export function DataSettings() {
   const act = useAction();
@@ -32,11 +31,11 @@ export function DataSettings() {
     <>
       <SectionTitle title="Your data" />
       <Row
-        title="Mileage log"
-        detail="A spreadsheet for tax or billing"
+        title="Reports"
+        detail="Mileage log and statements, for tax or billing"
         icon={FileTextIcon}
         tone="info"
-        onPress={() => openSheet(<MileageLogSheet />)}
+        onPress={() => router.navigate("/reports")}
       />
       <Row
         title="Export and import"

@@ -1,7 +1,6 @@
 import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from "drizzle-orm";
 import type { DayRange } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
-import type { LoggedMission } from "@/domain/mileageLog";
 import type { Span } from "@/domain/mission";
 import type {
   Mission,
@@ -26,7 +25,6 @@ import {
   transactions,
   vehicles,
 } from "../schema";
-import { byMission } from "./byMission";
 import { readingsAround } from "./odometer";
 import { selectNamedTransactions, sumOfKind } from "./transactions";
 
@@ -144,20 +142,6 @@ function onDays(db: Db, { from, to }: DayRange): Promise<MissionSummary[]> {
     .orderBy(desc(missions.day), ...newestFirst);
 }
 
-/** The finished missions of these days, oldest first, each with its stops in order. */
-async function logbook(db: Db, range: DayRange): Promise<LoggedMission[]> {
-  const where = driven(range);
-  const labels = await db
-    .select({ missionId: stops.missionId, label: stops.label, status: stops.status })
-    .from(missions)
-    .innerJoin(stops, eq(stops.missionId, missions.id))
-    .where(where)
-    .orderBy(stops.seq);
-  const labelsOf = byMission(labels);
-  const logged = await selectSummaries(db).where(where).orderBy(missions.day, missions.startAt);
-  return logged.map((mission) => ({ ...mission, stops: labelsOf(mission.id) }));
-}
-
 /** Another mission that shares time with the span; its hours would count twice. */
 async function overlapping(db: Db, span: Span, exceptId: string): Promise<MissionSummary | null> {
   const stillRunning = gt(sql`coalesce(${missions.endAt}, ${span.endAt})`, span.startAt);
@@ -175,7 +159,6 @@ export const missionReads = {
   detail: async (db: Db, id: string) => inDetail(db, await summaryOf(db).get({ id })),
   history,
   onDays,
-  logbook,
   overlapping,
   readingsAround,
 };

@@ -1,10 +1,8 @@
 import { getRepository, recordsFile } from "@/database/client";
-import type { Repository } from "@/database/repository";
 import { type Produce, shareFile } from "@/device/files";
-import { type DayRange, today } from "@/domain/calendar";
+import { today } from "@/domain/calendar";
 import { salvageReport } from "@/domain/damage";
 import { failureMessage, isDamage, RuleError } from "@/domain/errors";
-import { mileageLogCsv } from "@/domain/mileageLog";
 import type { VaultEntry } from "@/domain/vault";
 import { noteExport } from "../vault/backups";
 import { exportRecords } from "./transfer";
@@ -49,15 +47,4 @@ export async function shareBackup(
     warning ??= failureMessage(error, "The file was made, but its date couldn't be noted");
   });
   return warning;
-}
-
-export async function shareMileageLog(
-  repository: Repository,
-  period: string,
-  range: DayRange,
-): Promise<void> {
-  const missions = await repository.missions.logbook(range);
-  if (missions.length === 0) throw new RuleError("There are no finished missions in that period.");
-  const csv = mileageLogCsv(missions, (await repository.settings.get()).unit);
-  await shareFile(`mileage-log-${period}.csv`, "text/csv", (write) => write(csv));
 }
