@@ -1,41 +1,46 @@
 import { useLocalSearchParams } from "expo-router";
 import { MissionRow } from "@/components/mission/MissionRow";
 import { TransactionRow } from "@/components/money/TransactionRow";
+import { RecordsTotal } from "@/components/stats/RecordsTotal";
 import { ListIcon } from "@/components/ui/icons";
 import { EmptyState } from "@/components/ui/Notice";
 import { List, Screen } from "@/components/ui/Screen";
-import type { RecordsFilter } from "@/database/queries/stats";
-import { formatDay } from "@/domain/calendar";
+import type { RecordsFilter } from "@/database/queries/statsRecords";
+import { formatDay, formatDuration, isDay, today } from "@/domain/calendar";
 import { countOf } from "@/domain/numberFormat";
+import { isTimeUse, TIME_USES } from "@/domain/stats/timeUse";
 import { useRead } from "@/hooks/records";
 
-type Params = Omit<RecordsFilter, "hourOfWeek"> & { title?: string; hourOfWeek?: string };
+type Params = Partial<Pick<RecordsFilter, "of" | "id" | "from" | "to">> & { title?: string };
 
-/** The missions and transactions behind a bar, slice or cell. */
+const dayOr = (text = "") => (isDay(text) ? text : today());
+
+/** The missions or transactions behind a bar, slice or cell. */
 export default function Records() {
-  const { title = "Records", from = "", to = "", hourOfWeek, ...narrowing } = useLocalSearchParams<Params>();
-  const filter = { ...narrowing, from, to, hourOfWeek: hourOfWeek ? Number(hourOfWeek) : undefined };
+  const { title = "Records", of = "cash", id, from, to } = useLocalSearchParams<Params>();
+  const filter = { of, id, from: dayOr(from), to: dayOr(to) };
   const found = useRead(["records", filter], ({ stats }) => stats.records(filter));
   if (!found) return <Screen title={title} />;
 
-  const { missions, transactions } = found;
-  const counts = [
-    missions.length > 0 && countOf(missions.length, "mission"),
-    transactions.length > 0 && countOf(transactions.length, "transaction"),
-  ];
+  const rows = [...found.missions, ...found.transactions];
+  const count = countOf(rows.length, found.missions.length > 0 ? "mission" : "transaction");
   return (
-    <Screen title={title} subtitle={counts.filter(Boolean).join(" · ") || undefined}>
+    <Screen title={title} subtitle={rows.length > 0 ? count : undefined}>
       <List
-        data={[...missions, ...transactions]}
+        data={rows}
+        header={rows.length > 0 && <RecordsTotal of={of} records={found} />}
         renderItem={({ item }) =>
           "amountCents" in item ? (
             <TransactionRow transaction={item} when={formatDay(item.date)} />
           ) : (
-            <MissionRow mission={item} />
+            <MissionRow
+              mission={item}
+              figure={isTimeUse(of) ? `${formatDuration(TIME_USES[of](item))} h` : undefined}
+            />
           )
         }
         ListEmptyComponent={
-          <EmptyState icon={ListIcon} title="No records" message="They may have been changed or deleted." />
+          <EmptyState icon={ListIcon} title="No records" message="There are none for this figure now." />
         }
       />
     </Screen>

@@ -1,4 +1,5 @@
 import { KINDS } from "@/components/money/kinds";
+import { sourceIcon } from "@/components/money/sourceIcon";
 import { SetupList } from "@/components/setup/SetupList";
 import { SourceSheet } from "@/components/setup/SourceSheet";
 import { TagIcon } from "@/components/ui/icons";
@@ -13,7 +14,8 @@ export default function Sources() {
       icon={TagIcon}
       emptyMessage="Where money comes from or goes, such as a platform or fuel."
       items={useSources()}
-      details={({ kind }) => [KINDS[kind].label]}
+      details={({ kind, isRunningCost }) => [KINDS[kind].label, isRunningCost && "Running cost"]}
+      iconOf={({ kind, name }) => sourceIcon(kind, name)}
       tone={({ kind }) => METRIC_TONES[kind]}
       sheet={(source) => <SourceSheet source={source} />}
     />

@@ -43,7 +43,7 @@ test("a whole mission, offline once loaded and with a reload in the middle", asy
   await driver.seesFigure("Net today: $89.50");
   await driver.tab("History");
   await driver.tap(/Parcel Loop.*\$89\.50.*42\.0 mi/s);
-  for (const figure of ["Odometer: 42.0 mi", "GPS: 0.4 mi", "Income: $120.00", "Expenses: $30.50"])
+  for (const figure of ["Odometer: 42.0 mi", "GPS: 0.4 mi", "Its own income: $120.00", "Net: $89.50"])
     await driver.seesFigure(figure);
   const stops = page.getByRole("button", { name: /^\d Stop/ });
   await expect(stops).toHaveText([/Stop 1.*Done/, /Stop 2.*Failed/, /Stop 3.*Pending/]);

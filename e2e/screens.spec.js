@@ -116,28 +116,31 @@ for (const look of LOOKS) {
       await driver.tap("Back");
       await driver.tab("Stats");
       await inspect(page, "stats");
-      await expect(async () => {
-        await page.mouse.move(160, 300);
-        await page.mouse.wheel(0, 600);
-        await expect(driver.text("Expenses by source")).toBeVisible({ timeout: 200 });
-      }).toPass({ intervals: [50] });
-      await driver.choose("12 months");
-      await page.getByRole("img", { name: /^Net per hour by day/ }).click();
-      const charts = {
-        daily: "Daily net",
-        rates: /^What does an hour/,
-        year: "Am I getting better?",
-        hours: "When should I work?",
-        clients: "Who is worth it?",
-        time: "Where does my time go?",
-        sources: "Income by source",
-      };
-      for (const [name, title] of Object.entries(charts)) {
+      const inspectCard = async (name, title) => {
         await driver.text(title).evaluate((heading) => heading.parentElement.parentElement.scrollIntoView());
         await inspect(page, `stats-${name}`);
-      }
+      };
+      await inspectCard("sources", "Income by source");
+      await inspectCard("daily", "Daily net");
+      await driver.choose("Clients");
+      await inspect(page, "stats-clients");
+      await driver.choose("Efficiency");
+      await driver.choose("Year");
+      await driver.tap("Previous year");
+      await page.getByRole("img", { name: /^Net per hour by month/ }).click();
+      await inspectCard("rates", /^What does an hour/);
+      await inspectCard("sum", "From cash to earned");
+      await driver.tap("Next hour");
+      await inspectCard("hours", "When should I work?");
+      await inspectCard("time", "Where does my time go?");
       await driver.tap("See the records");
       await inspect(page, "records");
+      await driver.tap("Back");
+      await driver.tab("Home");
+      await driver.tap(/^Record payout/);
+      await driver.tap(/^Pays for/);
+      await inspect(page, "payout");
+      await driver.tap("Close");
       await driver.tap("Exit sample");
       await driver.sees("Add a vehicle and client to start");
     });

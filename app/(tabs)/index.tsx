@@ -5,6 +5,8 @@ import { ActiveMissionCard } from "@/components/mission/ActiveMissionCard";
 import { MissionRow } from "@/components/mission/MissionRow";
 import { EndMissionButton, QuickActions, withFeedback } from "@/components/mission/QuickActions";
 import { TodayCard } from "@/components/mission/TodayCard";
+import { AwaitedPayRow } from "@/components/money/AwaitedPayRow";
+import { DueBills } from "@/components/money/DueBills";
 import { LocationBanner } from "@/components/recording/LocationBanner";
 import { BackupReminder } from "@/components/settings/BackupReminder";
 import { FirstSteps, SampleOffer } from "@/components/setup/FirstSteps";
@@ -24,8 +26,8 @@ export default memo(function Dashboard() {
   const isSample = useIsSample();
   const mission = useOpenMission();
   const choices = useMissionChoices();
-  const totals = useRead(["dashboard", day], ({ stats }) => stats.dashboard(day), { keepPrevious: true });
-  if (mission === undefined || !choices || !totals) return null;
+  const dashboard = useRead(["dashboard", day], ({ stats }) => stats.dashboard(day), { keepPrevious: true });
+  if (mission === undefined || !choices || !dashboard) return null;
 
   const isSetUp = choices.clients.length > 0 && choices.vehicles.length > 0;
   const footer = (
@@ -51,11 +53,14 @@ export default memo(function Dashboard() {
         {mission && <ActiveMissionCard mission={mission} />}
         {mission && <LocationBanner />}
         {!mission && !isSetUp && <FirstSteps choices={choices} />}
-        {!mission && !isSample && totals.recent.length === 0 && <SampleOffer />}
-        {!mission && <TodayCard totals={totals} isSinceYesterday={totals.from < day} />}
+        {!mission && !isSample && dashboard.recent.length === 0 && <SampleOffer />}
+        {!mission && <TodayCard dashboard={dashboard} />}
+        {!mission &&
+          dashboard.awaited.map((awaited) => <AwaitedPayRow key={awaited.clientId} awaited={awaited} />)}
+        {!mission && <DueBills />}
         {!mission && !isSample && <BackupReminder />}
-        {totals.recent.length > 0 && <SectionTitle title="Recent missions" />}
-        {totals.recent.map((recent) => (
+        {dashboard.recent.length > 0 && <SectionTitle title="Recent missions" />}
+        {dashboard.recent.map((recent) => (
           <MissionRow key={recent.id} mission={recent} />
         ))}
       </Scroll>

@@ -1,16 +1,19 @@
 import { router } from "expo-router";
 import { memo } from "react";
+import { View } from "react-native";
 import { Ledger } from "@/components/money/Ledger";
+import { ReportsButton } from "@/components/money/ReportsButton";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { PlusIcon } from "@/components/ui/icons";
-import { useMonthRead } from "@/hooks/useMonthRead";
+import { useMonth, usePeriodRead } from "@/hooks/usePeriodRead";
 import { useLedger } from "@/store/ledger";
 
 const ADD = (
   <Button
     kind="primary"
     large
+    grow
     icon={PlusIcon}
     label="Add transaction"
     onPress={() => router.navigate("/transaction")}
@@ -19,12 +22,19 @@ const ADD = (
 
 export default memo(function Money() {
   const narrowing = useLedger((state) => state.narrowing);
-  const page = useMonthRead(["money", narrowing], async ({ transactions }, month) => ({
+  const chosen = useMonth();
+  const page = usePeriodRead(["money", narrowing], chosen, async ({ transactions }, month) => ({
     month,
     ...(await transactions.month({ month, ...narrowing })),
   }));
+  const footer = (
+    <View className="flex-row items-center gap-2">
+      {ADD}
+      <ReportsButton period={chosen} />
+    </View>
+  );
   return (
-    <TabScreen title="Money" footer={ADD}>
+    <TabScreen title="Money" footer={footer}>
       {page && <Ledger page={page} narrowing={narrowing} />}
     </TabScreen>
   );

@@ -1,14 +1,25 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { TabScreen } from "@/components/shell/TabScreen";
-import { MonthOfStats, type StatsData } from "@/components/stats/MonthOfStats";
-import { useSettings } from "@/hooks/records";
-import { useMonthRead } from "@/hooks/useMonthRead";
+import { type StatsData, StatsViews, type ViewName, VIEW_OPTIONS } from "@/components/stats/StatsViews";
+import { Segments } from "@/components/ui/Choices";
+import { useMonth, usePeriodRead } from "@/hooks/usePeriodRead";
+import { useChosenPeriod } from "@/store/stats";
 
 export default memo(function Stats() {
-  const { plusMode } = useSettings();
-  const data = useMonthRead<StatsData>(["stats", plusMode], async ({ stats }, month) => ({
-    stats: await stats.month(month),
-    efficiency: plusMode ? await stats.efficiency(month) : null,
-  }));
-  return <TabScreen title="Stats">{data && <MonthOfStats data={data} />}</TabScreen>;
+  const [view, setView] = useState<ViewName>("overview");
+  const month = useMonth();
+  const period = useChosenPeriod((state) => state.period) ?? month;
+  const data = usePeriodRead<StatsData>(["stats"], period, async ({ stats }, shown) => {
+    // Asked for together, so that no write comes between them.
+    const [cash, efficiency] = await Promise.all([stats.cash(shown), stats.efficiency(shown)]);
+    return { cash, efficiency };
+  });
+  return (
+    <TabScreen
+      title="Stats"
+      footer={<Segments label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
+    >
+      {data && <StatsViews key={view} view={view} data={data} />}
+    </TabScreen>
+  );
 });

@@ -1,9 +1,10 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
+import { EarnedFigure, EarningSum, MissionRates } from "@/components/earned/MissionEarning";
 import { EditMissionButton } from "@/components/mission/EditMissionButton";
 import { MissionFacts } from "@/components/mission/MissionFacts";
 import { NoMission } from "@/components/mission/NoMission";
-import { OutcomeTiles } from "@/components/mission/OutcomeTiles";
+import { WorkTiles } from "@/components/mission/OutcomeTiles";
 import { Timeline } from "@/components/mission/Timeline";
 import { ShareMissionSheet } from "@/components/reports/Sharing";
 import { RouteReplay } from "@/components/route/RouteReplay";
@@ -16,6 +17,7 @@ import { Text } from "@/components/ui/Text";
 import { formatFullDay } from "@/domain/calendar";
 import { goBack } from "@/hooks/navigation";
 import { useMission } from "@/hooks/reads";
+import { useRead } from "@/hooks/records";
 import { useDeleteMission } from "@/hooks/useDeleteMission";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { openSheet } from "@/store/overlays";
@@ -23,9 +25,11 @@ import { openSheet } from "@/store/overlays";
 export default function MissionDetail() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const mission = useLastPresent(useMission(id));
+  const earning = useLastPresent(useRead(["earning", id], ({ stats }) => stats.earning(id)));
   const deleteMission = useDeleteMission();
   if (!mission) return mission === null && <NoMission />;
   if (mission.status !== "completed") return <Redirect href="/mission/active" />;
+  if (!earning) return null;
 
   const actions = (
     <>
@@ -54,10 +58,13 @@ export default function MissionDetail() {
                 {formatFullDay(mission.day) + (mission.enteredLater ? " · entered later" : "")}
               </Text>
             </View>
-            <OutcomeTiles outcome={mission} />
+            <EarnedFigure earning={earning} />
+            <MissionRates earning={earning} stopCount={mission.stopCount} />
+            <WorkTiles outcome={mission} />
           </View>
         </View>
         <FoundStopsOffer mission={mission} />
+        <EarningSum earning={earning} />
         <MissionFacts mission={mission} />
         <Button
           icon={PlusIcon}

@@ -5,7 +5,7 @@ import { useLastPresent } from "@/hooks/useLastPresent";
 
 export default function EndMission() {
   const mission = useLastPresent(useOpenMission());
-  const sources = useSourceChoices();
+  const sources = useSourceChoices(mission?.clientId);
   if (mission === null) return <NoMission />;
   return mission && sources && <EndForm mission={mission} sources={sources} />;
 }

@@ -4,8 +4,10 @@ import { mendRecording } from "./mendRecording";
 import { migrate } from "./migrate";
 import { activityQueries } from "./queries/activity";
 import { backupQueries } from "./queries/backup";
+import { billQueries } from "./queries/bills";
 import { clientQueries } from "./queries/clients";
 import { missionQueries } from "./queries/missions";
+import { payoutQueries } from "./queries/payouts";
 import { reportQueries } from "./queries/reports";
 import { routeQueries } from "./queries/routes";
 import { searchQueries } from "./queries/search";
@@ -33,8 +35,10 @@ type Bound<Named> = {
 export const SUBJECTS = {
   activity: activityQueries,
   backup: backupQueries,
+  bills: billQueries,
   clients: clientQueries,
   missions: missionQueries,
+  payouts: payoutQueries,
   reports: reportQueries,
   routes: routeQueries,
   search: searchQueries,

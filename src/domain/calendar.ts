@@ -74,15 +74,6 @@ export function daysOf(month: Month): Day[] {
   return Array.from({ length: count }, (_, index) => `${month}-${twoDigits(index + 1)}`);
 }
 
-/** The twelve months that end with this one. */
-export const yearUpTo = (month: Month): Month[] =>
-  Array.from({ length: 12 }, (_, index) => shiftMonth(month, index - 11));
-
-export const yearRangeUpTo = (month: Month): DayRange => ({
-  from: `${shiftMonth(month, -11)}-01`,
-  to: monthRange(month).to,
-});
-
 /** Monday is 0. */
 export const weekdayOfDay = (day: Day): number => (new Date(day).getUTCDay() + 6) % 7;
 

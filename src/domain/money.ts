@@ -1,5 +1,6 @@
 import { HOUR_MS } from "./calendar";
-import { formatNumber, NO_VALUE, ratio } from "./numberFormat";
+import { editableNumber, formatNumber, NO_VALUE, ratio } from "./numberFormat";
+import type { Transaction } from "./records";
 import { region } from "./region";
 import { inUnit, type Unit } from "./units";
 
@@ -11,6 +12,9 @@ export interface MoneyTotals {
 }
 
 export const netCents = (totals: MoneyTotals): number => totals.incomeCents - totals.expenseCents;
+
+export const signedCents = ({ kind, amountCents }: Pick<Transaction, "kind" | "amountCents">): number =>
+  kind === "income" ? amountCents : -amountCents;
 
 export const perHour = (value: number, durationMs: number): number | null =>
   ratio(value, durationMs / HOUR_MS);
@@ -32,6 +36,9 @@ export function decimalsOf(cents: number, currency: string): number {
     currency === region().currency ? region().currencyHasCents : !WITHOUT_CENTS.includes(currency);
   return hasCents || cents % 100 !== 0 ? 2 : 0;
 }
+
+export const editableAmount = (cents: number, currency: string): string =>
+  editableNumber(cents / 100, decimalsOf(cents, currency));
 
 /** "−$1,250.00". Rates may hold a fraction of a cent, and are null where their divisor is zero. */
 export function formatMoney(cents: number | null, currency: string): string {

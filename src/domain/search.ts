@@ -1,5 +1,6 @@
 // History's search. SQLite ignores the case of ASCII letters only and its web build has no full-text index,
 // so the texts are read once and matched here.
+import type { Earned } from "./earned/model";
 import type { MissionSummary, Stop } from "./records";
 
 /** A mission's texts come as lines, and a stop's line begins with its number and status. */
@@ -27,7 +28,7 @@ export interface Hit {
 /** A mission that was found, for its own texts or its stops'. */
 export interface Found {
   id: string;
-  mission: MissionSummary;
+  mission: Earned<MissionSummary>;
   isMatch: boolean;
   stops: Stop[];
   /** Matching stops beyond those that are listed. */

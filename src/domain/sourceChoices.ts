@@ -26,7 +26,7 @@ export type SourceChoices = Record<MoneyKind, SourcesOfKind>;
 export function choicesOf(
   kind: MoneyKind,
   sources: readonly Source[],
-  lastId: string | undefined,
+  likeliestId: string | undefined,
 ): SourcesOfKind {
   const known = sources.filter((source) => source.kind === kind);
   const inUse = known.filter((source) => !source.archived).map(({ id, name }) => ({ id, name }));
@@ -36,6 +36,6 @@ export function choicesOf(
   const options = [...inUse, ...suggested.map((name) => ({ id: null, name }))];
   return {
     options,
-    preselected: inUse.find(({ id }) => id === lastId) ?? options[0] ?? { id: null, name: "" },
+    preselected: inUse.find(({ id }) => id === likeliestId) ?? options[0] ?? { id: null, name: "" },
   };
 }

@@ -1,5 +1,7 @@
 // The reads that several screens share.
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { today } from "@/domain/calendar";
 import { ROUTE_KEY, useRead, useRepository } from "./records";
 
 export const useOpenMission = () => useRead(["openMission"], (repository) => repository.missions.open());
@@ -10,8 +12,14 @@ export const useVehicles = () => useRead(["vehicles"], (repository) => repositor
 export const useSources = () => useRead(["sources"], (repository) => repository.sources.list());
 export const useMissionChoices = () =>
   useRead(["missionChoices"], (repository) => repository.missions.choices());
-export const useSourceChoices = () =>
-  useRead(["sourceChoices"], (repository) => repository.sources.choices());
+export const useSourceChoices = (clientId?: string) =>
+  useRead(["sourceChoices", clientId], (repository) => repository.sources.choices(clientId));
+
+export function usePayFacts() {
+  // Not the ticking day: a form that is open at midnight would be emptied.
+  const [day] = useState(today);
+  return useRead(["payFacts", day], (repository) => repository.payouts.facts(day));
+}
 
 /** A longer route costs more to draw and changes less to the eye, so it is read less often. */
 const refreshMs = (pointCount: number) => 2000 + 2 * pointCount;

@@ -7,6 +7,8 @@ import { narrowLedger } from "@/store/ledger";
 import { chooseMonth, restoreMonth } from "@/store/month";
 import { hideToast } from "@/store/overlays";
 import { useSample } from "@/store/sample";
+import { useChosenPeriod } from "@/store/stats";
+import { stopScript } from "./sampleDrive";
 
 const FOURTEEN_MONTHS = 350;
 const POINTS_PER_MISSION = 600;
@@ -15,6 +17,8 @@ function switchTo(repository: Repository | null): void {
   // A toast's Undo belongs to the records that it was offered on.
   hideToast();
   narrowLedger({});
+  stopScript();
+  useChosenPeriod.setState({ period: null });
   useSample.setState({ repository });
 }
 
@@ -29,6 +33,7 @@ export async function enterSample(settings: Settings): Promise<void> {
         missionCount: FOURTEEN_MONTHS,
         pointsPerMission: POINTS_PER_MISSION,
         now,
+        cast: "varied",
       }))
         await insert(batch);
       await insert({ settings: { ...settings, plusMode: true } });

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { openRepository, SUBJECTS } from "@/database/repository";
-import { monthRange, yearRangeUpTo } from "@/domain/calendar";
+import { monthRange } from "@/domain/calendar";
 import { rootCause } from "@/domain/errors";
 import { nodeSqlite } from "../../scripts/nodeSqlite";
 
@@ -61,6 +61,17 @@ async function watched(spy) {
   return { repository, watcher, rows };
 }
 
+const BILL = {
+  id: "bill",
+  amountCents: 4500,
+  note: null,
+  repeats: "monthly",
+  firstDay: "2026-03-15",
+  dueDay: "2026-03-15",
+};
+const addBill = ({ bills }) =>
+  bills.save({ ...BILL, source: { id: null, name: "Phone" }, newSourceId: "phone" });
+
 const WRITES = {
   "activity.saveStop": { args: [stopOf({ id: "new" })] },
   "activity.locateStop": { args: ["stop", { lat: 1, lng: 2 }] },
@@ -91,6 +102,10 @@ const WRITES = {
       },
     ],
   },
+  "bills.save": { args: [{ ...BILL, id: "new", source: { id: null, name: "Rent" }, newSourceId: "rent" }] },
+  "bills.start": { args: [moneyOf(-900, "2026-03-20"), "yearly"] },
+  "bills.settle": { args: [BILL, "booked"], first: addBill },
+  "bills.remove": { args: ["bill"], first: addBill },
   "clients.save": { args: [{ id: "new", name: "New", notes: null }] },
   "clients.remove": { args: ["Idle"] },
   "missions.start": {
@@ -106,7 +121,13 @@ const WRITES = {
   },
   "missions.correctRunning": { args: [startOf({ startAt: NOW - HOUR, startOdometer: 1001 }), NOW] },
   "missions.end": {
-    args: [endOf({ now: NOW, endOdometer: 1050, income: moneyOf(900, "2026-03-20", { sourceName: "New" }) })],
+    args: [
+      endOf({
+        now: NOW,
+        endOdometer: 1050,
+        incomes: ["New", "Tips"].map((sourceName) => moneyOf(900, "2026-03-20", { sourceName })),
+      }),
+    ],
   },
   "missions.saveFinished": {
     args: [finishedOf({ id: "new", startAt: NOW - 3 * HOUR, endAt: NOW - 2 * HOUR }), NOW],
@@ -185,16 +206,23 @@ test("the screens' reads use indexes that are bounded by date or key, and never 
     ],
     ...[
       stats.dashboard("2026-03-20"),
-      stats.month("2026-03"),
+      stats.cash("2026-03"),
       stats.efficiency("2026-03"),
-      stats.hours(yearRangeUpTo("2026-03")),
+      stats.efficiency("2026"),
+      stats.earning("done"),
+      repository.bills.due("2026-03-20"),
+      repository.payouts.facts("2026-03-20"),
+      repository.payouts.countCovered(range, "Acme"),
     ],
-    ...[{ clientId: "Acme" }, { sourceId: "source" }, { only: "unlinked" }, { hourOfWeek: 81 }].map(
-      (filter) => stats.records({ ...range, ...filter }),
-    ),
+    ...[
+      { of: "client", id: "Acme" },
+      { of: "source", id: "source" },
+      { of: "untied" },
+      { of: "pay", id: "81" },
+    ].map((filter) => stats.records({ ...range, ...filter })),
     ...[
       transactions.month({ month: "2026-03", kind: "income", sourceId: "source" }),
-      repository.sources.choices(),
+      repository.sources.choices("Acme"),
       missions.choices(),
     ],
   ]);
@@ -204,8 +232,14 @@ test("the screens' reads use indexes that are bounded by date or key, and never 
       /^SCAN (missions|transactions|stops|pauses|activity_notes)|\((kind|client_id|vehicle_id)=\?\)/.test(
         step,
       ) && !/one_open_mission/.test(step);
+    // A client's first or latest missions are at an end of the index.
+    const isEndOfIndex = (step) =>
+      /(min|max)\(day\)|order by day desc limit/.test(sql) && /missions_by_client/.test(step);
     const isTopOfIndex = / limit /.test(sql) && !plan.some((step) => /TEMP B-TREE/.test(step));
-    expect({ sql, unbounded: isTopOfIndex ? [] : plan.filter(isUnbounded) }).toEqual({ sql, unbounded: [] });
+    expect({
+      sql,
+      unbounded: isTopOfIndex ? [] : plan.filter((step) => isUnbounded(step) && !isEndOfIndex(step)),
+    }).toEqual({ sql, unbounded: [] });
     expect(sql).not.toMatch(/\broutes\b|route_chunks/);
   }
 });

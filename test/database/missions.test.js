@@ -150,11 +150,11 @@ test("a mission stays on its day, and money in its month, wherever the phone tra
     setTimeZone(zone);
     const { startAt, endAt } = await missions.detail("mission");
     await missions.saveFinished(finishedOf({ startAt: startAt + 60_000, endAt }), NOW);
-    expect((await repository.stats.month("2025-11")).totals).toMatchObject({
+    expect((await repository.stats.cash("2025-11")).totals).toMatchObject({
       missionCount: 1,
       expenseCents: 0,
     });
-    expect((await repository.stats.month("2025-12")).totals).toMatchObject({
+    expect((await repository.stats.cash("2025-12")).totals).toMatchObject({
       missionCount: 0,
       expenseCents: 500,
     });

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { dayAt } from "@/domain/calendar";
+import { earnedCents, incomeOf } from "@/domain/earned/model";
 import { netCents } from "@/domain/money";
 import { doRandomWork } from "../support/randomWork";
 import { at, openTestRepository } from "../support/records";
@@ -90,7 +91,7 @@ test.each([
   ["Australia/Lord_Howe", "2026-03-30 08:00"],
   ["Asia/Kathmandu", "2026-12-28 08:00"],
 ])(
-  "in %s, days, sources and clients add up to the month, and the grid holds the missions' hours",
+  "in %s, days and sources add up to the month, and clients and the grid hold the missions' hours",
   async (zone, start) => {
     setTimeZone(zone);
     const property = fc.asyncProperty(fc.nat(), async (seed) => {
@@ -101,17 +102,11 @@ test.each([
           model.money.filter(({ date }) => date.startsWith(month)),
           signed,
         );
-        const { totals, days, sources } = await repository.stats.month(month);
-        const { clients, hours, months, time } = await repository.stats.efficiency(month);
-        const parts = [
-          netCents(totals),
-          sum(days, netCents),
-          sum(sources, signed),
-          sum(clients, netCents) + netCents(hours.unlinked),
-          netCents(months.at(-1)),
-        ];
+        const { totals, parts: days, sources } = await repository.stats.cash(month);
+        const { clients, hours, work } = await repository.stats.efficiency(month);
+        const parts = [netCents(totals), sum(days, netCents), sum(sources, signed)];
         expect([...parts, netCents(await repository.transactions.month({ month }))]).toEqual(
-          Array(6).fill(net),
+          Array(4).fill(net),
         );
 
         // From the model, not from a query, which would share any fault in the filter.
@@ -120,27 +115,33 @@ test.each([
         );
         const missions = await Promise.all(finished.map(({ id }) => repository.missions.detail(id)));
         const incomes = model.money.filter(({ date, kind }) => date.startsWith(month) && kind === "income");
-        expect([totals.missionCount, sum(clients, (client) => client.missionCount)]).toEqual([
+        expect([totals.missionCount, sum(clients.totals, (client) => client.missionCount)]).toEqual([
           finished.length,
           finished.length,
         ]);
         expect(totals.incomeCents).toBe(sum(incomes, signed));
         const duration = ({ durationMs }) => durationMs;
+        const { paused, ...worked } = work.timeMs;
         const hourSums = [
           totals.durationMs,
-          sum(hours.cells, duration),
-          sum(clients, duration),
-          time.movingMs + time.standingMs + time.unrecordedMs,
+          sum(clients.totals, duration),
+          sum(Object.values(worked), Number),
         ];
-        expect(hourSums).toEqual(Array(4).fill(sum(missions, duration)));
-        expect(sum(hours.cells, (cell) => cell.netCents)).toBeCloseTo(
-          sum(missions.filter(duration), netCents),
-          3,
+        expect(hourSums).toEqual(Array(3).fill(sum(missions, duration)));
+
+        const earnings = await Promise.all(
+          missions.filter(duration).map(({ id }) => repository.stats.earning(id)),
         );
-        expect(time.stopCount).toBe(sum(missions, ({ stopCount }) => stopCount));
-        expect(time.failedStopCount).toBe(
-          missions.flatMap(({ stops }) => stops).filter(({ status }) => status === "failed").length,
+        const paidByLink = earnings.filter(
+          (one) => incomeOf(one) === 0 || one.ownIncomeCents > incomeOf(one) / 2,
         );
+        expect(sum(hours.pay, duration)).toBe(sum(paidByLink, duration));
+        expect(sum(hours.pay, ({ value }) => value)).toBeCloseTo(sum(paidByLink, earnedCents), 3);
+        const stopsThatAre = (wanted, among) =>
+          among.flatMap(({ stops }) => stops).filter(({ status }) => status === wanted).length;
+        expect(sum(hours.stops, ({ value }) => value)).toBe(stopsThatAre("done", missions.filter(duration)));
+        const [failed, done] = [stopsThatAre("failed", missions), stopsThatAre("done", missions)];
+        expect(work.failedShare).toBe(failed + done > 0 ? failed / (failed + done) : null);
       }
     });
     await fc.assert(property, { seed: 4, numRuns: 6, endOnFailure: true });

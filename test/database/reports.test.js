@@ -237,7 +237,7 @@ test("totals equal Stats' cash figures for the same days, and the workbook's row
     await doRandomWork(repository, { seed, steps: 120, startAt });
     const days = await repository.rows("select day from missions union select date from transactions");
     for (const month of new Set([dayAt(startAt), ...days.flat()].map(monthOf))) {
-      const { totals, sources } = await repository.stats.month(month);
+      const { totals, sources } = await repository.stats.cash(month);
       const { incomeCents, expenseCents, missionCount, durationMs, distanceM } = totals;
       const report = await make(monthRange(month));
       expect(report.totals).toMatchObject({ incomeCents, expenseCents, missionCount, durationMs });

@@ -24,7 +24,7 @@ async function version1Database(sql = "") {
 }
 
 async function expectWhole(repository) {
-  expect((await repository.stats.month("2026-03")).totals).toMatchObject({
+  expect((await repository.stats.cash("2026-03")).totals).toMatchObject({
     incomeCents: 25_500,
     expenseCents: 7500,
     durationMs: 10 * HOUR,

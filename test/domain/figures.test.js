@@ -1,7 +1,7 @@
 import { doubtAboutReadings, doubtAboutStart } from "@/domain/doubts";
+import { changeFrom } from "@/domain/earned/rates";
 import { compactNumber, valueAxis } from "@/domain/stats/axis";
 import { bestCell } from "@/domain/stats/hourGrid";
-import { changeFrom } from "@/domain/stats/totals";
 import { PALETTES } from "@/theme/tokens";
 import { HOUR } from "../support/records";
 
@@ -67,8 +67,8 @@ test("a smaller loss is a rise, and a change from nothing has no value", () => {
 });
 
 test("a cell with little time behind it is never the best", () => {
-  const lucky = { hourOfWeek: 1, durationMs: HOUR, netCents: 90_000 };
-  const steady = { hourOfWeek: 2, durationMs: 3 * HOUR, netCents: 6000 };
+  const lucky = { hourOfWeek: 1, durationMs: HOUR, value: 90_000 };
+  const steady = { hourOfWeek: 2, durationMs: 3 * HOUR, value: 6000 };
   expect([bestCell([lucky, steady]), bestCell([lucky])]).toEqual([steady, undefined]);
 });
 

@@ -95,7 +95,6 @@ test("acceptance 7: income 120 and expense 30 in an empty month give net 90 and 
   await tap("Save income");
   await app.addMoney("Expense", "30.00");
   await openTab("Stats");
-  await app.scrollToEnd();
   seesFigure("Net: $90.00");
   seesFigure("Income by source: Platform A 100%");
   seesFigure("Expenses by source: Fuel 100%");

@@ -37,6 +37,12 @@ async function driveRoundWithPlus() {
   await tap("Mark Mill Rd done");
 }
 
+async function addBill() {
+  await tap("Add bill");
+  await type("Amount", "45");
+  await tap("Save bill");
+}
+
 const ACTIVE = "/mission/active";
 
 /** The screen, what the driver does there, and what comes before the disk fills up. */
@@ -50,6 +56,18 @@ const WRITES = {
   "activity.removeStop": [ACTIVE, taps(/· Pending/, "Delete stop", "Delete")],
   "activity.saveNote": [ACTIVE, typesThenTaps("Add Note", "Note", "New", "Save note")],
   "activity.removeNote": [ACTIVE, taps(/Dog at the gate/, "Delete note", "Delete")],
+  "bills.save": ["/bills", typesThenTaps("Add bill", "Amount", "45", "Save bill")],
+  "bills.start": [
+    "/transaction",
+    taps("Repeat this bill", "Save"),
+    async () => (await app.choose("Expense"), type("Amount", "45")),
+  ],
+  "bills.settle": [
+    "/bills",
+    taps(/^Book Fuel/),
+    async () => (await addBill(), await tap("Back"), app.openTab("Money")),
+  ],
+  "bills.remove": ["/bills", taps(/^Fuel/, "Delete bill", "Delete"), addBill],
   "clients.save": ["/clients", typesThenTaps("Add client", "Client name", "New", "Save client")],
   "clients.remove": ["/clients", taps("Idle", "Delete client", "Delete")],
   "missions.start": ["/", () => (fail(), app.startMission("1050")), () => app.endMission("1050")],

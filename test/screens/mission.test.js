@@ -111,7 +111,7 @@ test("a mission noticed a day later is ended at the time it really ended", async
   await app.wait(MINUTE);
   seesFigure("Income: $0.00");
   await tap(/Acme/);
-  for (const figure of ["Duration: 8:00", "GPS: 1.9 mi", "Income: $10.00"]) seesFigure(figure);
+  for (const figure of ["Duration: 8:00", "GPS: 1.9 mi", "Its own income: $10.00"]) seesFigure(figure);
 });
 
 test("with the clock set back, no duration is negative", async () => {
@@ -288,14 +288,14 @@ test("a screen that throws shows a way back, and the mission goes on", async () 
   await app.launchWith();
   await app.startMission();
   await tap("Back");
-  phone.failingSql = /group by "transactions"."source_id"/;
+  phone.failingSql = /order by cents desc/;
   await openTab("Stats");
   sees("This screen ran into a problem");
   await app.drive(driveNorth(Date.now(), 600));
   await tap("Back to Home");
   seesFigure("So far: 5.6 mi");
   expect(button("End Mission")).toBeEnabled();
-  expect(String(console.error.mock.calls)).toContain("Failed query");
+  expect(String(console.error.mock.calls)).toContain("disk is full");
   console.error.mockClear();
 });
 

@@ -48,7 +48,7 @@ test("once there are records, a move abroad changes how they are written, but no
   await app.relaunch("/mission/mission");
   sees("9:00 AM–2:05 PM");
   sees("Sun 15 Mar 2026");
-  seesFigure("Income: $5.00");
+  seesFigure("Its own income: $5.00");
   seesFigure("Odometer: 42.0 mi");
 });
 

@@ -51,7 +51,7 @@ test("money saved outside the filter and the month in view is shown, and scrolle
   sees("March 2026");
   expect(amounts()).toContain("+$5.00");
   const [[{ index }]] = scroll.mock.calls;
-  expect(scroll.mock.contexts[0].props.data[index]).toMatchObject({ amountCents: 500 });
+  expect(scroll.mock.contexts[0].props.data[index].transaction).toMatchObject({ amountCents: 500 });
   scroll.mockRestore();
 });
 

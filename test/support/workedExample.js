@@ -36,12 +36,12 @@ export async function addWorkedExample(repository, { fixes } = {}) {
   for (const mission of missions) await addMission(repository, mission);
   const money = [
     [12_000, "2026-03-02", "1"],
-    [-2000, "2026-03-02", "1"],
+    [-2000, "2026-03-02", "1", "Parking"],
     [9000, "2026-03-07", "2"],
     [4500, "2026-03-31", "3"],
     [1000, "2026-04-02", "3"],
     [-5500, "2026-03-15", null],
   ];
-  for (const [cents, date, missionId] of money)
-    await repository.transactions.save(moneyOf(cents, date, { missionId }));
+  for (const [cents, date, missionId, sourceName] of money)
+    await repository.transactions.save(moneyOf(cents, date, { missionId, sourceName }));
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { formatMonth, type Month, monthOf } from "@/domain/calendar";
+import type { Earned } from "@/domain/earned/model";
 import { netCents } from "@/domain/money";
 import { countOf } from "@/domain/numberFormat";
 import type { MissionSummary } from "@/domain/records";
@@ -15,7 +16,7 @@ import { Text } from "../ui/Text";
 
 function MonthHeading({ month }: { month: Month }) {
   const { money, distance } = useFormat();
-  const totals = useRead(["monthTotals", month], async ({ stats }) => (await stats.month(month)).totals);
+  const totals = useRead(["monthTotals", month], async ({ stats }) => (await stats.cash(month)).totals);
   return (
     <View className="px-1 pb-2 pt-1">
       <Text variant="subheading" role="heading">
@@ -32,7 +33,7 @@ function MonthHeading({ month }: { month: Month }) {
 
 interface Entry {
   id: string;
-  mission: MissionSummary;
+  mission: Earned<MissionSummary>;
   beginsMonth: boolean;
 }
 

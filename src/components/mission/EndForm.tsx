@@ -1,11 +1,10 @@
 import { useMemo, useState } from "react";
-import { useWatch } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod/mini";
-import { newId } from "@/device/ids";
 import { LONGEST_DAY_MS, WELL_COVERED_SHARE } from "@/domain/doubts";
 import { fields } from "@/domain/fields";
-import { hasOdometer, suggestedReading, workedMs, workingSpans } from "@/domain/mission";
+import { hasOdometer, mileageOf, suggestedReading, workedMs, workingSpans } from "@/domain/mission";
 import { zoneOf } from "@/domain/missionClock";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
@@ -22,7 +21,7 @@ import { useMissionNow } from "@/hooks/useMissionNow";
 import { confirmMission } from "@/services/missionDoubts";
 import { settleRecording } from "@/services/recording/reconcile";
 import { showToast } from "@/store/overlays";
-import { SourceField } from "../money/SourceField";
+import { incomeEntries, IncomeFields, incomesField, typedIncomeCents } from "../money/IncomeFields";
 import { FoundStopsOffer } from "../stops/FoundStops";
 import { Button } from "../ui/Button";
 import { CARD } from "../ui/Card";
@@ -55,7 +54,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const place = usePlace();
   const now = useMissionNow(mission.id, 20_000);
   const route = useRoute(mission.id) ?? NO_ROUTE;
-  const { money, currency, distance, unit } = useFormat();
+  const { currency, distance, unit } = useFormat();
   const [wantsDistance, setWantsDistance] = useState(false);
   // A reading that GPS filled in was never read off the odometer, so the mission keeps its GPS distance instead.
   const [filled, setFilled] = useState<number>();
@@ -65,24 +64,21 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const entries = {
     endOdometer: startOdometer === null ? fields.unused : fields.optionalOdometer,
     distance: startOdometer === null ? fields.optionalDistance : fields.unused,
-    amountCents: fields.optionalAmountCents(currency),
+    incomes: incomesField(currency),
     endLabel: fields.placeLabel,
     endAt: z.nullable(z.number()),
   };
 
-  const { control, status, setValue } = useEntryForm({
-    // The source is hidden, and so can't be at fault, until there is an amount.
-    schema: (typed: { amountCents: string }) =>
-      z.object({ ...entries, source: typed.amountCents === "" ? fields.anySource : fields.source }),
+  const form = useEntryForm({
+    schema: z.object(entries),
     initial: {
       endOdometer: "",
       distance: "",
-      amountCents: "",
-      source: sources.income.preselected,
+      incomes: [{ amountCents: "", source: sources.income.preselected }],
       endLabel: "",
       endAt: null,
     },
-    async save({ amountCents, source, distance: typedDistance, ...values }) {
+    async save({ incomes, distance: typedDistance, ...values }) {
       await settleRecording();
       const endOdometer = asRead(values.endOdometer);
       const change = { ...values, id, endOdometer, typedDistanceM: toMetres(typedDistance, unit) };
@@ -94,22 +90,13 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
       });
       if (!(await confirmMission(repository, draftAt))) return false;
       const position = await place.settled();
-      const entry = {
-        id: newId(),
-        kind: "income",
-        date: mission.day,
-        missionId: id,
-        note: null,
-        source,
-        newSourceId: newId(),
-      } as const;
       return write(({ missions }) =>
         missions.end({
           ...change,
           now: Date.now(),
           endLat: position?.lat ?? null,
           endLng: position?.lng ?? null,
-          income: amountCents === null ? undefined : { ...entry, amountCents },
+          incomes: incomeEntries(incomes, mission),
         }),
       );
     },
@@ -119,9 +106,10 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     },
   });
 
-  const [typedReading, typedDistance, typedIncome, endAt] = useWatch({
+  const { control, status, setValue } = form;
+  const [typedReading, typedDistance, incomes, endAt] = useWatch({
     control,
-    name: ["endOdometer", "distance", "amountCents", "endAt"],
+    name: ["endOdometer", "distance", "incomes", "endAt"],
   });
   const ending = useEnding(mission, route, endAt ?? now);
   const suggestion =
@@ -135,7 +123,12 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     ...ending,
     endOdometer: asRead(reading),
     typedDistanceM: toMetres(entries.distance.safeParse(typedDistance).data ?? null, unit),
-    incomeCents: mission.incomeCents + (entries.amountCents.safeParse(typedIncome).data ?? 0),
+    incomeCents: mission.incomeCents + typedIncomeCents(incomes, currency),
+  };
+  const work = {
+    doneStops: mission.doneStopCount,
+    durationMs: ending.durationMs,
+    distanceM: mileageOf(outcome, odometerUnit),
   };
   const earlierEnd = {
     label: "Set an earlier end time",
@@ -216,14 +209,9 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
           <OutcomeTiles outcome={outcome} />
         </View>
       </View>
-      <FormText
-        control={control}
-        name="amountCents"
-        kind="number"
-        label="Income to add (optional)"
-        placeholder={money(0)}
-      />
-      {typedIncome !== "" && <SourceField control={control} name="source" options={sources.income.options} />}
+      <FormProvider {...form}>
+        <IncomeFields sources={sources.income} clientId={mission.clientId} work={work} />
+      </FormProvider>
       <PlaceField control={control} name="endLabel" label="End location (optional)" place={place} />
       {!isForgotten && (endTime || <Button {...earlierEnd} icon={ClockIcon} />)}
     </FormScreen>

@@ -1,20 +1,35 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import type { Month } from "@/domain/calendar";
-import { type MoneyTotals, netCents } from "@/domain/money";
+import { groupedBy } from "@/domain/lists";
+import { type MoneyTotals, netCents, signedCents } from "@/domain/money";
+import { sumOf } from "@/domain/numberFormat";
 import type { NamedTransaction } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
 import { useRowInView } from "@/hooks/useRowInView";
 import { type Narrowing, narrowLedger, useLedger } from "@/store/ledger";
+import { chooseMonth, stepMonth } from "@/store/month";
 import { METRIC_TONES } from "@/theme/tokens";
 import { Tiles } from "../ui/Card";
 import { WalletIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
 import { List } from "../ui/Screen";
+import { DueBills } from "./DueBills";
 import { LedgerRow } from "./LedgerRow";
 import { MoneyFilters } from "./MoneyFilters";
-import { MonthHeader } from "./MonthHeader";
+import { PeriodHeader } from "./PeriodHeader";
 
-const renderRow = ({ item }: { item: NamedTransaction }) => <LedgerRow transaction={item} />;
+const byDay = (rows: readonly NamedTransaction[]) =>
+  [...groupedBy(rows, ({ date }) => date).values()].flatMap((day) =>
+    day.map((transaction, index) => ({
+      id: transaction.id,
+      transaction,
+      dayNetCents: index === 0 ? sumOf(day, signedCents) : undefined,
+    })),
+  );
+
+const renderRow = ({ item: { id, ...row } }: { item: ReturnType<typeof byDay>[number] }) => (
+  <LedgerRow {...row} />
+);
 
 interface LedgerProps {
   page: MoneyTotals & { month: Month; rows: NamedTransaction[] };
@@ -24,17 +39,21 @@ interface LedgerProps {
 export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
   const { money } = useFormat();
   const isNarrowed = Boolean(narrowing.kind ?? narrowing.sourceId);
+  const rows = useMemo(() => byDay(page.rows), [page.rows]);
   const showingSaved = useRowInView(
-    page.rows,
+    rows,
     useLedger((state) => state.savedId),
   );
 
   const header = (
     <>
-      <MonthHeader
-        month={page.month}
+      <PeriodHeader
+        period={page.month}
         total={money(netCents(page))}
-        caption={isNarrowed ? "Net, filtered" : "Net"}
+        name={isNarrowed ? "Net, filtered" : "Net"}
+        basis="cash, by date"
+        onChoose={chooseMonth}
+        onStep={stepMonth}
       />
       <Tiles
         tiles={[
@@ -42,12 +61,13 @@ export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
           { label: "Expenses", value: money(page.expenseCents), tone: METRIC_TONES.expense },
         ]}
       />
+      <DueBills />
       <MoneyFilters value={narrowing} onChange={narrowLedger} />
     </>
   );
   return (
     <List
-      data={page.rows}
+      data={rows}
       header={header}
       {...showingSaved}
       renderItem={renderRow}

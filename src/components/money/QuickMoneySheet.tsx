@@ -1,11 +1,22 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
+import type { AwaitedPay } from "@/database/queries/payouts";
 import { newId } from "@/device/ids";
 import { formatDay, today } from "@/domain/calendar";
+import { coverOf } from "@/domain/earned/cover";
+import {
+  likeliestPayer,
+  NOTHING_NAMED,
+  type PayFacts,
+  type PaysFor,
+  proposePay,
+  usualCover,
+} from "@/domain/earned/proposal";
 import { fields } from "@/domain/fields";
 import type { Mission, MoneyKind } from "@/domain/records";
-import type { SourceChoices } from "@/domain/sourceChoices";
-import { useSourceChoices } from "@/hooks/reads";
+import type { SourceChoice, SourcesOfKind } from "@/domain/sourceChoices";
+import { usePayFacts, useSourceChoices } from "@/hooks/reads";
 import { useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
@@ -17,20 +28,30 @@ import { RoundButton } from "../ui/Button";
 import { FormText } from "../ui/FormFields";
 import { NotebookPenIcon } from "../ui/icons";
 import { FormSheet } from "../ui/Sheet";
+import { CoverField } from "./CoverField";
 import { SourceField } from "./SourceField";
 
 interface QuickMoneyProps {
   kind: MoneyKind;
-  mission: Pick<Mission, "id" | "day"> | null;
+  mission: Pick<Mission, "id" | "day" | "clientId"> | null;
+  /** The payout that Home offered to record. */
+  awaited?: AwaitedPay;
 }
 
-/** An amount and Save: dated and linked by the running mission, if there is one. */
+/** An amount and Save: dated and linked by the running mission or, with none, for the work that it seems to pay for. */
 export function QuickMoneySheet(props: QuickMoneyProps) {
-  const sources = useSourceChoices();
-  return sources && <QuickMoneyForm {...props} sources={sources} />;
+  const sources = useSourceChoices(props.mission?.clientId);
+  const facts = usePayFacts();
+  return sources && facts && <QuickMoneyForm {...props} sources={sources[props.kind]} facts={facts} />;
 }
 
-function QuickMoneyForm({ kind, sources, mission }: QuickMoneyProps & { sources: SourceChoices }) {
+function QuickMoneyForm({
+  kind,
+  sources,
+  facts,
+  mission,
+  awaited,
+}: QuickMoneyProps & { sources: SourcesOfKind; facts: PayFacts }) {
   const offerToResume = useOfferToResume();
   const write = useWrite();
   const { money, currency } = useFormat();
@@ -38,21 +59,34 @@ function QuickMoneyForm({ kind, sources, mission }: QuickMoneyProps & { sources:
   // Folded away, so that Save stays above the keypad on a small phone.
   const [hasNote, setHasNote] = useState(false);
   const date = mission?.day ?? today();
+  const mayBePayout = kind === "income" && !mission;
+
+  function paysForOf(source: SourceChoice, cover: PaysFor | null): PaysFor {
+    if (!mayBePayout) return { ...NOTHING_NAMED, missionId: mission?.id ?? null };
+    const proposed = cover ?? proposePay(facts, source, date, awaited?.clientId)?.paysFor;
+    return proposed ?? (awaited ? { ...coverOf(awaited, awaited.clientId), missionId: null } : NOTHING_NAMED);
+  }
   const { control, status } = useEntryForm({
     schema: z.object({
       amountCents: fields.amountCents(currency),
       source: fields.source,
+      cover: z.custom<PaysFor | null>(),
       note: fields.note,
     }),
-    initial: { amountCents: "", source: sources[kind].preselected, note: "" },
-    save: (values) =>
+    initial: {
+      amountCents: "",
+      source: awaited?.source ?? (mayBePayout ? likeliestPayer(facts, sources, date) : sources.preselected),
+      cover: null,
+      note: "",
+    },
+    save: ({ cover, ...values }) =>
       write(({ transactions }) =>
         transactions.save({
           ...values,
+          ...paysForOf(values.source, cover),
           id,
           kind,
           date,
-          missionId: mission?.id ?? null,
           newSourceId: newId(),
         }),
       ),
@@ -62,9 +96,11 @@ function QuickMoneyForm({ kind, sources, mission }: QuickMoneyProps & { sources:
       offerToResume(mission?.id ?? null);
     },
   });
+  const [source, cover] = useWatch({ control, name: ["source", "cover"] });
+  const paysFor = paysForOf(source, cover);
   return (
     <FormSheet
-      title={`Add ${kind}`}
+      title={awaited ? "Record payout" : `Add ${kind}`}
       status={status}
       saveLabel={`Save ${kind}`}
       actions={
@@ -81,7 +117,17 @@ function QuickMoneyForm({ kind, sources, mission }: QuickMoneyProps & { sources:
         autoFocus
         onSubmitEditing={status.submit}
       />
-      <SourceField control={control} name="source" options={sources[kind].options} />
+      <SourceField control={control} name="source" options={sources.options} own={awaited?.source} />
+      {mayBePayout && (awaited !== undefined || facts.missions.length > 0) && (
+        <CoverField
+          control={control}
+          name="cover"
+          kind={kind}
+          facts={facts}
+          shown={paysFor}
+          usual={usualCover(kind, facts, source, date)}
+        />
+      )}
       {hasNote && <FormText control={control} name="note" label="Note (optional)" autoFocus />}
     </FormSheet>
   );

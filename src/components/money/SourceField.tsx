@@ -8,7 +8,7 @@ import { Labelled, TextField } from "../ui/TextField";
 
 interface SourceFieldProps {
   options: readonly SourceChoice[];
-  /** The edited entry's source, which stays on offer even if it has been archived. */
+  /** The entry's own source, which is on offer even if it has been archived or is yet to be stored. */
   own?: SourceChoice;
 }
 
@@ -44,15 +44,15 @@ export function SourceField<Typed extends FieldValues, Values>({
       />
     );
   }
-  const archived = own && !options.some(({ id }) => id === own.id) ? own : undefined;
-  const offered = archived ? [archived, ...options] : options;
+  const extra = own && !options.some((source) => keyOf(source) === keyOf(own)) ? own : undefined;
+  const offered = extra ? [extra, ...options] : options;
   return (
     <Labelled label="Source" error={error}>
       <Chips
         label="Source"
         options={offered.map((source) => ({
           value: keyOf(source),
-          label: source.name + (source === archived ? " (archived)" : ""),
+          label: source.name + (source === extra && source.id !== null ? " (archived)" : ""),
         }))}
         value={keyOf(value)}
         onChange={(key) => onChange(offered.find((source) => keyOf(source) === key))}

@@ -4,11 +4,19 @@ import * as z from "zod/mini";
 import { newId } from "@/device/ids";
 import { type Day, formatDay, shiftDay, today } from "@/domain/calendar";
 import { doubtAboutDay } from "@/domain/doubts";
+import { coveredDays, coverOf } from "@/domain/earned/cover";
+import {
+  likeliestPayer,
+  NOTHING_NAMED,
+  type PayFacts,
+  type PaysFor,
+  proposePay,
+  usualCover,
+} from "@/domain/earned/proposal";
 import { fields } from "@/domain/fields";
 import { timeOn } from "@/domain/missionClock";
-import { decimalsOf } from "@/domain/money";
-import { editableNumber } from "@/domain/numberFormat";
-import { type Mission, MONEY_KINDS, type NamedTransaction } from "@/domain/records";
+import { editableAmount } from "@/domain/money";
+import { type Mission, MONEY_KINDS, type MoneyKind, type NamedTransaction, REPEATS } from "@/domain/records";
 import type { SourceChoice, SourceChoices } from "@/domain/sourceChoices";
 import { goBack } from "@/hooks/navigation";
 import { useRead, useWrite } from "@/hooks/records";
@@ -19,11 +27,12 @@ import { useRecordId } from "@/hooks/useRecordId";
 import { confirmDoubt } from "@/services/missionDoubts";
 import { showInLedger } from "@/store/ledger";
 import { useOfferToResume } from "../mission/useOfferToResume";
-import { RoundButton } from "../ui/Button";
+import { Button, RoundButton } from "../ui/Button";
 import { FormChoice, FormDay, FormText } from "../ui/FormFields";
 import { FormScreen } from "../ui/FormScreen";
 import { TrashIcon } from "../ui/icons";
-import { KIND_OPTIONS } from "./kinds";
+import { CoverField } from "./CoverField";
+import { KIND_OPTIONS, REPEAT_OPTIONS } from "./kinds";
 import { SourceField } from "./SourceField";
 
 /** Long enough for a monthly payout. */
@@ -47,16 +56,39 @@ function useMissionOptions(date: Day, linkedId: string) {
   return [{ value: "", label: "No mission" }, ...options];
 }
 
+const REPEAT_CHOICES = [{ value: "", label: "No" }, ...REPEAT_OPTIONS];
+
+function storedCover(edited: NamedTransaction): PaysFor {
+  const days = coveredDays(edited);
+  return days ? { ...coverOf(days, edited.coversClientId), missionId: null } : NOTHING_NAMED;
+}
+
+interface Chosen {
+  kind: MoneyKind;
+  date: Day;
+  source: SourceChoice;
+  missionId: string;
+  /** Null while a new entry follows the proposal. */
+  cover: PaysFor | null;
+}
+
+function paysForOf({ kind, date, source, missionId, cover }: Chosen, facts: PayFacts): PaysFor {
+  if (missionId) return { ...NOTHING_NAMED, missionId };
+  if (kind === "income") return cover ?? proposePay(facts, source, date)?.paysFor ?? NOTHING_NAMED;
+  return cover ? { ...cover, coversClientId: null } : NOTHING_NAMED;
+}
+
 interface TransactionFormProps {
   edited: NamedTransaction | null;
   sources: SourceChoices;
+  facts: PayFacts;
   /** The mission that a new entry is for. */
   mission: Pick<Mission, "id" | "day"> | null;
   /** True where that is only the running mission, which the driver did not choose. */
   isGuess: boolean;
 }
 
-export function TransactionForm({ edited, sources, mission, isGuess }: TransactionFormProps) {
+export function TransactionForm({ edited, sources, facts, mission, isGuess }: TransactionFormProps) {
   const write = useWrite();
   const deleteTransaction = useDeleteTransaction();
   const offerToResume = useOfferToResume();
@@ -68,26 +100,40 @@ export function TransactionForm({ edited, sources, mission, isGuess }: Transacti
       kind: z.enum(MONEY_KINDS),
       amountCents: fields.amountCents(currency),
       date: fields.day,
-
+      cover: z.custom<PaysFor | null>(),
+      repeats: z.enum(["", ...REPEATS]),
       source: fields.source,
       missionId: z.string(),
       note: fields.note,
     }),
     initial: {
       kind: edited?.kind ?? "income",
-      amountCents: edited
-        ? editableNumber(edited.amountCents / 100, decimalsOf(edited.amountCents, currency))
-        : "",
+      amountCents: edited ? editableAmount(edited.amountCents, currency) : "",
       date: edited?.date ?? mission?.day ?? today(),
-      source: own[edited?.kind ?? "income"] ?? sources.income.preselected,
+      source:
+        own[edited?.kind ?? "income"] ??
+        (mission ? sources.income.preselected : likeliestPayer(facts, sources.income, today())),
+      cover: edited && storedCover(edited),
+      repeats: "",
       missionId: (edited ? edited.missionId : mission?.id) ?? "",
       note: edited?.note ?? "",
     },
     async save(values) {
       if (values.date !== edited?.date && !(await confirmDoubt(doubtAboutDay(values.date, today()))))
         return false;
-      return write(({ transactions }) =>
-        transactions.save({ ...values, id, missionId: values.missionId || null, newSourceId: newId() }),
+      const { kind, amountCents, date, source, note, repeats } = values;
+      const entry = {
+        id,
+        kind,
+        amountCents,
+        date,
+        source,
+        note,
+        ...paysForOf(values, facts),
+        newSourceId: newId(),
+      };
+      return write(({ transactions, bills }) =>
+        repeats && kind === "expense" ? bills.start(entry, repeats) : transactions.save(entry),
       );
     },
     onSaved(values) {
@@ -108,7 +154,12 @@ export function TransactionForm({ edited, sources, mission, isGuess }: Transacti
   }
   // Money of another day is seldom the running mission's.
   const dropGuess = () => isGuess && !getFieldState("missionId").isDirty && setValue("missionId", "");
-  const [kind, date, missionId] = useWatch({ control, name: ["kind", "date", "missionId"] });
+  const [kind, date, source, missionId, cover, repeats] = useWatch({
+    control,
+    name: ["kind", "date", "source", "missionId", "cover", "repeats"],
+  });
+  const paysFor = paysForOf({ kind, date, source, missionId, cover }, facts);
+  const isForOneOrNone = missionId !== "" || (paysFor.coversFrom ?? paysFor.missionId) === null;
   const missionOptions = useMissionOptions(date, missionId);
   const remove = edited && (
     <RoundButton
@@ -143,7 +194,37 @@ export function TransactionForm({ edited, sources, mission, isGuess }: Transacti
         own={own[kind]}
       />
       <FormDay control={control} name="date" label="Date" onChosen={dropGuess} />
-      <FormChoice control={control} name="missionId" label="Mission" options={missionOptions} />
+      {isForOneOrNone && (
+        <FormChoice control={control} name="missionId" label="Mission" options={missionOptions} />
+      )}
+      {missionId === "" && (
+        <CoverField
+          control={control}
+          name="cover"
+          kind={kind}
+          facts={facts}
+          shown={paysFor}
+          usual={usualCover(kind, facts, source, date)}
+        />
+      )}
+      {kind === "expense" &&
+        !edited &&
+        (repeats === "" ? (
+          <Button
+            kind="link"
+            label="Repeat this bill"
+            onPress={() => setValue("repeats", "monthly", { shouldDirty: true })}
+          />
+        ) : (
+          <FormChoice
+            control={control}
+            name="repeats"
+            label="Repeats"
+            options={REPEAT_CHOICES}
+            segmented
+            hint="When it is next due, Home offers to book it."
+          />
+        ))}
       <FormText control={control} name="note" kind="note" label="Note (optional)" />
     </FormScreen>
   );

@@ -1,121 +1,113 @@
-import { Line, Path, Rect } from "react-native-svg";
-import { type DayRange, formatDay, formatMonth, monthRange } from "@/domain/calendar";
+import { Circle, Line, Path, Rect } from "react-native-svg";
+import type { RecordsFilter } from "@/database/queries/statsRecords";
 import { valueAxis } from "@/domain/stats/axis";
-import { isEmpty, type KeyedTotals } from "@/domain/stats/totals";
-import { useFormat } from "@/hooks/useFormat";
+import type { Stretch } from "@/domain/stats/period";
 import { usePalette } from "@/theme/usePalette";
 import { SvgLabel } from "../ui/SvgLabel";
 import { Text } from "../ui/Text";
 import { Canvas, Readout, useChartWidth } from "./chartParts";
-import { type Measure, totalsInWords } from "./measures";
+import type { Measure } from "./measures";
 import { useSelection } from "./useSelection";
 
-const HEIGHT = 176;
+const HEIGHT = 168;
 const PLOT = { top: 10, bottom: HEIGHT - 24 };
 const TICK_CHARACTER_PT = 6.4;
+/** Even a tiny value shows as a sliver. */
+const SLIVER_PT = 1.5;
 
-interface Period {
-  title(key: string): string;
-  /** The label under the bar, if it has one. */
-  tick(key: string, index: number): string | false;
-  range(key: string): DayRange;
+export interface Bar extends Stretch {
+  value: number | null;
+  /** Null where nothing happened, and there is nothing to touch. */
+  detail: string | null;
+  /** Ringed, where that is why it has no value. */
+  awaitsPay?: boolean;
 }
 
-const PERIODS: Record<"day" | "month", Period> = {
-  day: {
-    title: (day) => formatDay(day),
-    tick: (_, index) => index % 7 === 0 && String(index + 1),
-    range: (day) => ({ from: day, to: day }),
-  },
-  month: {
-    title: formatMonth,
-    tick: (month, index) => index % 2 === 1 && formatMonth(month, "MMM"),
-    range: monthRange,
-  },
-};
+type Drawn = Bar & { value: number; x: number };
 
-interface Bar {
-  totals: KeyedTotals;
-  value: number;
-  index: number;
-}
-
-function summaryOf(bars: readonly Bar[], measure: Measure, by: keyof typeof PERIODS): string {
-  const ranked = [...bars].sort((one, other) => other.value - one.value);
-  const inWords = (bar: Bar) => `${measure.text(bar.value)}, ${PERIODS[by].title(bar.totals.key)}`;
+function summaryOf(drawn: readonly Drawn[], measure: Measure, by: string): string {
+  const ranked = [...drawn].sort((one, other) => other.value - one.value);
+  const inWords = (bar: Drawn) => `${measure.text(bar.value)}, ${bar.name}`;
   const [highest, lowest] = [ranked[0], ranked.at(-1)];
   return `${measure.name} by ${by}. ${highest && lowest ? `Highest ${inWords(highest)}. Lowest ${inWords(lowest)}.` : "No figures."}`;
 }
 
+/** Square at the zero line and round at its end. */
+function barPath(middle: number, width: number, zero: number, height: number): string {
+  const radius = Math.min(width / 2, Math.abs(height), 5);
+  const bend = Math.sign(height) * radius;
+  const end = zero - height;
+  return `M${middle - width / 2} ${zero}V${end + bend}q0 ${-bend} ${radius} ${-bend}h${width - 2 * radius}q${radius} 0 ${radius} ${bend}V${zero}z`;
+}
+
 interface BarChartProps {
-  periods: readonly KeyedTotals[];
-  by: keyof typeof PERIODS;
+  bars: readonly Bar[];
+  /** What one bar is: a day, a week or a month. */
+  by: string;
   measure: Measure;
+  records: RecordsFilter["of"];
   /** Drawn as a dashed line. */
   overall?: { name: string; value: number | null };
 }
 
-export function BarChart({ periods, by, measure, overall }: BarChartProps) {
+export function BarChart({ bars, by, measure, records, overall }: BarChartProps) {
   const palette = usePalette();
-  const format = useFormat();
   const width = useChartWidth();
-  const period = PERIODS[by];
-  const touchable = periods.filter((totals) => !isEmpty(totals));
-  const { selected, select, step } = useSelection(touchable, ({ key }) => key);
-
-  const bars = periods
-    .map((totals, index) => ({ totals, index, value: measure.of(totals) }))
-    .filter((bar): bar is Bar => bar.value !== null);
   const line = typeof overall?.value === "number" ? measure.plotted(overall.value) : null;
   const axis = valueAxis(
-    [...bars.map(({ value }) => measure.plotted(value)), line ?? 0],
+    [...bars.map(({ value }) => measure.plotted(value ?? 0)), line ?? 0],
     PLOT.top,
     PLOT.bottom,
   );
-  const left = 6 + TICK_CHARACTER_PT * Math.max(...axis.ticks.map((tick) => measure.tick(tick).length));
-  const slot = (width - left) / periods.length;
-  const barWidth = Math.min(slot * 0.7, 22);
-  const middleOf = (index: number) => left + (index + 0.5) * slot;
+  const left = 8 + TICK_CHARACTER_PT * Math.max(...axis.ticks.map((tick) => measure.tick(tick).length));
+  const slot = (width - left) / bars.length;
   const zero = axis.y(0);
 
-  function barPath({ value, index }: Bar): string {
-    const end = axis.y(measure.plotted(value));
-    // Even a tiny value shows as a sliver.
-    return `M${middleOf(index) - barWidth / 2} ${zero}h${barWidth}V${value < 0 ? Math.max(end, zero + 1.5) : Math.min(end, zero - 1.5)}h${-barWidth}z`;
-  }
-  const offScale = bars.filter(({ value }) => axis.isOffScale(measure.plotted(value)));
-  const breakPath = ({ value, index }: Bar) =>
-    `M${middleOf(index) - slot / 2} ${value < 0 ? PLOT.bottom - 8 : PLOT.top + 12}l${slot} -4`;
+  const placed = bars.map((bar, index) => ({ ...bar, x: left + (index + 0.5) * slot }));
+  const drawn = placed.filter((bar): bar is Drawn => bar.value !== null);
+  const offScale = drawn.filter(({ value }) => axis.isOffScale(measure.plotted(value)));
+  const awaiting = placed.filter(({ value, awaitsPay }) => value === null && awaitsPay);
+  const touchable = placed.filter(({ detail }) => detail !== null);
+  const { selected, select, step } = useSelection(touchable, ({ from }) => from);
 
-  function selectNearest(x: number) {
-    const offset = (totals: KeyedTotals) => Math.abs(middleOf(periods.indexOf(totals)) - x);
-    select([...touchable].sort((one, other) => offset(one) - offset(other))[0]);
+  function pathOf(isLoss: boolean): string {
+    const paths = drawn
+      .filter(({ value }) => value < 0 === isLoss)
+      .map(({ value, x }) => {
+        const size = Math.max(SLIVER_PT, Math.abs(zero - axis.y(measure.plotted(value))));
+        return barPath(x, Math.min(slot * 0.68, 24), zero, isLoss ? -size : size);
+      });
+    return `M0 0${paths.join("")}`;
   }
+  const breakPath = ({ value, x }: Drawn) =>
+    `M${x - slot / 2} ${value < 0 ? PLOT.bottom - 8 : PLOT.top + 12}l${slot} -4`;
+  const selectNearest = (x: number) =>
+    select([...touchable].sort((one, other) => Math.abs(one.x - x) - Math.abs(other.x - x))[0]);
+
   const mark = selected && {
-    title: period.title(selected.key),
-    value: `${measure.name}: ${measure.text(measure.of(selected))}`,
-    detail: totalsInWords(selected, format),
-    records: period.range(selected.key),
+    title: selected.name,
+    value: `${measure.name}: ${measure.text(selected.value)}`,
+    detail: selected.detail,
+    records: { of: records, from: selected.from, to: selected.to },
   };
   const notes = [
     overall &&
       line !== null &&
       `${axis.isOffScale(line) ? "Off the scale" : "Dashed line"}: ${overall.name}, ${measure.text(overall.value)}.`,
-    ...offScale.map(
-      ({ totals, value }) => `Off the scale: ${period.title(totals.key)}, ${measure.text(value)}.`,
-    ),
+    awaiting.length > 0 && "Rings: work that awaits pay.",
+    ...offScale.map(({ name, value }) => `Off the scale: ${name}, ${measure.text(value)}.`),
   ].filter(Boolean);
 
   return (
     <>
-      <Canvas summary={summaryOf(bars, measure, by)} height={HEIGHT} onTouch={selectNearest}>
+      <Canvas summary={summaryOf(drawn, measure, by)} height={HEIGHT} onTouch={selectNearest}>
         {selected && (
           <Rect
-            x={middleOf(periods.indexOf(selected)) - slot / 2}
+            x={selected.x - slot / 2}
             y={2}
             width={slot}
-            height={PLOT.bottom}
-            rx={3}
+            height={PLOT.bottom + 2}
+            rx={4}
             fill={palette.line}
           />
         )}
@@ -128,24 +120,23 @@ export function BarChart({ periods, by, measure, overall }: BarChartProps) {
             {measure.tick(tick)}
           </SvgLabel>
         ))}
-        <Path
-          d={`M0 0${bars
-            .filter(({ value }) => value >= 0)
-            .map(barPath)
-            .join("")}`}
-          fill={palette[measure.tone]}
-        />
-        <Path
-          d={`M0 0${bars
-            .filter(({ value }) => value < 0)
-            .map(barPath)
-            .join("")}`}
-          fill={palette.danger}
-        />
+        <Line x1={left} x2={width} y1={zero} y2={zero} stroke={palette.line} strokeWidth={1.5} />
+        <Path d={pathOf(false)} fill={palette[measure.tone]} />
+        <Path d={pathOf(true)} fill={palette.danger} />
         {offScale.length > 0 && (
           <Path d={offScale.map(breakPath).join("")} stroke={palette.card} strokeWidth={3} />
         )}
-        <Line x1={left} x2={width} y1={zero} y2={zero} stroke={palette.soft} />
+        {awaiting.map(({ from, x }) => (
+          <Circle
+            key={from}
+            cx={x}
+            cy={zero - 6}
+            r={Math.min(slot * 0.3, 4)}
+            fill="none"
+            stroke={palette.warning}
+            strokeWidth={1.5}
+          />
+        ))}
         {line !== null && !axis.isOffScale(line) && (
           <Line
             x1={left}
@@ -153,26 +144,23 @@ export function BarChart({ periods, by, measure, overall }: BarChartProps) {
             y1={axis.y(line)}
             y2={axis.y(line)}
             stroke={palette.ink}
-            strokeWidth={1.5}
-            strokeDasharray={[5, 4]}
+            strokeDasharray={[4, 4]}
           />
         )}
-        {periods.map(({ key }, index) => {
-          const label = period.tick(key, index);
-          return (
-            label && (
+        {placed.map(
+          ({ from, tick, x }) =>
+            tick !== null && (
               <SvgLabel
-                key={key}
-                x={Math.min(middleOf(index), width - 11)}
+                key={from}
+                x={Math.min(x, width - 11)}
                 y={HEIGHT - 6}
                 textAnchor="middle"
                 fill={palette.soft}
               >
-                {label}
+                {tick}
               </SvgLabel>
-            )
-          );
-        })}
+            ),
+        )}
       </Canvas>
       {notes.length > 0 && (
         <Text variant="small" tone="soft">

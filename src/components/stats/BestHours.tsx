@@ -1,52 +1,76 @@
 import { useState } from "react";
-import type { HourStats } from "@/database/queries/stats";
-import { HOUR_MS, type Month, monthRange, yearRangeUpTo } from "@/domain/calendar";
+import type { Efficiency } from "@/database/queries/stats";
+import { HOUR_MS } from "@/domain/calendar";
+import { formatShare } from "@/domain/numberFormat";
+import type { Grid } from "@/domain/stats/efficiency";
 import { bestCell, cellName, cellRate, ENOUGH_MS } from "@/domain/stats/hourGrid";
-import { useRead } from "@/hooks/records";
+import { kindOf, type Period, periodRange } from "@/domain/stats/period";
 import { useFormat } from "@/hooks/useFormat";
+import { openRecords } from "../earned/openRecords";
 import { TitledCard } from "../ui/Card";
 import { Segments } from "../ui/Choices";
+import { Banner } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { HourGrid } from "./HourGrid";
-import { UnlinkedNote } from "./UnlinkedNote";
+import { gridMeasures } from "./measures";
 
-const REACHES = [
-  { value: false, label: "This month" },
-  { value: true, label: "12 months" },
-];
+const GRID_OPTIONS = [
+  { value: "pay", label: "Pay per hour" },
+  { value: "stops", label: "Stops per hour" },
+] as const;
 
-export function BestHours({ month, monthHours }: { month: Month; monthHours: HourStats }) {
-  const { money, currency } = useFormat();
-  const [wantsYear, setWantsYear] = useState(false);
-  const yearRange = yearRangeUpTo(month);
-  const yearHours = useRead(["hours", wantsYear && yearRange], async ({ stats }) =>
-    wantsYear ? stats.hours(yearRange) : null,
-  );
-  const hours = yearHours ?? monthHours;
-  const best = bestCell(hours.cells);
-  const verdict = best
-    ? `Best: ${cellName(best.hourOfWeek)}, about ${money(cellRate(best))} per hour.`
-    : hours.cells.length > 0
-      ? "No hour has enough time behind it to be named best yet."
-      : "No finished missions in this period.";
+const CAPTIONS = {
+  pay: "An estimate: what each mission earned is spread evenly over its unpaused time.",
+  stops: "Stops marked done, in the hour in which you marked them.",
+};
+const NOTHING_YET = {
+  pay: "No mission here has pay of its own yet.",
+  stops: "No stops were marked done. Mark them as you go to see your busiest hours.",
+};
+
+export function BestHours({ period, hours }: { period: Period; hours: Efficiency["hours"] }) {
+  const { basis } = hours;
+  const [chosen, setChosen] = useState<Grid>();
+  const grid = chosen ?? (basis.isSound || hours.stops.length === 0 ? "pay" : "stops");
+  const measure = gridMeasures(useFormat())[grid];
+  const range = periodRange(period);
+  const cells = hours[grid];
+  const mayNameBest = grid === "stops" || basis.isSound;
+  const best = mayNameBest ? bestCell(cells) : undefined;
+
+  function verdict(): string {
+    if (best)
+      return `${grid === "pay" ? "Best" : "Busiest"}: ${cellName(best.hourOfWeek)}, about ${measure.text(cellRate(best))} per hour.`;
+    if (!mayNameBest) return "No best hour can be named by pay.";
+    if (cells.length === 0) return NOTHING_YET[grid];
+    return `No hour has enough time behind it to be named best yet.${kindOf(period) === "year" ? "" : " Try a longer period."}`;
+  }
+  const showLumps = () =>
+    openRecords({ title: "Paid by the lump", records: { ...range, of: "paidByTheLump" } });
   return (
-    <TitledCard
-      title="When should I work?"
-      caption={`Net ${currency} per hour. An estimate: each mission's net is spread evenly over its unpaused time.`}
-    >
-      <Segments label="Period" options={REACHES} value={wantsYear} onChange={setWantsYear} />
-      <Text variant="strong">{verdict}</Text>
-      <UnlinkedNote money={hours} />
-      {hours.cells.length > 0 && (
+    <TitledCard title="When should I work?" caption={CAPTIONS[grid]}>
+      <Segments<Grid> label="Show" options={GRID_OPTIONS} value={grid} onChange={setChosen} />
+      <Text variant="strong">{verdict()}</Text>
+      {grid === "pay" && basis.leftOutShare > 0 && !basis.isSound && (
+        <Banner
+          tone="info"
+          message={`${formatShare(basis.leftOutShare)} of the income came in lump sums, which can't tell one hour from another. Enter each mission's pay when you end it, or go by stops per hour.`}
+          action={{ label: "See those missions", onPress: showLumps }}
+        />
+      )}
+      {cells.length > 0 && (
         <>
           <HourGrid
-            cells={hours.cells}
+            key={grid}
+            cells={cells}
             best={best}
-            range={yearHours ? yearRange : monthRange(month)}
-            summary={`Net per hour by weekday and hour. ${verdict}`}
+            measure={measure}
+            records={{ ...range, of: grid }}
+            summary={`${measure.name} by weekday and hour. ${verdict()}`}
           />
           <Text variant="small" tone="soft">
-            Stronger colour pays more. Faint, dashed cells have under {ENOUGH_MS / HOUR_MS} hours behind them.
+            {`Stronger colour is more. Dashed cells have under ${ENOUGH_MS / HOUR_MS} hours behind them.`}
+            {grid === "pay" && basis.leftOutShare > 0 && " Missions paid by the lump are left out."}
           </Text>
         </>
       )}

@@ -1,50 +1,58 @@
 import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
-import type { Efficiency, RecordsFilter } from "@/database/queries/stats";
-import { formatDuration, type Month, monthRange } from "@/domain/calendar";
+import type { ClientTotals, Efficiency } from "@/database/queries/stats";
+import { formatDuration } from "@/domain/calendar";
+import type { EarnedTotals } from "@/domain/earned/rates";
 import { netCents } from "@/domain/money";
-import { NO_VALUE } from "@/domain/numberFormat";
-import { NO_TOTALS, RATES, type Totals } from "@/domain/stats/totals";
+import { countOf, formatShare, NO_VALUE } from "@/domain/numberFormat";
+import { type Period, periodRange } from "@/domain/stats/period";
 import { type Format, useFormat } from "@/hooks/useFormat";
 import { METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
-import { TitledCard } from "../ui/Card";
-import { Chips } from "../ui/Choices";
+import { openRecords } from "../earned/openRecords";
+import { awaitingText } from "../earned/wording";
+import { CARD, TitledCard } from "../ui/Card";
+import { Segments } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
+import { WalletIcon } from "../ui/icons";
+import { Banner } from "../ui/Notice";
+import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { openRecords, useChartWidth } from "./chartParts";
-import { UnlinkedNote } from "./UnlinkedNote";
+import { useChartWidth } from "./chartParts";
+import { rateMeasures } from "./measures";
 
 interface Criterion {
-  label: string;
+  shortName: string;
   tone: Tone;
-  of(totals: Totals): number | null;
+  of(totals: EarnedTotals): number | null;
   text(value: number | null): string;
 }
 
-function criteriaFor({ money, distance, unit }: Format) {
+function criteriaFor(format: Format) {
+  const { money, distance } = format;
+  const { perHour, perDistance } = rateMeasures(format);
   const hours = (ms: number | null) => (ms === null ? NO_VALUE : `${formatDuration(ms)} h`);
   return {
-    perHour: { label: "Per hour", tone: METRIC_TONES.hours, of: RATES.perHour, text: money },
-    perDistance: {
-      label: `Per ${unit}`,
-      tone: METRIC_TONES.distance,
-      of: (totals) => RATES.perDistance(totals, unit),
+    perHour,
+    perDistance,
+    earned: { shortName: "Earned", tone: METRIC_TONES.net, of: netCents, text: money },
+    income: {
+      shortName: "Income",
+      tone: METRIC_TONES.income,
+      of: (totals) => totals.incomeCents,
       text: money,
     },
-    net: { label: "Net", tone: METRIC_TONES.net, of: netCents, text: money },
-    income: { label: "Income", tone: METRIC_TONES.income, of: (totals) => totals.incomeCents, text: money },
-    expenses: {
-      label: "Expenses",
+    costs: {
+      shortName: "Costs",
       tone: METRIC_TONES.expense,
       of: (totals) => totals.expenseCents,
       text: money,
     },
-    hours: { label: "Hours", tone: METRIC_TONES.hours, of: (totals) => totals.durationMs, text: hours },
+    hours: { shortName: "Hours", tone: METRIC_TONES.hours, of: (totals) => totals.durationMs, text: hours },
     distance: {
-      label: "Distance",
+      shortName: "Distance",
       tone: METRIC_TONES.distance,
       of: (totals) => totals.distanceM,
       text: distance,
@@ -52,7 +60,18 @@ function criteriaFor({ money, distance, unit }: Format) {
   } satisfies Record<string, Criterion>;
 }
 
-function RankBar({ value, low, high, tone }: { value: number; low: number; high: number; tone: Tone }) {
+const RANKINGS = ["perHour", "perDistance", "earned"] as const;
+
+interface Rank {
+  place: number;
+  text: string;
+  tone: Tone;
+  value: number;
+  low: number;
+  high: number;
+}
+
+function RankBar({ value, low, high, tone }: Rank) {
   const palette = usePalette();
   const width = useChartWidth();
   const x = (at: number) => ((at - low) / (high - low || 1)) * width;
@@ -72,73 +91,138 @@ function RankBar({ value, low, high, tone }: { value: number; low: number; high:
   );
 }
 
-export function ClientRanking({ month, efficiency }: { month: Month; efficiency: Efficiency }) {
-  const criteria = criteriaFor(useFormat());
-  const [rankBy, setRankBy] = useState<keyof typeof criteria>("perHour");
-  const criterion: Criterion = criteria[rankBy];
-  const range = monthRange(month);
-  const { unlinked } = efficiency.hours;
+interface ClientCardProps {
+  client: ClientTotals;
+  period: Period;
+  rank: Rank | undefined;
+  facts: readonly Criterion[];
+}
 
-  const rank = (totals: Totals) => criterion.of(totals) ?? -Number.MAX_VALUE;
-  const rows: { title: string; totals: Totals; records: RecordsFilter }[] = [...efficiency.clients]
-    .sort((one, other) => rank(other) - rank(one))
-    .map((client) => ({
-      title: client.name + (client.deleted ? " (deleted)" : ""),
-      totals: client,
-      records: { ...range, clientId: client.key },
-    }));
-  if (unlinked.incomeCents + unlinked.expenseCents > 0) {
-    rows.push({
-      title: "Not linked to a mission",
-      totals: { ...NO_TOTALS, ...unlinked },
-      records: { ...range, only: "unlinked" },
-    });
-  }
-  const values = rows.map(({ totals }) => criterion.of(totals) ?? 0);
-  const options = Object.entries(criteria).map(([value, { label }]) => ({
-    value: value as typeof rankBy,
-    label,
-  }));
+function ClientCard({ client, period, rank, facts }: ClientCardProps) {
+  const title = client.name + (client.deleted ? " (deleted)" : "");
+  const { missionCount, awaitingCount } = client;
+  const counts = [
+    missionCount > 0 && countOf(missionCount, "mission"),
+    awaitingCount > 0 && awaitingText(awaitingCount),
+  ];
+  return (
+    <Touchable
+      role="button"
+      onPress={() =>
+        openRecords({ title, records: { ...periodRange(period), of: "client", id: client.key } })
+      }
+      className={`${CARD} gap-3 p-4 active:bg-pressed`}
+    >
+      <View className="flex-row items-center gap-3">
+        {rank && (
+          <View className="h-8 w-8 items-center justify-center rounded-chip bg-pressed">
+            <Text variant="smallStrong" allowFontScaling={false}>
+              {rank.place}
+            </Text>
+          </View>
+        )}
+        <View className="min-w-0 flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" tone="soft">
+            {counts.filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+        {rank && (
+          <Text variant="subheading" tone={rank.value < 0 ? "danger" : rank.tone} maxFontSizeMultiplier={1.2}>
+            {rank.text}
+          </Text>
+        )}
+      </View>
+      {rank && <RankBar {...rank} />}
+      {missionCount > 0 && (
+        <View className="flex-row flex-wrap gap-y-2">
+          {facts.map(({ shortName, of, text }) => (
+            <View key={shortName} className="w-1/3">
+              <Text variant="label" maxFontSizeMultiplier={1.1}>
+                {shortName}
+              </Text>
+              <Figure variant="small" columns={3} insetPt={14}>
+                {text(of(client))}
+              </Figure>
+            </View>
+          ))}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function ClientRanking({ period, clients }: { period: Period; clients: Efficiency["clients"] }) {
+  const format = useFormat();
+  const criteria = criteriaFor(format);
+  const [rankBy, setRankBy] = useState<(typeof RANKINGS)[number]>("perHour");
+  const criterion: Criterion = criteria[rankBy];
+  const { totals, basis, untiedCents } = clients;
+  const showUntied = () =>
+    openRecords({ title: "Not tied to a client", records: { ...periodRange(period), of: "untied" } });
+
+  const ranked = totals
+    .flatMap((client) => {
+      const value = basis.isSound && client.missionCount > 0 ? criterion.of(client) : null;
+      return value === null ? [] : { client, value };
+    })
+    .sort((one, other) => other.value - one.value);
+  const values = ranked.map(({ value }) => value);
+  const scale = { low: Math.min(0, ...values), high: Math.max(0, ...values), tone: criterion.tone };
+  const cards = [
+    ...ranked.map(({ client, value }, index) => ({
+      client,
+      rank: { ...scale, value, place: index + 1, text: criterion.text(value) },
+    })),
+    ...totals
+      .filter((client) => !ranked.some((one) => one.client === client))
+      .map((client) => ({ client, rank: undefined })),
+  ];
+  // Without most of its income, a client's net would be a loss that it never made.
+  const facts = basis.isSound
+    ? Object.values<Criterion>(criteria).filter((other) => other !== criterion)
+    : [criteria.costs, criteria.hours, criteria.distance];
 
   return (
-    <TitledCard title="Who is worth it?" caption="A client's money is what is linked to its missions.">
-      <Chips label="Rank by" options={options} value={rankBy} onChange={setRankBy} shownAtFirst={3} />
-      <UnlinkedNote money={efficiency.hours} />
-      {rows.map((row, index) => (
-        <Touchable
-          key={row.records.clientId ?? "unlinked"}
-          role="button"
-          onPress={() => openRecords(row)}
-          className="gap-2 border-t border-divider pt-3 active:opacity-60"
-        >
-          <View className="flex-row gap-3">
-            <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
-              {row.title}
-            </Text>
-            <Text variant="strong">{criterion.text(criterion.of(row.totals))}</Text>
-          </View>
-          <RankBar
-            value={values[index] ?? 0}
-            low={Math.min(0, ...values)}
-            high={Math.max(0, ...values)}
-            tone={criterion.tone}
+    <>
+      <TitledCard
+        title="Who is worth it?"
+        caption="Each client's own pay, less its missions' share of the costs."
+      >
+        {basis.isSound ? (
+          <Segments
+            label="Rank by"
+            options={RANKINGS.map((value) => ({ value, label: criteria[value].shortName }))}
+            value={rankBy}
+            onChange={setRankBy}
           />
-          <View className="flex-row flex-wrap gap-y-2">
-            {Object.values<Criterion>(criteria)
-              .filter((other) => other !== criterion)
-              .map(({ label, of, text }) => (
-                <View key={label} className="w-1/3">
-                  <Text variant="label" maxFontSizeMultiplier={1.1}>
-                    {label}
-                  </Text>
-                  <Figure variant="small" columns={3} insetPt={14}>
-                    {text(of(row.totals))}
-                  </Figure>
-                </View>
-              ))}
-          </View>
-        </Touchable>
+        ) : (
+          <Text variant="strong">
+            {untiedCents > 0 ? "No order can be named." : "No order can be named until there is pay."}
+          </Text>
+        )}
+        {!basis.isSound && untiedCents > 0 && (
+          <Banner
+            tone="info"
+            message={`${formatShare(basis.leftOutShare)} of the income names no client. Open each entry and say what it pays for.`}
+            action={{ label: "Tie it to clients", onPress: showUntied }}
+          />
+        )}
+      </TitledCard>
+      {cards.map((card) => (
+        <ClientCard key={card.client.key} {...card} period={period} facts={facts} />
       ))}
-    </TitledCard>
+      {basis.isSound && untiedCents > 0 && (
+        <Row
+          title="Not tied to a client"
+          detail="Left out of the ranking"
+          icon={WalletIcon}
+          value={{ text: format.money(untiedCents), tone: METRIC_TONES.income }}
+          onPress={showUntied}
+        />
+      )}
+    </>
   );
 }

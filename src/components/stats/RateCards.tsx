@@ -1,28 +1,37 @@
 import { useState } from "react";
-import { Pressable, View } from "react-native";
-import type { MonthStats } from "@/database/queries/stats";
-import { formatMonth, shiftMonth } from "@/domain/calendar";
-import { formatShare, NO_VALUE } from "@/domain/numberFormat";
+import { View } from "react-native";
+import type { CashStats, Efficiency } from "@/database/queries/stats";
+import { changeFrom, type EarnedTotals, type Rate } from "@/domain/earned/rates";
+import { perDistance } from "@/domain/money";
+import { formatNumber, formatShare, NO_VALUE } from "@/domain/numberFormat";
 import {
-  changeFrom,
-  type KeyedTotals,
-  NO_TOTALS,
-  type Rate,
-  sumTotals,
-  type Totals,
-} from "@/domain/stats/totals";
+  kindOf,
+  periodName,
+  periodRange,
+  type Stretch,
+  stretchOfPart,
+  stretchOfPeriod,
+} from "@/domain/stats/period";
+import { isEmpty } from "@/domain/stats/totals";
 import { UNIT_NAMES } from "@/domain/units";
 import { useFormat } from "@/hooks/useFormat";
+import { METRIC_TONES } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
-import { TitledCard } from "../ui/Card";
+import { openRecords } from "../earned/openRecords";
+import { awaitingText, earnedInWords } from "../earned/wording";
+import { Tiles, TitledCard } from "../ui/Card";
+import { Segments } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
+import { HourglassIcon } from "../ui/icons";
+import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
-import { BarChart } from "./BarChart";
-import { measuresFor, RATE_NAMES } from "./measures";
+import { Touchable } from "../ui/Touchable";
+import { type Bar, BarChart } from "./BarChart";
+import { RATE_NAMES, rateMeasures } from "./measures";
 
 interface RatePickerProps {
-  totals: Totals;
-  before?: Totals;
+  totals: EarnedTotals;
+  before: EarnedTotals | undefined;
   chosen: Rate;
   onChoose(rate: Rate): void;
 }
@@ -30,7 +39,7 @@ interface RatePickerProps {
 /** The three rates side by side; the chosen one is charted below. */
 function RatePicker({ totals, before, chosen, onChoose }: RatePickerProps) {
   const palette = usePalette();
-  const measures = measuresFor(useFormat());
+  const measures = rateMeasures(useFormat());
   return (
     <View role="radiogroup" aria-label="Rate to chart" className="flex-row gap-1.5">
       {RATE_NAMES.map((rate) => {
@@ -39,7 +48,7 @@ function RatePicker({ totals, before, chosen, onChoose }: RatePickerProps) {
         const [arrow, direction] = change !== null && change < 0 ? ["▼", "down"] : ["▲", "up"];
         const size = formatShare(change && Math.abs(change));
         return (
-          <Pressable
+          <Touchable
             key={rate}
             role="radio"
             aria-checked={rate === chosen}
@@ -65,51 +74,110 @@ function RatePicker({ totals, before, chosen, onChoose }: RatePickerProps) {
                 {change === null ? NO_VALUE : change === 0 ? size : `${arrow} ${size}`}
               </Text>
             )}
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>
   );
 }
 
-export function MonthRates({ stats, months }: { stats: MonthStats; months: readonly KeyedTotals[] }) {
+export function Rates({
+  cash: { period, parts: cashParts },
+  efficiency,
+}: {
+  cash: CashStats;
+  efficiency: Efficiency;
+}) {
   const format = useFormat();
   const [rate, setRate] = useState<Rate>("perHour");
-  const measure = measuresFor(format)[rate];
+  const [wantsTrend, setWantsTrend] = useState(false);
+  const measure = rateMeasures(format)[rate];
+  const { totals, parts, trend } = efficiency;
+  const before = trend.at(-2);
+  const kind = kindOf(period);
+  const showsTrend = wantsTrend && kind !== "year";
+
+  const barOf = (earned: EarnedTotals, stretch: Stretch, hasCash = false): Bar => ({
+    ...stretch,
+    value: measure.of(earned),
+    awaitsPay: earned.awaitingCount > 0,
+    detail: hasCash || earned.missionCount + earned.awaitingCount > 0 ? earnedInWords(earned, format) : null,
+  });
+  const bars = showsTrend
+    ? trend.map((earned, index) => barOf(earned, stretchOfPeriod(earned.key, index)))
+    : parts.map((earned, index) =>
+        barOf(
+          earned,
+          stretchOfPart(period, earned.key, index),
+          cashParts[index] && !isEmpty(cashParts[index]),
+        ),
+      );
+  const reaches = [
+    { value: false, label: "By day" },
+    { value: true, label: `12 ${kind}s` },
+  ];
   return (
-    <TitledCard
-      title={`What does an hour, a ${UNIT_NAMES[format.unit].one} and a mission bring?`}
-      caption={`After expenses, against ${formatMonth(shiftMonth(stats.month, -1), "MMMM")}.`}
-    >
-      <RatePicker
-        totals={stats.totals}
-        before={months.at(-2) ?? NO_TOTALS}
-        chosen={rate}
-        onChoose={setRate}
-      />
-      <BarChart
-        periods={stats.days}
-        by="day"
-        measure={measure}
-        overall={{ name: "the whole month", value: measure.of(stats.totals) }}
-      />
-    </TitledCard>
+    <>
+      <TitledCard
+        title={`What does an hour, a ${UNIT_NAMES[format.unit].one} and a mission bring?`}
+        caption={`Earned after costs${before ? `, against ${periodName(before.key)}` : ""}.`}
+      >
+        <RatePicker totals={totals} before={before} chosen={rate} onChoose={setRate} />
+        {kind !== "year" && (
+          <Segments label="Bars" options={reaches} value={wantsTrend} onChange={setWantsTrend} />
+        )}
+        {bars.some(({ detail }) => detail !== null) && (
+          <BarChart
+            bars={bars}
+            by={showsTrend ? kind : kind === "year" ? "month" : "day"}
+            measure={measure}
+            records="earned"
+            overall={{
+              name: showsTrend ? periodName(period) : `the whole ${kind}`,
+              value: measure.of(totals),
+            }}
+          />
+        )}
+      </TitledCard>
+      {totals.awaitingCount > 0 && (
+        <Row
+          title={awaitingText(totals.awaitingCount)}
+          detail="Left out of these rates, with their hours and costs"
+          icon={HourglassIcon}
+          tone="warning"
+          onPress={() =>
+            openRecords({ title: "Awaiting pay", records: { ...periodRange(period), of: "awaiting" } })
+          }
+        />
+      )}
+    </>
   );
 }
 
-export function YearRates({ months }: { months: readonly KeyedTotals[] }) {
-  const [rate, setRate] = useState<Rate>("perHour");
-  const measure = measuresFor(useFormat())[rate];
-  const totals = sumTotals(months);
+export function UnitFigures({ work }: { work: Efficiency["work"] }) {
+  const { money, unit } = useFormat();
+  const { costCents, distanceM, payPerStopCents, stopsPerHour, failedShare } = work;
   return (
-    <TitledCard title="Am I getting better?" caption="The same three over twelve months.">
-      <RatePicker totals={totals} chosen={rate} onChoose={setRate} />
-      <BarChart
-        periods={months}
-        by="month"
-        measure={measure}
-        overall={{ name: "all twelve months", value: measure.of(totals) }}
+    <View className="gap-2">
+      <Tiles
+        tiles={[
+          {
+            label: `Cost per ${unit}`,
+            value: money(perDistance(costCents, distanceM, unit)),
+            tone: METRIC_TONES.expense,
+          },
+          { label: "Pay per stop", value: money(payPerStopCents), tone: METRIC_TONES.income },
+        ]}
       />
-    </TitledCard>
+      <Tiles
+        tiles={[
+          {
+            label: "Stops per hour",
+            value: stopsPerHour === null ? NO_VALUE : formatNumber(stopsPerHour, 1),
+          },
+          { label: "Failed stops", value: formatShare(failedShare) },
+        ]}
+      />
+    </View>
   );
 }

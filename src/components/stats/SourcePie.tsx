@@ -2,22 +2,24 @@ import { arc, pie, type PieArcDatum } from "d3-shape";
 import { Fragment, useState } from "react";
 import { View } from "react-native";
 import { G, Path } from "react-native-svg";
-import { type Month, monthRange } from "@/domain/calendar";
-import { formatShare } from "@/domain/numberFormat";
+import type { CashStats } from "@/database/queries/stats";
+import { formatShare, sumOf } from "@/domain/numberFormat";
 import type { MoneyKind } from "@/domain/records";
+import { kindOf, periodRange } from "@/domain/stats/period";
 import type { SourceTotal } from "@/domain/stats/totals";
 import { useFormat } from "@/hooks/useFormat";
 import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
+import { openRecords } from "../earned/openRecords";
 import { Button } from "../ui/Button";
 import { TitledCard } from "../ui/Card";
 import { SvgLabel } from "../ui/SvgLabel";
-import { Canvas, openRecords, Readout, useChartWidth } from "./chartParts";
+import { Canvas, useChartWidth } from "./chartParts";
 import { LegendRow } from "./LegendRow";
-import { useSelection } from "./useSelection";
 
-const SIZE = 176;
-const RADII = { inner: 50, outer: 82, selected: 88 };
+const SIZE = 164;
+const RADII = { inner: 56, outer: 82 };
+const TOUCH_PT = 28;
 /** Narrower slices have no room for their number. */
 const LABELLED_RADIANS = 0.25;
 const TITLES = { income: "Income by source", expense: "Expenses by source" };
@@ -29,15 +31,7 @@ const TONES: Record<MoneyKind, readonly Tone[]> = {
 
 type Slice = PieArcDatum<SourceTotal>;
 
-export function SourcePie({
-  kind,
-  month,
-  sources,
-}: {
-  kind: MoneyKind;
-  month: Month;
-  sources: readonly SourceTotal[];
-}) {
+export function SourcePie({ kind, cash: { period, sources } }: { kind: MoneyKind; cash: CashStats }) {
   const palette = usePalette();
   const { money } = useFormat();
   const middle = useChartWidth() / 2;
@@ -46,42 +40,39 @@ export function SourcePie({
   const slices = pie<SourceTotal>()
     .sort(null)
     .value(({ amountCents }) => amountCents)(ofKind);
-  const { selected, select, step } = useSelection(slices, ({ data }) => data.id);
-  if (slices.length === 0) return <TitledCard title={TITLES[kind]} caption="None this month." />;
+  if (slices.length === 0)
+    return <TitledCard title={TITLES[kind]} caption={`None this ${kindOf(period)}.`} />;
 
-  const totalCents = ofKind.reduce((sum, { amountCents }) => sum + amountCents, 0);
+  const totalCents = sumOf(ofKind, ({ amountCents }) => amountCents);
+  const total = money(totalCents);
   const shareOf = ({ value }: Slice) => formatShare(value / totalCents);
   const toneOf = ({ index }: Slice) => TONES[kind][index] ?? "soft";
-  const markOf = (slice: Slice) => ({
-    title: slice.data.name,
-    value: `${money(slice.value)} · ${shareOf(slice)}`,
-    records: { ...monthRange(month), sourceId: slice.data.id },
-  });
+  const open = ({ data: { id, name } }: Slice) =>
+    openRecords({ title: name, records: { ...periodRange(period), of: "source", id } });
   const shape = arc<Slice>()
     .innerRadius(RADII.inner)
-    .outerRadius((slice) => (slice === selected ? RADII.selected : RADII.outer));
+    .outerRadius(RADII.outer)
+    .cornerRadius(4)
+    .padAngle(0.025);
   const listed = showsAll ? slices : slices.slice(0, TONES[kind].length);
   const summary = `${TITLES[kind]}: ${listed.map((slice) => `${slice.data.name} ${shareOf(slice)}`).join(", ")}`;
 
-  function selectAt(x: number, y: number) {
+  function openAt(x: number, y: number) {
     const clockwise = (Math.atan2(x - middle, SIZE / 2 - y) + 2 * Math.PI) % (2 * Math.PI);
-    select(slices.find(({ endAngle }) => clockwise <= endAngle));
+    const slice = slices.find(({ endAngle }) => clockwise <= endAngle);
+    const reach = Math.hypot(x - middle, y - SIZE / 2);
+    if (slice && Math.abs(reach - (RADII.inner + RADII.outer) / 2) < TOUCH_PT) open(slice);
   }
 
   return (
-    <TitledCard title={TITLES[kind]} caption={`${money(totalCents)} in all`}>
-      <Canvas summary={summary} height={SIZE} onTouch={selectAt}>
+    <TitledCard title={TITLES[kind]}>
+      <Canvas summary={summary} height={SIZE} onTouch={openAt}>
         <G transform={`translate(${middle} ${SIZE / 2})`}>
           {slices.map((slice) => {
             const [x, y] = shape.centroid(slice);
             return (
               <Fragment key={slice.data.id}>
-                <Path
-                  d={shape(slice) ?? ""}
-                  fill={palette[toneOf(slice)]}
-                  stroke={palette.card}
-                  strokeWidth={slices.length > 1 ? 1.5 : 0}
-                />
+                <Path d={shape(slice) ?? ""} fill={palette[toneOf(slice)]} />
                 {slice.endAngle - slice.startAngle > LABELLED_RADIANS && (
                   <SvgLabel x={x} y={y + 4} textAnchor="middle" fontWeight="700" fill={palette.canvas}>
                     {String(slice.index + 1)}
@@ -90,9 +81,20 @@ export function SourcePie({
               </Fragment>
             );
           })}
+          <SvgLabel
+            y={2}
+            fontSize={Math.min(18, (RADII.inner * 2.7) / total.length)}
+            fontWeight="700"
+            textAnchor="middle"
+            fill={palette.ink}
+          >
+            {total}
+          </SvgLabel>
+          <SvgLabel y={19} textAnchor="middle" fill={palette.soft}>
+            in all
+          </SvgLabel>
         </G>
       </Canvas>
-      {selected && <Readout noun="source" mark={markOf(selected)} onStep={step} />}
       <View>
         {listed.map((slice) => (
           <LegendRow
@@ -102,7 +104,7 @@ export function SourcePie({
             name={slice.data.name}
             share={shareOf(slice)}
             value={money(slice.value)}
-            onPress={() => openRecords(markOf(slice))}
+            onPress={() => open(slice)}
           />
         ))}
         {listed.length < slices.length && (

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { formatDuration } from "@/domain/calendar";
-import { netCents } from "@/domain/money";
+import { type EarnedTotals, RATES } from "@/domain/earned/rates";
 import { formatNumber } from "@/domain/numberFormat";
 import type { Totals } from "@/domain/stats/totals";
 import { useFormat } from "@/hooks/useFormat";
@@ -17,7 +17,7 @@ import {
 } from "../ui/icons";
 import { Text } from "../ui/Text";
 
-export function StatCards({ totals }: { totals: Totals }) {
+export function StatCards({ totals, earned }: { totals: Totals; earned: EarnedTotals }) {
   const { money, distance } = useFormat();
   const cards = [
     { label: "Income", value: money(totals.incomeCents), icon: TrendingUpIcon, tone: METRIC_TONES.income },
@@ -27,7 +27,7 @@ export function StatCards({ totals }: { totals: Totals }) {
       icon: TrendingDownIcon,
       tone: METRIC_TONES.expense,
     },
-    { label: "Net", value: money(netCents(totals)), icon: WalletIcon, tone: METRIC_TONES.net },
+    { label: "Earned / hour", value: money(RATES.perHour(earned)), icon: WalletIcon, tone: METRIC_TONES.net },
     { label: "Distance", value: distance(totals.distanceM), icon: GaugeIcon, tone: METRIC_TONES.distance },
     { label: "Hours", value: formatDuration(totals.durationMs), icon: ClockIcon, tone: METRIC_TONES.hours },
     {

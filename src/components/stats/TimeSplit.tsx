@@ -1,69 +1,66 @@
 import { Fragment } from "react";
 import { View } from "react-native";
 import { Rect } from "react-native-svg";
-import { formatDuration, type Month, monthRange } from "@/domain/calendar";
-import { perHour } from "@/domain/money";
-import { formatNumber, formatShare, NO_VALUE, ratio } from "@/domain/numberFormat";
-import type { TimeUse } from "@/domain/stats/totals";
+import type { Efficiency } from "@/database/queries/stats";
+import { formatDuration } from "@/domain/calendar";
+import { formatShare, sumOf } from "@/domain/numberFormat";
+import { type Period, periodRange } from "@/domain/stats/period";
+import { TIME_USE_NAMES, type TimeUse } from "@/domain/stats/timeUse";
+import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
-import { Tiles, TitledCard } from "../ui/Card";
+import { openRecords } from "../earned/openRecords";
+import { TitledCard } from "../ui/Card";
 import { SvgLabel } from "../ui/SvgLabel";
-import { Canvas, openRecords, Readout, useChartWidth } from "./chartParts";
+import { Canvas, useChartWidth } from "./chartParts";
 import { LegendRow } from "./LegendRow";
-import { useSelection } from "./useSelection";
 
 const HEIGHT = 48;
 const LABELLED_PT = 16;
-const USES = [
-  { key: "movingMs", name: "Moving", tone: "teal" },
-  { key: "standingMs", name: "Standing", tone: "violet" },
-  { key: "pausedMs", name: "Paused", tone: "warning" },
-  { key: "unrecordedMs", name: "Unrecorded", tone: "soft" },
-] as const;
 
-export function TimeSplit({ month, time }: { month: Month; time: TimeUse }) {
+const TIME_LOOKS: Record<TimeUse, { name: string; tone: Tone }> = {
+  driving: { name: "Driving", tone: "teal" },
+  atStops: { name: "At stops", tone: "gain" },
+  waiting: { name: "Waiting", tone: "violet" },
+  paused: { name: "Paused", tone: "warning" },
+  unrecorded: { name: "Unrecorded", tone: "soft" },
+};
+
+export function TimeSplit({ period, work: { timeMs } }: { period: Period; work: Efficiency["work"] }) {
   const palette = usePalette();
   const width = useChartWidth();
-  const sumUpTo = (count: number) => USES.slice(0, count).reduce((sum, { key }) => sum + time[key], 0);
-  const totalMs = sumUpTo(USES.length);
-  const parts = USES.map((use, index) => {
-    const [hours, share] = [`${formatDuration(time[use.key])} h`, formatShare(ratio(time[use.key], totalMs))];
-    const mark = {
-      title: use.name,
-      value: `${hours} · ${share}`,
-      records: { ...monthRange(month), only: "missions" as const },
-    };
-    return {
-      ...use,
-      badge: String(index + 1),
-      hours,
-      share,
-      mark,
-      x: (sumUpTo(index) / totalMs) * width,
-      width: (time[use.key] / totalMs) * width,
-    };
-  });
-  const { selected, select, step } = useSelection(parts, ({ key }) => key);
-  if (totalMs === 0)
-    return <TitledCard title="Where does my time go?" caption="No finished missions this month." />;
+  const uses = TIME_USE_NAMES.filter((use) => timeMs[use] > 0);
+  const msUpTo = (count: number) => sumOf(uses.slice(0, count), (use) => timeMs[use]);
+  const totalMs = msUpTo(uses.length);
+  if (totalMs === 0) return null;
 
-  const stopsPerHour = perHour(time.stopCount, totalMs - time.pausedMs);
-  const summary = `Time: ${parts.map(({ name, mark }) => `${name} ${mark.value}`).join(", ")}`;
+  const parts = uses.map((use, index) => ({
+    ...TIME_LOOKS[use],
+    badge: String(index + 1),
+    value: `${formatDuration(timeMs[use])} h`,
+    share: formatShare(timeMs[use] / totalMs),
+    x: (msUpTo(index) / totalMs) * width,
+    width: (timeMs[use] / totalMs) * width,
+    onPress: () => openRecords({ title: TIME_LOOKS[use].name, records: { ...periodRange(period), of: use } }),
+  }));
+  const summary = `Time: ${parts.map(({ name, value, share }) => `${name} ${value} · ${share}`).join(", ")}`;
   return (
-    <TitledCard title="Where does my time go?" caption="Unrecorded is working time without a GPS route.">
+    <TitledCard
+      title="Where does my time go?"
+      caption="Waiting is standing still away from a stop. Unrecorded is working time without a GPS route."
+    >
       <Canvas
         summary={summary}
         height={HEIGHT}
-        onTouch={(x) => select(parts.find((part) => x < part.x + part.width))}
+        onTouch={(x) => parts.find((part) => x < part.x + part.width)?.onPress()}
       >
         {parts.map((part) => (
-          <Fragment key={part.key}>
+          <Fragment key={part.name}>
             <Rect
               x={part.x}
-              y={part === selected ? 0 : 6}
-              width={Math.max(0, part.width - 2)}
-              height={HEIGHT - (part === selected ? 0 : 12)}
-              rx={4}
+              y={6}
+              width={Math.max(1, part.width - 2)}
+              height={HEIGHT - 12}
+              rx={6}
               fill={palette[part.tone]}
             />
             {part.width > LABELLED_PT && (
@@ -80,30 +77,11 @@ export function TimeSplit({ month, time }: { month: Month; time: TimeUse }) {
           </Fragment>
         ))}
       </Canvas>
-      {selected && <Readout noun="kind of time" mark={selected.mark} onStep={step} />}
       <View>
-        {parts.map(({ key, badge, tone, name, share, hours, mark }) => (
-          <LegendRow
-            key={key}
-            badge={badge}
-            tone={tone}
-            name={name}
-            share={share}
-            value={hours}
-            onPress={() => openRecords(mark)}
-          />
+        {parts.map((part) => (
+          <LegendRow key={part.name} {...part} />
         ))}
       </View>
-      <Tiles
-        inCard
-        tiles={[
-          {
-            label: "Stops per hour",
-            value: stopsPerHour === null ? NO_VALUE : formatNumber(stopsPerHour, 1),
-          },
-          { label: "Failed stops", value: formatShare(ratio(time.failedStopCount, time.stopCount)) },
-        ]}
-      />
     </TitledCard>
   );
 }

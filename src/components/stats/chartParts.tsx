@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { type GestureResponderEvent, Pressable, View } from "react-native";
 import Svg from "react-native-svg";
-import type { RecordsFilter } from "@/database/queries/stats";
+import type { RecordsFilter } from "@/database/queries/statsRecords";
 import { useWidth } from "@/hooks/useWidth";
+import { openRecords } from "../earned/openRecords";
 import { Button } from "../ui/Button";
 import { Stepper } from "../ui/Stepper";
 import { Text } from "../ui/Text";
@@ -43,16 +43,12 @@ export function Canvas({ summary, height, onTouch, children }: CanvasProps) {
   );
 }
 
-/** One bar, slice or cell, in words. */
+/** One bar or cell, in words. */
 export interface Mark {
   title: string;
   value: string;
-  detail?: string;
+  detail: string | null;
   records: RecordsFilter;
-}
-
-export function openRecords({ title, records }: Pick<Mark, "title" | "records">): void {
-  router.navigate({ pathname: "/records", params: { title, ...records } });
 }
 
 interface ReadoutProps {
@@ -77,11 +73,11 @@ export function Readout({ noun, mark, onStep }: ReadoutProps) {
           )}
         </View>
       </Stepper>
-      {mark?.detail && (
+      {mark?.detail ? (
         <Text variant="small" tone="soft" className="px-3 text-center">
           {mark.detail}
         </Text>
-      )}
+      ) : null}
       {mark && <Button kind="link" label="See the records" onPress={() => openRecords(mark)} />}
     </View>
   );

@@ -1,51 +1,51 @@
 // What a bar chart can plot, and how each is worded.
-import { formatDuration } from "@/domain/calendar";
-import { netCents, withCurrency } from "@/domain/money";
-import { countOf } from "@/domain/numberFormat";
+import { type EarnedTotals, type Rate, RATES } from "@/domain/earned/rates";
+import { withCurrency } from "@/domain/money";
+import { formatNumber, NO_VALUE } from "@/domain/numberFormat";
 import { compactNumber } from "@/domain/stats/axis";
-import { isEmpty, type Rate, RATES, type Totals } from "@/domain/stats/totals";
+import type { Grid } from "@/domain/stats/efficiency";
 import { inUnit, UNIT_NAMES } from "@/domain/units";
 import type { Format } from "@/hooks/useFormat";
 import { METRIC_TONES, type Tone } from "@/theme/tokens";
 
 export interface Measure {
   name: string;
-  shortName: string;
   tone: Tone;
-  /** In cents or metres; null where there is nothing to divide by. */
-  of(totals: Totals): number | null;
+  /** Of cents or metres; null where there is nothing to divide by. */
   text(value: number | null): string;
   /** The value in the unit that the axis shows. */
   plotted(value: number): number;
   tick(plotted: number): string;
 }
 
+interface RateMeasure extends Measure {
+  shortName: string;
+  of(totals: EarnedTotals): number | null;
+}
+
 export const RATE_NAMES = Object.keys(RATES) as Rate[];
 
-export function measuresFor({ money, distance, currency, unit }: Format): Record<Rate | "net", Measure> {
-  const inMoney = {
-    text: money,
-    plotted: (cents: number) => cents / 100,
-    tick: (value: number) => withCurrency(compactNumber(value), currency),
-  };
+export const netMeasure = ({ money, currency }: Format): Measure => ({
+  name: "Net",
+  tone: METRIC_TONES.net,
+  text: money,
+  plotted: (cents) => cents / 100,
+  tick: (value) => withCurrency(compactNumber(value), currency),
+});
+
+export function rateMeasures(format: Format): Record<Rate, RateMeasure> {
+  const { distance, unit } = format;
   const { one, many } = UNIT_NAMES[unit];
   return {
-    net: {
-      ...inMoney,
-      name: "Net",
-      shortName: "Net",
-      tone: METRIC_TONES.net,
-      of: (totals) => (isEmpty(totals) ? null : netCents(totals)),
-    },
     perHour: {
-      ...inMoney,
+      ...netMeasure(format),
       name: "Net per hour",
       shortName: "Per hour",
       tone: METRIC_TONES.hours,
       of: RATES.perHour,
     },
     perDistance: {
-      ...inMoney,
+      ...netMeasure(format),
       name: `Net per ${one}`,
       shortName: `Per ${unit}`,
       tone: METRIC_TONES.distance,
@@ -63,7 +63,23 @@ export function measuresFor({ money, distance, currency, unit }: Format): Record
   };
 }
 
-export function totalsInWords(totals: Totals, { money, distance }: Format): string {
-  const work = `${countOf(totals.missionCount, "mission")} · ${formatDuration(totals.durationMs)} h · ${distance(totals.distanceM)}`;
-  return `${money(totals.incomeCents)} in · ${money(totals.expenseCents)} out\n${work}`;
+export interface GridMeasure extends Pick<Measure, "name" | "tone" | "text"> {
+  /** Short enough for a cell. */
+  inCell(rate: number): string;
 }
+
+export const gridMeasures = ({ money }: Format): Record<Grid, GridMeasure> => ({
+  pay: {
+    name: "Net per hour",
+    tone: METRIC_TONES.hours,
+    text: money,
+    inCell: (cents) =>
+      compactNumber(Number(Math.round(cents / 100).toPrecision(Math.abs(cents) < 1e5 ? 3 : 2))),
+  },
+  stops: {
+    name: "Stops per hour",
+    tone: "teal",
+    text: (rate) => (rate === null ? NO_VALUE : `${formatNumber(rate, 1)} stops`),
+    inCell: (rate) => formatNumber(rate, rate < 10 ? 1 : 0),
+  },
+});

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-/** The touched item of a chart. It lapses by itself when a new month no longer has that key. */
+/** The touched item of a chart. It lapses by itself when a new period no longer has that key. */
 export function useSelection<Item>(items: readonly Item[], keyOf: (item: Item) => string | number) {
   const [key, setKey] = useState<string | number>();
   const index = items.findIndex((item) => keyOf(item) === key);

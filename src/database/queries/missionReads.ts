@@ -1,5 +1,6 @@
 import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from "drizzle-orm";
 import type { DayRange } from "@/domain/calendar";
+import type { Earned } from "@/domain/earned/model";
 import { RuleError } from "@/domain/errors";
 import type { Span } from "@/domain/mission";
 import type {
@@ -25,6 +26,7 @@ import {
   transactions,
   vehicles,
 } from "../schema";
+import { withEarnings } from "./earned";
 import { readingsAround } from "./odometer";
 import { selectNamedTransactions, sumOfKind } from "./transactions";
 
@@ -126,13 +128,26 @@ async function inDetail(db: Db, mission: MissionSummary | undefined): Promise<Mi
 
 export const newestFirst = [desc(missions.startAt), desc(missions.id)];
 
-/** Finished missions, newest first. Paging by key keeps a page as cheap in year five as on day one. */
-export function history(db: Db, after?: HistoryCursor, limit = HISTORY_PAGE_SIZE): Promise<MissionSummary[]> {
-  const older = after && sql`(${missions.startAt}, ${missions.id}) < (${after.startAt}, ${after.id})`;
-  return selectSummaries(db)
-    .where(and(isCompleted, older))
+const selectFinished = (db: Db, where?: SQL) =>
+  selectSummaries(db)
+    .where(and(isCompleted, where))
     .orderBy(...newestFirst)
-    .limit(limit);
+    .limit(sql.placeholder("limit"));
+const firstPage = builtOnce((db) => selectFinished(db));
+const laterPage = builtOnce((db) =>
+  selectFinished(db, sql`(${missions.startAt}, ${missions.id}) < (${sql.placeholder("startAt")}, ${ID})`),
+);
+
+export const latestFinished = (db: Db, limit: number): Promise<MissionSummary[]> =>
+  firstPage(db).all({ limit });
+
+/** Finished missions, newest first. Paging by key keeps a page as cheap in year five as on day one. */
+async function history(
+  db: Db,
+  after?: HistoryCursor,
+  limit = HISTORY_PAGE_SIZE,
+): Promise<Earned<MissionSummary>[]> {
+  return withEarnings(db, await (after ? laterPage(db).all({ ...after, limit }) : latestFinished(db, limit)));
 }
 
 /** Missions of these days, the open one included, newest first. */

@@ -30,7 +30,7 @@ export interface MissionEnd extends Ending, Pick<Mission, "endLat" | "endLng"> {
   now: number;
   /** Null ends it now. */
   endAt: number | null;
-  income?: TransactionInput;
+  incomes?: readonly TransactionInput[];
 }
 
 export type FinishedMission = MissionBeginning & Ending & Span;
@@ -111,14 +111,14 @@ async function correctRunning(db: Db, input: MissionBeginning, now: number): Pro
     await retrack(db, change.id);
 }
 
-async function end(db: Db, { now, endAt, income, ...input }: MissionEnd): Promise<void> {
+async function end(db: Db, { now, endAt, incomes = [], ...input }: MissionEnd): Promise<void> {
   const change = checked(RULES.mission, input);
   const mission = await requireMission(db, change.id);
   if (mission.status === "completed") return;
   if (endAt !== null) checkTimes({ startAt: mission.startAt, endAt }, await missionNow(db, now));
   const latest = await closePause(db, mission, now);
   await changeMission(db, mission, { ...change, endAt: endAt ?? latest, status: "completed" });
-  if (income) await saveTransaction(db, income);
+  for (const income of incomes) await saveTransaction(db, income);
 }
 
 /** Corrects a finished mission, or adds one that was never recorded. */

@@ -3,6 +3,7 @@ import { fold, type Found, type Hit, LINE_END, type MissionTexts, TEXT_START } f
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, stops } from "../schema";
+import { withEarnings } from "./earned";
 import { selectSummaries } from "./missionReads";
 
 const MAX_STOPS_A_MISSION = 8;
@@ -26,7 +27,7 @@ async function texts(db: Db): Promise<MissionTexts[]> {
 
 async function found(db: Db, hits: readonly Hit[]): Promise<Found[]> {
   const ids = hits.map(({ id }) => id);
-  const summaries = await selectSummaries(db).where(inArray(missions.id, ids));
+  const summaries = await withEarnings(db, await selectSummaries(db).where(inArray(missions.id, ids)));
   const results: Found[] = [];
   for (const { id, isMatch, stopSeqs } of hits) {
     const mission = summaries.find((summary) => summary.id === id);

@@ -13,8 +13,23 @@ function list(db: Db): Promise<Source[]> {
   return db.select().from(sources).orderBy(sources.archived, alphabetically(sources.name));
 }
 
-/** What a money form offers, with the source that was used last preselected. */
-async function choices(db: Db): Promise<SourceChoices> {
+const USUAL_SOURCE = `select source_id from
+    (select id from missions where client_id = ? order by day desc limit 10) as latest
+  cross join transactions on mission_id = latest.id and +kind = 'income'
+  group by source_id order by count(*) desc, sum(amount_cents) desc limit 1`;
+
+/** The source that has paid for most of the client's latest missions, or else the one of its name. */
+async function usualSourceId(db: Db, clientId: string, all: readonly Source[]): Promise<string | undefined> {
+  const [[usualId] = []] = await db.rows(USUAL_SOURCE, [clientId]);
+  const [[clientName] = []] = await db.rows("select name from clients where id = ?", [clientId]);
+  const inUse = all.filter(({ kind, archived }) => kind === "income" && !archived);
+  return (
+    inUse.find(({ id }) => id === usualId) ?? inUse.find(({ name }) => sameName(name, String(clientName)))
+  )?.id;
+}
+
+/** What a money form offers. It preselects the source that was used last or, for a client's income, its usual one. */
+async function choices(db: Db, clientId?: string): Promise<SourceChoices> {
   const all = await list(db);
   async function ofKind(kind: MoneyKind) {
     const last = await db
@@ -24,7 +39,8 @@ async function choices(db: Db): Promise<SourceChoices> {
       .orderBy(desc(transactions.createdAt))
       .limit(1)
       .get();
-    return choicesOf(kind, all, last?.sourceId);
+    const usualId = kind === "income" && clientId ? await usualSourceId(db, clientId, all) : undefined;
+    return choicesOf(kind, all, usualId ?? last?.sourceId);
   }
   return { income: await ofKind("income"), expense: await ofKind("expense") };
 }

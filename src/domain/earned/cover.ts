@@ -13,8 +13,10 @@ export const coverOf = ({ from, to }: DayRange, clientId: string | null = null):
   coversClientId: clientId,
 });
 
-export const coveredDays = ({ coversFrom: from, coversTo: to }: Cover): DayRange | null =>
-  from !== null && to !== null ? { from, to } : null;
+export const coveredDays = ({
+  coversFrom: from,
+  coversTo: to,
+}: Omit<Cover, "coversClientId">): DayRange | null => (from !== null && to !== null ? { from, to } : null);
 
 /** Why the entry can't be stored so; null if it can. */
 export function coverFault(entry: Cover & Pick<Transaction, "kind" | "missionId">): string | null {

@@ -1,14 +1,6 @@
 // What each mission earned, whenever the money was paid. Every rate comes from here; see docs/figures.md.
-import {
-  type Day,
-  type DayRange,
-  daysBetween,
-  isWithin,
-  type Month,
-  monthOf,
-  monthsOf,
-  monthRange,
-} from "../calendar";
+import { type Day, type DayRange, daysBetween, isWithin, monthOf, monthsOf, monthRange } from "../calendar";
+import { groupedBy } from "../lists";
 import type { MoneyKind } from "../records";
 import { byDistance, byTime, type Effort, splitCents } from "./shares";
 
@@ -31,6 +23,8 @@ export interface EarningMission extends Earning, Effort {
   isRunning: boolean;
 }
 
+export type Earned<Mission> = Mission & { earning: EarningMission };
+
 /** A transaction that is not one mission's own. */
 export interface SharedMoney {
   id: string;
@@ -44,6 +38,12 @@ export interface SharedMoney {
 /** Money that found no mission. */
 export interface Unmatched extends Pick<SharedMoney, "id" | "kind" | "amountCents"> {
   day: Day;
+}
+
+/** Of whole months. */
+export interface Earnings {
+  missions: EarningMission[];
+  unmatched: Unmatched[];
 }
 
 export const incomeOf = (earning: Earning): number =>
@@ -80,12 +80,14 @@ function handOut(cents: number, share: Share, missions: readonly EarningMission[
  * if all of its month is given, with every payout that covers it and all that those cover.
  */
 export function shareOut(missions: readonly EarningMission[], money: readonly SharedMoney[]): Unmatched[] {
-  const months = new Map<Month, Record<MoneyKind, number> & { missions: EarningMission[] }>();
-  for (const mission of missions) {
-    if (mission.isRunning) continue;
-    const month = months.get(monthOf(mission.day)) ?? { income: 0, expense: 0, missions: [] };
-    if (month.missions.push(mission) === 1) months.set(monthOf(mission.day), month);
-  }
+  const finished = missions.filter(({ isRunning }) => !isRunning);
+  const byClient = groupedBy(finished, ({ clientId }) => clientId);
+  const months = new Map(
+    [...groupedBy(finished, ({ day }) => monthOf(day))].map(([month, own]) => [
+      month,
+      { income: 0, expense: 0, missions: own },
+    ]),
+  );
 
   const unmatched: Unmatched[] = [];
   function pool(part: Unmatched) {
@@ -99,10 +101,8 @@ export function shareOut(missions: readonly EarningMission[], money: readonly Sh
     if (!covers) pool(whole);
     else if (kind === "expense") byMonthsCovered(entry, covers).forEach(pool);
     else {
-      const isCovered = (mission: EarningMission) =>
-        isWithin(mission.day, covers) && (clientId === null || mission.clientId === clientId);
-      const covered = monthsOf(covers).flatMap(
-        (month) => months.get(month)?.missions.filter(isCovered) ?? [],
+      const covered = (clientId === null ? finished : (byClient.get(clientId) ?? [])).filter(({ day }) =>
+        isWithin(day, covers),
       );
       if (covered.length === 0) unmatched.push(whole);
       else handOut(amountCents, clientId === null ? "untiedCents" : "payoutCents", covered);

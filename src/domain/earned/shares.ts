@@ -8,6 +8,7 @@ export interface Effort {
 
 /** Whole cents in proportion to the weights, by largest remainder, so that none is lost or counted twice. */
 export function splitCents(cents: number, weights: readonly number[]): number[] {
+  if (weights.length === 1) return [cents];
   const total = sumOf(weights, (weight) => weight);
   const parts = weights.map((weight) => {
     const exact = total > 0 ? (cents * weight) / total : cents / weights.length;

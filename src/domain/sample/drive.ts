@@ -7,6 +7,7 @@ const DEPOT = { lat: 41.905, lng: -87.72 };
 const DEGREES_PER_METRE = { lat: 1 / 111_195, lng: 1 / 82_750 };
 const BLOCK_M = 200;
 const ROUND_BLOCKS = 30;
+const SPARSE_STOPS = 13;
 const TURNS_PER_LEG = 6;
 
 export type Random = () => number;
@@ -22,7 +23,7 @@ export interface Drive {
   stops: (Coordinates & { arrivedAt: number; spentMs: number })[];
 }
 
-const coordinatesOf = (east: number, north: number): Coordinates => ({
+export const coordinatesOf = (east: number, north: number): Coordinates => ({
   lat: toStoredDegrees(DEPOT.lat + north * DEGREES_PER_METRE.lat),
   lng: toStoredDegrees(DEPOT.lng + east * DEGREES_PER_METRE.lng),
 });
@@ -82,7 +83,8 @@ export function makeDrive(
   const heading = random() * 2 * Math.PI;
   function nextAddress() {
     const angle = heading + (2 * Math.PI * (drive.stops.length + 1)) / (stopCount + 2);
-    const reach = ROUND_BLOCKS * (0.5 + random());
+    // On a dense round the next address is close by.
+    const reach = ROUND_BLOCKS * (1 + (random() - 0.5) * Math.min(1, SPARSE_STOPS / stopCount));
     const blocks = (side: (angle: number) => number) =>
       Math.round(reach * side(angle) - ROUND_BLOCKS * side(heading));
     return { east: blocks(Math.cos) * BLOCK_M, north: blocks(Math.sin) * BLOCK_M };

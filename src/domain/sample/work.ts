@@ -1,17 +1,16 @@
 // A believable courier's records from a seed, for the sample and the benchmarks. Every name is made up.
 import { randomLcg } from "d3-random";
-import type { RecordBatch, RecordLists, WholeMission } from "../backup/format";
-import { type Day, dayAt, HOUR_MS, MINUTE_MS, noonOf, shiftDay } from "../calendar";
+import type { RecordBatch, WholeMission } from "../backup/format";
+import { type Day, dayAt, daysBetween, HOUR_MS, MINUTE_MS, noonOf, shiftDay } from "../calendar";
 import { USUAL_TERMS } from "../clientRates";
-import { NO_COVER } from "../earned/cover";
-import { soundsLikeRunningCost } from "../earned/sourceNames";
-import { workedMs, workingSpans } from "../mission";
+import { workingSpans } from "../mission";
 import { clockBetween } from "../missionClock";
-import type { MoneyKind } from "../records";
 import { packPoints } from "../route/packing";
 import { summariseRoute } from "../route/summary";
 import { spansAtStops, UNMARKED } from "../stops";
 import { inUnit } from "../units";
+import { createBooks, type Employer } from "./books";
+import { CASTS, type Customer } from "./cast";
 import { makeDrive, type Random } from "./drive";
 
 export interface WorkOptions {
@@ -20,20 +19,12 @@ export interface WorkOptions {
   pointsPerMission: number;
   /** No mission ends after it. */
   now: number;
+  cast?: keyof typeof CASTS;
 }
 
 const WORKING_DAY_SHARE = 300 / 365;
 const MISSIONS_PER_BATCH = 25;
-const CLIENTS = [
-  { name: "Parcel Loop", source: "Parcel pay", centsPerHour: 2300, startHour: 7.5, tipShare: 0.03 },
-  { name: "Hot Plate", source: "Food delivery", centsPerHour: 1900, startHour: 15.5, tipShare: 0.45 },
-  { name: "Corner Pharmacy", source: "Invoices", centsPerHour: 2900, startHour: 9.5, tipShare: 0.05 },
-  { name: "Green Basket", source: "Grocery runs", centsPerHour: 1750, startHour: 11.5, tipShare: 0.2 },
-] as const;
-const SOURCES = {
-  income: [...CLIENTS.map(({ source }) => source), "Tips", "Weekly bonus"],
-  expense: ["Fuel", "Parking", "Tolls", "Maintenance", "Insurance"],
-};
+const USUAL_STOPS = 10;
 const STREETS = ["Elm St", "Mill Rd", "Lake Ave", "Station Rd", "Park Ln", "Orchard Way"];
 
 /** UUID-shaped, since the length and scatter of keys affect the speed of a real database. */
@@ -45,24 +36,30 @@ function idMaker(random: Random): () => string {
   return () => (hex() + hex() + hex() + hex()).replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 }
 
-/** Today, once enough of it has passed to hold a mission. */
-export const lastWorkDay = (now: number): Day => dayAt(now - 9 * HOUR_MS);
+/** Today, once enough of it has passed to hold a mission. Until then, the last one is a shift into the night. */
+export const lastWorkDay = (now: number): Day => dayAt(now - 2 * HOUR_MS);
 
 function workingDays(count: number, lastDay: Day, random: Random): Day[] {
   const days: Day[] = [];
   for (let day = lastDay; days.length < count; day = shiftDay(day, -1)) {
-    if (day === lastDay || random() < WORKING_DAY_SHARE) days.push(day);
+    if (days.length < 2 || random() < WORKING_DAY_SHARE) days.push(day);
   }
   return days.reverse();
 }
 
-function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: Day) {
+function createCourier(
+  { seed, pointsPerMission, now, cast = "weeklyPay" }: WorkOptions,
+  firstDay: Day,
+  lastDay: Day,
+) {
   const random = randomLcg(seed);
   const newId = idMaker(random);
   const pick = <Item>(items: readonly Item[]) => items[Math.floor(random() * items.length)] as Item;
   const around = (value: number) => value * (0.75 + random() * 0.5);
 
-  const clients = CLIENTS.map((client) => ({ ...client, id: newId() }));
+  const customers: Customer[] = CASTS[cast];
+  const clients = [...new Set(customers)].map((customer): Employer => ({ ...customer, id: newId() }));
+  const employerOf = ({ name }: Customer) => clients.find((client) => client.name === name) as Employer;
   const van = {
     id: newId(),
     name: "White van",
@@ -71,30 +68,32 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
     unit: "mi" as const,
     archived: false,
   };
-  const sources = (["income", "expense"] as const).flatMap((kind) =>
-    SOURCES[kind].map((name) => ({
-      id: newId(),
-      kind,
-      name,
-      archived: false,
-      isRunningCost: soundsLikeRunningCost(name),
-      bills: [],
-    })),
-  );
+  const books = createBooks({ clients, firstDay, lastDay, random, newId });
   let odometer = 41_200;
 
-  function drive(day: Day, client: (typeof clients)[number]): WholeMission {
+  function timesOn(day: Day, client: Customer) {
     const lengthMs = Math.round(around(340)) * MINUTE_MS;
-    const usualStartAt =
-      noonOf(day).getTime() + Math.round((client.startHour - 12) * 60 + random() * 90) * MINUTE_MS;
-    const startAt = Math.min(usualStartAt, now - lengthMs);
-    const endAt = startAt + lengthMs;
+    const atHour = (hour: number) => noonOf(day).getTime() + Math.round((hour - 12) * 60) * MINUTE_MS;
+    const justNow = now - 10 * MINUTE_MS;
+    const isNightShift = day === lastDay && day < dayAt(now);
+    const endAt = isNightShift
+      ? justNow
+      : Math.min(atHour(client.startHour + random() * 1.5) + lengthMs, justNow);
+    return { startAt: Math.max(endAt - lengthMs, atHour(1)), endAt };
+  }
+
+  function drive(day: Day, client: Employer): WholeMission {
+    const { startAt, endAt } = timesOn(day, client);
+    const breakAt = startAt + 150 * MINUTE_MS;
     const pauses =
-      random() < 0.6
-        ? [{ startAt: startAt + 150 * MINUTE_MS, endAt: startAt + Math.round(around(25) + 150) * MINUTE_MS }]
+      random() < 0.6 && breakAt + HOUR_MS < endAt
+        ? [{ startAt: breakAt, endAt: breakAt + Math.round(around(25)) * MINUTE_MS }]
         : [];
+    const stopCount = Math.ceil(
+      around(((client.stopsAMission ?? USUAL_STOPS) * (endAt - startAt)) / (6 * HOUR_MS)),
+    );
     const spans = workingSpans({ startAt, endAt }, pauses);
-    const { points, stops } = makeDrive(spans, Math.round(around(10)), pointsPerMission, random);
+    const { points, stops } = makeDrive(spans, stopCount, pointsPerMission, random);
     const figures = summariseRoute({ points, outages: [] }, spans, spansAtStops(stops));
     const startOdometer = odometer + Math.round(random() * 12);
     odometer = startOdometer + Math.round(inUnit(figures.gpsDistanceM, "mi") * 1.02);
@@ -134,76 +133,49 @@ function createCourier({ seed, pointsPerMission, now }: WorkOptions, firstDay: D
       })),
       activityNotes:
         random() < 0.15
-          ? [{ id: newId(), writtenAt: startAt + HOUR_MS, text: "Roadworks on the bridge." }]
+          ? [{ id: newId(), writtenAt: startAt + 20 * MINUTE_MS, text: "Roadworks on the bridge." }]
           : [],
     };
   }
 
-  /** `progress` runs from 0 to 1 over the history: the courier gets a little better. */
-  function work(date: Day, progress: number, into: Pick<RecordLists, "missions" | "transactions">) {
-    const client = pick(clients);
-    const mission = drive(date, client);
-    const endAt = mission.endAt ?? mission.startAt;
-    const weekday = noonOf(date).getDay();
-    const hours = workedMs({ ...mission, endAt }, mission.pauses) / HOUR_MS;
-    const payCents =
-      around(hours * client.centsPerHour) *
-      (0.9 + progress * 0.2) *
-      (weekday === 5 || weekday === 6 ? 1.2 : 1);
-    function book(name: string, cents: number, missionId: string | null = mission.id) {
-      const { id: sourceId, kind } = sources.find((source) => source.name === name) as {
-        id: string;
-        kind: MoneyKind;
-      };
-      into.transactions.push({
-        id: newId(),
-        kind,
-        amountCents: Math.ceil(cents),
-        date,
-        sourceId,
-        missionId,
-        note: null,
-        createdAt: endAt,
-        ...NO_COVER,
-      });
-    }
-    into.missions.push(mission);
-    book(client.source, payCents);
-    book("Tips", around(payCents * client.tipShare));
-    book("Fuel", around(100 + inUnit(mission.gpsDistanceM, "mi") * 19));
-    book("Parking", around(450));
-    if (random() < 0.93) book("Tolls", around(280));
-    if (random() < 0.03) book("Maintenance", around(16_000), null);
-    if (date.endsWith("-05")) book("Insurance", 14_200, null);
-    if (weekday === 1) book("Weekly bonus", around(3500), null);
-  }
-
+  const clientOn = (day: Day) =>
+    employerOf(
+      customers[
+        daysBetween(day, lastDay) < 2 ? daysBetween(day, lastDay) : Math.floor(random() * customers.length)
+      ] as Customer,
+    );
   const createdAt = noonOf(firstDay).getTime();
   const setup = {
-    clients: clients.map(({ id, name }) => ({
+    clients: clients.map(({ id, name, rates }) => ({
       id,
       name,
       notes: null,
       createdAt,
       deleted: false,
       ...USUAL_TERMS,
+      ...rates,
     })),
     vehicles: [van],
-    sources,
+    sources: books.sources,
   };
-  return { setup, work };
+  return { setup, books, clientOn, drive };
 }
 
 /** Yields a few weeks at a time, so that any length of history fits in memory. */
 export function* generateWork(options: WorkOptions): Generator<RecordBatch> {
   const lastDay = lastWorkDay(options.now);
   const days = workingDays(options.missionCount, lastDay, randomLcg(options.seed));
-  const courier = createCourier(options, days[0] ?? lastDay);
-  yield courier.setup;
-  for (let first = 0; first < days.length; first += MISSIONS_PER_BATCH) {
-    const batch = { missions: [], transactions: [] };
-    for (const day of days.slice(first, first + MISSIONS_PER_BATCH))
-      courier.work(day, first / days.length, batch);
-    yield batch;
+  const { setup, books, clientOn, drive } = createCourier(options, days[0] ?? lastDay, lastDay);
+  yield setup;
+  let missions: WholeMission[] = [];
+  for (const [index, day] of days.entries()) {
+    for (let idle = shiftDay(days[index - 1] ?? day, 1); idle <= day; idle = shiftDay(idle, 1))
+      books.onDay(idle);
+    const client = clientOn(day);
+    const mission = drive(day, client);
+    books.afterMission(mission, client, day, index / days.length);
+    if (missions.push(mission) < MISSIONS_PER_BATCH && day < lastDay) continue;
+    yield { missions, transactions: books.takeBooked() };
+    missions = [];
   }
 }

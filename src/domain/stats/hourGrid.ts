@@ -1,6 +1,6 @@
-// When money is made: each mission's net, spread evenly over its unpaused time on its own wall clock.
+// The hours of the week, each with the unpaused time that missions spent in it on their own wall clocks.
 import { formatTime, HOUR_MS, MINUTE_MS } from "../calendar";
-import { type Span, workedMs, workingSpans } from "../mission";
+import { type Span, workingSpans } from "../mission";
 import { type MissionClock, offsetOn } from "../missionClock";
 import { perHour } from "../money";
 import type { Pause } from "../records";
@@ -14,7 +14,7 @@ const EPOCH_HOUR_OF_WEEK = 3 * 24;
 
 export interface GridMission extends Span, MissionClock {
   id: string;
-  netCents: number;
+  durationMs: number;
   pauses: Pause[];
 }
 
@@ -22,7 +22,8 @@ export interface HourCell {
   /** Monday 00:00 is 0. */
   hourOfWeek: number;
   durationMs: number;
-  netCents: number;
+  /** Cents or stops. */
+  value: number;
   missionIds: string[];
 }
 
@@ -31,13 +32,23 @@ export const hourText = (hourOfWeek: number): string =>
   formatTime((hourOfWeek % 24) * 60).replace(/:00(?=\s)/, "");
 export const cellName = (hourOfWeek: number): string =>
   `${WEEKDAYS[weekdayOf(hourOfWeek)]} ${hourText(hourOfWeek)}`;
-export const cellRate = (cell: HourCell): number => perHour(cell.netCents, cell.durationMs) ?? 0;
+export const cellRate = (cell: HourCell): number => perHour(cell.value, cell.durationMs) ?? 0;
+
+/** What a grid counts: a sum that is spread evenly over the mission's time, or things that each have an instant. */
+interface Counted<Mission> {
+  spread?(mission: Mission): number;
+  instants?(mission: Mission): readonly number[];
+}
 
 /** The cells that hold any time, in the order of the week. */
-export function hourGrid(missions: readonly GridMission[]): HourCell[] {
-  const cells = new Map<number, HourCell>();
+export function hourGrid<Mission extends GridMission>(
+  missions: readonly Mission[],
+  counted: Counted<Mission>,
+): HourCell[] {
+  const cells: (HourCell | undefined)[] = [];
   for (const mission of missions) {
-    const centsPerMs = mission.netCents / workedMs(mission, mission.pauses);
+    const valuePerMs = (counted.spread?.(mission) ?? 0) / mission.durationMs;
+    const worked: { until: number; cell: HourCell }[] = [];
     for (const span of workingSpans(mission, mission.pauses)) {
       for (let from = span.startAt; from < span.endAt;) {
         const offsetMs = offsetOn(mission, from) * MINUTE_MS;
@@ -45,17 +56,22 @@ export function hourGrid(missions: readonly GridMission[]): HourCell[] {
         const changeAt =
           mission.clockChangeAt !== null && mission.clockChangeAt > from ? mission.clockChangeAt : Infinity;
         const until = Math.min(span.endAt, (localHour + 1) * HOUR_MS - offsetMs, changeAt);
-        const hourOfWeek = (localHour + EPOCH_HOUR_OF_WEEK) % HOURS_A_WEEK;
-        const cell = cells.get(hourOfWeek) ?? { hourOfWeek, durationMs: 0, netCents: 0, missionIds: [] };
+        const hourOfWeek = (((localHour + EPOCH_HOUR_OF_WEEK) % HOURS_A_WEEK) + HOURS_A_WEEK) % HOURS_A_WEEK;
+        const cell = (cells[hourOfWeek] ??= { hourOfWeek, durationMs: 0, value: 0, missionIds: [] });
         cell.durationMs += until - from;
-        cell.netCents += (until - from) * centsPerMs;
+        cell.value += (until - from) * valuePerMs;
         if (cell.missionIds[cell.missionIds.length - 1] !== mission.id) cell.missionIds.push(mission.id);
-        cells.set(hourOfWeek, cell);
+        worked.push({ until, cell });
         from = until;
       }
     }
+    // One that falls in a break counts in the hour after it, and one after the end in the last.
+    for (const instant of counted.instants?.(mission) ?? []) {
+      const hour = worked.find(({ until }) => instant < until) ?? worked.at(-1);
+      if (hour) hour.cell.value++;
+    }
   }
-  return [...cells.values()].sort((one, other) => one.hourOfWeek - other.hourOfWeek);
+  return cells.filter((cell) => cell !== undefined);
 }
 
 export function bestCell(cells: readonly HourCell[]): HourCell | undefined {

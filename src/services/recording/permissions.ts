@@ -7,6 +7,7 @@ import {
   requestNotification,
 } from "@/device/locationAccess";
 import { confirm } from "@/store/overlays";
+import { useSample } from "@/store/sample";
 import { reconcileRecording } from "./reconcile";
 
 const explain = (title: string, message: string) =>
@@ -14,6 +15,7 @@ const explain = (title: string, message: string) =>
 
 /** True if location may be used while the app is open. */
 export async function askForLocation(): Promise<boolean> {
+  if (useSample.getState().repository) return true;
   const { foreground } = await readLocationAccess();
   if (foreground === "granted") return true;
   const isExplained =

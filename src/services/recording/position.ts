@@ -2,7 +2,9 @@ import { readLocationAccess } from "@/device/locationAccess";
 import { freshFix, lastKnownFix } from "@/device/positions";
 import type { Coordinates } from "@/domain/records";
 import { MAX_ACCURACY_M, type RawFix } from "@/domain/route/fix";
+import { scriptedFix } from "@/domain/sample/script";
 import { useRecorder } from "@/store/recorder";
+import { useSample } from "@/store/sample";
 import { accessOutage } from "./reconcile";
 
 const JUST_NOW_MS = 5000;
@@ -20,6 +22,7 @@ export function recordedPosition(): Coordinates | null {
 }
 
 async function findFix(withinM: number): Promise<RawFix | null> {
+  if (useSample.getState().repository) return scriptedFix(0, Date.now());
   if (accessOutage(await readLocationAccess())) return null;
   const ifGood = (fix: RawFix | null) =>
     fix?.accuracyM && fix.accuracyM > 0 && fix.accuracyM <= withinM ? fix : null;

@@ -15,6 +15,8 @@ import { createQueue } from "@/domain/queue";
 import type { RawFix } from "@/domain/route/fix";
 import type { OutageCause } from "@/domain/route/gaps";
 import { type RecorderState, useRecorder } from "@/store/recorder";
+import { useSample } from "@/store/sample";
+import { followScript } from "../sampleDrive";
 import { hasUnsaved, recordBatch, recordUnsaved } from "./recorder";
 
 /** Fixes are asked for every 2 s, so a source this quiet has probably died. */
@@ -105,6 +107,8 @@ async function takeStock({ routes }: Repository, outage: OutageCause | null): Pr
 }
 
 async function reconcile(): Promise<void> {
+  const sample = useSample.getState().repository;
+  if (sample) return followScript(sample);
   const repository = await records();
   const mission = await repository.missions.openRow();
   const isActive = mission?.status === "active";

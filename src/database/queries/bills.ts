@@ -1,0 +1,104 @@
+import { and, eq, getTableColumns, lte, sql } from "drizzle-orm";
+import { coverOfBill, dueAfter } from "@/domain/bills";
+import type { Day } from "@/domain/calendar";
+import { checked, RULES } from "@/domain/recordRules";
+import type { Bill, MoneyKind } from "@/domain/records";
+import type { SourceChoice } from "@/domain/sourceChoices";
+import { builtOnce } from "../builtOnce";
+import type { Db } from "../connection";
+import { bills, sources } from "../schema";
+import { alphabetically } from "./names";
+import { resolveSource } from "./sources";
+import { saveTransaction, type TransactionInput } from "./transactions";
+
+export interface NamedBill extends Bill {
+  /** Its source's. */
+  name: string;
+  kind: MoneyKind;
+  archived: boolean;
+  /** The date of an entry that looks like this one, typed in by hand. */
+  enteredOn: Day | null;
+}
+
+const near = (sign: "-" | "+") =>
+  sql.raw(`date(due_day, iif(repeats = 'weekly', '${sign}3 days', '${sign}10 days'))`);
+const enteredOn = sql<Day | null>`(select max(date) from transactions where date between ${near("-")} and ${near("+")}
+  and source_id = bills.source_id and amount_cents = bills.amount_cents)`;
+
+const selectBills = (db: Db) =>
+  db
+    .select({
+      ...getTableColumns(bills),
+      name: sources.name,
+      kind: sources.kind,
+      archived: sources.archived,
+      enteredOn,
+    })
+    .from(bills)
+    .innerJoin(sources, eq(sources.id, bills.sourceId));
+
+const soonestFirst = [bills.dueDay, alphabetically(sources.name)];
+const dueBy = builtOnce((db) =>
+  selectBills(db)
+    .where(and(lte(bills.dueDay, sql.placeholder("day")), eq(sources.archived, false)))
+    .orderBy(...soonestFirst),
+);
+
+const list = (db: Db): Promise<NamedBill[]> => selectBills(db).orderBy(...soonestFirst);
+
+/** Archiving a source stops its bills. */
+const due = (db: Db, day: Day): Promise<NamedBill[]> => dueBy(db).all({ day });
+
+type BillInput = Omit<Bill, "sourceId"> & { source: SourceChoice; newSourceId: string };
+
+async function save(db: Db, input: BillInput): Promise<void> {
+  const { source, newSourceId, ...values } = checked(RULES.bill, input);
+  const bill = { ...values, sourceId: await resolveSource(db, "expense", source, newSourceId) };
+  await db.insert(bills).values(bill).onConflictDoUpdate({ target: bills.id, set: bill });
+}
+
+/** Saves the expense, as the first of a bill that repeats. */
+async function start(db: Db, first: TransactionInput, repeats: Bill["repeats"]): Promise<void> {
+  const { id, amountCents, note, date, source, newSourceId } = first;
+  const schedule = { repeats, firstDay: date, dueDay: date };
+  await saveTransaction(
+    db,
+    first.missionId || first.coversFrom ? first : { ...first, ...coverOfBill(schedule) },
+  );
+  await save(db, { id, amountCents, note, source, newSourceId, ...schedule, dueDay: dueAfter(schedule) });
+}
+
+/** Books the bill as `transactionId`, or with none skips it. A day that has been settled is left alone. */
+async function settle(
+  db: Db,
+  { id, dueDay }: Pick<Bill, "id" | "dueDay">,
+  transactionId: string | null,
+): Promise<void> {
+  const bill = await selectBills(db)
+    .where(and(eq(bills.id, id), eq(bills.dueDay, dueDay)))
+    .get();
+  if (!bill) return;
+  await db
+    .update(bills)
+    .set({ dueDay: dueAfter(bill) })
+    .where(eq(bills.id, id));
+  if (transactionId === null) return;
+  const { kind, amountCents, note, sourceId, name } = bill;
+  await saveTransaction(db, {
+    id: transactionId,
+    kind,
+    amountCents,
+    note,
+    date: dueDay,
+    missionId: null,
+    source: { id: sourceId, name },
+    newSourceId: sourceId,
+    ...coverOfBill(bill),
+  });
+}
+
+async function remove(db: Db, id: string): Promise<void> {
+  await db.delete(bills).where(eq(bills.id, id));
+}
+
+export const billQueries = { reads: { list, due }, writes: { save, start, settle, remove } };

@@ -1,0 +1,101 @@
+// The missions or transactions behind a figure, and their total, which is that figure.
+import { and, between, desc, eq, type SQL, sql } from "drizzle-orm";
+import { type DayRange, isWithin } from "@/domain/calendar";
+import type { Earned } from "@/domain/earned/model";
+import { signedCents } from "@/domain/money";
+import { sumOf } from "@/domain/numberFormat";
+import type { MissionSummary, NamedTransaction } from "@/domain/records";
+import { GRIDS, isPaidByTheLump, type WorkedMission } from "@/domain/stats/efficiency";
+import type { HourCell } from "@/domain/stats/hourGrid";
+import { isTimeUse, TIME_USES, type TimeUse } from "@/domain/stats/timeUse";
+import type { Db } from "../connection";
+import { transactions } from "../schema";
+import { earningsIn, sharedMoney, wholeMonths, withEarnings } from "./earned";
+import { driven, newestFirst, selectSummaries } from "./missionReads";
+import { selectNamedTransactions } from "./transactions";
+import { workedMissions } from "./workedMissions";
+
+/** Each is told the filter's `id`. */
+const MISSION_LISTS = {
+  earned: () => true,
+  awaiting: ({ awaitsPay }) => awaitsPay,
+  client: ({ clientId }, id) => clientId === id,
+  paidByTheLump: (mission) => !mission.awaitsPay && isPaidByTheLump(mission),
+} satisfies Record<string, (mission: WorkedMission, id?: string) => boolean>;
+
+type MoneyList = "cash" | "source" | "unmatched" | "untied";
+
+export interface RecordsFilter extends DayRange {
+  of: MoneyList | keyof typeof MISSION_LISTS | keyof typeof GRIDS | TimeUse;
+  /** The source, the client, or the hour of the week. */
+  id?: string;
+}
+
+export interface Records {
+  missions: Earned<MissionSummary>[];
+  transactions: NamedTransaction[];
+  /** Where the figure is a part of what they hold: that hour, or the cents that found no mission. */
+  cell?: HourCell;
+  unmatchedCents?: number;
+}
+
+const isOneOf = (ids: readonly string[]) =>
+  sql`${transactions.id} in (select value from json_each(${JSON.stringify(ids)}))`;
+
+async function money(db: Db, where: SQL | undefined): Promise<Records> {
+  const order = [desc(transactions.date), desc(transactions.createdAt)];
+  return {
+    missions: [],
+    transactions: await selectNamedTransactions(db)
+      .where(where)
+      .orderBy(...order),
+  };
+}
+
+/** The income that these days' missions share without its naming a mission or a client. */
+async function untiedIncome(db: Db, range: DayRange): Promise<Records> {
+  const shared = await sharedMoney(db, wholeMonths(range));
+  const untied = shared.filter(
+    ({ kind, clientId, covers }) =>
+      kind === "income" &&
+      clientId === null &&
+      (!covers || (covers.from <= range.to && covers.to >= range.from)),
+  );
+  return money(db, isOneOf(untied.map(({ id }) => id)));
+}
+
+const isKeyOf = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table => key in table;
+
+export async function records(db: Db, { of, id = "", ...range }: RecordsFilter): Promise<Records> {
+  const dated = between(transactions.date, range.from, range.to);
+  if (of === "cash") return money(db, dated);
+  if (of === "source") return money(db, and(dated, eq(transactions.sourceId, id)));
+  if (of === "untied") return untiedIncome(db, range);
+
+  const earnings = await earningsIn(db, range);
+  if (of === "unmatched") {
+    const parts = earnings.unmatched.filter(({ day }) => isWithin(day, range));
+    return {
+      ...(await money(db, isOneOf(parts.map((part) => part.id)))),
+      unmatchedCents: sumOf(parts, signedCents),
+    };
+  }
+  const worked = await workedMissions(db, earnings, range);
+  const cell = isKeyOf(GRIDS, of)
+    ? GRIDS[of](worked).find(({ hourOfWeek }) => hourOfWeek === Number(id))
+    : undefined;
+  const belongs = (mission: WorkedMission) =>
+    isKeyOf(MISSION_LISTS, of)
+      ? MISSION_LISTS[of](mission, id)
+      : isTimeUse(of)
+        ? TIME_USES[of](mission) > 0
+        : cell?.missionIds.includes(mission.id);
+  const summaries = await selectSummaries(db)
+    .where(driven(range))
+    .orderBy(...newestFirst);
+  return {
+    missions: await withEarnings(db, summaries, { ...earnings, missions: worked.filter(belongs) }),
+    transactions: [],
+    cell,
+  };
+}

@@ -1,0 +1,205 @@
+// Payouts, clients' rates and bills, from the screens that offer them.
+import * as app from "../support/app";
+import { addMission, at, HOUR, moneyOf, startOf, stopOf } from "../support/records";
+import { addWeeklyPayExample } from "../support/weeklyPayExample";
+
+const { button, choose, openTab, screen, sees, seesFigure, seesNo, tap, type } = app;
+
+async function launchAt(now, prepare, path) {
+  jest.setSystemTime(at(now));
+  return app.launchWith(prepare, path);
+}
+
+async function launchOnPayday(path) {
+  jest.setSystemTime(at("2027-01-04 09:00"));
+  const repository = await app.records();
+  await addWeeklyPayExample(repository, "2027-01-03");
+  await app.launch(path);
+  return repository;
+}
+
+const rowsOf = async ({ transactions }, month) => (await transactions.month({ month })).rows;
+const DASH_WEEK = {
+  sourceName: "Dash",
+  coversFrom: "2026-12-28",
+  coversTo: "2027-01-03",
+  coversClientId: "Dash",
+  missionId: null,
+};
+
+test.each([
+  ["Home's offer", "/", "2 missions await pay, Dec 30 – Jan 2", "Save income"],
+  ["Add Income", "/", "Add Income", "Save income"],
+  ["Money", "/money", "Add transaction", "Save"],
+])("a payday is two taps and the amount, by %s", async (_, path, opener, save) => {
+  const repository = await launchOnPayday(path);
+  await tap(opener);
+  seesFigure("Pays for: Dash · 2 missions, Dec 28 – Jan 3");
+  await type("Amount", "250");
+  await tap(save);
+  expect((await rowsOf(repository, "2027-01"))[0]).toMatchObject({ ...DASH_WEEK, amountCents: 25_000 });
+  await openTab("Home");
+  seesNo(/await/i);
+  expect(button(/^Sat, Jan 2/)).toHaveTextContent(/\$119.00/);
+});
+
+test("the proposal follows the source, can be changed, and refuses days out of order", async () => {
+  const repository = await launchOnPayday();
+  await tap("Add Income");
+  await choose("Tips");
+  seesNo(/2 missions, /);
+  await choose("Dash");
+  await tap(/^Pays for/);
+  await choose("All clients");
+  await app.pickDate("First day", at("2027-01-09 12:00"));
+  await type("Amount", "70");
+  await tap("Save income");
+  sees("The last day that it covers is before the first.");
+  await app.pickDate("First day", at("2026-12-22 12:00"));
+  seesFigure("Pays for: All clients · 4 missions, Dec 22 – Jan 3");
+  await tap("Save income");
+  expect((await rowsOf(repository, "2027-01"))[0]).toMatchObject({
+    coversFrom: "2026-12-22",
+    coversClientId: null,
+  });
+
+  await openTab("Money");
+  await tap("For Dec 22 – Jan 3", /^Pays for/, "No particular days", "Save");
+  expect((await rowsOf(repository, "2027-01"))[0]).toMatchObject({ amountCents: 7000, coversFrom: null });
+});
+
+test("a client that the driver says pays later awaits its first payout, tips or not, until told otherwise", async () => {
+  const repository = await launchAt("2026-03-16 09:00", async (records) => {
+    await addMission(records, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
+    await records.transactions.save(moneyOf(500, "2026-03-10", { missionId: "mission", sourceName: "Tips" }));
+  });
+  const setPaysLater = async (isOn) => {
+    await tap("Settings", /^Clients/, /^Acme/, "How it pays (optional)");
+    expect(app.field("Pays later").props.value).toBe(!isOn);
+    await app.toggle("Pays later", isOn);
+    await tap("Save client", "Back", "Back");
+  };
+  seesNo(/await/i);
+  await setPaysLater(true);
+  sees("Awaits pay");
+  await setPaysLater(false);
+  seesNo(/await/i);
+  await setPaysLater(true);
+  await tap(/^Record payout from Acme/);
+  await type("Amount", "40");
+  await tap("Save income");
+  expect((await rowsOf(repository, "2026-03"))[0]).toMatchObject({
+    sourceName: "Acme",
+    coversFrom: "2026-03-09",
+    coversTo: "2026-03-15",
+  });
+  sees(/\$22.50\/h/);
+});
+
+test("End Mission offers the sum at the client's rates under its usual source, and takes a second source", async () => {
+  const repository = await launchAt("2026-03-16 12:00", async (records) => {
+    await addMission(records, { id: "past", from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
+    await records.transactions.save(
+      moneyOf(5000, "2026-03-10", { missionId: "past", sourceName: "Parcel pay" }),
+    );
+    jest.setSystemTime(Date.now() + 1000);
+    await records.transactions.save(moneyOf(700, "2026-03-11", { sourceName: "Bonus" }));
+    await records.missions.start(startOf({ startAt: Date.now() - 2 * HOUR, startOdometer: 1042 }));
+    for (let index = 0; index < 100; index++)
+      await records.activity.saveStop(
+        stopOf({ id: `stop ${index}`, status: index < 98 ? "done" : "failed" }),
+      );
+  });
+  await tap("Add Income");
+  expect(screen.getByRole("radio", { name: "Parcel pay" })).toBeChecked();
+  await tap("Close", "Settings", /^Clients/, /^Acme/, "How it pays (optional)");
+  await type("Rate per done stop", "0,95");
+  await tap("Save client", "Back", "Back", "End Mission");
+  await type("End odometer", "1100");
+  await tap(/98 × 0.95 = 93.10/, "Add income from another source");
+  await type("Income 2", "1.234,5,");
+  await tap("Save mission");
+  sees(/^The amount must be a number/);
+  await type("Income 2", "12");
+  await choose("Tips");
+  seesFigure("Income: $105.10");
+  await tap("Save mission");
+  const { transactions } = await repository.missions.detail("mission");
+  expect(transactions.map(({ sourceName, amountCents }) => [sourceName, amountCents]).sort()).toEqual([
+    ["Parcel pay", 9310],
+    ["Tips", 1200],
+  ]);
+});
+
+test("a bill is due again each month, is booked by one tap or two alike, and can be skipped or stopped", async () => {
+  const repository = await launchAt("2026-01-31 12:00", undefined, "/money");
+  await tap("Add transaction");
+  await choose("Expense");
+  await type("Amount", "45");
+  await choose("Parking");
+  await tap("Repeat this bill", "Save");
+  await openTab("Home");
+  seesNo(/ due /);
+
+  jest.setSystemTime(at("2026-04-30 12:00"));
+  await repository.transactions.save(moneyOf(-4500, "2026-04-02", { sourceName: "Parking" }));
+  await app.relaunch();
+  await app.doubleTap("Book Parking of Feb 28");
+  sees("$45.00 due Mar 31. Entered already on Apr 2?");
+  await tap("Skip Parking of Mar 31", /\$45.00 due Apr 30$/, "Delete bill", "Delete");
+  seesNo(/ due /);
+  const records = await app.records();
+  const booked = await Promise.all(["01", "02", "03", "04"].map((month) => rowsOf(records, `2026-${month}`)));
+  expect(booked.flat().map(({ date }) => date)).toEqual(["2026-01-31", "2026-02-28", "2026-04-02"]);
+});
+
+test("a yearly bill is spread over its year, and any expense source can be made a running cost", async () => {
+  await launchAt(
+    "2026-03-16 12:00",
+    async (records) => {
+      await addMission(records, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
+      await records.transactions.save(
+        moneyOf(-900, "2026-03-10", { missionId: "mission", sourceName: "Wash" }),
+      );
+    },
+    "/money",
+  );
+  await tap("Repeating bills", "Add bill");
+  await type("Amount", "365");
+  await choose("Tolls");
+  await choose("Yearly");
+  await tap("Save bill", "Back", "Book Tolls of Mar 16");
+  sees("For Mar 16, 2026 – Mar 15, 2027");
+  await tap("Filter by source", "Manage sources", /^Wash/);
+  await app.toggle("Running cost", true);
+  await tap("Save source", "Back");
+  await openTab("History");
+  await tap(/^Acme/);
+  seesFigure("Share of running costs: −$25.00");
+});
+
+test("Money heads each day with its net, and Home shows today or the week", async () => {
+  await launchAt("2026-03-18 12:00", async (records) => {
+    await addMission(records, { from: "2026-03-16 09:00", to: "2026-03-16 11:00" });
+    for (const [cents, date, missionId] of [
+      [6000, "2026-03-16", "mission"],
+      [-1000, "2026-03-16", null],
+      [-400, "2026-03-18", null],
+      [-600, "2026-03-15", null],
+    ])
+      await records.transactions.save(moneyOf(cents, date, { missionId }));
+  });
+  seesFigure("Net today: −$4.00");
+  await choose("Week");
+  seesFigure("Net this week: $46.00");
+  await tap("1 mission · 2:00 h · $20.00 per hour earned");
+  seesFigure("Costs spread from other days: −$6.00");
+  await tap("Close");
+  await openTab("Money");
+  expect(screen.getAllByRole("heading", { name: /Mar \d/ }).map(({ props }) => props.children)).toEqual([
+    "Wed, Mar 18",
+    "Mon, Mar 16",
+    "Sun, Mar 15",
+  ]);
+  sees("Net $50.00");
+});
