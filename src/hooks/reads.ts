@@ -32,6 +32,7 @@ export function useRoute(missionId: string, isLive = false) {
     queryFn: () => repository.routes.get(missionId),
     refetchInterval: ({ state }) => isLive && refreshMs(state.data?.points.length ?? 0),
     refetchOnMount: "always",
+    refetchOnWindowFocus: isLive && "always",
     gcTime: 0,
     structuralSharing: false,
   }).data;
