@@ -223,6 +223,18 @@ describe.each([
   });
 });
 
+test("a pause that is undone while the last batch is awaited leaves the GPS running behind the map app", async () => {
+  await startWithPlus();
+  await driveBehindAnotherApp(60);
+  await tap("Pause", "Resume");
+  let task;
+  await app.switchAway(3000, async () => {
+    await jest.advanceTimersByTimeAsync(3000);
+    task = phone.task;
+  });
+  expect(task).not.toBeNull();
+});
+
 test("after the app was swiped away, what came with no screen is in the route; after a force stop, the gap says so", async () => {
   await startWithPlus();
   screen.unmount();

@@ -106,15 +106,18 @@ async function takeStock({ routes }: Repository, outage: OutageCause | null): Pr
   if (!hasUnsaved()) useRecorder.setState({ saveFault: null });
 }
 
+async function wanted({ missions, settings }: Repository) {
+  const isActive = (await missions.openRow())?.status === "active";
+  return { isActive, wantsBackground: isActive && canRecordInBackground && (await settings.get()).plusMode };
+}
+
 async function reconcile(): Promise<void> {
   const sample = useSample.getState().repository;
   if (sample) return followScript(sample);
   const repository = await records();
-  const mission = await repository.missions.openRow();
-  const isActive = mission?.status === "active";
-  const wantsBackground = isActive && canRecordInBackground && (await repository.settings.get()).plusMode;
-
-  if (!wantsBackground) await settleRecording();
+  if (!(await wanted(repository)).wantsBackground) await settleRecording();
+  // Read again, since the driver may have resumed during that wait.
+  const { isActive, wantsBackground } = await wanted(repository);
   if (!isActive) await listen("off");
   else if (!wantsBackground) await stopBackgroundTask();
 
