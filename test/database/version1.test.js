@@ -39,6 +39,8 @@ async function expectWhole(repository) {
     stops: [{ label: "李 🚚", status: "failed" }],
     activityNotes: [{ text: "Dog at the gate" }],
   });
+  const runningCosts = (await repository.sources.list()).filter(({ isRunningCost }) => isRunningCost);
+  expect(runningCosts).toMatchObject([{ name: "Fuel" }]);
   expect(await repository.routes.points("1")).toHaveLength(151);
   expect(await repository.missions.open()).toMatchObject({ status: "paused" });
   expect((await repository.routes.progress()).distanceM).toBeCloseTo(3000, -1);

@@ -75,7 +75,9 @@ test("a client that the driver says pays later awaits its first payout, tips or 
   });
   const setPaysLater = async (isOn) => {
     await tap("Settings", /^Clients/, /^Acme/, "How it pays (optional)");
-    expect(app.field("Pays later").props.value).toBe(!isOn);
+    // Android names the switch's value "on".
+    const { value, on = value } = app.field("Pays later").props;
+    expect(on).toBe(!isOn);
     await app.toggle("Pays later", isOn);
     await tap("Save client", "Back", "Back");
   };
@@ -202,4 +204,23 @@ test("Money heads each day with its net, and Home shows today or the week", asyn
     "Sun, Mar 15",
   ]);
   sees("Net $50.00");
+});
+
+test("choosing a mission preselects its client's usual source, and pay entered on missions brings no talk of payouts", async () => {
+  await launchAt("2026-03-16 12:00", async (records) => {
+    await addMission(records, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
+    await records.transactions.save(
+      moneyOf(5000, "2026-03-10", { missionId: "mission", sourceName: "Parcel pay" }),
+    );
+    jest.setSystemTime(Date.now() + 1000);
+    await records.transactions.save(moneyOf(700, "2026-03-11", { sourceName: "Bonus" }));
+  });
+  await tap("Add Income");
+  seesNo(/pays for/i);
+  await tap("Close");
+  await openTab("Money");
+  await tap("Add transaction");
+  expect(screen.getByRole("radio", { name: "Bonus" })).toBeChecked();
+  await choose(/Acme/);
+  expect(screen.getByRole("radio", { name: "Parcel pay" })).toBeChecked();
 });

@@ -2,25 +2,27 @@ import type { RecordsFilter } from "@/database/queries/statsRecords";
 import type { DayRange } from "@/domain/calendar";
 import { type Accounts, stepsFromCash } from "@/domain/earned/accounts";
 import { type MoneyTotals, netCents } from "@/domain/money";
-import { closeSheet } from "@/store/overlays";
+import { closeSheet, openSheet } from "@/store/overlays";
 import { TitledCard } from "../ui/Card";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
 import { openRecords } from "./openRecords";
 import { Sum } from "./Sum";
 import { awaitingText } from "./wording";
 
-export interface CashToEarnedProps {
+interface CashToEarnedProps {
   range: DayRange;
   cash: MoneyTotals;
   accounts: Accounts;
   awaitingCount: number;
 }
 
-export const CASH_TO_EARNED = {
+const CASH_TO_EARNED = {
   title: "From cash to earned",
-  caption: "Cash goes by the day it was paid. Rates use what finished missions earned, whenever it was paid.",
+  caption: "Rates use what finished missions earned, whenever it was paid.",
 };
 
-export function CashToEarnedSum({ range: { from, to }, cash, accounts, awaitingCount }: CashToEarnedProps) {
+function CashToEarnedSum({ range: { from, to }, cash, accounts, awaitingCount }: CashToEarnedProps) {
   const { payOfOtherDays: pay, costsOfOtherDays: costs, ...apart } = stepsFromCash(cash, accounts);
   const opening = (title: string, of: RecordsFilter["of"]) => () => {
     closeSheet();
@@ -56,5 +58,16 @@ export function CashToEarned(props: CashToEarnedProps) {
     <TitledCard {...CASH_TO_EARNED}>
       <CashToEarnedSum {...props} />
     </TitledCard>
+  );
+}
+
+export function openCashToEarned(props: CashToEarnedProps): void {
+  openSheet(
+    <Sheet title={CASH_TO_EARNED.title}>
+      <Text variant="small" tone="soft">
+        {CASH_TO_EARNED.caption}
+      </Text>
+      <CashToEarnedSum {...props} />
+    </Sheet>,
   );
 }

@@ -19,9 +19,12 @@ function MonthHeading({ month }: { month: Month }) {
   const totals = useRead(["monthTotals", month], async ({ stats }) => (await stats.cash(month)).totals);
   return (
     <View className="px-1 pb-2 pt-1">
-      <Text variant="subheading" role="heading">
-        {formatMonth(month)}
-      </Text>
+      <View className="flex-row items-center justify-between pr-2">
+        <Text variant="subheading" role="heading">
+          {formatMonth(month)}
+        </Text>
+        <Text variant="label">Earned</Text>
+      </View>
       <Text variant="small" tone="soft">
         {totals
           ? `${countOf(totals.missionCount, "mission")} · ${distance(totals.distanceM)} · ${money(netCents(totals))} cash net`

@@ -6,16 +6,14 @@ import { RATES } from "@/domain/earned/rates";
 import { netCents } from "@/domain/money";
 import { countOf } from "@/domain/numberFormat";
 import { useFormat } from "@/hooks/useFormat";
-import { openSheet } from "@/store/overlays";
 import { METRIC_TONES } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
-import { CASH_TO_EARNED, CashToEarnedSum } from "../earned/CashToEarned";
+import { openCashToEarned } from "../earned/CashToEarned";
 import { Tiles } from "../ui/Card";
 import { Segments } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
 import { Glyph } from "../ui/Glyph";
 import { ChevronRightIcon } from "../ui/icons";
-import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
@@ -30,18 +28,12 @@ function WorkLine({ figures }: { figures: HomeFigures }) {
   const { money } = useFormat();
   const { cash, earned, accounts } = figures;
   const rate = earned.missionCount > 0 ? `${money(RATES.perHour(earned))} per hour earned` : "awaiting pay";
-  const sum = (
-    <Sheet title={CASH_TO_EARNED.title}>
-      <Text variant="small" tone="soft">
-        {CASH_TO_EARNED.caption}
-      </Text>
-      <CashToEarnedSum range={figures} cash={cash} accounts={accounts} awaitingCount={earned.awaitingCount} />
-    </Sheet>
-  );
   return (
     <Touchable
       role="button"
-      onPress={() => openSheet(sum)}
+      onPress={() =>
+        openCashToEarned({ range: figures, cash, accounts, awaitingCount: earned.awaitingCount })
+      }
       className="-my-3 min-h-12 flex-row items-center gap-1 active:opacity-60"
     >
       <Text variant="small" tone="soft" className="shrink">

@@ -6,6 +6,7 @@ import { newId } from "@/device/ids";
 import { formatDay, today } from "@/domain/calendar";
 import { coverOf } from "@/domain/earned/cover";
 import {
+  hasWorkWithoutPay,
   likeliestPayer,
   NOTHING_NAMED,
   type PayFacts,
@@ -118,16 +119,20 @@ function QuickMoneyForm({
         onSubmitEditing={status.submit}
       />
       <SourceField control={control} name="source" options={sources.options} own={awaited?.source} />
-      {mayBePayout && (awaited !== undefined || facts.missions.length > 0) && (
-        <CoverField
-          control={control}
-          name="cover"
-          kind={kind}
-          facts={facts}
-          shown={paysFor}
-          usual={usualCover(kind, facts, source, date)}
-        />
-      )}
+      {mayBePayout &&
+        (awaited !== undefined ||
+          cover !== null ||
+          paysFor !== NOTHING_NAMED ||
+          hasWorkWithoutPay(facts)) && (
+          <CoverField
+            control={control}
+            name="cover"
+            kind={kind}
+            facts={facts}
+            shown={paysFor}
+            usual={usualCover(kind, facts, source, date)}
+          />
+        )}
       {hasNote && <FormText control={control} name="note" label="Note (optional)" autoFocus />}
     </FormSheet>
   );

@@ -19,7 +19,7 @@ import { editableAmount } from "@/domain/money";
 import { type Mission, MONEY_KINDS, type MoneyKind, type NamedTransaction, REPEATS } from "@/domain/records";
 import type { SourceChoice, SourceChoices } from "@/domain/sourceChoices";
 import { goBack } from "@/hooks/navigation";
-import { useRead, useWrite } from "@/hooks/records";
+import { showFailure, useRead, useRepository, useWrite } from "@/hooks/records";
 import { useDeleteTransaction } from "@/hooks/useDeleteTransaction";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
@@ -51,9 +51,10 @@ function useMissionOptions(date: Day, linkedId: string) {
   );
   const options = (missions ?? []).map((mission) => ({
     value: mission.id,
+    clientId: mission.clientId,
     label: `${formatDay(mission.day, "MMM d")}, ${timeOn(mission, mission.startAt)} · ${mission.clientName}${mission.endAt === null ? " (running)" : ""}`,
   }));
-  return [{ value: "", label: "No mission" }, ...options];
+  return [{ value: "", clientId: undefined, label: "No mission" }, ...options];
 }
 
 const REPEAT_CHOICES = [{ value: "", label: "No" }, ...REPEAT_OPTIONS];
@@ -89,6 +90,7 @@ interface TransactionFormProps {
 }
 
 export function TransactionForm({ edited, sources, facts, mission, isGuess }: TransactionFormProps) {
+  const repository = useRepository();
   const write = useWrite();
   const deleteTransaction = useDeleteTransaction();
   const offerToResume = useOfferToResume();
@@ -161,6 +163,13 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
   const paysFor = paysForOf({ kind, date, source, missionId, cover }, facts);
   const isForOneOrNone = missionId !== "" || (paysFor.coversFrom ?? paysFor.missionId) === null;
   const missionOptions = useMissionOptions(date, missionId);
+  // A source that the driver has chosen stays.
+  async function preselectSource(chosenId: string) {
+    const { clientId } = missionOptions.find(({ value }) => value === chosenId) ?? {};
+    const { income } = await repository.sources.choices(clientId);
+    if (!edited && clientId && getValues("kind") === "income" && !getFieldState("source").isDirty)
+      setValue("source", income.preselected);
+  }
   const remove = edited && (
     <RoundButton
       label="Delete transaction"
@@ -195,7 +204,13 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
       />
       <FormDay control={control} name="date" label="Date" onChosen={dropGuess} />
       {isForOneOrNone && (
-        <FormChoice control={control} name="missionId" label="Mission" options={missionOptions} />
+        <FormChoice
+          control={control}
+          name="missionId"
+          label="Mission"
+          options={missionOptions}
+          onChosen={(chosenId) => preselectSource(chosenId).catch(showFailure)}
+        />
       )}
       {missionId === "" && (
         <CoverField

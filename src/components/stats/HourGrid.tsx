@@ -89,9 +89,11 @@ export function HourGrid({ cells, best, measure, records, summary }: HourGridPro
   });
   const solidRates = cells.filter(({ durationMs }) => durationMs >= ENOUGH_MS).map(cellRate);
   const highest = ordinaryReach(solidRates);
-  const lowest = Math.max(0, Math.min(highest, ...solidRates));
+  // From the lowest tenth, so that one poor hour doesn't make all the others look alike.
+  const poor = solidRates.sort((one, other) => one - other)[Math.floor(solidRates.length / 10)];
+  const lowest = Math.max(0, Math.min(highest, poor ?? 0));
   const strength = (rate: number) =>
-    rate < 0 || highest === lowest ? 0.5 : Math.min(1, (rate - lowest) / (highest - lowest));
+    rate < 0 || highest === lowest ? 0.5 : Math.max(0, Math.min(1, (rate - lowest) / (highest - lowest)));
 
   function selectAt(x: number, y: number) {
     const [column, hour] = [Math.floor((x - LEFT_PT) / columnPt), hours[Math.floor((y - TOP_PT) / rowPt)]];

@@ -13,7 +13,6 @@ import {
   stretchOfPeriod,
 } from "@/domain/stats/period";
 import { isEmpty } from "@/domain/stats/totals";
-import { UNIT_NAMES } from "@/domain/units";
 import { useFormat } from "@/hooks/useFormat";
 import { METRIC_TONES } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -119,7 +118,7 @@ export function Rates({
   return (
     <>
       <TitledCard
-        title={`What does an hour, a ${UNIT_NAMES[format.unit].one} and a mission bring?`}
+        title="What does an hour bring?"
         caption={`Earned after costs${before ? `, against ${periodName(before.key)}` : ""}.`}
       >
         <RatePicker totals={totals} before={before} chosen={rate} onChoose={setRate} />

@@ -7,7 +7,7 @@ import { isEmpty } from "@/domain/stats/totals";
 import { useSettings } from "@/hooks/records";
 import { useFormat } from "@/hooks/useFormat";
 import { choosePeriod, stepPeriod, zoomPeriod } from "@/store/stats";
-import { CashToEarned } from "../earned/CashToEarned";
+import { CashToEarned, openCashToEarned } from "../earned/CashToEarned";
 import { PeriodHeader } from "../money/PeriodHeader";
 import { ReportsButton } from "../money/ReportsButton";
 import { usePlusSwitch } from "../recording/usePlusSwitch";
@@ -29,6 +29,13 @@ export interface StatsData {
   efficiency: Efficiency;
 }
 
+const sumOfPeriod = ({ cash, efficiency }: StatsData) => ({
+  range: periodRange(cash.period),
+  cash: cash.totals,
+  accounts: efficiency.accounts,
+  awaitingCount: efficiency.totals.awaitingCount,
+});
+
 function Overview({ cash }: StatsData) {
   return (
     !isEmpty(cash.totals) && (
@@ -46,12 +53,7 @@ function EfficiencyView({ cash, efficiency }: StatsData) {
   return (
     <>
       <Rates cash={cash} efficiency={efficiency} />
-      <CashToEarned
-        range={periodRange(period)}
-        cash={totals}
-        accounts={efficiency.accounts}
-        awaitingCount={efficiency.totals.awaitingCount}
-      />
+      <CashToEarned {...sumOfPeriod({ cash, efficiency })} />
       {totals.missionCount > 0 && (
         <>
           <UnitFigures work={efficiency.work} />
@@ -130,7 +132,13 @@ export const StatsViews = memo(function StatsViews({ view, data }: { view: ViewN
           message={`Finish one to see hours and distance, or choose another ${kind}.`}
         />
       )}
-      {isOverview && <StatCards totals={totals} earned={data.efficiency.totals} />}
+      {isOverview && (
+        <StatCards
+          totals={totals}
+          earned={data.efficiency.totals}
+          onExplain={() => openCashToEarned(sumOfPeriod(data))}
+        />
+      )}
       {isOffered ? <PlusOffer /> : later && <Charts {...later} />}
     </Scroll>
   );

@@ -44,10 +44,7 @@ export function TimeSplit({ period, work: { timeMs } }: { period: Period; work: 
   }));
   const summary = `Time: ${parts.map(({ name, value, share }) => `${name} ${value} · ${share}`).join(", ")}`;
   return (
-    <TitledCard
-      title="Where does my time go?"
-      caption="Waiting is standing still away from a stop. Unrecorded is working time without a GPS route."
-    >
+    <TitledCard title="Where does my time go?" caption="Waiting is standing still away from a stop.">
       <Canvas
         summary={summary}
         height={HEIGHT}

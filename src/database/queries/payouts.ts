@@ -13,6 +13,7 @@ const PAYOUTS = `select rowid as payout, covers_to, amount_cents from transactio
 const itsDay = (which: "min" | "max") => `(select ${which}(day) from missions where client_id = clients.id)`;
 
 /** Each client that pays later, with its last payout: one for that client, or one for all that covered any of its missions. */
+// "limit -1" keeps SQLite from looking for the payout a second time for the outer "where".
 const PAYERS = `with payers as materialized (
   select * from (select id as payer, pay_timing, (select payout from (
       select * from (${PAYOUTS} and covers_client_id = clients.id ${LATEST})

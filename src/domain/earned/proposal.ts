@@ -10,6 +10,7 @@ import {
   shiftDay,
   weekRange,
 } from "../calendar";
+import { groupedBy } from "../lists";
 import { sameName } from "../names";
 import type { Client, Cover, MoneyKind, Transaction } from "../records";
 import type { SourceChoice, SourcesOfKind } from "../sourceChoices";
@@ -37,23 +38,19 @@ export type PaysFor = Cover & Pick<Transaction, "missionId">;
 export const NOTHING_NAMED: PaysFor = { ...NO_COVER, missionId: null };
 
 interface Payout extends DayRange {
+  sourceId: string;
   date: Day;
   clientId: string | null;
 }
 
-/** The latest to end, of those that pass. */
-function lastPayout(
-  facts: PayFacts,
-  passes: (income: PayFacts["incomes"][number]) => boolean,
-): Payout | undefined {
-  let last: Payout | undefined;
-  for (const income of facts.incomes) {
-    const days = coveredDays(income);
-    if (days && passes(income) && (!last || days.to > last.to))
-      last = { ...days, date: income.date, clientId: income.coversClientId };
-  }
-  return last;
-}
+/** The latest to end comes first. */
+const payoutsIn = ({ incomes }: PayFacts): Payout[] =>
+  incomes
+    .flatMap(({ sourceId, date, ...cover }) => {
+      const days = coveredDays(cover);
+      return days ? { ...days, sourceId, date, clientId: cover.coversClientId } : [];
+    })
+    .sort((one, other) => daysBetween(one.to, other.to));
 
 /** The stretch that holds the day, where payouts go by whole weeks or calendar months. */
 function inRhythm(last: Payout, day: Day): DayRange | null {
@@ -71,28 +68,39 @@ export interface Proposal {
   isDue: boolean;
 }
 
-function afterPayout(facts: PayFacts, last: Payout, sourceId: string | null, date: Day): Proposal | null {
+function afterPayouts(facts: PayFacts, [last, previous]: readonly Payout[], date: Day): Proposal | null {
+  if (!last) return null;
+  const paid = payoutsIn(facts).filter(({ sourceId }) => sourceId === last.sourceId);
   const unpaid = facts.missions.filter(
     ({ day, clientId, paidBy }) =>
       day > last.to &&
       day <= date &&
       (last.clientId ?? clientId) === clientId &&
-      !paidBy.some((id) => id === sourceId),
+      !paidBy.includes(last.sourceId) &&
+      !paid.some((payout) => isWithin(day, payout) && (payout.clientId ?? clientId) === clientId),
   );
   const [first, latest] = [unpaid[0]?.day, unpaid.at(-1)?.day];
   if (!first || !latest) return null;
-  const usualEnd = shiftDay(date, -Math.max(0, daysBetween(last.to, last.date)));
-  const next = inRhythm(last, first);
+  // One early cash-out doesn't break the rhythm.
+  const regular = inRhythm(last, first) || !previous || !inRhythm(previous, first) ? last : previous;
+  const next = inRhythm(regular, first);
+  const usualEnd = shiftDay(date, -Math.max(0, daysBetween(regular.to, regular.date)));
   // With no rhythm, or ahead of it, a cash-out is for all that has been driven.
-  const days =
-    next && next.to <= date
-      ? next
-      : { from: next?.from ?? first, to: next || usualEnd < first ? latest : usualEnd };
+  const days = next
+    ? { from: next.from > last.to ? next.from : shiftDay(last.to, 1), to: next.to <= date ? next.to : latest }
+    : { from: first, to: usualEnd < first ? latest : usualEnd };
   return {
     paysFor: { ...coverOf(days, last.clientId), missionId: null },
     isDue: next !== null && next.to <= usualEnd,
   };
 }
+
+const hasOnlyTips = (paidBy: readonly string[], facts: PayFacts) =>
+  paidBy.every((id) => facts.tipSourceIds.includes(id));
+
+/** False for a driver who enters each mission's pay on it, and has no use for payouts. */
+export const hasWorkWithoutPay = (facts: PayFacts): boolean =>
+  facts.missions.some(({ paidBy }) => hasOnlyTips(paidBy, facts));
 
 function firstPayout(facts: PayFacts, clientId: string, sourceId: string | null, date: Day): Proposal | null {
   // Earlier pay from this source, though it names no days, was for the weeks before its own.
@@ -100,13 +108,10 @@ function firstPayout(facts: PayFacts, clientId: string, sourceId: string | null,
     (income) => income.sourceId === sourceId && income.date < date && income.coversTo === null,
   )?.date;
   const reach = { from: paidOn ? payWeek(paidOn).from : shiftDay(date, -FIRST_PAYOUT_DAYS), to: date };
-  const coveredTo = lastPayout(facts, ({ coversClientId }) => coversClientId === clientId)?.to ?? "";
+  const coveredTo = payoutsIn(facts).find((payout) => payout.clientId === clientId)?.to ?? "";
   const unpaid = facts.missions.filter(
     ({ day, paidBy, ...mission }) =>
-      mission.clientId === clientId &&
-      isWithin(day, reach) &&
-      day > coveredTo &&
-      paidBy.every((id) => facts.tipSourceIds.includes(id)),
+      mission.clientId === clientId && isWithin(day, reach) && day > coveredTo && hasOnlyTips(paidBy, facts),
   );
   const [first, latest] = [unpaid[0], unpaid.at(-1)];
   if (!first || !latest) return null;
@@ -131,12 +136,14 @@ export function proposePay(
   date: Day,
   clientId?: string,
 ): Proposal | null {
-  const last = lastPayout(
-    facts,
-    ({ sourceId, coversClientId }) =>
-      sourceId === source.id && (!clientId || (coversClientId ?? clientId) === clientId),
+  const own = payoutsIn(facts).filter(
+    (payout) => payout.sourceId === source.id && (!clientId || (payout.clientId ?? clientId) === clientId),
   );
-  if (last) return afterPayout(facts, last, source.id, date);
+  // One source may pay for several clients, each in its turn.
+  const proposals = [...groupedBy(own, (payout) => payout.clientId ?? "").values()].flatMap(
+    (payouts) => afterPayouts(facts, payouts, date) ?? [],
+  );
+  if (own.length > 0) return proposals.find(({ isDue }) => isDue) ?? proposals[0] ?? null;
   const payer = clientId ?? namesakeOf(source, facts);
   return payer ? firstPayout(facts, payer, source.id, date) : null;
 }

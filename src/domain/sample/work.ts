@@ -79,7 +79,8 @@ function createCourier(
     const endAt = isNightShift
       ? justNow
       : Math.min(atHour(client.startHour + random() * 1.5) + lengthMs, justNow);
-    return { startAt: Math.max(endAt - lengthMs, atHour(1)), endAt };
+    const earliestAt = Math.max(atHour(1), Math.min(atHour(7), endAt - 2 * HOUR_MS));
+    return { startAt: Math.max(endAt - lengthMs, earliestAt), endAt };
   }
 
   function drive(day: Day, client: Employer): WholeMission {
