@@ -9,7 +9,7 @@ import { AwaitedPayRow } from "@/components/money/AwaitedPayRow";
 import { DueBills } from "@/components/money/DueBills";
 import { LocationBanner } from "@/components/recording/LocationBanner";
 import { BackupReminder } from "@/components/settings/BackupReminder";
-import { FirstSteps, SampleOffer } from "@/components/setup/FirstSteps";
+import { FirstSteps, WaysToFill } from "@/components/setup/FirstSteps";
 import { useIsSample } from "@/components/shell/SampleBanner";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
@@ -53,7 +53,7 @@ export default memo(function Dashboard() {
         {mission && <ActiveMissionCard mission={mission} />}
         {mission && <LocationBanner />}
         {!mission && !isSetUp && <FirstSteps choices={choices} />}
-        {!mission && !isSample && dashboard.recent.length === 0 && <SampleOffer />}
+        {!mission && !isSample && dashboard.recent.length === 0 && <WaysToFill />}
         {!mission && <TodayCard dashboard={dashboard} />}
         {!mission &&
           dashboard.awaited.map((awaited) => <AwaitedPayRow key={awaited.clientId} awaited={awaited} />)}

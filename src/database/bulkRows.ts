@@ -17,6 +17,7 @@ function layoutOf(table: SQLiteTable) {
     names: columns.map(([key]) => `"${toSnakeCase(key)}"`).join(),
     isFlag: columns.map(([, column]) => column.dataType === "boolean"),
     json: columns.flatMap(([key, column]) => (column.dataType === "json" ? [key] : [])),
+    defaults: Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null])),
     /** By number of rows. */
     inserts: {} as Record<number, string>,
   };
@@ -30,19 +31,28 @@ function layout(table: SQLiteTable) {
   return known;
 }
 
-export async function insertRows<Table extends SQLiteTable>(
+/** Takes whole rows only, so that the type check finds a column that has been forgotten. */
+export const insertRows: <Table extends SQLiteTable>(
   db: Db,
   table: Table,
   rows: readonly Table["$inferSelect"][],
+) => Promise<void> = insertWithDefaults;
+
+export async function insertWithDefaults<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table["$inferInsert"][],
 ): Promise<void> {
-  const { name, keys, names, json, inserts } = layout(table);
+  const { name, keys, names, json, defaults, inserts } = layout(table);
   let size = MAX_ROWS_PER_STATEMENT;
   for (let done = 0; done < rows.length; done += size) {
     while (size > rows.length - done) size /= 2;
     const params: SqlValue[] = [];
     for (const row of rows.slice(done, done + size)) {
       for (const key of keys) {
-        const value = (json.includes(key) ? JSON.stringify(row[key]) : row[key]) as SqlValue | boolean;
+        const given = (row as Record<string, unknown>)[key];
+        const stored = given === undefined ? defaults[key] : given;
+        const value = (json.includes(key) ? JSON.stringify(stored) : stored) as SqlValue | boolean;
         params.push(typeof value === "boolean" ? Number(value) : value);
       }
     }

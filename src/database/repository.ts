@@ -12,6 +12,7 @@ import { reportQueries } from "./queries/reports";
 import { routeQueries } from "./queries/routes";
 import { searchQueries } from "./queries/search";
 import { settingsQueries } from "./queries/settings";
+import { sheetQueries } from "./queries/sheets";
 import { sourceQueries } from "./queries/sources";
 import { statsQueries } from "./queries/stats";
 import { transactionQueries } from "./queries/transactions";
@@ -43,6 +44,7 @@ export const SUBJECTS = {
   routes: routeQueries,
   search: searchQueries,
   settings: settingsQueries,
+  sheets: sheetQueries,
   sources: sourceQueries,
   stats: statsQueries,
   transactions: transactionQueries,

@@ -7,7 +7,7 @@ interface Named {
   name: string;
 }
 
-const nameKey = (name: string) => cleanText(name).normalize().toLowerCase();
+export const nameKey = (name: string) => cleanText(name).normalize().toLowerCase();
 
 export const sameName = (one: string, other: string): boolean => nameKey(one) === nameKey(other);
 

@@ -2,7 +2,7 @@
 import type { Unit } from "./units";
 
 export interface Region {
-  marks: { group: string; decimal: string };
+  marks: { group: string; decimal: "." | "," };
   is24Hour: boolean;
   isDayFirst: boolean;
   /** Monday is 0. */

@@ -96,8 +96,8 @@ export function readOdometer(typed: string): number {
 const MAX_DISTANCE = 99_999;
 
 /** In the unit that the field shows. */
-export function readDistance(typed: string): number {
-  const distance = readScaled(withoutUnit(typed), "distance", (mark) => mark === region().marks.group) / 100;
+export function readDistance(typed: string, groupMark: string = region().marks.group): number {
+  const distance = readScaled(withoutUnit(typed), "distance", (mark) => mark === groupMark) / 100;
   if (distance > MAX_DISTANCE)
     throw new RuleError(`The distance can be at most ${formatNumber(MAX_DISTANCE)}.`);
   return distance;

@@ -22,6 +22,7 @@ import {
   openTestRepository,
   vehicleOf,
 } from "../support/records";
+import { bringIn, planOf } from "../support/sheets";
 
 const folder = mkdtempSync(join(tmpdir(), "courier-"));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -72,7 +73,11 @@ const BILL = {
 const addBill = ({ bills }) =>
   bills.save({ ...BILL, source: { id: null, name: "Phone" }, newSourceId: "phone" });
 
+const SHEET = "Date,Start time,End time,Break,Client,Miles,Tolls\n2026-03-02,9:00,12:00,30,New,40,3";
+
 const WRITES = {
+  "sheets.add": { args: async (repository) => [await planOf(repository, SHEET), () => {}] },
+  "sheets.undo": { args: async (repository) => [(await bringIn(repository, SHEET)).id] },
   "activity.saveStop": { args: [stopOf({ id: "new" })] },
   "activity.locateStop": { args: ["stop", { lat: 1, lng: 2 }] },
   "activity.markStop": { args: ["stop", "done"] },
@@ -164,11 +169,12 @@ test.each(allWrites)("%s.%s saves nothing if any one of its statements fails", a
     if (untilFault-- === 0) throw new Error("disk I/O error");
   });
   await first?.(repository, rows);
+  const given = Array.isArray(args) ? args : await args(repository);
   const before = await dump({ rows });
   watcher.isOn = true;
   for (let statement = 0; ; statement++) {
     untilFault = statement;
-    const failure = await repository[subject][name](...args).then(() => null, rootCause);
+    const failure = await repository[subject][name](...given).then(() => null, rootCause);
     if (untilFault >= 0) break;
     expect(failure).toBe("disk I/O error");
     expect(await dump({ rows })).toEqual(before);

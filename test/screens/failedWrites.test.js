@@ -43,6 +43,11 @@ async function addBill() {
   await tap("Save bill");
 }
 
+function chooseSheet() {
+  phone.fileToPick = "Date,Miles\n2026-03-02,40";
+  return tap("Choose a file");
+}
+
 const ACTIVE = "/mission/active";
 
 /** The screen, what the driver does there, and what comes before the disk fills up. */
@@ -87,6 +92,8 @@ const WRITES = {
     () => ((phone.failingSql = /insert into "outages"/), (phone.locationOn = false), app.wait(30_000)),
   ],
   "settings.update": ["/settings", () => (fail(), app.choose("Kilometres"))],
+  "sheets.add": ["/sheet", taps("Bring it in"), chooseSheet],
+  "sheets.undo": ["/sheet", taps("Undo"), () => chooseSheet().then(() => tap("Bring it in"))],
   "sources.save": ["/sources", typesThenTaps(/^Fuel/, "Source name", "Diesel", "Save source")],
   "transactions.save": ["/", () => (fail(), app.addMoney("Income", "12"))],
   "transactions.remove": ["/money", taps(/^Fuel/, "Delete transaction")],

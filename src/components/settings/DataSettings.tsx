@@ -6,7 +6,7 @@ import { vaultExportedAt } from "@/services/vault/backups";
 import { wipeEverything } from "@/services/wipe";
 import { confirm, showToast } from "@/store/overlays";
 import { SectionTitle } from "../ui/Card";
-import { DownloadIcon, FileTextIcon, TrashIcon } from "../ui/icons";
+import { DownloadIcon, FileSpreadsheetIcon, FileTextIcon, TrashIcon } from "../ui/icons";
 import { Row } from "../ui/Row";
 
 export function DataSettings() {
@@ -43,6 +43,13 @@ export function DataSettings() {
         icon={DownloadIcon}
         tone="info"
         onPress={() => router.navigate("/backup")}
+      />
+      <Row
+        title="Bring in past work"
+        detail="From a spreadsheet or another tracker"
+        icon={FileSpreadsheetIcon}
+        tone="info"
+        onPress={() => router.navigate("/sheet")}
       />
       <Row title="Wipe all data" icon={TrashIcon} tone="danger" onPress={askAndWipe} />
     </>

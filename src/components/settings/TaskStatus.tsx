@@ -2,7 +2,7 @@ import { View } from "react-native";
 import type { Task } from "@/hooks/useTask";
 import { Banner } from "../ui/Notice";
 
-export function TaskStatus({ task, label }: { task: Task; label: string }) {
+export function TaskStatus({ task, label }: { task: Pick<Task, "share" | "failure">; label: string }) {
   if (task.failure) return <Banner tone="danger" message={task.failure} />;
   if (task.share === undefined) return null;
   const percent = Math.round(task.share * 100);

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import type { MissionChoices } from "@/domain/records";
@@ -6,7 +7,7 @@ import { enterSample } from "@/services/sample";
 import { openSheet } from "@/store/overlays";
 import { Button } from "../ui/Button";
 import { CARD } from "../ui/Card";
-import { CarIcon, CheckIcon, RouteIcon, SparklesIcon, UsersIcon } from "../ui/icons";
+import { CarIcon, CheckIcon, FileSpreadsheetIcon, RouteIcon, SparklesIcon, UsersIcon } from "../ui/icons";
 import { EmptyState } from "../ui/Notice";
 import { ClientSheet } from "./ClientSheet";
 import { VehicleSheet } from "./VehicleSheet";
@@ -37,7 +38,7 @@ export function FirstSteps({ choices }: { choices: MissionChoices }) {
   );
 }
 
-export function SampleOffer() {
+function SampleOffer() {
   const settings = useSettings();
   const [isBusy, setBusy] = useState(false);
   function enter() {
@@ -55,5 +56,20 @@ export function SampleOffer() {
       busy={isBusy}
       onPress={enter}
     />
+  );
+}
+
+/** For a Home that has no mission to show yet. */
+export function WaysToFill() {
+  return (
+    <View>
+      <SampleOffer />
+      <Button
+        kind="link"
+        icon={FileSpreadsheetIcon}
+        label="Bring in past work"
+        onPress={() => router.navigate("/sheet")}
+      />
+    </View>
   );
 }

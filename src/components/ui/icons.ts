@@ -18,6 +18,7 @@ export { default as CopyIcon } from "lucide-react-native/icons/copy";
 export { default as DownloadIcon } from "lucide-react-native/icons/download";
 export { default as EyeIcon } from "lucide-react-native/icons/eye";
 export { default as EyeOffIcon } from "lucide-react-native/icons/eye-off";
+export { default as FileSpreadsheetIcon } from "lucide-react-native/icons/file-spreadsheet";
 export { default as FileTextIcon } from "lucide-react-native/icons/file-text";
 export { default as FingerprintPatternIcon } from "lucide-react-native/icons/fingerprint-pattern";
 export { default as FlagIcon } from "lucide-react-native/icons/flag";

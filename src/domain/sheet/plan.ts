@@ -1,0 +1,276 @@
+// All that a file would add, and each row that it would not. Nothing is written here.
+import type { Day } from "../calendar";
+import { RuleError } from "../errors";
+import { missionTotals } from "../mission";
+import { clockBetween, type MissionClock, wallTimeAt } from "../missionClock";
+import { nameKey } from "../names";
+import { MONEY_KINDS, type Mission, type Pause, type Transaction } from "../records";
+import type { Unit } from "../units";
+import { type Entry, entryOf, type RowMission } from "./entry";
+import type { Cell } from "./grid";
+import { importIdAt } from "./importId";
+import { type Answers, layOut, type Questions } from "./layout";
+import { createParties, type Parties } from "./parties";
+import { type Role, wordsOf } from "./roles";
+import { type ColumnsByRole, rowOf } from "./row";
+import { isReadable, type Table } from "./table";
+
+const ROWS_PER_STEP = 1000;
+const SHOWN_ROWS = 5;
+
+export interface SheetChoices extends Answers {
+  /** For each table. */
+  roles: Role[][];
+  /** For rows that name none. */
+  clientName: string;
+  vehicleName: string;
+}
+
+type KnownMission = Pick<Mission, "startAt" | "utcOffsetMin" | "durationMs" | "distanceM">;
+type KnownMoney = Pick<Transaction, "date" | "kind" | "amountCents"> & { sourceName: string };
+
+/** The driver's records, as far as a file is compared with them. */
+export interface Known extends Parties {
+  unit: Unit;
+  currency: string;
+  missions: KnownMission[];
+  money: KnownMoney[];
+}
+
+export type PlannedMission = MissionClock &
+  Pick<
+    Mission,
+    | "id"
+    | "clientId"
+    | "vehicleId"
+    | "day"
+    | "startAt"
+    | "endAt"
+    | "startOdometer"
+    | "endOdometer"
+    | "typedDistanceM"
+    | "startLabel"
+    | "endLabel"
+    | "notes"
+    | "durationMs"
+    | "pausedMs"
+    | "distanceM"
+  > & { pauses: Pause[] };
+
+export type PlannedMoney = Pick<
+  Transaction,
+  "id" | "kind" | "amountCents" | "date" | "sourceId" | "missionId" | "note" | "createdAt"
+>;
+
+export interface Remark {
+  id: string;
+  /** "Line 14", or the sheet's name and its row. */
+  where: string;
+  reason: string;
+}
+
+export interface Plan {
+  id: string;
+  added: Parties;
+  missions: PlannedMission[];
+  money: PlannedMoney[];
+  firstRows: Entry[];
+  leftOut: Remark[];
+  /** Brought in, though a form would have asked first. */
+  doubtful: Remark[];
+  questions: Questions;
+  /** Whether any mission takes the chosen client, or the chosen vehicle. */
+  lacks: { client: boolean; vehicle: boolean };
+}
+
+/** A mission is known by the minute it began or, without times, by its day and distance. */
+function missionKey({ startAt, utcOffsetMin, durationMs, distanceM }: KnownMission): string {
+  const { day, minute } = wallTimeAt(startAt, utcOffsetMin);
+  return `${day} ${minute} ${minute === 0 && durationMs === 0 ? Math.round(distanceM / 100) : ""}`;
+}
+
+const moneyKey = ({ date, kind, amountCents, sourceName }: KnownMoney) =>
+  `${date} ${kind} ${amountCents} ${nameKey(sourceName)}`;
+
+/** Each stored record answers for one row, so two equal rows of a file are two records. */
+function matcher(keys: readonly string[]): (key: string) => boolean {
+  const left = new Map<string, number>();
+  for (const key of keys) left.set(key, (left.get(key) ?? 0) + 1);
+  return (key) => {
+    const count = left.get(key) ?? 0;
+    if (count > 0) left.set(key, count - 1);
+    return count > 0;
+  };
+}
+
+/** A total, a footnote or the header again is no row of the table, and so is not listed as left out. */
+function isAside(cells: readonly Cell[], headers: readonly string[]): boolean {
+  const filled = cells.filter((cell) => cell !== "");
+  const isHeader = cells.every((cell, column) => cell === (headers[column] ?? ""));
+  const isTotal = filled
+    .slice(0, 2)
+    .some((cell) => /^(grand |sub ?)?(totals?|sum|summe|gesamt|average)\b/.test(wordsOf(cell)));
+  return isHeader || isTotal || (filled.length === 1 && /\p{L}{3}|^\W+$/u.test(String(filled[0])));
+}
+
+function createPlanner(known: Known, choices: SheetChoices, now: number) {
+  let serial = 0;
+  const id = importIdAt(now);
+  const newId = () => `${id}-${String(++serial).padStart(7, "0")}`;
+  const { added, clients, vehicles, sources } = createParties(known, newId);
+  const lacks = { client: false, vehicle: false };
+  const plan: Plan = {
+    id,
+    added,
+    missions: [],
+    money: [],
+    firstRows: [],
+    leftOut: [],
+    doubtful: [],
+    questions: {},
+    lacks,
+  };
+  const [hasMission, hasMoney] = [
+    matcher(known.missions.map(missionKey)),
+    matcher(known.money.map(moneyKey)),
+  ];
+  const clientOfMoney = new Map<PlannedMoney, string>();
+
+  /** Null if it is here already. The function that it returns adds it. */
+  function prepareMission({ day, clientName, notes }: Entry, row: RowMission): (() => string) | null {
+    const { startAt, endAt, pauses, startLabel, endLabel } = row;
+    const clock = clockBetween(startAt, endAt);
+    if (hasMission(missionKey({ ...row, ...clock, durationMs: endAt - startAt }))) return null;
+    const client = clients.prepare({ name: clientName ?? choices.clientName });
+    const vehicle = vehicles.prepare({ name: row.vehicleName ?? choices.vehicleName, unit: row.unit });
+    return () => {
+      const { id: vehicleId, unit } = vehicle();
+      // Readings in another unit than the vehicle's would be wrong on it, so only their distance is kept.
+      const { startOdometer, endOdometer } =
+        unit === row.unit ? row : { startOdometer: null, endOdometer: null };
+      const measured = {
+        startAt,
+        endAt,
+        startOdometer,
+        endOdometer,
+        typedDistanceM: endOdometer === null ? row.distanceM : null,
+      };
+      const totals = missionTotals({ ...measured, gpsDistanceM: 0 }, pauses, unit);
+      const mission = {
+        id: newId(),
+        clientId: client().id,
+        vehicleId,
+        day,
+        startLabel,
+        endLabel,
+        notes,
+        pauses,
+      };
+      plan.missions.push(Object.assign(mission, clock, measured, totals));
+      lacks.client ||= clientName === undefined;
+      lacks.vehicle ||= row.vehicleName === undefined;
+      return mission.id;
+    };
+  }
+
+  /** Every check comes before anything is added, so a row that is left out leaves nothing behind. */
+  function add(entry: Entry): void {
+    const { day: date, mission, clientName } = entry;
+    const addMission = mission && prepareMission(entry, mission);
+    const amounts = entry.amounts.filter((amount) => addMission || !hasMoney(moneyKey({ ...amount, date })));
+    if (mission ? !addMission : amounts.length === 0) throw new RuleError("It is already here.");
+    const sourced = amounts.map(({ sourceName: name, ...amount }) => ({
+      amount,
+      source: sources.prepare({ name, kind: amount.kind }),
+    }));
+
+    const missionId = addMission?.() ?? null;
+    for (const { amount, source } of sourced) {
+      const note = mission ? null : entry.notes;
+      const money = { ...amount, id: newId(), date, sourceId: source().id, missionId, note, createdAt: now };
+      plan.money.push(money);
+      if (!mission && clientName) clientOfMoney.set(money, clientName);
+    }
+    if (plan.firstRows.length < SHOWN_ROWS) plan.firstRows.push(entry);
+  }
+
+  /** Money that names a client belongs to that client's one mission of the day, if the file has just one. */
+  function linkMoney(): void {
+    const keyOf = (clientId: string | undefined, day: Day) => `${clientId} ${day}`;
+    const missionOf = new Map<string, string | null>();
+    for (const { clientId, day, id: missionId } of clientOfMoney.size > 0 ? plan.missions : [])
+      missionOf.set(keyOf(clientId, day), missionOf.has(keyOf(clientId, day)) ? null : missionId);
+    for (const [money, name] of clientOfMoney)
+      money.missionId = missionOf.get(keyOf(clients.find({ name })?.id, money.date)) ?? null;
+  }
+
+  const kindOfSource = (name: string) =>
+    MONEY_KINDS.find((kind) => known.sources.some((source) => source === sources.find({ name, kind })));
+  return { plan, add, linkMoney, context: { now, unit: known.unit, currency: known.currency, kindOfSource } };
+}
+
+/** `onProgress` is awaited between steps, so that a screen can draw. */
+export async function planImport(
+  tables: readonly Table[],
+  choices: SheetChoices,
+  known: Known,
+  { now, onProgress }: { now: number; onProgress(share: number): Promise<void> },
+): Promise<Plan> {
+  const { plan, add, linkMoney, context } = createPlanner(known, choices, now);
+  const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  let done = 0;
+  for (const [number, table] of tables.entries()) {
+    const roles = choices.roles[number] ?? [];
+    if (!isReadable(roles)) continue;
+    const columns: ColumnsByRole = {};
+    for (const column of layOut(
+      table,
+      roles,
+      { ...choices, unit: choices.unit ?? known.unit },
+      plan.questions,
+    ))
+      (columns[column.role] ??= []).push(column);
+
+    for (const [index, cells] of table.rows.entries()) {
+      if (++done % ROWS_PER_STEP === 0) await onProgress(done / rowCount);
+      const remark = (reason: string) => {
+        const line = table.lines[index];
+        return {
+          id: `${number} ${line}`,
+          where: table.name === null ? `Line ${line}` : `${table.name}, row ${line}`,
+          reason,
+        };
+      };
+      try {
+        if (cells.slice(table.headers.length).some(Boolean))
+          throw new RuleError(
+            "It has more cells than the header. A comma may be missing its quotation marks.",
+          );
+        const entry = entryOf(rowOf(cells, columns), context);
+        add(entry);
+        if (entry.doubt) plan.doubtful.push(remark(entry.doubt));
+      } catch (error) {
+        if (!(error instanceof RuleError)) throw error;
+        if (!isAside(cells, table.headers)) plan.leftOut.push(remark(error.message));
+      }
+    }
+  }
+  linkMoney();
+  return plan;
+}
+
+export function totalsOf({ missions, money }: Plan) {
+  const sum = <Item>(items: readonly Item[], of: (item: Item) => number) =>
+    items.reduce((total, item) => total + of(item), 0);
+  const days = [...missions.map(({ day }) => day), ...money.map(({ date }) => date)].sort();
+  const [from, to] = [days[0], days.at(-1)];
+  const centsOf = (kind: string) => sum(money, (entry) => (entry.kind === kind ? entry.amountCents : 0));
+  return {
+    days: from && to ? { from, to } : null,
+    distanceM: sum(missions, (mission) => mission.distanceM),
+    durationMs: sum(missions, (mission) => mission.durationMs),
+    untimedCount: sum(missions, (mission) => Number(mission.durationMs === 0)),
+    incomeCents: centsOf("income"),
+    expenseCents: centsOf("expense"),
+  };
+}
