@@ -28,8 +28,9 @@ export interface Hit {
 /** A mission that was found, for its own texts or its stops'. */
 export interface Found {
   id: string;
-  mission: Earned<MissionSummary>;
-  isMatch: boolean;
+  mission: MissionSummary;
+  /** Only where its own texts match, since what it earned takes a month of records to work out. */
+  row: Earned<MissionSummary> | undefined;
   stops: Stop[];
   /** Matching stops beyond those that are listed. */
   moreStops: number;

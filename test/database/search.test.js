@@ -24,8 +24,8 @@ async function search(text, onlyFailed = false) {
   const found = await repository.search.found(
     findIn(await repository.search.texts(), { text, onlyFailed }, 20),
   );
-  return found.flatMap(({ id, isMatch, stops, moreStops }) => [
-    ...(isMatch ? [id] : []),
+  return found.flatMap(({ id, row, stops, moreStops }) => [
+    ...(row ? [id] : []),
     ...stops.map(({ label }) => label),
     ...(moreStops ? [moreStops] : []),
   ]);

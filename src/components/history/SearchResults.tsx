@@ -16,9 +16,9 @@ import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { List } from "../ui/Screen";
 
-const renderFound = ({ item: { mission, isMatch, stops, moreStops } }: { item: Found }) => (
+const renderFound = ({ item: { mission, row, stops, moreStops } }: { item: Found }) => (
   <View className="gap-2">
-    {isMatch && <MissionRow mission={mission} />}
+    {row && <MissionRow mission={row} />}
     {stops.map((stop) => (
       <Row
         key={stop.id}

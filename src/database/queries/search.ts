@@ -27,9 +27,13 @@ async function texts(db: Db): Promise<MissionTexts[]> {
 
 async function found(db: Db, hits: readonly Hit[]): Promise<Found[]> {
   const ids = hits.map(({ id }) => id);
-  const summaries = await withEarnings(db, await selectSummaries(db).where(inArray(missions.id, ids)));
+  const summaries = await selectSummaries(db).where(inArray(missions.id, ids));
+  const rows = await withEarnings(
+    db,
+    summaries.filter(({ id }) => hits.some((hit) => hit.id === id && hit.isMatch)),
+  );
   const results: Found[] = [];
-  for (const { id, isMatch, stopSeqs } of hits) {
+  for (const { id, stopSeqs } of hits) {
     const mission = summaries.find((summary) => summary.id === id);
     if (!mission) continue;
     const listed = await selectRows(
@@ -38,7 +42,8 @@ async function found(db: Db, hits: readonly Hit[]): Promise<Found[]> {
       "where mission_id = ? and seq in (select value from json_each(?)) order by seq",
       [id, JSON.stringify(stopSeqs.slice(0, MAX_STOPS_A_MISSION))],
     );
-    results.push({ id, mission, isMatch, stops: listed, moreStops: stopSeqs.length - listed.length });
+    const row = rows.find((each) => each.id === id);
+    results.push({ id, mission, row, stops: listed, moreStops: stopSeqs.length - listed.length });
   }
   return results;
 }
