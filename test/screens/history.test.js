@@ -81,6 +81,18 @@ test("a failed stop is found, opens on its own page and shares with no other add
   expect(printed()).toContain("Code 4471");
 });
 
+test("a stop that the recorder found has an arrival and a time spent, and says how it was found", async () => {
+  const repository = await app.launchWith(addHistory, "/history");
+  await phone.connections[0].exec("update stops set spent_ms = 240000, found_by_gps = 1 where id = 'done'");
+  await type("Search", "oak");
+  await tap(/^3 Oak/);
+  for (const fact of ["Arrived", "4 min", "Found by GPS, and kept by the driver"]) sees(fact);
+  await tap("Open the mission", "Share mission", "Share PDF", "Route as GPX");
+  const scope = { from: "2026-02-09", to: "2026-02-09" };
+  await require("@/services/reports").REPORT_FILES.csv(repository, scope, () => {});
+  expect(phone.shared.map(({ text }) => /found by GPS/i.test(text))).toEqual([true, true, true]);
+});
+
 test("results follow what is typed, and an edit or a deletion made from them", async () => {
   await app.launchWith(addHistory, "/history");
   await type("Search", "nowhere");

@@ -12,6 +12,9 @@ import type { Sheet } from "./workbook";
 const yesOrNo = (isSo: boolean) => (isSo ? "yes" : "no");
 const minutes = (ms: number | null) => figure("count", ms === null ? null : Math.round(ms / MINUTE_MS));
 
+const listed = ({ label, status, foundByGps }: Stop) =>
+  `${label} (${status}${foundByGps ? ", found by GPS" : ""})`;
+
 export const logColumns = (unit: Unit): Columns<LoggedMission> => ({
   Date: (mission) => dayCell(mission.day),
   "Start time": (mission) => clockCell("time", mission, mission.startAt),
@@ -23,7 +26,7 @@ export const logColumns = (unit: Unit): Columns<LoggedMission> => ({
   "Start place": (mission) => mission.startPlace,
   "End place": (mission) => mission.endPlace,
   Stops: (mission) => figure("count", mission.stopCount),
-  "Stop list": (mission) => mission.stops.map(({ label, status }) => `${label} (${status})`).join("; "),
+  "Stop list": (mission) => mission.stops.map(listed).join("; "),
   "Start odometer": (mission) => figure("reading", mission.startOdometer),
   "End odometer": (mission) => figure("reading", mission.endOdometer),
   "Odometer unit": (mission) => mission.odometerUnit,
@@ -36,7 +39,7 @@ export const logColumns = (unit: Unit): Columns<LoggedMission> => ({
 
 function missionColumns(unit: Unit): Columns<LoggedMission> {
   // The stops have a sheet of their own.
-  const { "Stop list": listed, ...columns } = logColumns(unit);
+  const { "Stop list": stopList, ...columns } = logColumns(unit);
   return {
     ...columns,
     Purpose: purposeOf,

@@ -82,7 +82,7 @@ function vehiclesTable({ vehicleUses }: Report): Table {
   };
 }
 
-export function rateName({ rate, isLower }: AllowanceLine, { lines }: Allowance): string {
+function rateName({ rate, isLower }: AllowanceLine, { lines }: Allowance): string {
   const isOneKind = lines.every((line) => line.rate.vehicleKind === rate.vehicleKind);
   return [
     isOneKind ? "From" : `${VEHICLE_KIND_NAMES[rate.vehicleKind]}, from`,
