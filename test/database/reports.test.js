@@ -1,42 +1,28 @@
 import * as fc from "fast-check";
-import Papa from "papaparse";
 import { dayAt, monthOf, monthRange } from "@/domain/calendar";
-import { region, setRegion } from "@/domain/region";
+import { setRegion } from "@/domain/region";
 import { mileageLogCsv } from "@/domain/report/mileageLog";
-import { pageHtml } from "@/domain/report/page";
-import { yearHolding } from "@/domain/report/period";
-import { reportPage } from "@/domain/report/reportPage";
-import { sheetsOf } from "@/domain/report/sheets";
-import { writeWorkbook } from "@/domain/report/workbook";
 import { METRES_PER } from "@/domain/units";
 import { exportText, importText } from "../support/backupFile";
 import { doRandomWork } from "../support/randomWork";
-import {
-  addClient,
-  addMission,
-  addVehicle,
-  at,
-  driveNorth,
-  fixAt,
-  moneyOf,
-  openTestRepository,
-  setUp,
-} from "../support/records";
+import { addMission, addVehicle, at, driveNorth, fixAt, openTestRepository, setUp } from "../support/records";
 import {
   addStop,
+  addTrip,
   addWork,
   asObjects,
+  CHROMIUM,
+  GERMAN,
+  htmlOf,
   rateOf,
   readWorkbook,
+  spend,
   tableRows,
+  USUAL_REGION,
+  workbookOf,
   workbookXml,
   YEAR,
 } from "../support/reports";
-
-const CHROMIUM = { repeatsHeaders: true, takesCssMargins: true };
-const WEBKIT = { repeatsHeaders: false, takesCssMargins: false };
-const USUAL_REGION = region();
-const GERMAN = { ...USUAL_REGION, marks: { group: ".", decimal: "," } };
 
 let repository;
 beforeEach(async () => {
@@ -45,190 +31,8 @@ beforeEach(async () => {
 });
 
 const make = (scope) => repository.reports.make({ ...YEAR, ...scope }, { withStops: true });
-const htmlOf = (report, printer = CHROMIUM) => pageHtml(reportPage(report, printer), printer);
-const printedRows = (report) => tableRows(htmlOf(report));
 const setRates = (mileageRates, more) => repository.settings.update({ mileageRates, ...more });
-const setTerms = (terms) => repository.clients.save({ id: "Acme", name: "Acme", notes: null, ...terms });
-const spend = (cents, date, missionId, change) =>
-  repository.transactions.save(moneyOf(-cents, date, { missionId, sourceName: "Parking", ...change }));
-
-async function workbookOf(report, onProgress = async () => {}) {
-  const parts = [];
-  await writeWorkbook(sheetsOf(report), async (part) => void parts.push(part), onProgress);
-  return new Uint8Array(Buffer.concat(parts));
-}
-
-/** A mission from one position to another, each that many metres north of a corner. */
-async function addTrip(day, fromM, toM, { endLabel = null, ...start } = {}) {
-  const [from, to] = [fixAt(0, fromM), fixAt(0, toM)];
-  const place = { startLabel: null, startLat: from.lat, startLng: from.lng };
-  await addMission(repository, { id: day, from: `${day} 09:00`, to: `${day} 11:00`, ...place, ...start });
-  await repository.rows(`update missions set end_lat = ${to.lat}, end_lng = ${to.lng} where id = '${day}'`);
-  await repository.reports.describeMission(day, { endLabel });
-}
-
-test("report case 1: each dated rate makes a line", async () => {
-  await setRates([rateOf("2026-07-01", 760), rateOf("2026-01-01", 725)]);
-  await addWork(repository, "2026-06-30", [0, 1000]);
-  await addWork(repository, "2026-07-01", [1000, 1500]);
-  expect(printedRows(await make())).toEqual(
-    expect.arrayContaining([
-      ["From Jan 1, 2026", "1,000.0", "mi", "$0.725", "$725.00"],
-      ["From Jul 1, 2026", "500.0", "mi", "$0.76", "$380.00"],
-      ["Total", "", "", "", "$1,105.00"],
-    ]),
-  );
-});
-
-test("report case 2: the lower rate begins inside a mission, and anew with the driver's year", async () => {
-  await setRates([rateOf("2025-04-06", 550, { lowerAfter: 10_000, lowerMills: 250 })], {
-    yearStart: "04-06",
-  });
-  await addVehicle(repository, "Car");
-  await addWork(repository, "2026-04-05", [0, 500]);
-  await addWork(repository, "2026-04-06", [500, 10_450]);
-  await addWork(repository, "2026-09-01", [0, 100], { vehicleId: "Car" });
-  await addWork(repository, "2027-04-06", [100, 200], { vehicleId: "Car" });
-  const cents = async (scope) => (await make(scope)).allowance.totalCents;
-  const year = yearHolding("2026-09-01", "04-06");
-
-  expect(await cents({ from: "2026-09-01", to: "2026-09-01" })).toBe(4000);
-  expect(await cents({ ...year, vehicleId: "Car" })).toBe(4000);
-  expect(year).toEqual({ from: "2026-04-06", to: "2027-04-05" });
-  expect((await make(year)).missions.map(({ id }) => id)).toEqual(["2026-04-06", "2026-09-01"]);
-  expect(yearHolding("2026-04-05", "04-06")).toEqual({ from: "2025-04-06", to: "2026-04-05" });
-  expect(await cents({ from: "2026-09-01", to: "2027-12-31" })).toBe(4000 + 5500);
-});
-
-test("report case 3: distance before the first rate, or in a vehicle that has none, gets no amount", async () => {
-  await setRates([rateOf("2026-03-01", 700)]);
-  await addVehicle(repository, "Bike", "mi", "bicycle");
-  await addWork(repository, "2026-02-28", [0, 80]);
-  await addWork(repository, "2026-03-01", [80, 90]);
-  await addWork(repository, "2026-03-02", [], { vehicleId: "Bike", typedDistanceM: 5 * 1609.344 });
-  const report = await make();
-  expect(printedRows(report)).toContainEqual(["No rate", "85.0", "mi", "", ""]);
-  expect(report.allowance.totalCents).toBe(700);
-});
-
-test("report case 4: a vehicle's readings give its share of work", async () => {
-  await addWork(repository, "2025-12-31", [9000, 9900]);
-  await addWork(repository, "2026-01-02", [10_000, 17_000]);
-  await addWork(repository, "2026-12-30", [22_000, 30_000]);
-  expect(printedRows(await make())).toContainEqual([
-    "Van",
-    "mi",
-    "10,000",
-    "30,000",
-    "20,000.0",
-    "15,000.0",
-    "75.0%",
-  ]);
-});
-
-test("report case 5: only done stops are charged", async () => {
-  await setTerms({ perStopMills: 950 });
-  await addWork(repository, "2026-03-02", [0, 60]);
-  for (const status of [...Array(98).fill("done"), "failed", "failed", "pending"])
-    await addStop(repository, "2026-03-02", { status });
-  expect(printedRows(await make({ clientId: "Acme" }))).toEqual(
-    expect.arrayContaining([
-      ["Stops done", "98", "$0.95", "$93.10"],
-      ["Stops failed", "2"],
-      ["Total", "", "", "$93.10"],
-    ]),
-  );
-});
-
-test("report case 6: hours and distance are charged, and linked expenses listed", async () => {
-  await setTerms({ perHourMills: 48_000, perDistanceMills: 450, rateUnit: "km" });
-  await addVehicle(repository, "Car", "km");
-  await addWork(repository, "2026-12-31", [0, 135], { vehicleId: "Car", hours: 7 + 5 / 60 });
-  await spend(1200, "2027-01-02", "2026-12-31");
-  await spend(6000, "2026-12-31", "2026-12-31", { sourceName: "Fuel" });
-  expect(printedRows(await make({ clientId: "Acme" }))).toEqual(
-    expect.arrayContaining([
-      ["Hours worked", "7:05", "$48.00", "$340.00"],
-      ["Distance in kilometres", "135.0", "$0.45", "$60.75"],
-      ["Total", "", "", "$400.75"],
-      ["Jan 2, 2027", "Parking", "$12.00"],
-      ["Total if expenses are passed on", "$412.75"],
-    ]),
-  );
-});
-
-test("report case 7: a statement holds nothing of another client", async () => {
-  await addClient(repository, "Rival Co");
-  await setRates([rateOf("2026-01-01", 700)]);
-  const rival = {
-    clientId: "Rival Co",
-    startLabel: "Rival depot",
-    endLabel: "Rival yard",
-    notes: "Rival note",
-  };
-  await addTrip("2026-03-02", 0, 900, rival);
-  await addStop(repository, "2026-03-02", { label: "Rival door", note: "Rival code", place: fixAt(0, 905) });
-  await spend(77_701, "2026-03-02", "2026-03-02", { sourceName: "Rival toll", note: "Rival receipt" });
-  await spend(77_702, "2026-03-03", null, { note: "Rival too" });
-  await addTrip("2026-03-03", 10, 910, { notes: "Own note" });
-  await addStop(repository, "2026-03-03", { label: "Own door", note: "Own code" });
-  await spend(500, "2026-03-03", "2026-03-03", { note: "Own receipt" });
-  await repository.transactions.save(
-    moneyOf(77_703, "2026-03-03", { missionId: "2026-03-03", sourceName: "Rival pay" }),
-  );
-  async function filesOf(scope) {
-    const report = await make(scope);
-    return [htmlOf(report), mileageLogCsv(report), workbookXml(await workbookOf(report))];
-  }
-
-  for (const file of await filesOf()) expect(file).toMatch(/Rival depot/);
-  for (const file of await filesOf({ clientId: "Acme" })) {
-    expect(file).not.toMatch(/Rival|777\.0/);
-    expect(file).toContain("Own note");
-  }
-  for (const file of await filesOf({ clientId: "Acme", hasNotes: false }))
-    expect(file).not.toMatch(/Own (note|code|receipt)/);
-});
-
-describe("report case 8: notes stay text", () => {
-  const NOTES = [
-    "- picked up 3",
-    "a;=1+1;b",
-    "first\n=1+1",
-    "<script>",
-    'a,"=1+1";" @b\t+c',
-    "constructor",
-    "NS1: &amp; 李 🚚",
-  ];
-  beforeEach(async () => {
-    for (const [index, notes] of NOTES.entries())
-      await addWork(repository, `2026-03-1${index}`, [0, 1.5], { notes });
-  });
-
-  test("in the workbook and on the page", async () => {
-    const report = await make();
-    const bytes = await workbookOf(report);
-    expect(asObjects((await readWorkbook(bytes)).Missions).map((row) => row.Notes)).toEqual(NOTES);
-    expect(workbookXml(bytes)).not.toMatch(/<f[ >]/);
-    expect(printedRows(report)).toEqual(expect.arrayContaining(NOTES.map((note) => [note])));
-    expect(htmlOf(report)).not.toMatch(/<script|https?:|src=|href=|url\(/);
-  });
-
-  test.each([
-    ["English", USUAL_REGION],
-    ["German", GERMAN],
-  ])("in the %s CSV, however it is split", async (_, chosen) => {
-    setRegion(chosen);
-    const csv = mileageLogCsv(await make());
-    const cells = [",", ";", "\t"].flatMap((delimiter) => [
-      ...Papa.parse(csv, { delimiter }).data.flat(),
-      ...csv.split(new RegExp(`[${delimiter}\r\n]`)),
-    ]);
-    expect(cells.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
-    const { data } = Papa.parse(csv, { header: true });
-    expect(data.map((row) => row.Notes.replaceAll("'", ""))).toEqual(NOTES);
-  });
-});
+const WEBKIT = { repeatsHeaders: false, takesCssMargins: false };
 
 test("totals equal Stats' cash figures for the same days, and the workbook's rows add up to them", async () => {
   const property = fc.asyncProperty(fc.nat(), async (seed) => {
@@ -291,7 +95,7 @@ test("the workbook's cells are typed, with a stop's time, place and reason", asy
   await addWork(repository, "2026-03-02", [1000, 1042.5]);
   const stop = { label: "007", status: "failed", reason: "noAnswer", note: "bell\u0007 _x0041_" };
   await addStop(repository, "2026-03-02", { ...stop, place: { lat: 41.9, lng: -87.7 } });
-  await spend(1999, "2026-03-02", "2026-03-02");
+  await spend(repository, 1999, "2026-03-02", "2026-03-02");
   const bytes = await workbookOf(await make());
   const sheets = await readWorkbook(bytes);
   const [Date2March, clock] = [new Date("2026-03-02"), (time) => time.toISOString().slice(11, 16)];
@@ -349,7 +153,7 @@ test("a vehicle's report counts its missions and the money linked to them", asyn
     [200, "2026-03-03"],
     [400, null],
   ])
-    await spend(cents, "2026-03-04", missionId, { sourceName: "Fuel" });
+    await spend(repository, cents, "2026-03-04", missionId, { sourceName: "Fuel" });
   const { totals, vehicleUses } = await make({ vehicleId: "Car" });
   expect(totals).toMatchObject({ missionCount: 1, expenseCents: 200, runningCostCents: 200 });
   expect(vehicleUses.map(({ vehicle }) => vehicle.name)).toEqual(["Car"]);
@@ -381,13 +185,13 @@ test.each([
 });
 
 test("a place takes a name that was given within 75 m, a start's or end's before a stop's", async () => {
-  await addTrip("2025-01-05", 0, 5000, { startLabel: "Depot" });
+  await addTrip(repository, "2025-01-05", 0, 5000, { startLabel: "Depot" });
   await addStop(repository, "2025-01-05", { label: "Stop 1", place: fixAt(0, 3000) });
   await addStop(repository, "2025-01-05", { label: "Next door", place: fixAt(0, 70) });
   await addStop(repository, "2025-01-05", { label: "Mill", place: fixAt(0, 2000) });
-  await addTrip("2026-03-02", 70, 2060);
-  await addTrip("2026-03-03", -80, 3000);
-  await addTrip("2026-03-04", 30, 5040, { startLabel: "Gate B" });
+  await addTrip(repository, "2026-03-02", 70, 2060);
+  await addTrip(repository, "2026-03-03", -80, 3000);
+  await addTrip(repository, "2026-03-04", 30, 5040, { startLabel: "Gate B" });
   const places = async () =>
     (await make()).missions.map(({ startPlace, endPlace }) => [startPlace, endPlace]);
   const COORDINATES = expect.stringMatching(/°N .*°W/);

@@ -21,16 +21,17 @@ async function addYear(repository) {
   await repository.transactions.save(moneyOf(-3000, "2026-03-09"));
 }
 
-test.each([["/settings", /^Reports/]])(
-  "from %s, without Plus, Reports opens on the month's totals",
-  async (path, opener) => {
-    await app.launchWith(addYear, path);
-    await tap(opener);
-    for (const figure of ["Income: $120.00", "Net: $90.00", "Missions: 2", "Distance: 50.0 mi"])
-      seesFigure(figure);
-    sees("Share PDF");
-  },
-);
+test.each([
+  ["/money", "Reports"],
+  ["/stats", "Reports"],
+  ["/settings", /^Reports/],
+])("from %s, without Plus, Reports opens on the month's totals", async (path, opener) => {
+  await app.launchWith(addYear, path);
+  await tap(opener);
+  for (const figure of ["Income: $120.00", "Net: $90.00", "Missions: 2", "Distance: 50.0 mi"])
+    seesFigure(figure);
+  sees("Share PDF");
+});
 
 test("the three files are shared, with the region's paper, and no print is left behind", async () => {
   await app.launchWith(addYear, "/reports");
