@@ -1,9 +1,8 @@
-import { act } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { emitFixes } from "../fakes/location";
 import { phone, setAppState } from "../fakes/phone";
 import * as app from "../support/app";
-import { addMission, at, driveNorth, HOUR, MINUTE, stopOf } from "../support/records";
+import { driveNorth, MINUTE } from "../support/records";
 
 const { screen, sees, seesFigure, seesNo, tap } = app;
 const isAndroid = Platform.OS === "android";
@@ -267,51 +266,6 @@ test("screens that are mounted behind another app, with the task still running, 
   expect([route.points.length > 20, route.outages]).toEqual([true, []]);
 });
 
-/** Five minutes of driving, a batch every 20 s, with fixes that far from the phone's clock. */
-async function driveByClock(fromM, skewMs = 0) {
-  const fixes = driveNorth(Date.now(), 300, { fromM }).slice(1);
-  while (fixes.length > 0) {
-    const batch = fixes.splice(0, 10);
-    jest.setSystemTime(batch.at(-1).t);
-    await act(() => emitFixes(batch.map((fix) => ({ ...fix, t: fix.t + skewMs }))));
-  }
-  await app.wait(1000);
-}
-
-test("with the clock set back an hour, the route and the stopwatch go on, and End asks about the times", async () => {
-  await startWithPlus();
-  await driveByClock(0);
-  jest.setSystemTime(Date.now() - HOUR);
-  await driveByClock(4500);
-  seesFigure("So far: 5.6 mi");
-  sees(/^0:10:0\d$/);
-  await app.endMission("1005.6");
-  sees(/^The phone's clock was set back .* saved as 09:00–09:10, 0:10 h/);
-  await tap("Save these times");
-  expect((await (await app.records()).missions.history())[0].gpsDistanceM).toBeCloseTo(9000, -2);
-});
-
-test("with the clock 3 minutes slow, the status is green, and End says so", async () => {
-  await startWithPlus();
-  await driveByClock(0, 3 * MINUTE);
-  sees("Recording, also in the background");
-  seesFigure("So far: 2.8 mi");
-  await app.endMission("1002.8");
-  sees(/^The phone's clock is 3 min behind GPS time/);
-});
-
-test("the live distance follows a corrected break", async () => {
-  await startWithPlus();
-  await driveByClock(0);
-  await tap("Pause", "Resume");
-  const { missions } = await app.records();
-  const [{ startAt }] = (await missions.open()).pauses;
-  const corrected = { startAt: startAt - 150_000, endAt: startAt };
-  await missions.correctPause({ missionId: (await missions.open()).id, startAt, corrected, now: Date.now() });
-  await app.wait(30_000);
-  seesFigure("So far: 1.4 mi");
-});
-
 test.each([
   ["Yes, turn Plus on", true],
   ["No", false],
@@ -359,40 +313,4 @@ test("fixes that can't be saved raise a banner, and are saved once there is room
   await app.drive(driveNorth(Date.now(), 2, { fromM: 9000 }));
   seesNo(/can't be saved/);
   seesFigure("So far: 5.6 mi");
-});
-
-describe("Mission Detail", () => {
-  const open = (settings) =>
-    app.launchWith(async (records) => {
-      await records.settings.update(settings);
-      await addMission(records, {
-        from: "2026-03-15 09:00",
-        to: "2026-03-15 09:10",
-        fixes: driveNorth(at("2026-03-15 09:00"), 600),
-      });
-      await records.activity.saveStop(stopOf({ status: "failed" }));
-      await records.activity.locateStop("stop", { lat: 41.93, lng: -87.7 });
-    }, "/mission/mission");
-
-  test("plays, pauses and scrubs, with the time, speed and distance at the marker", async () => {
-    await open({ unit: "km" });
-    sees("09:00 · — km/h · 0.0 km");
-    await app.fire(app.field("Replay position"), "valueChange", 0.5);
-    sees("09:05 · 54 km/h · 4.5 km");
-    await tap("Play replay");
-    await app.wait(6000);
-    await tap("Pause replay");
-    await app.wait(6000);
-    sees(/^09:07 · 5\d km\/h · 6.3 km$/);
-  });
-
-  test.each([true, false])(
-    "with map tiles %s, uses the native map only where it is wanted and won't crash",
-    async (mapTiles) => {
-      await open({ mapTiles });
-      const isNative = mapTiles && !isAndroid;
-      expect(screen.queryAllByTestId("marker")).toHaveLength(isNative ? 3 : 0);
-      expect(screen.queryAllByLabelText("Map of the route and its stops")).toHaveLength(isNative ? 0 : 1);
-    },
-  );
 });

@@ -257,13 +257,13 @@ export async function recordedPoints(db: Db, missionId: string): Promise<RoutePo
   const rows = await db.rows("select points from route_chunks where mission_id = ? order by last_fix_at", [
     missionId,
   ]);
-  const stored = rows.flatMap(([packed]) => unlessDamaged(() => unpackPoints(packed as Uint8Array)) ?? []);
+  const stored = rows.map(([packed]) => unlessDamaged(() => unpackPoints(packed as Uint8Array)) ?? []);
   const checkpoint = await lastCheckpoint(db, missionId);
   const course = await courseAfter(db, recording, checkpoint);
   const unfolded = timeBatches(recording, await waitingBatches(db, recording, ALL), true);
   const tracker = trackerAt(checkpoint);
   const rest = track(tracker, inOrderAfter(checkpoint, unfolded), course);
-  return stored.concat(finishTracking(tracker, course, rest).points);
+  return ([] as RoutePoint[]).concat(...stored, finishTracking(tracker, course, rest).points);
 }
 
 export async function clockFaults(db: Db, now: number): Promise<ClockFaults> {

@@ -28,7 +28,7 @@ export interface Tracker {
   meter: Meter;
 }
 
-export const emptyTrack = (): Track => ({ points: [], foundStops: [] });
+const emptyTrack = (): Track => ({ points: [], foundStops: [] });
 
 export function newTracker(): Tracker {
   return {
