@@ -1,5 +1,5 @@
 // The stored form of a route; docs/backup-format.md specifies it.
-import Pbf from "pbf";
+import { PbfReader, PbfWriter } from "pbf";
 import { type RoutePoint, STEPS_PER_DEGREE } from "./fix";
 
 const POINTS_FIELD = 1;
@@ -20,7 +20,7 @@ export function packPoints(points: readonly RoutePoint[]): Uint8Array {
     lng = nextLng;
     accuracyM = point.accuracyM;
   }
-  const pbf = new Pbf(new Uint8Array(points.length * 6 + 32));
+  const pbf = new PbfWriter(new Uint8Array(points.length * 6 + 32));
   pbf.writePackedSVarint(POINTS_FIELD, deltas);
   return pbf.finish().slice();
 }
@@ -31,7 +31,7 @@ type PointVisitor = (elapsedMs: number, latSteps: number, lngSteps: number, accu
 /** Walks a packed route without building its points. Throws if the bytes are not one. */
 export function visitPoints(packed: Uint8Array, visit: PointVisitor): void {
   if (packed.length === 0) return;
-  const pbf = new Pbf(packed);
+  const pbf = new PbfReader(packed);
   const end = packed.length;
   if (pbf.readVarint() !== POINTS_KEY || pbf.readVarint() !== end - pbf.pos)
     throw new Error("Not a packed route");
