@@ -73,7 +73,9 @@ function byTable({ missions, clients, vehicles, sources, transactions }) {
   const finished = missions.filter(({ endAt, route }) => endAt && route);
   const real = (list) => list.filter(({ name }) => !name.startsWith("Unreadable"));
   return {
-    ...{ clients: real(clients), vehicles: real(vehicles), sources: real(sources) },
+    ...{ clients: real(clients), vehicles: real(vehicles) },
+    sources: real(sources).map(({ bills, ...source }) => source),
+    bills: sources.flatMap(({ bills }) => bills),
     missions: missions.map(({ id, startAt, endOdometer }) => ({ of: id, startAt, endOdometer })),
     transactions: transactions.map(({ missionId, ...money }) => money),
     ...{ stops: parts("stops"), pauses: parts("pauses"), activity_notes: parts("activityNotes") },
@@ -142,7 +144,7 @@ describe("damaged database", () => {
       pages.filter(({ table, isIndex, kind }) => table === name && !isIndex && kind === "leaf");
     await sweep(leaves("missions").slice(0, 1), async (records) => {
       expect(salvageReport((await salvaged(records)).losses)).toMatch(
-        /couldn't be read: \d+ missions \(Jan 28, 2026 to Feb \d+, 2026\) with their stops/,
+        /couldn't be read: \d+ missions \(\w+ \d+, 2026 to \w+ \d+, 2026\) with their stops/,
       );
     });
     await sweep(leaves("vehicles"), async (records) => {

@@ -2,30 +2,12 @@ import { filesOnPhone } from "../fakes/files";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
 import { backupWithoutVault } from "../support/backupFile";
-import { addMission, at, driveNorth, HOUR, moneyOf, startOf } from "../support/records";
+import { at, HOUR, moneyOf, startOf } from "../support/records";
+import { expectOpens, launchWithVault, PIN, storedEntries } from "../support/vault";
 
 const { button, sees, tap, type } = app;
-const PIN = "4821";
-const storedEntries = () => require("@/store/vault").useVault.getState().entries;
 
-beforeEach(async () => {
-  await app.launchWith((records) =>
-    addMission(records, {
-      from: "2026-03-10 09:00",
-      to: "2026-03-10 11:00",
-      fixes: driveNorth(at("2026-03-10 09:00"), 60),
-    }),
-  );
-  await tap("Vault");
-  await app.setPin(PIN);
-  await app.addSecret("Depot gate", "#4471", "Behind the café");
-});
-
-async function expectOpens(pin = PIN) {
-  await app.relaunch("/vault");
-  await app.enterPin(pin);
-  sees("Depot gate");
-}
+beforeEach(launchWithVault);
 
 describe("export, import and wipe", () => {
   const openBackup = () => tap("Settings", /^Export and import/);

@@ -3,30 +3,12 @@ import { join } from "node:path";
 import { filesOnPhone } from "../fakes/files";
 import { killProcess, phone } from "../fakes/phone";
 import * as app from "../support/app";
-import { addMission, at, driveNorth, MINUTE } from "../support/records";
+import { MINUTE } from "../support/records";
+import { expectOpens, launchWithVault, PIN, storedEntries } from "../support/vault";
 
 const { field, screen, sees, seesNo, tap, type } = app;
-const PIN = "4821";
-const storedEntries = () => require("@/store/vault").useVault.getState().entries;
 
-beforeEach(async () => {
-  await app.launchWith((records) =>
-    addMission(records, {
-      from: "2026-03-10 09:00",
-      to: "2026-03-10 11:00",
-      fixes: driveNorth(at("2026-03-10 09:00"), 60),
-    }),
-  );
-  await tap("Vault");
-  await app.setPin(PIN);
-  await app.addSecret("Depot gate", "#4471", "Behind the café");
-});
-
-async function expectOpens(pin = PIN) {
-  await app.relaunch("/vault");
-  await app.enterPin(pin);
-  sees("Depot gate");
-}
+beforeEach(launchWithVault);
 
 describe("the vault", () => {
   test("searches, masks, reveals, edits and deletes, and keeps long entries whole", async () => {
