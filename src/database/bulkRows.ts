@@ -9,21 +9,22 @@ const MAX_ROWS_PER_STATEMENT = 128;
 
 const repeated = (times: number, sql: string) => Array<string>(times).fill(sql).join();
 
-function layoutOf(table: SQLiteTable) {
-  const columns = Object.entries(getTableColumns(table));
+function layoutOf(table: SQLiteTable, only?: readonly string[]) {
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => only?.includes(key) ?? true);
   return {
     name: `"${getTableName(table)}"`,
     keys: columns.map(([key]) => key),
     names: columns.map(([key]) => `"${toSnakeCase(key)}"`).join(),
     isFlag: columns.map(([, column]) => column.dataType === "boolean"),
     json: columns.flatMap(([key, column]) => (column.dataType === "json" ? [key] : [])),
-    defaults: Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null])),
     /** By number of rows. */
     inserts: {} as Record<number, string>,
   };
 }
 
-const layouts = new Map<SQLiteTable, ReturnType<typeof layoutOf>>();
+type Layout = ReturnType<typeof layoutOf>;
+
+const layouts = new Map<SQLiteTable, Layout>();
 
 function layout(table: SQLiteTable) {
   const known = layouts.get(table) ?? layoutOf(table);
@@ -31,28 +32,18 @@ function layout(table: SQLiteTable) {
   return known;
 }
 
-/** Takes whole rows only, so that the type check finds a column that has been forgotten. */
-export const insertRows: <Table extends SQLiteTable>(
+async function insert(
   db: Db,
-  table: Table,
-  rows: readonly Table["$inferSelect"][],
-) => Promise<void> = insertWithDefaults;
-
-export async function insertWithDefaults<Table extends SQLiteTable>(
-  db: Db,
-  table: Table,
-  rows: readonly Table["$inferInsert"][],
-): Promise<void> {
-  const { name, keys, names, json, defaults, inserts } = layout(table);
+  { name, keys, names, json, inserts }: Layout,
+  rows: readonly Record<string, unknown>[],
+) {
   let size = MAX_ROWS_PER_STATEMENT;
   for (let done = 0; done < rows.length; done += size) {
     while (size > rows.length - done) size /= 2;
     const params: SqlValue[] = [];
     for (const row of rows.slice(done, done + size)) {
       for (const key of keys) {
-        const given = (row as Record<string, unknown>)[key];
-        const stored = given === undefined ? defaults[key] : given;
-        const value = (json.includes(key) ? JSON.stringify(stored) : stored) as SqlValue | boolean;
+        const value = (json.includes(key) ? JSON.stringify(row[key]) : row[key]) as SqlValue | boolean;
         params.push(typeof value === "boolean" ? Number(value) : value);
       }
     }
@@ -62,6 +53,20 @@ export async function insertWithDefaults<Table extends SQLiteTable>(
     await db.rows(sql, params);
   }
 }
+
+/** Takes whole rows only, so that the type check finds a column that has been forgotten. */
+export const insertRows = <Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table["$inferSelect"][],
+): Promise<void> => insert(db, layout(table), rows);
+
+/** Every row has the same keys; the other columns get their defaults. */
+export const insertWithDefaults = <Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table["$inferInsert"][],
+): Promise<void> => insert(db, layoutOf(table, Object.keys(rows[0] ?? {})), rows);
 
 /** `clause` is the SQL that follows the table's name. */
 export async function selectRows<Table extends SQLiteTable>(

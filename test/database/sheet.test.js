@@ -284,6 +284,8 @@ test.each([
   ["Expense", "Fuel", "source"],
   ["Paid out", "4", "expense"],
   ["Peak pay", "2", "tips"],
+  ["Activity", "Personal", "purpose"],
+  ["Week ending", "14 Mar 2026", "date"],
 ])("a column %j that holds %j is guessed as %s", (header, cell, role) =>
   expect(guessRoles([header], [[cell]])).toEqual([role]),
 );
@@ -302,6 +304,7 @@ test("rows are held to the forms' rules, and what a form would question is point
       "2026-03-07,09:00,10:00,A,100,110,12,50",
       "2026-03-08,09:00,10:00,A,100,110,=B2*2",
       "2026-03-09,9:00,5:00,B,100,110,",
+      "2026-03-10,,,,0,0,0",
     ),
   );
   expect(plan.reasons).toEqual(
@@ -314,6 +317,7 @@ test("rows are held to the forms' rules, and what a form would question is point
       "no date",
       "more cells than the header",
       "a formula",
+      "no distance",
     ].map((cause) => expect.stringContaining(cause)),
   );
   expect(plan.doubtful).toMatchObject([{ where: "Line 10", reason: expect.stringContaining("20:00 hours") }]);
@@ -429,6 +433,25 @@ describe("our own files come back in with equal totals", () => {
     });
     expect(await planOf(source, workbook)).toMatchObject({ missions: [], money: [] });
   });
+});
+
+test.each([
+  ["0", 46_083],
+  ["1", 44_621],
+])("a workbook with date1904=%s gives the same dates and times", async (isMac, serial) => {
+  const typed = (kind, value) => ({ kind, value });
+  const rows = [
+    ["Date", "Start", "End", "Miles"],
+    [typed("day", 0), typed("time", 9 * HOUR), typed("time", 17.5 * HOUR), typed("distance", 12.345)],
+  ];
+  const parts = unzipSync(await workbookOf([{ name: "Trips", rows }]));
+  const edit = (path, from, to) =>
+    (parts[path] = strToU8(Buffer.from(parts[path]).toString().replace(from, to)));
+  edit("xl/workbook.xml", "<sheets", `<workbookPr date1904="${isMac}"/><sheets`);
+  edit("xl/worksheets/sheet1.xml", "25569", serial);
+  expect((await planOf(repository, zipSync(parts))).missions).toMatchObject([
+    { startAt: at("2026-03-02 09:00"), endAt: at("2026-03-02 17:30"), distanceM: 12.345 * MILE },
+  ]);
 });
 
 describe("a file is refused with its cause", () => {

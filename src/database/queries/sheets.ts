@@ -42,11 +42,7 @@ async function add(db: Db, plan: Plan, onProgress: (share: number) => void): Pro
   const total = plan.missions.length + plan.money.length;
   for (let done = 0; done < plan.missions.length; done += ROWS_PER_STEP) {
     const step = plan.missions.slice(done, done + ROWS_PER_STEP);
-    await insertWithDefaults(
-      db,
-      missions,
-      step.map((mission) => ({ ...mission, status: "completed" as const, enteredLater: true })),
-    );
+    await insertWithDefaults(db, missions, step);
     await insertWithDefaults(
       db,
       pauses,

@@ -98,28 +98,33 @@ export function entryOf(row: Row, context: EntryContext): Entry {
   if (daysBetween(dayAt(context.now), start.day) > FARTHEST_AHEAD_DAYS)
     throw new RuleError("Its date is in the future.");
   const amounts = amountsOf(row, context);
-  const mileage = mileageOf(row);
+  const times = timesOf(row, start);
+  const isTimed = times.endAt > times.startAt;
+  const written = mileageOf(row);
+  // A day off is often a row of zeros.
+  const mileage = written?.distanceM || isTimed ? written : null;
   const hasMileageColumns = DISTANCE_ROLES.some(row.has);
   if (!mileage && amounts.length === 0)
     throw new RuleError(hasMileageColumns ? "It has no distance." : "It has no amount.");
 
-  const { notes, ...places } = checked(RULES.mission, {
+  const { notes, startLabel, endLabel } = checked(RULES.mission, {
     notes: [...purposes, ...row.texts("notes")].join("\n"),
     startLabel: row.text("startPlace") ?? null,
     endLabel: row.text("endPlace") ?? null,
   });
-  const times = timesOf(row, start);
   // A paid shift counts for its hours even without a distance.
   const driven =
     mileage ??
-    (times.endAt > times.startAt && {
+    (isTimed && {
       startOdometer: null,
       endOdometer: null,
       unit: context.unit,
       distanceM: 0,
     });
   if (driven) checkTimes(times, context.now);
-  const mission = driven ? { ...times, ...driven, ...places, vehicleName: row.text("vehicle") } : null;
+  const mission = driven
+    ? Object.assign(times, driven, { startLabel, endLabel, vehicleName: row.text("vehicle") })
+    : null;
   const doubt =
     mission &&
     (mileage || !hasMileageColumns

@@ -108,14 +108,14 @@ function unpacked(bytes: Uint8Array): Uint8Array {
   return zipSync(parts, { level: 0 });
 }
 
-/** Spreadsheets keep a time or a length of time as part of a day since this one. */
-const DAY_ZERO = Date.UTC(1899, 11, 30);
+/** A workbook keeps a time, or a length of time, as part of a day since one of these. */
+const DAY_ZERO = { usual: Date.UTC(1899, 11, 30), mac: Date.UTC(1904, 0, 1) };
 
 function cellOf(value: unknown): Cell {
   if (!(value instanceof Date)) return typeof value === "number" ? value : textCell(String(value ?? ""));
   const instant = Math.round(value.getTime() / 1000) * 1000;
-  if (instant < Date.UTC(YEARS.first, 0))
-    return formatTime(Math.floor((instant - DAY_ZERO) / MINUTE_MS), true);
+  const sinceZeroMs = instant - (instant < DAY_ZERO.mac ? DAY_ZERO.usual : DAY_ZERO.mac);
+  if (instant < Date.UTC(YEARS.first, 0)) return formatTime(Math.floor(sinceZeroMs / MINUTE_MS), true);
   return new Date(instant).toISOString().slice(0, instant % DAY_MS === 0 ? 10 : 16);
 }
 

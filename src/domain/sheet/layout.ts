@@ -26,6 +26,8 @@ export interface Column {
   unit: Unit;
   /** Whether a minus marks an expense, as on a bank statement, rather than a refund. */
   isSigned: boolean;
+  /** Tips, and a cost that its column names, are their own source. */
+  sourceName: string | undefined;
 }
 
 const DAY_ROLES: readonly Role[] = ["date", "startTime", "endDate", "endTime"];
@@ -91,6 +93,16 @@ function isSigned(role: Role, cells: readonly Cell[], sources: readonly Cell[]):
   );
 }
 
+/** "TOLLS ($)" names the source "Tolls". */
+function sourceNamedBy(role: Role, header: string): string | undefined {
+  if (role !== "tips" && !(role === "expense" && NAMED_EXPENSE.test(wordsOf(header)))) return undefined;
+  const words = header
+    .replace(/\(.*|[_*$€£:]|\b(total|amount|paid|in)\b/gi, " ")
+    .replace(/\s+/g, " ")
+    .trim();
+  return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
+}
+
 /** Adds to `questions` what the table leaves open. */
 export function layOut(
   table: Table,
@@ -131,6 +143,7 @@ export function layOut(
     index,
     role,
     header: table.headers[index] ?? "",
+    sourceName: sourceNamedBy(role, table.headers[index] ?? ""),
     isDayFirst: orders[index] ?? false,
     mark: marks[index] ?? usualMark,
     unit: units[index] ?? answers.unit,

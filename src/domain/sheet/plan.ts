@@ -55,6 +55,8 @@ export type PlannedMission = MissionClock &
     | "durationMs"
     | "pausedMs"
     | "distanceM"
+    | "status"
+    | "enteredLater"
   > & { pauses: Pause[] };
 
 export type PlannedMoney = Pick<
@@ -139,8 +141,11 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
   /** Null if it is here already. The function that it returns adds it. */
   function prepareMission({ day, clientName, notes }: Entry, row: RowMission): (() => string) | null {
     const { startAt, endAt, pauses, startLabel, endLabel } = row;
-    const clock = clockBetween(startAt, endAt);
-    if (hasMission(missionKey({ ...row, ...clock, durationMs: endAt - startAt }))) return null;
+    const { utcOffsetMin, clockChangeAt, clockShiftMin } = clockBetween(startAt, endAt);
+    if (
+      hasMission(missionKey({ startAt, utcOffsetMin, durationMs: endAt - startAt, distanceM: row.distanceM }))
+    )
+      return null;
     const client = clients.prepare({ name: clientName ?? choices.clientName });
     const vehicle = vehicles.prepare({ name: row.vehicleName ?? choices.vehicleName, unit: row.unit });
     return () => {
@@ -148,25 +153,34 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
       // Readings in another unit than the vehicle's would be wrong on it, so only their distance is kept.
       const { startOdometer, endOdometer } =
         unit === row.unit ? row : { startOdometer: null, endOdometer: null };
-      const measured = {
-        startAt,
-        endAt,
-        startOdometer,
-        endOdometer,
-        typedDistanceM: endOdometer === null ? row.distanceM : null,
-      };
-      const totals = missionTotals({ ...measured, gpsDistanceM: 0 }, pauses, unit);
-      const mission = {
+      const typedDistanceM = endOdometer === null ? row.distanceM : null;
+      const measured = { startAt, endAt, startOdometer, endOdometer, typedDistanceM, gpsDistanceM: 0 };
+      const { durationMs, pausedMs, distanceM } = missionTotals(measured, pauses, unit);
+      // Written out: spreading this many values took a fifth of the whole import.
+      const mission: PlannedMission = {
         id: newId(),
         clientId: client().id,
         vehicleId,
+        status: "completed",
+        enteredLater: true,
         day,
+        startAt,
+        endAt,
+        utcOffsetMin,
+        clockChangeAt,
+        clockShiftMin,
+        startOdometer,
+        endOdometer,
+        typedDistanceM,
         startLabel,
         endLabel,
         notes,
         pauses,
+        durationMs,
+        pausedMs,
+        distanceM,
       };
-      plan.missions.push(Object.assign(mission, clock, measured, totals));
+      plan.missions.push(mission);
       lacks.client ||= clientName === undefined;
       lacks.vehicle ||= row.vehicleName === undefined;
       return mission.id;
@@ -179,15 +193,23 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     const addMission = mission && prepareMission(entry, mission);
     const amounts = entry.amounts.filter((amount) => addMission || !hasMoney(moneyKey({ ...amount, date })));
     if (mission ? !addMission : amounts.length === 0) throw new RuleError("It is already here.");
-    const sourced = amounts.map(({ sourceName: name, ...amount }) => ({
-      amount,
-      source: sources.prepare({ name, kind: amount.kind }),
-    }));
+    const sourced = amounts.map(
+      (amount) => [amount, sources.prepare({ name: amount.sourceName, kind: amount.kind })] as const,
+    );
 
     const missionId = addMission?.() ?? null;
-    for (const { amount, source } of sourced) {
+    for (const [{ kind, amountCents }, source] of sourced) {
       const note = mission ? null : entry.notes;
-      const money = { ...amount, id: newId(), date, sourceId: source().id, missionId, note, createdAt: now };
+      const money = {
+        id: newId(),
+        kind,
+        amountCents,
+        date,
+        sourceId: source().id,
+        missionId,
+        note,
+        createdAt: now,
+      };
       plan.money.push(money);
       if (!mission && clientName) clientOfMoney.set(money, clientName);
     }

@@ -212,7 +212,9 @@ function roleOf(header: Cell, cells: readonly Cell[]): Role {
     mostly: (test) => filled.filter(test).length * 2 > filled.length,
   };
   const guess = GUESSES.find(([pattern]) => pattern.test(clues.name))?.[1] ?? "ignored";
-  return typeof guess === "function" ? guess(clues) : guess;
+  const role = typeof guess === "function" ? guess(clues) : guess;
+  // Trackers have many names for this column, and a personal trip must never pass for work.
+  return role === "ignored" && clues.mostly(says(PERSONAL, WORK)) ? "purpose" : role;
 }
 
 /** One role for each header. `sample` is the first rows under it. */
@@ -227,6 +229,15 @@ export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]):
     roles.flatMap((role, column) => (wanted.includes(role) ? column : []));
   const isTotal = (column: number) => TOTAL.test(wordsOf(headers[column] ?? ""));
   const drop = (columns: number[]) => columns.forEach((column) => (roles[column] = "ignored"));
+
+  const dated = headers.findIndex(
+    (_, column) => sample.filter((row) => hasDay(row[column] ?? "")).length * 2 > sample.length,
+  );
+  if (
+    columnsOf("date", "startTime").length === 0 &&
+    ["ignored", "endDate", "endTime"].includes(roles[dated] ?? "")
+  )
+    roles[dated] = "date";
 
   // A total beside its parts would count twice. The parts are kept if they include the main one.
   for (const [main, extra] of [

@@ -20,16 +20,6 @@ export interface MoneyContext {
 
 const UNNAMED = { income: "Deliveries", expense: "Other expenses" };
 
-/** "TOLLS ($)" names the source "Tolls". */
-function nameIn(header: string): string {
-  const words = header
-    .replace(/\(.*|[_*$€£:]/g, " ")
-    .replace(/\b(total|amount|paid|in)\b/gi, "")
-    .replace(/\s+/g, " ")
-    .trim();
-  return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
-}
-
 function kindIn(text: string | undefined): MoneyKind | undefined {
   const words = wordsOf(text ?? "");
   if (words === "out" || PLAIN_EXPENSE.test(words) || NAMED_EXPENSE.test(words)) return "expense";
@@ -51,20 +41,19 @@ function kindOfAmount(row: Row, cell: Cell, column: Column, context: MoneyContex
 }
 
 export function amountsOf(row: Row, context: MoneyContext): RowAmount[] {
-  return MONEY_ROLES.flatMap((role) =>
-    row.all(role, (cell, column): RowAmount | [] => {
+  const amounts: RowAmount[] = [];
+  for (const role of MONEY_ROLES) {
+    row.all(role, (cell, column) => {
       const amountCents = centsIn(cell, column.mark, context.currency);
-      if (amountCents === null) return [];
+      if (amountCents === null) return;
       const kind =
         role === "amount" ? kindOfAmount(row, cell, column, context) : role === "expense" ? role : "income";
       if (isNegative(cell) && !(kind === "expense" && (column.isSigned || row.has("kind"))))
         throw new RuleError("The amount can't be negative. Enter a refund as income.");
-      const isOwnSource =
-        role === "tips" || (role === "expense" && NAMED_EXPENSE.test(wordsOf(column.header)));
-      const named = isOwnSource
-        ? nameIn(column.header)
-        : (row.text("source") ?? (kind === "income" ? row.text("client") : undefined));
-      return { kind, amountCents, sourceName: named || UNNAMED[kind] };
-    }),
-  ).flat();
+      const named =
+        column.sourceName ?? row.text("source") ?? (kind === "income" ? row.text("client") : undefined);
+      amounts.push({ kind, amountCents, sourceName: named || UNNAMED[kind] });
+    });
+  }
+  return amounts;
 }

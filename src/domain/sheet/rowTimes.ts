@@ -11,8 +11,13 @@ import type { Row } from "./row";
 /** Hours written as 4.3 may be this far from the times beside them. */
 const ROUNDED_HOURS_MS = 7 * MINUTE_MS;
 
-const instantOf = (day: Day, minute: number) =>
-  withWallTime(noonOf(day).getTime(), { day, minute }, utcOffsetAt);
+function instantOf(day: Day, minute: number): number {
+  const noon = noonOf(day).getTime();
+  const instant = noon + (minute - 12 * 60) * MINUTE_MS;
+  return utcOffsetAt(instant) === utcOffsetAt(noon)
+    ? instant
+    : withWallTime(noon, { day, minute }, utcOffsetAt);
+}
 
 /** A date column may hold the time too, and a time column the date. */
 function momentIn(row: Row, date: Role, time: Role): Moment {
