@@ -44,7 +44,6 @@ export function Row({
       className={`${CARD} flex-row items-center overflow-hidden`}
       style={isMarked && { borderColor: palette.accent }}
     >
-      {" "}
       <Touchable
         role="button"
         disabled={disabled}
