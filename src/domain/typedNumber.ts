@@ -4,7 +4,7 @@ import { formatNumber } from "./numberFormat";
 import { region } from "./region";
 
 export const MAX_ODOMETER = 9_999_999;
-const MAX_TYPED_LENGTH = 40;
+export const MAX_TYPED_LENGTH = 40;
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of three, or India's groups of two before the last, then decimals behind another mark.

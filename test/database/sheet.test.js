@@ -483,6 +483,8 @@ describe("a file is refused with its cause", () => {
       "more than 120,000 rows",
       () => workbookWith((xml) => xml.replace(/r="([AB]?)2"/g, (_, column) => `r="${column}900000"`)),
     ],
+    ["more than 120,000 rows", () => "\n".repeat(2e6)],
+    ["Line 2 is longer than 100,000", () => `Date,Miles\n${",".repeat(2e5)}`],
     ["more than 4,000,000 cells", () => workbookWith((xml) => xml.replace('r="B2"', 'r="XFD9000"'))],
     [
       "larger than 100 MB when it is unpacked",

@@ -1,6 +1,6 @@
 // Numbers in cells. The forms' own readers judge them, once the column's decimal mark is known.
 import { RuleError } from "../errors";
-import { readAmountCents, readDistance, readOdometer } from "../typedNumber";
+import { MAX_TYPED_LENGTH, readAmountCents, readDistance, readOdometer } from "../typedNumber";
 import type { Unit } from "../units";
 import type { Cell } from "./grid";
 
@@ -25,7 +25,10 @@ export function unitIn(cell: Cell | undefined): Unit | undefined {
 /** The decimal mark that a number shows, or "unclear" for one such as 1,250. */
 export function markShownBy(cell: Cell): DecimalMark | "unclear" | undefined {
   const [, before, mark, after] =
-    (typeof cell === "string" && /(\d[\d.,'’\s]*)?([.,])(\d+)\D*$/.exec(cell)) || [];
+    (typeof cell === "string" &&
+      cell.length <= MAX_TYPED_LENGTH &&
+      /(\d[\d.,'’\s]*)?([.,])(\d+)\D*$/.exec(cell)) ||
+    [];
   if (mark !== "." && mark !== ",") return undefined;
   if (before?.includes(mark)) return mark === "." ? "," : ".";
   return after?.length === 3 && /^[1-9]\d{0,2}$/.test(before ?? "") ? "unclear" : mark;
@@ -34,6 +37,7 @@ export function markShownBy(cell: Cell): DecimalMark | "unclear" | undefined {
 /** Unsigned, without a unit, and with a computed value's long decimals apart. */
 function digitsOf(cell: Cell, mark: DecimalMark): string | number {
   if (typeof cell === "number") return Math.abs(cell);
+  if (cell.length > MAX_TYPED_LENGTH) return cell;
   if (cell.startsWith("="))
     throw new RuleError("It is a formula without its value. Save the file as a workbook.");
   const text = cell

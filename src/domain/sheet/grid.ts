@@ -9,7 +9,13 @@ import { RuleError, rootCause } from "../errors";
 import { formatNumber } from "../numberFormat";
 
 /** A trip-by-trip tracker makes about 10,000 rows a year. */
-export const SHEET_LIMITS = { rows: 120_000, cells: 4_000_000, fileMb: 40, unpackedMb: 100 };
+export const SHEET_LIMITS = {
+  rows: 120_000,
+  cells: 4_000_000,
+  lineLength: 100_000,
+  fileMb: 40,
+  unpackedMb: 100,
+};
 
 /** Blank is "". A workbook's dates and times become ISO text; its numbers stay numbers. */
 export type Cell = string | number;
@@ -24,6 +30,8 @@ export interface Grid {
 
 const MB = 1024 ** 2;
 const DELIMITERS = [",", ";", "\t", "|"];
+/** A spreadsheet may save blank rows as far as this. */
+const LAST_SPREADSHEET_ROW = 2 ** 20;
 const SAMPLE_LENGTH = 50_000;
 const SAVE_AGAIN = "Save it again as an Excel workbook (.xlsx) or as CSV UTF-8.";
 
@@ -34,6 +42,17 @@ function checkSize(rows: number, cells: number): void {
       ? `${formatNumber(SHEET_LIMITS.rows)} rows`
       : `${formatNumber(SHEET_LIMITS.cells)} cells`;
   throw new RuleError(`The file has more than ${limit}. Bring it in a year at a time.`);
+}
+
+/** A row is counted only once it has been split, and a blank one never, so these are checked first. */
+function checkLines(text: string): void {
+  for (let [line, from] = [1, 0]; from < text.length; line++) {
+    const next = text.indexOf("\n", from) + 1 || text.length;
+    if (next - from > SHEET_LIMITS.lineLength)
+      throw new RuleError(`Line ${line} is longer than ${formatNumber(SHEET_LIMITS.lineLength)} characters.`);
+    if (line > LAST_SPREADSHEET_ROW) checkSize(line, 0);
+    from = next;
+  }
 }
 
 /** A computed number that was saved as "4.25E+04" is that number. */
@@ -47,6 +66,7 @@ function csvGrid(bytes: Uint8Array, rate: (rows: Cell[][]) => number): Grid {
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, "\n").replace(/\0/g, "");
   if (text.includes("\ufffd"))
     throw new RuleError(`The file is not a workbook, and not text in UTF-8. ${SAVE_AGAIN}`);
+  checkLines(text);
   // Papa's own guess goes by the first rows, which may be a title.
   const [[delimiter] = [","]] = DELIMITERS.map(
     (mark) =>
@@ -86,7 +106,7 @@ function reachOf(xml: string): { rows: number; cells: number } {
       ),
     );
   }
-  // Excel's last row has seven digits.
+  // No spreadsheet has a row of eight digits.
   return { rows: /[<:]row [^>]*?\br="\d{8}/.test(xml) ? Infinity : rows, cells: rows * columns };
 }
 
