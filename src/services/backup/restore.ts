@@ -84,7 +84,8 @@ async function getVaultAccess({ askForPin }: RestoreOptions): Promise<{ firstPin
     );
     return firstPin === null ? null : { firstPin };
   }
-  const reason = "The backup holds vault entries. They replace the ones on this phone, which needs your PIN.";
+  const reason =
+    "The backup holds vault entries. They replace the ones on this phone, which needs your PIN. If you have forgotten it, erase the vault first.";
   return entries || (await askForPin("present", reason)) !== null ? {} : null;
 }
 

@@ -1,5 +1,6 @@
 // Receives the background task's batches, with a screen or without one.
 import { getRepository } from "@/database/client";
+import { LIVE } from "@/database/recordsFile";
 import { leaveBatch } from "@/database/waitingBatches";
 import { defineBackgroundTask, stopBackgroundTask } from "@/device/backgroundLocation";
 import { openSqlite } from "@/device/sqlite";
@@ -12,7 +13,7 @@ import { type Save, saveBatch } from "./recorder";
 
 const leaveWaiting: Save = async (fixes, receivedAt) => {
   try {
-    return await leaveBatch(await openSqlite("records.db", { isShared: false }), fixes, receivedAt);
+    return await leaveBatch(await openSqlite(LIVE, { isShared: false }), fixes, receivedAt);
   } catch (error) {
     if (!rootCause(error).includes("no such table")) throw error;
     // The app has been updated and not opened since.
