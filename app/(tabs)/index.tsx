@@ -16,6 +16,7 @@ import { Button } from "@/components/ui/Button";
 import { SectionTitle } from "@/components/ui/Card";
 import { PlayIcon } from "@/components/ui/icons";
 import { Scroll } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
 import { formatDay } from "@/domain/calendar";
 import { useOpenMission, useMissionChoices } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
@@ -59,7 +60,7 @@ export default memo(function Dashboard() {
           dashboard.awaited.map((awaited) => <AwaitedPayRow key={awaited.clientId} awaited={awaited} />)}
         {!mission && <DueBills />}
         {!mission && !isSample && <BackupReminder />}
-        {dashboard.recent.length > 0 && <SectionTitle title="Recent missions" />}
+        {dashboard.recent.length > 0 && (<SectionTitle title="Recent missions"><Text variant="label" className="pr-3">Earned</Text></SectionTitle>)}
         {dashboard.recent.map((recent) => (
           <MissionRow key={recent.id} mission={recent} />
         ))}

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Ledger } from "@/components/money/Ledger";
 import { ReportsButton } from "@/components/money/ReportsButton";
 import { TabScreen } from "@/components/shell/TabScreen";
-import { Button } from "@/components/ui/Button";
-import { PlusIcon } from "@/components/ui/icons";
+import { Button, RoundButton } from "@/components/ui/Button";
+import { PlusIcon, RepeatIcon } from "@/components/ui/icons";
 import { useMonth, usePeriodRead } from "@/hooks/usePeriodRead";
 import { useLedger } from "@/store/ledger";
 
@@ -28,8 +28,9 @@ export default memo(function Money() {
     ...(await transactions.month({ month, ...narrowing })),
   }));
   const footer = (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-1">
       {ADD}
+      <RoundButton label="Repeating bills" icon={RepeatIcon} onPress={() => router.navigate("/bills")} />
       <ReportsButton period={chosen} />
     </View>
   );

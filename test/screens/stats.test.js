@@ -380,7 +380,7 @@ test("the sample has work today, a weekly payer and a bill due, and runs a missi
   await tap(/^Book Phone/, "Start Mission", "Use current location", "Start");
   await app.wait(70_000);
   seesFigure("So far: 0.3 mi");
-  sees(/^Recording/);
+  sees("Recording a made-up drive");
   await tap("End Mission");
   await tap(/^Keep/);
   await tap(/1 × 2.15 = 2.15/, /^GPS suggests/, "Save mission");

@@ -6,7 +6,7 @@ import type { Narrowing } from "@/store/ledger";
 import { closeSheet, openSheet } from "@/store/overlays";
 import { Button, RoundButton } from "../ui/Button";
 import { Chip, Chips, Segments } from "../ui/Choices";
-import { FunnelIcon, RepeatIcon, XIcon } from "../ui/icons";
+import { FunnelIcon, XIcon } from "../ui/icons";
 import { Sheet } from "../ui/Sheet";
 import { KIND_OPTIONS } from "./kinds";
 
@@ -55,7 +55,6 @@ export const MoneyFilters = memo(function MoneyFilters({
             onChange={(chosen) => onChange({ kind: chosen })}
           />
         </View>
-        <RoundButton label="Repeating bills" icon={RepeatIcon} onPress={() => router.navigate("/bills")} />
         <RoundButton
           label="Filter by source"
           icon={FunnelIcon}

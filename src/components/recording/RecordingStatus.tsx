@@ -3,12 +3,14 @@ import { useSettings } from "@/hooks/records";
 import { useNow } from "@/hooks/useNow";
 import { useRecorder } from "@/store/recorder";
 import { usePalette } from "@/theme/usePalette";
+import { useIsSample } from "../shell/SampleBanner";
 import { Text } from "../ui/Text";
 import { statusOf } from "./health";
 
 export function RecordingStatus({ isPaused }: { isPaused: boolean }) {
   const palette = usePalette();
-  const recording = statusOf(useRecorder(), useSettings().plusMode, useNow(5000));
+  const status = statusOf(useRecorder(), useSettings().plusMode, useNow(5000));
+  const recording = useIsSample() ? (["Recording a made-up drive", "gain"] as const) : status;
   const [text, tone] = isPaused ? (["Paused", "warning"] as const) : recording;
   return (
     <View className="flex-row items-center gap-2">

@@ -1,4 +1,5 @@
 // A made-up day of driving around a street grid.
+import { HOUR_MS } from "../calendar";
 import type { Span } from "../mission";
 import type { Coordinates } from "../records";
 import { type RoutePoint, toStoredDegrees } from "../route/fix";
@@ -7,6 +8,7 @@ const DEPOT = { lat: 41.905, lng: -87.72 };
 const DEGREES_PER_METRE = { lat: 1 / 111_195, lng: 1 / 82_750 };
 const BLOCK_M = 200;
 const ROUND_BLOCKS = 30;
+const FULL_ROUND_MS = 5.5 * HOUR_MS;
 const SPARSE_STOPS = 13;
 const TURNS_PER_LEG = 6;
 
@@ -81,12 +83,13 @@ export function makeDrive(
   const drive: Drive = { points: [], stops: [] };
   // The addresses lie roughly on a loop that leaves the depot and heads back towards it.
   const heading = random() * 2 * Math.PI;
+  const radius = ROUND_BLOCKS * Math.min(1, totalMs / FULL_ROUND_MS);
   function nextAddress() {
     const angle = heading + (2 * Math.PI * (drive.stops.length + 1)) / (stopCount + 2);
     // On a dense round the next address is close by.
-    const reach = ROUND_BLOCKS * (1 + (random() - 0.5) * Math.min(1, SPARSE_STOPS / stopCount));
+    const reach = radius * (1 + (random() - 0.5) * Math.min(1, SPARSE_STOPS / stopCount));
     const blocks = (side: (angle: number) => number) =>
-      Math.round(reach * side(angle) - ROUND_BLOCKS * side(heading));
+      Math.round(reach * side(angle) - radius * side(heading));
     return { east: blocks(Math.cos) * BLOCK_M, north: blocks(Math.sin) * BLOCK_M };
   }
   let at = { t: 0, east: 0, north: 0 };
