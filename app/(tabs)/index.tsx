@@ -60,7 +60,13 @@ export default memo(function Dashboard() {
           dashboard.awaited.map((awaited) => <AwaitedPayRow key={awaited.clientId} awaited={awaited} />)}
         {!mission && <DueBills />}
         {!mission && !isSample && <BackupReminder />}
-        {dashboard.recent.length > 0 && (<SectionTitle title="Recent missions"><Text variant="label" className="pr-3">Earned</Text></SectionTitle>)}
+        {dashboard.recent.length > 0 && (
+          <SectionTitle title="Recent missions">
+            <Text variant="label" className="pr-3">
+              Earned
+            </Text>
+          </SectionTitle>
+        )}
         {dashboard.recent.map((recent) => (
           <MissionRow key={recent.id} mission={recent} />
         ))}

@@ -2,7 +2,7 @@
 import { type DayRange, isWithin } from "../calendar";
 import { type MoneyTotals, netCents } from "../money";
 import { sumOf } from "../numberFormat";
-import { costsOf, type Earnings, incomeOf } from "./model";
+import { costsOf, drivenOn, type Earnings, incomeOf } from "./model";
 
 export type Accounts = Record<"earned" | "awaiting" | "running" | "unmatched", MoneyTotals>;
 
@@ -10,8 +10,7 @@ export type Accounts = Record<"earned" | "awaiting" | "running" | "unmatched", M
 export function accountsOf({ missions, unmatched }: Earnings, range: DayRange): Accounts {
   const none = () => ({ incomeCents: 0, expenseCents: 0 });
   const accounts = { earned: none(), awaiting: none(), running: none(), unmatched: none() };
-  for (const mission of missions) {
-    if (!isWithin(mission.day, range)) continue;
+  for (const mission of drivenOn(range, missions)) {
     const account = accounts[mission.isRunning ? "running" : mission.awaitsPay ? "awaiting" : "earned"];
     account.incomeCents += incomeOf(mission);
     account.expenseCents += costsOf(mission);

@@ -1,7 +1,8 @@
 // What each mission earned, whenever the money was paid. Every rate comes from here; see docs/figures.md.
-import { type Day, type DayRange, daysBetween, isWithin, monthOf, monthsOf, monthRange } from "../calendar";
+import { type Day, type DayRange, daysBetween, monthOf, monthsOf, monthRange } from "../calendar";
 import { groupedBy } from "../lists";
 import type { MoneyKind } from "../records";
+import { firstIndexWhere } from "../route/search";
 import { byDistance, byTime, type Effort, splitCents } from "./shares";
 
 export interface Earning {
@@ -40,7 +41,7 @@ export interface Unmatched extends Pick<SharedMoney, "id" | "kind" | "amountCent
   day: Day;
 }
 
-/** Of whole months. */
+/** Of whole months, with the missions in the order of their days. */
 export interface Earnings {
   missions: EarningMission[];
   unmatched: Unmatched[];
@@ -52,6 +53,13 @@ export const incomeOf = (earning: Earning): number =>
 export const costsOf = (earning: Earning): number => earning.ownExpenseCents + earning.runningCostCents;
 
 export const earnedCents = (earning: Earning): number => incomeOf(earning) - costsOf(earning);
+
+/** Of missions that are in the order of their days. */
+export const drivenOn = ({ from, to }: DayRange, missions: readonly EarningMission[]): EarningMission[] =>
+  missions.slice(
+    firstIndexWhere(missions, ({ day }) => day >= from),
+    firstIndexWhere(missions, ({ day }) => day > to),
+  );
 
 /** An expense's part in each month that it covers, dated on the first such day of the month. */
 function byMonthsCovered({ id, kind, amountCents }: SharedMoney, covers: DayRange): Unmatched[] {
@@ -101,9 +109,7 @@ export function shareOut(missions: readonly EarningMission[], money: readonly Sh
     if (!covers) pool(whole);
     else if (kind === "expense") byMonthsCovered(entry, covers).forEach(pool);
     else {
-      const covered = (clientId === null ? finished : (byClient.get(clientId) ?? [])).filter(({ day }) =>
-        isWithin(day, covers),
-      );
+      const covered = drivenOn(covers, clientId === null ? finished : (byClient.get(clientId) ?? []));
       if (covered.length === 0) unmatched.push(whole);
       else handOut(amountCents, clientId === null ? "untiedCents" : "payoutCents", covered);
     }

@@ -1,6 +1,13 @@
 // The Plus figures of a period. A comparison is made only where the records can bear it.
-import { type DayRange, isWithin } from "../calendar";
-import { costsOf, earnedCents, type EarningMission, type Earnings, incomeOf } from "../earned/model";
+import type { DayRange } from "../calendar";
+import {
+  costsOf,
+  drivenOn,
+  earnedCents,
+  type EarningMission,
+  type Earnings,
+  incomeOf,
+} from "../earned/model";
 import { sumEarned } from "../earned/rates";
 import { groupedBy } from "../lists";
 import { perHour } from "../money";
@@ -32,7 +39,7 @@ const rated = <Mission extends EarningMission>(missions: readonly Mission[]) =>
   missions.filter(({ awaitsPay }) => !awaitsPay);
 
 export const finishedIn = ({ missions }: Earnings, range: DayRange): EarningMission[] =>
-  missions.filter(({ day, isRunning }) => !isRunning && isWithin(day, range));
+  drivenOn(range, missions).filter(({ isRunning }) => !isRunning);
 
 /** On income that is linked to a mission or covers one client. */
 export function clientsOf(missions: readonly EarningMission[]) {
