@@ -114,7 +114,6 @@ export const StatsViews = memo(function StatsViews({ view, data }: { view: ViewN
     <Scroll>
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
-          {" "}
           <Segments
             label="Period"
             options={KIND_OPTIONS}
