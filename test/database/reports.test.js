@@ -129,7 +129,7 @@ test("a long workbook is whole, and tells of its progress", async () => {
   const shares = [];
   const { Stops } = await readWorkbook(await workbookOf(report, async (share) => void shares.push(share)));
   expect(asObjects(Stops).map((row) => row.Stop)).toEqual(mission.stops.map(({ seq }) => seq));
-  expect(shares.map((share) => share.toFixed(1))).toEqual(["0.4", "0.8"]);
+  expect(shares.map((share) => share.toFixed(1))).toEqual(["0.2", "0.4", "0.6", "0.8", "1.0"]);
 });
 
 test("where the printer repeats no header, the log is cut into blocks that each have one", async () => {

@@ -90,8 +90,11 @@ function summarySheet(report: Report): Sheet {
 }
 
 function listSheet<Row>(name: string, columns: Columns<Row>, records: readonly Row[]): Sheet {
-  const { headers, rows } = listOf(columns, records);
-  return { name, rows: [headers, ...rows], boldRows: [0] };
+  function slice(from: number, to: number): Cell[][] {
+    const { headers, rows } = listOf(columns, records.slice(Math.max(0, from - 1), to - 1));
+    return from === 0 ? [headers, ...rows] : rows;
+  }
+  return { name, rows: { length: records.length + 1, slice }, boldRows: [0] };
 }
 
 export function sheetsOf(report: Report): Sheet[] {

@@ -9,25 +9,26 @@ import { type Cell, type FigureKind, isFigure } from "./table";
 
 export interface Sheet {
   name: string;
-  rows: Cell[][];
+  /** An array will do. A long list makes its cells only as they are asked for, which spares the collector. */
+  rows: { length: number; slice(from: number, to: number): Cell[][] };
   boldRows: number[];
 }
 
 /** Spreadsheets count days from 30 December 1899. */
 const DAYS_BEFORE_1970 = 25_569;
-const ROWS_PER_STEP = 1000;
+const ROWS_PER_STEP = 500;
 const WIDTHS = { least: 12, most: 48, sampleRows: 200 };
 
 const same = (value: number) => value;
 const timeOfDay = (ms: number) => ms - Math.floor(ms / DAY_MS) * DAY_MS;
 
-const NUMBERS: Record<FigureKind, { format: string; of(value: number): number }> = {
-  count: { format: "0", of: same },
+const NUMBERS: Record<FigureKind, { format?: string; of(value: number): number }> = {
+  count: { of: same },
   cents: { format: "#,##0.00", of: (cents) => cents / 100 },
   mills: { format: "0.00#", of: (mills) => mills / 1000 },
   distance: { format: "#,##0.0#", of: (distance) => Math.round(distance * 1e6) / 1e6 },
-  reading: { format: "General", of: same },
-  degrees: { format: "0.00000", of: (degrees) => Math.round(degrees * 1e6) / 1e6 },
+  reading: { of: same },
+  degrees: { of: (degrees) => Math.round(degrees * 1e6) / 1e6 },
   share: { format: "0.0%", of: same },
   durationMs: { format: "[h]:mm", of: (ms) => Math.round(ms / MINUTE_MS) / (DAY_MS / MINUTE_MS) },
   day: { format: "yyyy-mm-dd", of: (ms) => Math.floor(ms / DAY_MS) + DAYS_BEFORE_1970 },
@@ -41,13 +42,13 @@ function rowWriter(workbook: Workbook) {
   const styleOf = (style: object) => workbook.getStyleSheet().createFormat(style).id;
   const bold = ` s="${styleOf({ font: { bold: true } })}"`;
   const styles = Object.fromEntries(
-    Object.entries(NUMBERS).map(([kind, { format }]) => [kind, styleOf({ format })]),
+    Object.entries(NUMBERS).map(([kind, { format }]) => [kind, format ? ` s="${styleOf({ format })}"` : ""]),
   );
   const texts = new Map<string, number>();
 
   function textIndex(text: string): number {
     const index = texts.get(text) ?? workbook.sharedStrings.addString(literal(text));
-    texts.set(text, index);
+    if (index === texts.size) texts.set(text, index);
     return index;
   }
 
@@ -57,7 +58,7 @@ function rowWriter(workbook: Workbook) {
       if (!cell) return;
       const start = `<c r="${Util.positionToLetterRef(column + 1, number)}"`;
       xml += isFigure(cell)
-        ? `${start} s="${styles[cell.kind]}"><v>${NUMBERS[cell.kind].of(cell.value)}</v></c>`
+        ? `${start}${styles[cell.kind]}><v>${NUMBERS[cell.kind].of(cell.value)}</v></c>`
         : `${start}${isBold ? bold : ""} t="s"><v>${textIndex(cell)}</v></c>`;
     });
     return `${xml}</row>`;
@@ -83,7 +84,7 @@ function addSheet(workbook: Workbook, sheet: Sheet) {
   return { ...sheet, lastCell: Util.positionToLetterRef(widths.length, sheet.rows.length) };
 }
 
-/** Hands over the file's bytes piece by piece, and waits for `onProgress` after each thousand rows. */
+/** Hands over the file's bytes piece by piece, and waits for `onProgress` after each run of rows. */
 export async function writeWorkbook(
   sheets: readonly Sheet[],
   write: (bytes: Uint8Array) => Promise<void>,
