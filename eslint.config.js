@@ -15,6 +15,13 @@ const BARRELS = [
   { name: "date-fns", message: "Import date-fns/<function>." },
 ];
 
+// A browser and Jest let it pass.
+const BARE_TEXT = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text|SvgLabel/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+  message: "On a phone, text outside <Text> throws, even a space.",
+};
+
 const PRIMITIVES_ONLY = {
   group: [
     "../*",
@@ -44,6 +51,7 @@ module.exports = defineConfig([
   {
     rules: {
       "no-restricted-imports": ["error", { paths: BARRELS }],
+      "no-restricted-syntax": ["error", BARE_TEXT],
       "import/no-unresolved": ["error", { ignore: ["^wa-sqlite-api$"] }],
       "import/order": [
         "error",
