@@ -3,18 +3,12 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_version_2.sql';
-import m0002 from './0002_recording.sql';
-import m0003 from './0003_earnings.sql';
-import m0004 from './0004_reports.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
-m0001,
-m0002,
-m0003,
-m0004
+m0001
     }
   }
   
