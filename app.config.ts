@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   name: "Courier Mileage",
   slug: "courier-mileage-tracker",
   scheme: "couriermileage",
-  version: "1.0.1",
+  version: "2.0.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
