@@ -214,6 +214,8 @@ export interface Settings {
 /** A mission as lists show it. */
 export interface MissionSummary extends Mission {
   clientName: string;
+  /** 1 for the first client ever added. It picks the client's colour. */
+  clientNumber: number;
   vehicleName: string;
   vehicleKind: VehicleKind;
   odometerUnit: Unit;

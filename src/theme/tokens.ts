@@ -18,6 +18,7 @@ const dark = {
   danger: "#FF5247",
   teal: "#2DD4BF",
   violet: "#A78BFA",
+  pink: "#F472B6",
 };
 
 export type Palette = typeof dark;
@@ -41,6 +42,7 @@ const light: Palette = {
   danger: "#C81E1E",
   teal: "#0F766E",
   violet: "#6D28D9",
+  pink: "#B8177A",
 };
 
 export const PALETTES = { dark, light };
@@ -76,6 +78,13 @@ export const STOP_TONES = { pending: "warning", done: "gain", failed: "danger" }
   string,
   Tone
 >;
+
+// Green and red are left to a route's ends, and to gains and losses.
+const CLIENT_TONES: readonly Tone[] = ["info", "warning", "violet", "pink", "teal"];
+
+/** Dealt out in the order in which clients were added, so that any five in a row differ. */
+export const clientTone = (clientNumber: number): Tone =>
+  CLIENT_TONES[(clientNumber - 1) % CLIENT_TONES.length] ?? "info";
 
 /** The colour at that opacity. */
 export const tint = (color: string, opacity: number): string =>

@@ -7,6 +7,7 @@ import { stopTally } from "@/domain/missionTexts";
 import type { MissionSummary } from "@/domain/records";
 import { openMission } from "@/hooks/navigation";
 import { useFormat } from "@/hooks/useFormat";
+import { clientTone } from "@/theme/tokens";
 import { toneOfNet } from "../earned/wording";
 import { RouteThumbnail } from "../route/RouteThumbnail";
 import { Row } from "../ui/Row";
@@ -36,7 +37,7 @@ export const MissionRow = memo(function MissionRow({ mission, figure }: MissionR
     <Row
       title={mission.clientName}
       detail={[day, driven + rate, stopTally(mission)].filter(Boolean).join("\n")}
-      lead={<RouteThumbnail preview={mission.routePreview} />}
+      lead={<RouteThumbnail preview={mission.routePreview} tone={clientTone(mission.clientNumber)} />}
       value={figure ? { text: figure, tone: "ink" } : value}
       onPress={() => openMission(mission.id)}
     />

@@ -1,32 +1,42 @@
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { boundsOf } from "@/domain/route/geometry";
+import { PIN_TONES } from "@/domain/route/pins";
 import { pathThrough } from "@/domain/route/planeView";
 import { previewCorners } from "@/domain/route/preview";
+import { useWidth } from "@/hooks/useWidth";
+import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { IconTile } from "../ui/Card";
 import { RouteIcon } from "../ui/icons";
 
-const SIZE = 52;
+const LARGEST_PT = 76;
+/** Of the screen's width, so that a small phone keeps its room for the text. */
+const WIDTH_SHARE = 0.19;
 /** The preview's grid and a margin. */
-const BOX = 88;
+const BOX = 86;
+/** The start is the larger, so that it still shows under the end of a round trip. */
+const RADII = { start: 6.5, end: 4 };
 
-export function RouteThumbnail({ preview }: { preview: string | null }) {
+export function RouteThumbnail({ preview, tone }: { preview: string | null; tone: Tone }) {
   const palette = usePalette();
-  if (!preview) return <IconTile icon={RouteIcon} size={SIZE} />;
-  const corners = previewCorners(preview);
+  const size = Math.min(LARGEST_PT, Math.round(useWidth(0) * WIDTH_SHARE));
+  const corners = previewCorners(preview ?? "");
+  const [start, end] = [corners[0], corners.at(-1)];
+  if (!start || !end) return <IconTile icon={RouteIcon} tone={tone} size={size} />;
   const { width, height } = boundsOf(corners);
   return (
-    <View aria-hidden className="rounded-card bg-raised">
-      <Svg width={SIZE} height={SIZE} viewBox={`${(width - BOX) / 2} ${(height - BOX) / 2} ${BOX} ${BOX}`}>
+    <View aria-hidden testID="route thumbnail" className="rounded-card bg-raised">
+      <Svg width={size} height={size} viewBox={`${(width - BOX) / 2} ${(height - BOX) / 2} ${BOX} ${BOX}`}>
         <Path
           d={pathThrough(corners)}
           fill="none"
-          stroke={palette.info}
-          strokeWidth={3.5}
+          stroke={palette[tone]}
+          strokeWidth={3}
           strokeLinejoin="round"
-          strokeLinecap="round"
         />
+        <Circle cx={start.x} cy={start.y} r={RADII.start} fill={palette[PIN_TONES.start]} />
+        <Circle cx={end.x} cy={end.y} r={RADII.end} fill={palette[PIN_TONES.end]} stroke={palette.raised} />
       </Svg>
     </View>
   );

@@ -50,6 +50,8 @@ const [allStops, notDone] = [countStops(""), "and stops.status <> 'done'"];
 const summaryColumns = {
   ...getTableColumns(missions),
   clientName: clients.name,
+  // A deleted client keeps its row, and a backup keeps the rows' order.
+  clientNumber: sql<number>`${clients}.rowid`,
   vehicleName: vehicles.name,
   vehicleKind: vehicles.kind,
   odometerUnit: vehicles.unit,
