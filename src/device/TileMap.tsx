@@ -70,17 +70,17 @@ function Spot({ pin, scale, zIndex, onPress }: SpotProps) {
   );
 }
 
-interface RouteProps extends Pick<RouteDrawing, "bridges">, Pick<MapProps, "pins" | "onPinPress"> {
+interface RouteProps extends Pick<RouteDrawing, "bridges">, Pick<MapProps, "color" | "pins" | "onPinPress"> {
   lines: Coordinates[][];
   scale: number;
 }
 
-const Route = memo(function Route({ lines, bridges, pins, scale, onPinPress }: RouteProps) {
-  const { info, soft } = usePalette();
+const Route = memo(function Route({ lines, bridges, color, pins, scale, onPinPress }: RouteProps) {
+  const { soft } = usePalette();
   return (
     <>
       {lines.map((line, index) => (
-        <Polyline key={index} coordinates={line.map(toLatLng)} strokeColor={info} strokeWidth={4} />
+        <Polyline key={index} coordinates={line.map(toLatLng)} strokeColor={color} strokeWidth={4} />
       ))}
       {bridges.map((bridge) => (
         <Polyline
@@ -104,7 +104,7 @@ const Route = memo(function Route({ lines, bridges, pins, scale, onPinPress }: R
   );
 });
 
-export function TileMap({ drawing, pins, marker, onPinPress, height }: MapProps) {
+export function TileMap({ drawing, color, pins, marker, onPinPress, height }: MapProps) {
   const map = useRef<MapView>(null);
   const isMovedByHand = useRef(false);
   const lines = useMemo(() => thinLines(drawing.lines, MAX_DRAWN_POINTS), [drawing]);
@@ -135,7 +135,14 @@ export function TileMap({ drawing, pins, marker, onPinPress, height }: MapProps)
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      <Route lines={lines} bridges={drawing.bridges} pins={pins} scale={scale} onPinPress={onPinPress} />
+      <Route
+        color={color}
+        lines={lines}
+        bridges={drawing.bridges}
+        pins={pins}
+        scale={scale}
+        onPinPress={onPinPress}
+      />
       {marker && <Spot pin={{ ...marker, ...MARKER }} scale={scale} zIndex={pins.length} />}
     </MapView>
   );

@@ -20,6 +20,8 @@ export interface ScrubberProps {
 
 export interface MapProps {
   drawing: RouteDrawing;
+  /** Of the route's line. */
+  color: string;
   /** From the lowest drawn to the topmost. */
   pins: readonly Pin[];
   /** Where the vehicle is, or was at the replayed moment. */

@@ -8,6 +8,8 @@ import { type Pin, pinsOf } from "@/domain/route/pins";
 import { foundStopKey } from "@/domain/stops";
 import { useSettings } from "@/hooks/records";
 import { useWidth } from "@/hooks/useWidth";
+import { clientTone } from "@/theme/tokens";
+import { usePalette } from "@/theme/usePalette";
 import { openFoundStops } from "../stops/FoundStops";
 import { openStop } from "../stops/StopRow";
 import { useSuggestedStops } from "../stops/useSuggestedStops";
@@ -29,6 +31,7 @@ interface RouteMapProps extends Pick<MapProps, "drawing" | "marker"> {
 
 export function RouteMap({ mission, drawing, marker, onlyPins, height, emptyMessage }: RouteMapProps) {
   const { mapTiles } = useSettings();
+  const color = usePalette()[clientTone(mission.clientNumber)];
   const found = useSuggestedStops(mission);
   const pins = useMemo(
     () => onlyPins ?? pinsOf(mission, found, drawing),
@@ -57,6 +60,7 @@ export function RouteMap({ mission, drawing, marker, onlyPins, height, emptyMess
   }
   const map = {
     drawing,
+    color,
     pins,
     marker,
     onPinPress: onlyPins ? () => {} : onPinPress,

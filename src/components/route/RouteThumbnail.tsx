@@ -7,7 +7,7 @@ import { previewCorners } from "@/domain/route/preview";
 import { useWidth } from "@/hooks/useWidth";
 import type { Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
-import { IconTile } from "../ui/Card";
+import { Glyph } from "../ui/Glyph";
 import { RouteIcon } from "../ui/icons";
 
 const LARGEST_PT = 76;
@@ -23,21 +23,29 @@ export function RouteThumbnail({ preview, tone }: { preview: string | null; tone
   const size = Math.min(LARGEST_PT, Math.round(useWidth(0) * WIDTH_SHARE));
   const corners = previewCorners(preview ?? "");
   const [start, end] = [corners[0], corners.at(-1)];
-  if (!start || !end) return <IconTile icon={RouteIcon} tone={tone} size={size} />;
   const { width, height } = boundsOf(corners);
   return (
-    <View aria-hidden testID="route thumbnail" className="rounded-card bg-raised">
-      <Svg width={size} height={size} viewBox={`${(width - BOX) / 2} ${(height - BOX) / 2} ${BOX} ${BOX}`}>
-        <Path
-          d={pathThrough(corners)}
-          fill="none"
-          stroke={palette[tone]}
-          strokeWidth={3}
-          strokeLinejoin="round"
-        />
-        <Circle cx={start.x} cy={start.y} r={RADII.start} fill={palette[PIN_TONES.start]} />
-        <Circle cx={end.x} cy={end.y} r={RADII.end} fill={palette[PIN_TONES.end]} stroke={palette.raised} />
-      </Svg>
+    <View
+      aria-hidden
+      testID="route thumbnail"
+      className="items-center justify-center rounded-card bg-raised"
+      style={{ width: size, height: size }}
+    >
+      {start && end ? (
+        <Svg width={size} height={size} viewBox={`${(width - BOX) / 2} ${(height - BOX) / 2} ${BOX} ${BOX}`}>
+          <Path
+            d={pathThrough(corners)}
+            fill="none"
+            stroke={palette[tone]}
+            strokeWidth={3}
+            strokeLinejoin="round"
+          />
+          <Circle cx={start.x} cy={start.y} r={RADII.start} fill={palette[PIN_TONES.start]} />
+          <Circle cx={end.x} cy={end.y} r={RADII.end} fill={palette[PIN_TONES.end]} stroke={palette.raised} />
+        </Svg>
+      ) : (
+        <Glyph icon={RouteIcon} size={24} color={palette[tone]} />
+      )}
     </View>
   );
 }

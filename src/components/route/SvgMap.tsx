@@ -83,7 +83,13 @@ function Spots({ layout, pins, camera, size }: LayerProps) {
 }
 
 // Memoised, so that moving the replay marker redraws nothing else.
-const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: LayerProps) {
+const RouteLayer = memo(function RouteLayer({
+  layout,
+  pins,
+  camera,
+  size,
+  color,
+}: LayerProps & Pick<MapProps, "color">) {
   const palette = usePalette();
   const { scale } = camera;
   const origin = toScreen({ x: 0, y: 0 }, camera, size);
@@ -99,7 +105,7 @@ const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: Laye
         strokeLinejoin="round"
         strokeLinecap="round"
       >
-        {path ? <Path d={path} stroke={palette.info} strokeWidth={3.5 / scale} /> : null}
+        {path ? <Path d={path} stroke={color} strokeWidth={3.5 / scale} /> : null}
         {layout.bridges ? (
           <Path
             d={layout.bridges}
@@ -124,7 +130,7 @@ const RouteLayer = memo(function RouteLayer({ layout, pins, camera, size }: Laye
 });
 
 /** The route on a plain ground: it needs no network and tells no one where the driver has been. */
-export function SvgMap({ drawing, pins, marker, onPinPress, width, height }: MapProps) {
+export function SvgMap({ drawing, color, pins, marker, onPinPress, width, height }: MapProps) {
   // The route is centred in what the buttons leave free.
   const size = useMemo(() => ({ width: width - BUTTONS_PT, height }), [width, height]);
   const layout = useMemo(() => layOut(drawing, pins), [drawing, pins]);
@@ -145,7 +151,7 @@ export function SvgMap({ drawing, pins, marker, onPinPress, width, height }: Map
       <GestureDetector gesture={gesture} touchAction={isZoomed ? "none" : "pan-y"}>
         <View accessible role="img" aria-label="Map of the route and its stops" collapsable={false}>
           <Svg width={width} height={height}>
-            <RouteLayer layout={layout} pins={pins} camera={camera} size={size} />
+            <RouteLayer color={color} layout={layout} pins={pins} camera={camera} size={size} />
             {markerAt && <Spot at={toScreen(markerAt, camera, size)} pin={MARKER} scale={camera.scale} />}
             <Spots layout={layout} pins={pins.filter(isOnTop)} camera={camera} size={size} />
           </Svg>

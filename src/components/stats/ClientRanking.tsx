@@ -8,7 +8,7 @@ import { netCents } from "@/domain/money";
 import { countOf, formatShare, NO_VALUE } from "@/domain/numberFormat";
 import { type Period, periodRange } from "@/domain/stats/period";
 import { type Format, useFormat } from "@/hooks/useFormat";
-import { METRIC_TONES, type Tone } from "@/theme/tokens";
+import { clientTone, METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { openRecords } from "../earned/openRecords";
 import { awaitingText } from "../earned/wording";
@@ -135,7 +135,7 @@ function ClientCard({ client, period, rank, facts }: ClientCardProps) {
           </Text>
         )}
       </View>
-      {rank && <RankBar {...rank} />}
+      {rank && <RankBar {...rank} tone={clientTone(client.clientNumber)} />}
       {missionCount > 0 && (
         <View className="flex-row flex-wrap gap-y-2">
           {facts.map(({ shortName, of, text }) => (

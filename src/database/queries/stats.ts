@@ -101,7 +101,7 @@ async function cash(db: Db, period: Period): Promise<CashStats> {
   };
 }
 
-export type ClientTotals = Keyed<EarnedTotals> & { name: string; deleted: boolean };
+export type ClientTotals = Keyed<EarnedTotals> & { name: string; deleted: boolean; clientNumber: number };
 
 async function efficiency(db: Db, period: Period) {
   const range = periodRange(period);
@@ -110,11 +110,9 @@ async function efficiency(db: Db, period: Period) {
   const missions = await workedMissions(db, earnings, range);
   const parts = groupedBy(missions, ({ day }) => partAt(period, day));
   const clients = clientsOf(missions);
-  const known = (await db.rows("select id, name, deleted from clients order by name collate nocase")) as [
-    string,
-    string,
-    number,
-  ][];
+  const known = (await db.rows(
+    "select id, name, deleted, rowid from clients order by name collate nocase",
+  )) as [string, string, number, number][];
   return {
     totals: sumEarned(missions),
     parts: partsOf(period).map((key) => ({ key, ...sumEarned(parts.get(key) ?? []) })),
@@ -126,9 +124,9 @@ async function efficiency(db: Db, period: Period) {
     clients: {
       ...clients,
       /** By name. */
-      totals: known.flatMap(([key, name, deleted]): ClientTotals[] => {
+      totals: known.flatMap(([key, name, deleted, clientNumber]): ClientTotals[] => {
         const totals = clients.totals.get(key);
-        return totals ? [{ ...totals, key, name, deleted: deleted === 1 }] : [];
+        return totals ? [{ ...totals, key, name, deleted: deleted === 1, clientNumber }] : [];
       }),
     },
   };
