@@ -1,6 +1,6 @@
 import { doubtAboutReadings, doubtAboutStart } from "@/domain/doubts";
 import { changeFrom } from "@/domain/earned/rates";
-import { compactNumber, valueAxis } from "@/domain/stats/axis";
+import { compactNumber, moneyTick, valueAxis } from "@/domain/stats/axis";
 import { bestCell } from "@/domain/stats/hourGrid";
 import { PALETTES } from "@/theme/tokens";
 import { HOUR } from "../support/records";
@@ -55,6 +55,18 @@ test("one huge outlier runs off the scale instead of flattening the rest", () =>
 
 test("axis numbers stay short", () => {
   expect([0, 0.25, -40, 1500, 2_000_000].map(compactNumber)).toEqual(["0", "0.25", "−40", "1.5k", "2M"]);
+});
+
+test.each([
+  [0.75, "$0.00 $0.20 $0.40 $0.60 $0.80"],
+  [1.9, "$0.00 $0.50 $1.00 $1.50 $2.00"],
+  [-0.35, "−$0.40 −$0.30 −$0.20 −$0.10 $0.00"],
+  [0.019, "$0.000 $0.005 $0.010 $0.015 $0.020"],
+  [28, "$0 $10 $20 $30"],
+  [1900, "$0 $500 $1k $1.5k $2k"],
+])("a money axis that reaches %d reads %s", (value, text) => {
+  const { ticks } = valueAxis([value], 0, 100);
+  expect(ticks.map((tick) => moneyTick(tick, ticks, "$")).join(" ")).toBe(text);
 });
 
 test("a smaller loss is a rise, and a change from nothing has no value", () => {

@@ -59,7 +59,8 @@ export function BarChart({ bars, by, measure, records, overall }: BarChartProps)
     PLOT.top,
     PLOT.bottom,
   );
-  const left = 8 + TICK_CHARACTER_PT * Math.max(...axis.ticks.map((tick) => measure.tick(tick).length));
+  const left =
+    8 + TICK_CHARACTER_PT * Math.max(...axis.ticks.map((tick) => measure.tick(tick, axis.ticks).length));
   const slot = (width - left) / bars.length;
   const zero = axis.y(0);
 
@@ -117,7 +118,7 @@ export function BarChart({ bars, by, measure, records, overall }: BarChartProps)
         />
         {axis.ticks.map((tick) => (
           <SvgLabel key={tick} x={left - 6} y={axis.y(tick) + 4} textAnchor="end" fill={palette.soft}>
-            {measure.tick(tick)}
+            {measure.tick(tick, axis.ticks)}
           </SvgLabel>
         ))}
         <Line x1={left} x2={width} y1={zero} y2={zero} stroke={palette.line} strokeWidth={1.5} />

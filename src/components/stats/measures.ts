@@ -1,8 +1,7 @@
 // What a bar chart can plot, and how each is worded.
 import { type EarnedTotals, type Rate, RATES } from "@/domain/earned/rates";
-import { withCurrency } from "@/domain/money";
 import { formatNumber, NO_VALUE } from "@/domain/numberFormat";
-import { compactNumber } from "@/domain/stats/axis";
+import { compactNumber, moneyTick } from "@/domain/stats/axis";
 import type { Grid } from "@/domain/stats/efficiency";
 import { inUnit, UNIT_NAMES } from "@/domain/units";
 import type { Format } from "@/hooks/useFormat";
@@ -15,7 +14,7 @@ export interface Measure {
   text(value: number | null): string;
   /** The value in the unit that the axis shows. */
   plotted(value: number): number;
-  tick(plotted: number): string;
+  tick(plotted: number, ticks: readonly number[]): string;
 }
 
 interface RateMeasure extends Measure {
@@ -30,7 +29,7 @@ export const netMeasure = ({ money, currency }: Format): Measure => ({
   tone: METRIC_TONES.net,
   text: money,
   plotted: (cents) => cents / 100,
-  tick: (value) => withCurrency(compactNumber(value), currency),
+  tick: (value, ticks) => moneyTick(value, ticks, currency),
 });
 
 export function rateMeasures(format: Format): Record<Rate, RateMeasure> {

@@ -1,4 +1,5 @@
 import { scaleLinear } from "d3-scale";
+import { withCurrency } from "../money";
 import { formatNumber } from "../numberFormat";
 
 const OUTLIER_FACTOR = 4;
@@ -38,4 +39,11 @@ export function compactNumber(value: number): string {
   const short = Number((value / divisor).toPrecision(3));
   const decimals = [0, 1, 2].find((count) => Number(short.toFixed(count)) === short) ?? 3;
   return formatNumber(short, decimals) + suffix;
+}
+
+/** If one tick of the axis needs cents, all show them: "$0.00", "$0.50", "$1.00". */
+export function moneyTick(value: number, ticks: readonly number[], currency: string): string {
+  const needsCents = !ticks.every(Number.isInteger);
+  const needsMills = ticks.some((tick) => Number(tick.toFixed(2)) !== tick);
+  return withCurrency(needsCents ? formatNumber(value, needsMills ? 3 : 2) : compactNumber(value), currency);
 }
