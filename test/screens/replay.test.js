@@ -20,7 +20,7 @@ describe("Mission Detail", () => {
 
   test("plays, pauses and scrubs, with the time, speed and distance at the marker", async () => {
     await open({ unit: "km" });
-    sees("09:00 · — km/h · 0.0 km");
+    sees("09:00 · 0.0 km");
     await app.fire(app.field("Replay position"), "valueChange", 0.5);
     sees("09:05 · 54 km/h · 4.5 km");
     await tap("Play replay");

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Scrubber } from "@/device/Scrubber";
 import { workingSpans } from "@/domain/mission";
 import { timeOn } from "@/domain/missionClock";
-import { formatNumber, NO_VALUE } from "@/domain/numberFormat";
+import { formatNumber } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
 import { drawRoute, playbackOf } from "@/domain/route/drawing";
 import { inUnit } from "@/domain/units";
@@ -59,10 +59,10 @@ export function RouteReplay({
 
   const moment = route.playback.at(share);
   const speed =
-    typeof moment?.speedMps === "number" ? formatNumber(inUnit(moment.speedMps * 3600, unit)) : NO_VALUE;
+    typeof moment?.speedMps === "number" &&
+    `${formatNumber(inUnit(moment.speedMps * 3600, unit))} ${unit === "mi" ? "mph" : "km/h"}`;
   const readout =
-    moment &&
-    `${timeOn(mission, moment.t)} · ${speed} ${unit === "mi" ? "mph" : "km/h"} · ${distance(moment.distanceM)}`;
+    moment && [timeOn(mission, moment.t), speed, distance(moment.distanceM)].filter(Boolean).join(" · ");
   return (
     <>
       <RouteMap
