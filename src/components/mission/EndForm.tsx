@@ -201,17 +201,15 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
         )}
       </View>
       <FoundStopsOffer mission={{ ...mission, endAt }} />
-      <View className="gap-2">
-        {pausesWithin({ ...mission, endAt }).map((pause) => (
-          <PauseRow key={pause.storedStartAt} mission={mission} pause={pause} />
-        ))}
-        <View className={`${CARD} gap-2 p-3`}>
-          <OutcomeTiles outcome={outcome} />
-        </View>
-      </View>
+      {pausesWithin({ ...mission, endAt }).map((pause) => (
+        <PauseRow key={pause.storedStartAt} mission={mission} pause={pause} />
+      ))}
       <FormProvider {...form}>
         <IncomeFields sources={sources.income} clientId={mission.clientId} work={work} />
       </FormProvider>
+      <View className={`${CARD} gap-2 p-3`}>
+        <OutcomeTiles outcome={outcome} />
+      </View>
       <PlaceField control={control} name="endLabel" label="End location (optional)" place={place} />
       {!isForgotten && (endTime || <Button {...earlierEnd} icon={ClockIcon} />)}
     </FormScreen>
