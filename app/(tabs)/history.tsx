@@ -11,6 +11,7 @@ import { CalendarIcon, FunnelIcon, PlusIcon, XIcon } from "@/components/ui/icons
 import { TextField } from "@/components/ui/TextField";
 import { formatMonth, type Month, monthOf, today } from "@/domain/calendar";
 import type { Search } from "@/domain/search";
+import { useIsNarrow } from "@/hooks/useWidth";
 import { openSheet } from "@/store/overlays";
 
 const NO_SEARCH: Search = { text: "", onlyFailed: false };
@@ -18,6 +19,7 @@ const NO_SEARCH: Search = { text: "", onlyFailed: false };
 export default memo(function History() {
   const [search, setSearch] = useState(NO_SEARCH);
   const [upTo, setUpTo] = useState<Month | null>(null);
+  const isNarrow = useIsNarrow();
   const { text, onlyFailed } = search;
   const isSearching = onlyFailed || text.trim() !== "";
 
@@ -47,7 +49,7 @@ export default memo(function History() {
         ) : (
           <Button
             grow
-            icon={PlusIcon}
+            icon={isNarrow ? undefined : PlusIcon}
             label="Add a past mission"
             onPress={() => router.navigate("/mission/edit")}
           />

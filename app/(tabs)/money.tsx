@@ -7,18 +7,21 @@ import { TabScreen } from "@/components/shell/TabScreen";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { PlusIcon, RepeatIcon } from "@/components/ui/icons";
 import { useMonth, usePeriodRead } from "@/hooks/usePeriodRead";
+import { useIsNarrow } from "@/hooks/useWidth";
 import { useLedger } from "@/store/ledger";
 
-const ADD = (
-  <Button
-    kind="primary"
-    large
-    grow
-    icon={PlusIcon}
-    label="Add transaction"
-    onPress={() => router.navigate("/transaction")}
-  />
-);
+function AddButton() {
+  return (
+    <Button
+      kind="primary"
+      large
+      grow
+      icon={useIsNarrow() ? undefined : PlusIcon}
+      label="Add transaction"
+      onPress={() => router.navigate("/transaction")}
+    />
+  );
+}
 
 export default memo(function Money() {
   const narrowing = useLedger((state) => state.narrowing);
@@ -29,7 +32,7 @@ export default memo(function Money() {
   }));
   const footer = (
     <View className="flex-row items-center gap-1">
-      {ADD}
+      <AddButton />
       <RoundButton label="Repeating bills" icon={RepeatIcon} onPress={() => router.navigate("/bills")} />
       <ReportsButton period={chosen} />
     </View>

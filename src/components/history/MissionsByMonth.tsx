@@ -27,7 +27,7 @@ function MonthHeading({ month }: { month: Month }) {
       </View>
       <Text variant="small" tone="soft">
         {totals
-          ? `${countOf(totals.missionCount, "mission")} · ${distance(totals.distanceM)} · ${money(netCents(totals))} cash net`
+          ? `${countOf(totals.missionCount, "mission")} · ${distance(totals.distanceM)} · ${money(netCents(totals))}\u00a0cash\u00a0net`
           : " "}
       </Text>
     </View>

@@ -52,7 +52,7 @@ export function PlaceField<Typed extends FieldValues, Values>({
   const found = position && placeText(null, position.lat, position.lng);
   return (
     <View className="gap-2">
-      <FormText {...field} placeholder="Address or name of the place" hint={problem} />
+      <FormText {...field} placeholder="Address or name" hint={problem} />
       {(found || !isDenied) && (
         <Button
           label={found ?? "Use current location"}

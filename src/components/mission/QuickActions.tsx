@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { tapFeedback } from "@/device/haptics";
 import type { MissionDetail, MoneyKind } from "@/domain/records";
 
+import { useIsNarrow } from "@/hooks/useWidth";
 import { openSheet } from "@/store/overlays";
 import { METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -43,6 +44,7 @@ interface QuickActionProps {
 
 function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role="button"
@@ -51,7 +53,7 @@ function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
       className="min-h-16 flex-1 items-center justify-center gap-1 rounded-button border border-line bg-raised active:bg-line"
     >
       <Glyph icon={icon} size={22} color={palette[tone]} />
-      <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={isNarrow ? 1 : 1.1}>
         {label.replace("Add ", "")}
       </Text>
     </Touchable>

@@ -55,7 +55,7 @@ export function TodayCard({ dashboard }: { dashboard: Dashboard }) {
     <>
       <View className="gap-1 rounded-hero border border-divider bg-card px-5 pb-5 pt-3">
         <View className="-mr-2 flex-row items-center gap-2">
-          <Text variant="label" className="flex-1">{`${period} · cash net`}</Text>
+          <Text variant="label" className="flex-1">{`${period} · cash\u00a0net`}</Text>
           <View className="w-36">
             <Segments label="Period" options={REACHES} value={reach} onChange={setReach} />
           </View>

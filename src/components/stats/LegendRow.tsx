@@ -30,19 +30,17 @@ export function LegendRow({ badge, tone, name, share, value, onPress }: LegendRo
           {badge}
         </Text>
       </View>
-      {/* With too little room, the figures move under the name. */}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5 py-1">
-        <Text variant="small" className="min-w-0 grow basis-24">
-          {name}
+      <Text variant="small" maxFontSizeMultiplier={1.4} className="min-w-0 flex-1 py-1">
+        {name}
+      </Text>
+      {/* Stacked, the figures leave a name room on the smallest phone, so every row has one shape. */}
+      <View className="items-end py-1">
+        <Text variant="smallStrong" maxFontSizeMultiplier={1.2}>
+          {value}
         </Text>
-        <View className="flex-row gap-2.5">
-          <Text variant="small" tone="soft" maxFontSizeMultiplier={1.2}>
-            {share}
-          </Text>
-          <Text variant="smallStrong" maxFontSizeMultiplier={1.2} className="min-w-16 text-right">
-            {value}
-          </Text>
-        </View>
+        <Text variant="small" tone="soft" maxFontSizeMultiplier={1.2}>
+          {share}
+        </Text>
       </View>
     </Touchable>
   );

@@ -39,6 +39,7 @@ interface RatePickerProps {
 function RatePicker({ totals, before, chosen, onChoose }: RatePickerProps) {
   const palette = usePalette();
   const measures = rateMeasures(useFormat());
+  const values = Object.values(measures).map(({ of, text }) => text(of(totals)));
   return (
     <View role="radiogroup" aria-label="Rate to chart" className="flex-row gap-1.5">
       {RATE_NAMES.map((rate) => {
@@ -56,7 +57,7 @@ function RatePicker({ totals, before, chosen, onChoose }: RatePickerProps) {
             className="flex-1 items-center gap-0.5 rounded-button border-2 bg-raised py-2.5 active:opacity-60"
             style={{ borderColor: rate === chosen ? palette[tone] : palette.raised }}
           >
-            <Figure variant="subheading" tone={tone} columns={3} insetPt={24}>
+            <Figure variant="subheading" tone={tone} peers={values} columns={3} insetPt={24}>
               {text(of(totals))}
             </Figure>
             <Text variant="label" maxFontSizeMultiplier={1.1} className="text-center">

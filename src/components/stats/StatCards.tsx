@@ -51,6 +51,7 @@ export function StatCards({ totals, earned, onExplain }: StatCardsProps) {
       tone: METRIC_TONES.missions,
     },
   ];
+  const values = cards.map(({ value }) => value);
   return (
     <View className="flex-row flex-wrap gap-3">
       {cards.map(({ label, value, icon, tone, onPress }) => {
@@ -63,7 +64,7 @@ export function StatCards({ totals, earned, onExplain }: StatCardsProps) {
                 {label}
               </Text>
             </View>
-            <Figure variant="heading" columns={2} insetPt={40}>
+            <Figure variant="heading" peers={values} columns={2} insetPt={40}>
               {value}
             </Figure>
           </>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
+import { useIsNarrow } from "@/hooks/useWidth";
 import { RADII, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Glyph } from "./Glyph";
@@ -36,6 +37,7 @@ export function Button({
   busy,
 }: ButtonProps) {
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
   const { fill, ink } = KINDS[kind];
   return (
     <PaperButton
@@ -48,7 +50,7 @@ export function Button({
       buttonColor={fill ? palette[fill] : undefined}
       textColor={palette[ink]}
       icon={icon && (({ color }) => <Glyph icon={icon} size={18} color={color} strokeWidth={2.4} />)}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={isNarrow ? 1.15 : 1.3}
       style={{ borderRadius: RADII.button, flexGrow: grow ? 1 : 0, flexShrink: 1 }}
       contentStyle={{ minHeight: large ? 56 : 48, paddingHorizontal: 4 }}
       labelStyle={{ fontSize: large ? 16 : 15, fontWeight: "600", letterSpacing: 0 }}

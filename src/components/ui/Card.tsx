@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
+import { useIsNarrow } from "@/hooks/useWidth";
 import { tint, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { Figure } from "./Figure";
@@ -65,6 +66,8 @@ export interface Tile {
 
 /** A row of figures. `inCard` steps them up a surface. */
 export function Tiles({ tiles, inCard = false }: { tiles: readonly Tile[]; inCard?: boolean }) {
+  const isNarrow = useIsNarrow();
+  const values = tiles.map(({ value }) => value);
   return (
     <View className="flex-row gap-2">
       {tiles.map(({ label, value, tone }) => (
@@ -75,10 +78,16 @@ export function Tiles({ tiles, inCard = false }: { tiles: readonly Tile[]; inCar
           aria-label={`${label}: ${value}`}
           className={`flex-1 items-center gap-1 rounded-card border border-divider px-1 py-3 ${inCard ? "bg-raised" : "bg-card"}`}
         >
-          <Figure variant="subheading" tone={tone} columns={tiles.length} insetPt={inCard ? 28 : 18}>
+          <Figure
+            variant="subheading"
+            tone={tone}
+            peers={values}
+            columns={tiles.length}
+            insetPt={inCard ? 28 : 18}
+          >
             {value}
           </Figure>
-          <Text variant="label" maxFontSizeMultiplier={1.2} className="text-center">
+          <Text variant="label" maxFontSizeMultiplier={isNarrow ? 1 : 1.2} className="text-center">
             {label}
           </Text>
         </View>

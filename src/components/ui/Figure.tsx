@@ -12,14 +12,17 @@ interface FigureProps extends TextProps {
   /** How many figures stand side by side, and the points of each one's width that it can't use. */
   columns?: number;
   insetPt: number;
+  /** The figures around it, so that all take the size that the longest needs. */
+  peers?: readonly string[];
 }
 
 /** A number on one line. It shrinks to fit, since a figure that wraps or ends in "…" is a wrong figure. */
-export function Figure({ children, variant, columns = 1, insetPt, ...props }: FigureProps) {
+export function Figure({ children, variant, columns = 1, insetPt, peers = [], ...props }: FigureProps) {
   const { fontScale } = useWindowDimensions();
   const room = useWidth(32) / columns - insetPt;
   const [size, lineHeight] = TYPE_SCALE[variant];
-  const fontSize = Math.min(size * fontScale, room / (children.length * DIGIT_WIDTH));
+  const length = Math.max(children.length, ...peers.map((peer) => peer.length));
+  const fontSize = Math.min(size * fontScale, room / (length * DIGIT_WIDTH));
   const style = { fontSize, lineHeight: Math.max(lineHeight, fontSize * 1.2) };
   return (
     <Text variant={variant} numberOfLines={1} allowFontScaling={false} style={style} {...props}>

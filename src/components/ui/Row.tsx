@@ -1,13 +1,23 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { Switch } from "react-native-paper";
-import type { Tone } from "@/theme/tokens";
+import { type Tone, TYPE_SCALE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { CARD, IconTile } from "./Card";
 import { Glyph } from "./Glyph";
 import { ChevronRightIcon, type Icon } from "./icons";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** A letter's width in a bold system font, as a share of its size. */
+const LETTER_WIDTH = 0.6;
+
+/** What a title needs so that none of its words is broken. */
+const longestWordPt = (title: string): number =>
+  Math.max(...title.split(" ").map((word) => word.length)) *
+  LETTER_WIDTH *
+  TYPE_SCALE.body[0] *
+  PixelRatio.getFontScale();
 
 interface RowProps {
   title: string;
@@ -52,8 +62,14 @@ export function Row({
       >
         {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <View className="flex-1">
-          <View className="flex-row gap-2">
-            <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
+          {/* With too little room, the value moves under the title. */}
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text
+              variant="strong"
+              numberOfLines={2}
+              className="min-w-0 shrink grow"
+              style={{ flexBasis: longestWordPt(title) }}
+            >
               {title}
             </Text>
             {value && (

@@ -4,16 +4,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
 import { useFieldInView } from "@/hooks/useFieldInView";
 import { useFootClear } from "@/hooks/useFootClear";
-import { useWidth } from "@/hooks/useWidth";
+import { useIsNarrow } from "@/hooks/useWidth";
 import { TAB_BAR_PT } from "@/theme/tokens";
 
 import { RoundButton } from "./Button";
 import { ErrorsInView } from "./ErrorsInView";
 import { ChevronLeftIcon } from "./icons";
 import { Text } from "./Text";
-
-/** Below this, a title between three round buttons needs smaller type. */
-const NARROW_PT = 360;
 
 /** Drawn at the top of every screen. */
 export const ScreenNotice = createContext<ReactNode>(null);
@@ -32,7 +29,7 @@ export interface ScreenProps {
 export function Screen({ title, subtitle, isTab = false, actions, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const onFooterLayout = useFootClear(isTab ? TAB_BAR_PT : 0);
-  const isNarrow = useWidth(0) < NARROW_PT;
+  const isNarrow = useIsNarrow();
   const notice = useContext(ScreenNotice);
   return (
     <View className="flex-1 bg-canvas" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
@@ -45,7 +42,7 @@ export function Screen({ title, subtitle, isTab = false, actions, footer, childr
               variant={isTab ? "title" : isNarrow ? "subheading" : "heading"}
               role="heading"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
             >
               {title}
             </Text>
