@@ -60,6 +60,14 @@ test("a degree of latitude is 111.195 km, and the date line is no barrier", () =
   expect(haversineM({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 })).toBeCloseTo(111.2, 1);
 });
 
+test.each([
+  [9.9, 0],
+  [10.1, 10.1],
+])("a step of %s m counts as %s m", (stepM, countedM) => {
+  const route = { points: [fixAt(second(0), 0), fixAt(second(1), stepM)], outages: [] };
+  expect(measureRoute(route, [{ startAt: T0, endAt: second(1) }]).gpsDistanceM).toBeCloseTo(countedM, 2);
+});
+
 test("distance counts from the last counted point, and skips points worse than 50 m", () => {
   const points = [0, 6, 12, 18, 24].map((north, index) => fixAt(second(index), north));
   points.splice(2, 0, fixAt(second(1.5), 0, 900, { accuracyM: 51 }));
