@@ -17,16 +17,22 @@ const shared = {
   },
 };
 
-const phone = (platform) => ({
+// The acceptance checks, and what meets Android's own location, pickers, map, printing, keyboard and timers.
+const ON_ANDROID =
+  "{acceptance,mission,nativeStyles,recording,replay,reports,slipsOnPhones,vaultAtTheGate,wrongClocks}";
+
+const phone = (platform, screens) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/test/{screens,device}/**/*.test.js"],
+  testMatch: ["<rootDir>/test/device/*.test.js", `<rootDir>/test/screens/${screens}.test.js`],
   setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.js"],
 });
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps every screen that it has loaded, and slows down past this.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...shared,
@@ -34,7 +40,7 @@ module.exports = {
       transform: { "\\.m?[jt]s$": "babel-jest" },
       testMatch: ["<rootDir>/test/{domain,database}/**/*.test.js"],
     },
-    phone("ios"),
-    phone("android"),
+    phone("ios", "*"),
+    phone("android", ON_ANDROID),
   ],
 };
