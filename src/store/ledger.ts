@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { monthOf } from "@/domain/calendar";
+import { MINUTE_MS, monthOf } from "@/domain/calendar";
 import type { MoneyKind, Transaction } from "@/domain/records";
 import { chooseMonth } from "./month";
 
@@ -17,6 +17,10 @@ interface Ledger {
 /** What Money shows of the chosen month. */
 export const useLedger = create<Ledger>(() => ({ narrowing: {}, savedId: null }));
 
+/** After this, Money opens on its totals again, not on an entry that the driver has forgotten. */
+const MARKED_MS = MINUTE_MS;
+let unmarking: ReturnType<typeof setTimeout> | undefined;
+
 export const narrowLedger = (narrowing: Narrowing): void => useLedger.setState({ narrowing, savedId: null });
 
 /** Sets Money's month and filter so that the transaction is in view. A new source has no id yet. */
@@ -27,5 +31,7 @@ export function showInLedger(
   const { kind = saved.kind, sourceId = saved.source.id } = narrowing;
   const passes = kind === saved.kind && sourceId === saved.source.id;
   useLedger.setState({ narrowing: passes ? narrowing : {}, savedId: saved.id });
+  clearTimeout(unmarking);
+  unmarking = setTimeout(() => useLedger.setState({ savedId: null }), MARKED_MS);
   chooseMonth(monthOf(saved.date));
 }

@@ -41,6 +41,16 @@ test("Undo brings back every row that was swiped away while it showed", async ()
   seesFigure("Income: $128.00");
 });
 
+test("Money doesn't open on an entry that was saved long before", async () => {
+  const scroll = jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation(() => {});
+  await app.openTab("Home");
+  await app.addMoney("Expense", "5");
+  await app.wait(61_000);
+  await app.openTab("Money");
+  sees("−$5.00");
+  expect(scroll).not.toHaveBeenCalled();
+});
+
 test("money saved outside the filter and the month in view is shown, and scrolled to", async () => {
   const scroll = jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation(() => {});
   await choose("Expense");
