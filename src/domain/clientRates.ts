@@ -1,5 +1,5 @@
 import { HOUR_MS, formatDuration } from "./calendar";
-import { editableNumber, formatNumber, sumOf } from "./numberFormat";
+import { countOf, editableNumber, formatNumber, sumOf } from "./numberFormat";
 import type { ClientRates, ClientTerms } from "./records";
 import { formatDistance, inUnit, METRES_PER, type Unit } from "./units";
 
@@ -55,10 +55,10 @@ export const formatRate = (mills: number): string => formatNumber(mills / 1000, 
 export const editableRate = (mills: number | null): string =>
   mills === null ? "" : editableNumber(mills / 1000, decimalsOfRate(mills));
 
-/** "98 × 0.95 = 93.10" */
+/** "98 stops × 0.95 = 93.10" */
 export function chargeText({ per, quantity, rateMills, cents }: Charge, rateUnit: Unit): string {
   const measure = {
-    stop: formatNumber(quantity),
+    stop: countOf(quantity, "stop"),
     hour: `${formatDuration(quantity * HOUR_MS)} h`,
     distance: formatDistance(quantity * METRES_PER[rateUnit], rateUnit),
   };

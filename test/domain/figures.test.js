@@ -1,7 +1,7 @@
 import { doubtAboutReadings, doubtAboutStart } from "@/domain/doubts";
 import { changeFrom } from "@/domain/earned/rates";
 import { compactNumber, moneyTick, valueAxis } from "@/domain/stats/axis";
-import { bestCell } from "@/domain/stats/hourGrid";
+import { bestCell, strengthAmong } from "@/domain/stats/hourGrid";
 import { PALETTES } from "@/theme/tokens";
 import { HOUR } from "../support/records";
 
@@ -67,6 +67,28 @@ test.each([
 ])("a money axis that reaches %d reads %s", (value, text) => {
   const { ticks } = valueAxis([value], 0, 100);
   expect(ticks.map((tick) => moneyTick(tick, ticks, "$")).join(" ")).toBe(text);
+});
+
+test.each([
+  [
+    [1000, 2000, 3000],
+    [0, 0.5, 1],
+  ],
+  [
+    [2080, 2100],
+    [0.48, 0.52],
+  ],
+  [
+    [0, 0],
+    [0.5, 0.5],
+  ],
+])("hours that pay %j cents are shaded %j", (rates, shades) => {
+  const strength = strengthAmong(rates.map((rate) => ({ durationMs: 2 * HOUR, value: 2 * rate })));
+  expect(rates.map((rate) => Number(strength(rate).toFixed(2)))).toEqual(shades);
+});
+
+test("a change that would read 0% is neither a rise nor a fall", () => {
+  expect([changeFrom(1000, 1004), changeFrom(1000, 996), changeFrom(1000, 1005)]).toEqual([0, 0, 0.005]);
 });
 
 test("a smaller loss is a rise, and a change from nothing has no value", () => {

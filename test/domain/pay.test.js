@@ -25,7 +25,7 @@ test.each([
 );
 
 test.each([
-  [{ perStopMills: 950 }, ["98 × 0.95 = 93.10"], 9310],
+  [{ perStopMills: 950 }, ["98 stops × 0.95 = 93.10"], 9310],
   [
     { perHourMills: 48_000, perDistanceMills: 450, rateUnit: "km" },
     ["7:05 h × 48.00 = 340.00", "135.0 km × 0.45 = 60.75"],

@@ -118,7 +118,7 @@ test("End Mission offers the sum at the client's rates under its usual source, a
   await type("Rate per done stop", "0,95");
   await tap("Save client", "Back", "Back", "End Mission");
   await type("End odometer", "1100");
-  await tap(/98 × 0.95 = 93.10/, "Add income from another source");
+  await tap(/98 stops × 0.95 = 93.10/, "Add income from another source");
   await type("Income 2", "1.234,5,");
   await tap("Save mission");
   sees(/^The amount must be a number/);

@@ -199,7 +199,9 @@ test("a week and a year have their own figures, and keep the place in time", asy
   await choose("Month");
   sees("December 2026");
   await choose("Efficiency");
+  sees("Earned after costs.");
   await tap("Next month");
+  sees("Earned after costs, against December 2026.");
   seesFigure("Net per hour: $19.83, down 3%");
   await choose("12 months");
   seesFigure("Net per hour by month. Highest $20.43, December 2026. Lowest $19.83, January 2027.");
@@ -383,7 +385,7 @@ test("the sample has work today, a weekly payer and a bill due, and runs a missi
   sees("Recording a made-up drive");
   await tap("End Mission");
   await tap(/^Keep/);
-  await tap(/1 × 2.15 = 2.15/, /^GPS suggests/, "Save mission");
+  await tap(/1 stop × 2.15 = 2.15/, /^GPS suggests/, "Save mission");
   sees(/^2 missions · /);
 
   await tap("Start Mission", "Use current location", "Start", "Exit sample");

@@ -4,13 +4,13 @@ import type { RecordsFilter } from "@/database/queries/statsRecords";
 import { formatDuration } from "@/domain/calendar";
 import { countOf } from "@/domain/numberFormat";
 import { region } from "@/domain/region";
-import { ordinaryReach } from "@/domain/stats/axis";
 import {
   cellName,
   cellRate,
   ENOUGH_MS,
   type HourCell,
   hourText,
+  strengthAmong,
   weekdayOf,
   WEEKDAYS,
 } from "@/domain/stats/hourGrid";
@@ -87,13 +87,7 @@ export function HourGrid({ cells, best, measure, records, summary }: HourGridPro
     x: LEFT_PT + columnOf(weekdayOf(hourOfWeek)) * columnPt,
     y: TOP_PT + hours.indexOf(hourOfWeek % 24) * rowPt,
   });
-  const solidRates = cells.filter(({ durationMs }) => durationMs >= ENOUGH_MS).map(cellRate);
-  const highest = ordinaryReach(solidRates);
-  // From the lowest tenth, so that one poor hour doesn't make all the others look alike.
-  const poor = solidRates.sort((one, other) => one - other)[Math.floor(solidRates.length / 10)];
-  const lowest = Math.max(0, Math.min(highest, poor ?? 0));
-  const strength = (rate: number) =>
-    rate < 0 || highest === lowest ? 0.5 : Math.max(0, Math.min(1, (rate - lowest) / (highest - lowest)));
+  const strength = strengthAmong(cells);
 
   function selectAt(x: number, y: number) {
     const [column, hour] = [Math.floor((x - LEFT_PT) / columnPt), hours[Math.floor((y - TOP_PT) / rowPt)]];

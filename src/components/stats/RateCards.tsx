@@ -93,7 +93,8 @@ export function Rates({
   const [wantsTrend, setWantsTrend] = useState(false);
   const measure = rateMeasures(format)[rate];
   const { totals, parts, trend } = efficiency;
-  const before = trend.at(-2);
+  const previous = trend.at(-2);
+  const before = previous?.missionCount ? previous : undefined;
   const kind = kindOf(period);
   const showsTrend = wantsTrend && kind !== "year";
 

@@ -53,7 +53,8 @@ export const RATES = {
 
 export type Rate = keyof typeof RATES;
 
-/** The change as a share of what was, so that a smaller loss counts as a rise. */
+/** The change as a share of what was, so that a smaller loss counts as a rise. What rounds to 0% is none. */
 export function changeFrom(before: number | null, now: number | null): number | null {
-  return before === null || now === null ? null : ratio(now - before, Math.abs(before));
+  const change = before === null || now === null ? null : ratio(now - before, Math.abs(before));
+  return change !== null && Math.abs(change) < 0.005 ? 0 : change;
 }

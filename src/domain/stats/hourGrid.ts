@@ -4,10 +4,13 @@ import { type Span, workingSpans } from "../mission";
 import { type MissionClock, offsetOn } from "../missionClock";
 import { perHour } from "../money";
 import type { Pause } from "../records";
+import { ordinaryReach } from "./axis";
 
 export const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"] as const;
 /** With less time behind it, a cell is one lucky or unlucky shift. */
 export const ENOUGH_MS = 2 * HOUR_MS;
+/** The shades span at least this share of the best rate, so that a few cents don't look like a gulf. */
+const LEAST_SPREAD = 0.25;
 const HOURS_A_WEEK = 7 * 24;
 /** 1 January 1970 was a Thursday. */
 const EPOCH_HOUR_OF_WEEK = 3 * 24;
@@ -78,4 +81,17 @@ export function bestCell(cells: readonly HourCell[]): HourCell | undefined {
   return cells
     .filter((cell) => cell.durationMs >= ENOUGH_MS)
     .sort((one, other) => cellRate(other) - cellRate(one))[0];
+}
+
+/** How strongly a rate is shaded among these cells, from 0 to 1. */
+export function strengthAmong(cells: readonly HourCell[]): (rate: number) => number {
+  const solidRates = cells.filter(({ durationMs }) => durationMs >= ENOUGH_MS).map(cellRate);
+  const highest = ordinaryReach(solidRates);
+  // From the lowest tenth, so that one poor hour doesn't make all the others look alike.
+  const poor = solidRates.sort((one, other) => one - other)[Math.floor(solidRates.length / 10)];
+  const lowest = Math.max(0, Math.min(highest, poor ?? 0));
+  const spread = Math.max(highest - lowest, highest * LEAST_SPREAD);
+  const middle = (highest + lowest) / 2;
+  return (rate) =>
+    rate < 0 || spread === 0 ? 0.5 : Math.max(0, Math.min(1, 0.5 + (rate - middle) / spread));
 }
