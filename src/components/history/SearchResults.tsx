@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { formatFullDay } from "@/domain/calendar";
 import { dayOn, timeOn } from "@/domain/missionClock";
 import { outcomeOf } from "@/domain/missionTexts";
 import { countOf } from "@/domain/numberFormat";
+import type { MissionSummary, Stop } from "@/domain/records";
 import type { Found, Search } from "@/domain/search";
 import { stopTime } from "@/domain/stops";
 import { openMission, openStopPage } from "@/hooks/navigation";
@@ -16,43 +16,55 @@ import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { List } from "../ui/Screen";
 
-const renderFound = ({ item: { mission, row, stops, moreStops } }: { item: Found }) => (
-  <View className="gap-2">
-    {row && <MissionRow mission={row} />}
-    {stops.map((stop) => (
-      <Row
-        key={stop.id}
-        title={stop.label}
-        detail={[
-          `${formatFullDay(dayOn(mission, stopTime(stop)))} · ${timeOn(mission, stopTime(stop))}`,
-          [mission.clientName, outcomeOf(stop), stop.note ?? []].flat().join(" · "),
-        ].join("\n")}
-        icon={MapPinIcon}
-        tone={STOP_TONES[stop.status]}
-        onPress={() => openStopPage(stop)}
-      />
-    ))}
-    {moreStops > 0 && (
-      <Button
-        kind="link"
-        label={`${countOf(moreStops, "more stop")} on this mission`}
-        onPress={() => openMission(mission.id)}
-      />
-    )}
-  </View>
-);
+function FoundStop({ mission, stop }: { mission: MissionSummary; stop: Stop }) {
+  return (
+    <Row
+      title={stop.label}
+      detail={[
+        `${formatFullDay(dayOn(mission, stopTime(stop)))} · ${timeOn(mission, stopTime(stop))}`,
+        [mission.clientName, outcomeOf(stop), stop.note ?? []].flat().join(" · "),
+      ].join("\n")}
+      icon={MapPinIcon}
+      tone={STOP_TONES[stop.status]}
+      onPress={() => openStopPage(stop)}
+    />
+  );
+}
+
+interface Line {
+  id: string;
+  content: ReactElement;
+}
+
+/** A list item for each row, not each mission, so that a keystroke draws only what is in view. */
+function linesOf({ id, mission, row, stops, moreStops }: Found): Line[] {
+  const more = (
+    <Button
+      kind="link"
+      label={`${countOf(moreStops, "more stop")} on this mission`}
+      onPress={() => openMission(id)}
+    />
+  );
+  return [
+    ...(row ? [{ id: `mission ${id}`, content: <MissionRow mission={row} /> }] : []),
+    ...stops.map((stop) => ({ id: `stop ${stop.id}`, content: <FoundStop mission={mission} stop={stop} /> })),
+    ...(moreStops > 0 ? [{ id: `more ${id}`, content: more }] : []),
+  ];
+}
+
+const renderLine = ({ item }: { item: Line }) => item.content;
 
 export function SearchResults({ search, header }: { search: Search; header: ReactNode }) {
   const { found, loadMore } = useSearch(search);
+  const lines = useMemo(() => found?.flatMap(linesOf), [found]);
   const empty = search.text.trim()
     ? { title: "Nothing found", message: "Try fewer words, or part of one." }
     : { title: "No failed stops", message: "A stop that you mark failed shows here once its mission ends." };
   return (
     <List
-      data={found}
+      data={lines}
       header={header}
-      renderItem={renderFound}
-      initialNumToRender={4}
+      renderItem={renderLine}
       keyboardDismissMode="on-drag"
       onEndReached={loadMore}
       onEndReachedThreshold={1}

@@ -32,20 +32,21 @@ async function found(db: Db, hits: readonly Hit[]): Promise<Found[]> {
     db,
     summaries.filter(({ id }) => hits.some((hit) => hit.id === id && hit.isMatch)),
   );
-  const results: Found[] = [];
-  for (const { id, stopSeqs } of hits) {
+  const wanted = hits.flatMap(({ id, stopSeqs }) =>
+    stopSeqs.slice(0, MAX_STOPS_A_MISSION).map((seq) => [id, seq]),
+  );
+  const shown = await selectRows(
+    db,
+    stops,
+    "where (mission_id, seq) in (select value ->> 0, value ->> 1 from json_each(?)) order by seq",
+    [JSON.stringify(wanted)],
+  );
+  return hits.flatMap(({ id, stopSeqs }) => {
     const mission = summaries.find((summary) => summary.id === id);
-    if (!mission) continue;
-    const listed = await selectRows(
-      db,
-      stops,
-      "where mission_id = ? and seq in (select value from json_each(?)) order by seq",
-      [id, JSON.stringify(stopSeqs.slice(0, MAX_STOPS_A_MISSION))],
-    );
+    const listed = shown.filter(({ missionId }) => missionId === id);
     const row = rows.find((each) => each.id === id);
-    results.push({ id, mission, row, stops: listed, moreStops: stopSeqs.length - listed.length });
-  }
-  return results;
+    return mission ? { id, mission, row, stops: listed, moreStops: stopSeqs.length - listed.length } : [];
+  });
 }
 
 export const searchQueries = { reads: { texts, found }, writes: {} };
