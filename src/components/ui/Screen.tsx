@@ -91,7 +91,7 @@ const LIST_DEFAULTS = {
   keyExtractor: ({ id }: { id: string }) => id,
   keyboardShouldPersistTaps: "handled",
   initialNumToRender: 8,
-  windowSize: 5,
+  windowSize: 3,
   maxToRenderPerBatch: 4,
   contentContainerStyle: { ...CONTENT, gap: 8 },
   // Leaves the rows alone when only the header changes.
