@@ -1,3 +1,4 @@
+const { readdirSync, readFileSync } = require("node:fs");
 const { join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
@@ -7,6 +8,12 @@ config.resolver.sourceExts.push("sql");
 config.resolver.assetExts.push("wasm");
 // Metro knows a changed file by its time, and every file of a tarball has the same. Here, an install clears its list.
 config.fileMapCacheDirectory = join(__dirname, "node_modules");
+
+// Babel inlines the migrations into a file that Metro caches by its own text, so an edited one would go unseen.
+config.cacheVersion += readdirSync(join(__dirname, "drizzle"))
+  .filter((name) => name.endsWith(".sql"))
+  .map((name) => readFileSync(join(__dirname, "drizzle", name), "utf8"))
+  .join();
 
 const file = (path) => ({ type: "sourceFile", filePath: join(__dirname, path) });
 
