@@ -36,7 +36,7 @@ export async function enterSample(settings: Settings): Promise<void> {
         cast: "varied",
       }))
         await insert(batch);
-      await insert({ settings: { ...settings, plusMode: true } });
+      await insert({ settings: { ...settings, plusMode: true, reportName: "Sample data: not real work" } });
     },
   });
   switchTo(repository);

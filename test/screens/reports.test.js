@@ -162,3 +162,12 @@ test("a place that is named once is named on every mission from there", async ()
   await app.relaunch("/mission/2026-03-02");
   sees("North depot");
 });
+
+test("a report of the sample says so in place of the driver's name", async () => {
+  await app.launchWith(({ settings }) => settings.update({ reportName: "Round 7" }));
+  await tap("Look around with sample data");
+  await app.openTab("Money");
+  await tap("Reports", "Share PDF");
+  expect(printed().html).toContain("Sample data: not real work");
+  expect(printed().html).not.toContain("Round 7");
+});
