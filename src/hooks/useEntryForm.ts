@@ -31,6 +31,7 @@ export interface FormStatus {
 
 /** A form that saves once however often Save is tapped, and keeps its text when saving fails. */
 export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOptions<Typed, Values>) {
+  "use no memo"; // react-hook-form changes its state in place, which the React Compiler would not see.
   const { schema } = options;
   const form = useForm<Typed, unknown, Values>({
     resolver: (typed, ...rest) =>

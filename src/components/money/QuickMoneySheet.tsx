@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 import type { AwaitedPay } from "@/database/queries/payouts";
 import { newId } from "@/device/ids";
-import { formatDay, today } from "@/domain/calendar";
+import { formatDay } from "@/domain/calendar";
 import { coverOf } from "@/domain/earned/cover";
 import {
   hasWorkWithoutPay,
@@ -21,6 +21,7 @@ import { usePayFacts, useSourceChoices } from "@/hooks/reads";
 import { useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
+import { useToday } from "@/hooks/useNow";
 import { useRecordId } from "@/hooks/useRecordId";
 import { showInLedger } from "@/store/ledger";
 import { closeSheet } from "@/store/overlays";
@@ -59,7 +60,8 @@ function QuickMoneyForm({
   const id = useRecordId();
   // Folded away, so that Save stays above the keypad on a small phone.
   const [hasNote, setHasNote] = useState(false);
-  const date = mission?.day ?? today();
+  const today = useToday();
+  const date = mission?.day ?? today;
   const mayBePayout = kind === "income" && !mission;
 
   function paysForOf(source: SourceChoice, cover: PaysFor | null): PaysFor {
@@ -114,7 +116,7 @@ function QuickMoneyForm({
         kind="number"
         label="Amount"
         placeholder={money(0)}
-        hint={date === today() ? undefined : `Dated ${formatDay(date)}, the mission's day.`}
+        hint={date === today ? undefined : `Dated ${formatDay(date)}, the mission's day.`}
         autoFocus
         onSubmitEditing={status.submit}
       />
