@@ -4,7 +4,7 @@ import Papa from "papaparse";
 import { openRepository } from "@/database/repository";
 import { rootCause } from "@/domain/errors";
 import { workingSpans } from "@/domain/mission";
-import { measureRoute } from "@/domain/route/measure";
+import { drawRoute } from "@/domain/route/drawing";
 import { recordBatch } from "@/services/recording/recorder";
 import { missionEnd, missionStart } from "../bench/driving";
 import { nodeSqlite } from "./nodeSqlite";
@@ -73,7 +73,7 @@ async function replay(file: string) {
   const mission = await missions.detail(MISSION);
   if (!mission?.endAt) throw new Error("The mission was not stored");
   const route = await routes.get(MISSION);
-  const { gaps } = measureRoute(route, workingSpans({ ...mission, endAt: mission.endAt }, mission.pauses));
+  const { gaps } = drawRoute(route, workingSpans({ ...mission, endAt: mission.endAt }, mission.pauses));
   const size = await driver.prepare(
     "select (select total(length(points)) from routes) + (select total(length(route_preview)) from missions)",
   );

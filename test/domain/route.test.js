@@ -18,7 +18,13 @@ function record(
 ) {
   const [tracker, course] = [newTracker(), { spans, outages, isOnFoot }];
   const route = { ...finishTracking(tracker, course, track(tracker, usableFixes(raw), course)), outages };
-  return { ...route, spans, liveM: tracker.meter.distanceM, ...measureRoute(route, spans) };
+  return {
+    ...route,
+    spans,
+    liveM: tracker.meter.distanceM,
+    ...measureRoute(route, spans),
+    gaps: drawRoute(route, spans).gaps,
+  };
 }
 
 const expectWithin = (actual, truth, share) => expect(Math.abs(actual / truth - 1)).toBeLessThan(share);

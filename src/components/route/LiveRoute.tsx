@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { workingSpans } from "@/domain/mission";
 import type { MissionDetail } from "@/domain/records";
 import { drawRoute } from "@/domain/route/drawing";
-import { measureRoute } from "@/domain/route/measure";
 import { useRoute } from "@/hooks/reads";
 import { CARD } from "../ui/Card";
 import { GapList } from "./GapList";
@@ -26,7 +25,7 @@ export function LiveRoute({
       { startAt: mission.startAt, endAt: last?.t ?? mission.startAt },
       mission.pauses,
     );
-    return stored && { last, drawing: drawRoute(stored, spans), gaps: measureRoute(stored, spans).gaps };
+    return stored && { last, drawing: drawRoute(stored, spans) };
   }, [stored, mission.startAt, mission.pauses]);
   if (!route) return null;
   const map = (
@@ -42,7 +41,7 @@ export function LiveRoute({
   return (
     <View className={`${CARD} overflow-hidden`}>
       {map}
-      <GapList clock={mission} gaps={route.gaps} />
+      <GapList clock={mission} gaps={route.drawing.gaps} />
     </View>
   );
 }

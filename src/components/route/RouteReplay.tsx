@@ -85,7 +85,7 @@ export function RouteReplay({
           <Text variant="smallStrong" tone="soft" className="pb-2 text-center">
             {readout}
           </Text>
-          {!isFullScreen && <GapList clock={mission} gaps={route.playback.gaps} />}
+          {!isFullScreen && <GapList clock={mission} gaps={route.drawing.gaps} />}
         </View>
       )}
     </>

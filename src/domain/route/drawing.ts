@@ -3,7 +3,7 @@ import simplify from "simplify-js";
 import type { Span } from "../mission";
 import type { Coordinates } from "../records";
 import type { RoutePoint } from "./fix";
-import { type Gap, isGapBetween } from "./gaps";
+import { type Gap, gapBetween, isGapBetween } from "./gaps";
 import { boundsOf, degreesEast, haversineM, planeAround } from "./geometry";
 import { measureRoute, pointsBySpan, type Route } from "./measure";
 import { firstIndexWhere } from "./search";
@@ -15,20 +15,30 @@ export interface RouteDrawing {
   bridges: [RoutePoint, RoutePoint][];
 }
 
-export function drawRoute({ points, outages }: Route, spans: readonly Span[]): RouteDrawing {
+/** `gaps` also has those before a stretch's first point and after its last, which no bridge spans. */
+export function drawRoute(
+  { points, outages }: Route,
+  spans: readonly Span[],
+): RouteDrawing & { gaps: Gap[] } {
   const drawing: RouteDrawing = { lines: [], bridges: [] };
-  for (const leg of pointsBySpan(points, spans)) {
+  const gaps: Gap[] = [];
+  const legs = pointsBySpan(points, spans);
+  spans.forEach((span, index) => {
     let line: RoutePoint[] = [];
-    for (const point of leg) {
-      const previous = line[line.length - 1];
-      if (previous && isGapBetween(previous.t, point.t, outages)) {
-        drawing.bridges.push([previous, point]);
+    let lastAt = span.startAt;
+    for (const point of legs[index] ?? []) {
+      if (isGapBetween(lastAt, point.t, outages)) {
+        gaps.push(gapBetween(lastAt, point.t, outages));
+        const previous = line[line.length - 1];
+        if (previous) drawing.bridges.push([previous, point]);
         line = [];
       }
       if (line.push(point) === 1) drawing.lines.push(line);
+      lastAt = point.t;
     }
-  }
-  return drawing;
+    if (isGapBetween(lastAt, span.endAt, outages)) gaps.push(gapBetween(lastAt, span.endAt, outages));
+  });
+  return { ...drawing, gaps };
 }
 
 /** The lines with about that many points in all: native maps freeze on thousands. */
@@ -54,21 +64,29 @@ export interface Moment extends Coordinates {
 }
 
 export interface Playback {
-  gaps: Gap[];
   /** The moment at that share of the recorded time, pauses left out; null with no points. */
   at(share: number): Moment | null;
 }
 
-export function playbackOf(route: Route, spans: readonly Span[]): Playback {
+function framesOf(route: Route, spans: readonly Span[]) {
   const frames: { point: RoutePoint; distanceM: number; playedMs: number }[] = [];
   const legStarts = new Set(pointsBySpan(route.points, spans).map((leg) => leg[0]));
-  const { gaps } = measureRoute(route, spans, (point, distanceM) => {
+  measureRoute(route, spans, (point, distanceM) => {
     const last = frames[frames.length - 1];
     const playedMs = last ? last.playedMs + (legStarts.has(point) ? 0 : point.t - last.point.t) : 0;
     frames.push({ point, distanceM, playedMs });
   });
+  return frames;
+}
+
+export function playbackOf(route: Route, spans: readonly Span[]): Playback {
+  const start = pointsBySpan(route.points, spans).find((leg) => leg.length > 0)?.[0];
+  // Most routes are looked at and never replayed.
+  let frames: ReturnType<typeof framesOf> | undefined;
 
   function at(share: number): Moment | null {
+    if (start && share === 0) return { ...start, distanceM: 0, speedMps: null };
+    frames ??= framesOf(route, spans);
     const playedMs = share * (frames.at(-1)?.playedMs ?? 0);
     const next = Math.min(
       frames.length - 1,
@@ -79,7 +97,7 @@ export function playbackOf(route: Route, spans: readonly Span[]): Playback {
     const stepMs = to.playedMs - from.playedMs;
     const part = stepMs > 0 ? (playedMs - from.playedMs) / stepMs : 1;
     const between = (start: number, end: number) => start + (end - start) * part;
-    const hasSpeed = share > 0 && stepMs > 0 && !isGapBetween(from.point.t, to.point.t, route.outages);
+    const hasSpeed = stepMs > 0 && !isGapBetween(from.point.t, to.point.t, route.outages);
     return {
       t: between(from.point.t, to.point.t),
       lat: between(from.point.lat, to.point.lat),
@@ -88,5 +106,5 @@ export function playbackOf(route: Route, spans: readonly Span[]): Playback {
       speedMps: hasSpeed ? haversineM(from.point, to.point) / (stepMs / 1000) : null,
     };
   }
-  return { gaps, at };
+  return { at };
 }

@@ -1,6 +1,6 @@
 import type { Span } from "../mission";
 import { MAX_ACCURACY_M, type RoutePoint } from "./fix";
-import { type Gap, gapBetween, isGapBetween, type Outage } from "./gaps";
+import { isGapBetween, type Outage } from "./gaps";
 import { haversineM } from "./geometry";
 import { firstIndexWhere } from "./search";
 
@@ -44,7 +44,6 @@ export interface RouteMeasure {
   gpsDistanceM: number;
   movingMs: number;
   standingMs: number;
-  gaps: Gap[];
 }
 
 export function measureRoute(
@@ -53,30 +52,24 @@ export function measureRoute(
   onPoint?: (point: RoutePoint, distanceM: number) => void,
 ): RouteMeasure {
   const meter: Meter = { distanceM: 0, counted: null };
-  const gaps: Gap[] = [];
   const time = { movingMs: 0, standingMs: 0 };
-  const legs = pointsBySpan(points, spans);
 
-  spans.forEach((span, index) => {
+  for (const leg of pointsBySpan(points, spans)) {
     meter.counted = null;
     let previous: RoutePoint | undefined;
-    for (const point of legs[index] ?? []) {
+    for (const point of leg) {
       const isCountedPrevious = meter.counted === previous;
       const stepM = count(meter, point);
       onPoint?.(point, meter.distanceM);
-      const startAt = previous?.t ?? span.startAt;
-      const elapsedMs = point.t - startAt;
-      if (isGapBetween(startAt, point.t, outages)) gaps.push(gapBetween(startAt, point.t, outages));
-      else if (previous) {
+      if (previous && !isGapBetween(previous.t, point.t, outages)) {
+        const elapsedMs = point.t - previous.t;
         const movedM = isCountedPrevious ? stepM : haversineM(previous, point);
         time[movedM >= elapsedMs * MOVING_M_PER_MS ? "movingMs" : "standingMs"] += elapsedMs;
       }
       previous = point;
     }
-    const startAt = previous?.t ?? span.startAt;
-    if (isGapBetween(startAt, span.endAt, outages)) gaps.push(gapBetween(startAt, span.endAt, outages));
-  });
-  return { gpsDistanceM: meter.distanceM, ...time, gaps };
+  }
+  return { gpsDistanceM: meter.distanceM, ...time };
 }
 
 /** The share of a mission's unpaused time that its route accounts for. */
