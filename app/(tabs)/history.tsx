@@ -11,6 +11,7 @@ import { CalendarIcon, FunnelIcon, PlusIcon, XIcon } from "@/components/ui/icons
 import { TextField } from "@/components/ui/TextField";
 import { formatMonth, type Month, monthOf, today } from "@/domain/calendar";
 import type { Search } from "@/domain/search";
+import { usePrepareSearch } from "@/hooks/useHistory";
 import { useIsNarrow } from "@/hooks/useWidth";
 import { openSheet } from "@/store/overlays";
 
@@ -20,6 +21,7 @@ export default memo(function History() {
   const [search, setSearch] = useState(NO_SEARCH);
   const [upTo, setUpTo] = useState<Month | null>(null);
   const isNarrow = useIsNarrow();
+  const prepareSearch = usePrepareSearch();
   const { text, onlyFailed } = search;
   const isSearching = onlyFailed || text.trim() !== "";
 
@@ -65,6 +67,7 @@ export default memo(function History() {
           placeholder="Stop, note, place or client"
           value={text}
           onChangeText={(typed) => setSearch({ onlyFailed, text: typed })}
+          onFocus={prepareSearch}
           trailing={trailing}
         />
       </View>

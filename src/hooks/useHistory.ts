@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { HISTORY_PAGE_SIZE, type HistoryCursor } from "@/database/queries/missionReads";
 import { DAY_MS, type Month, monthOf, shiftMonth } from "@/domain/calendar";
@@ -29,8 +29,18 @@ export function useHistory(upTo: Month | null) {
   return { missions, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
 }
 
+const TEXTS_KEY = ["searchTexts"];
+
+/** For the search field's `onFocus`: the texts are read while the keyboard comes up. */
+export function usePrepareSearch(): () => void {
+  const repository = useRepository();
+  const queryClient = useQueryClient();
+  return () =>
+    void queryClient.prefetchQuery({ queryKey: TEXTS_KEY, queryFn: () => repository.search.texts() });
+}
+
 export function useSearch(search: Search) {
-  const texts = useRead(["searchTexts"], (repository) => repository.search.texts());
+  const texts = useRead(TEXTS_KEY, (repository) => repository.search.texts());
   const [longer, setLonger] = useState<{ search: Search; limit: number }>();
   const limit = longer?.search === search ? longer.limit : HISTORY_PAGE_SIZE;
   const hits = useMemo(() => texts && findIn(texts, search, limit), [texts, search, limit]);

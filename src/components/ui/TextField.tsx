@@ -54,6 +54,7 @@ export interface TextFieldProps
       TextInputProps,
       | "value"
       | "onChangeText"
+      | "onFocus"
       | "onSubmitEditing"
       | "placeholder"
       | "autoFocus"
