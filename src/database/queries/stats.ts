@@ -16,7 +16,7 @@ import { type AwaitedPay, awaitedPay } from "./payouts";
 import { records } from "./statsRecords";
 import { workedMissions } from "./workedMissions";
 
-const RECENT_COUNT = 3;
+export const RECENT_COUNT = 3;
 
 const CASH = `select substr(date, 1, ?) as part, total(amount_cents) filter (where kind = 'income'), total(amount_cents) filter (where kind = 'expense')
   from transactions where date between ? and ? group by part`;
