@@ -1,5 +1,5 @@
 const ES_MODULES =
-  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|nativewind|lucide-react-native|@exodus/bytes|pbf|d3-|internmap|excel-builder-vanilla";
+  "(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|nativewind|lucide-react-native|@exodus/bytes|pbf|d3-|internmap|excel-builder-vanilla";
 
 const shared = {
   runtime: "<rootDir>/test/support/runtime.js",

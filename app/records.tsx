@@ -3,8 +3,9 @@ import { MissionRow } from "@/components/mission/MissionRow";
 import { TransactionRow } from "@/components/money/TransactionRow";
 import { RecordsTotal } from "@/components/stats/RecordsTotal";
 import { ListIcon } from "@/components/ui/icons";
+import { List } from "@/components/ui/List";
 import { EmptyState } from "@/components/ui/Notice";
-import { List, Screen } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import type { RecordsFilter } from "@/database/queries/statsRecords";
 import { formatDay, formatDuration, isDay, today } from "@/domain/calendar";
 import { countOf } from "@/domain/numberFormat";
@@ -27,9 +28,9 @@ export default function Records() {
   return (
     <Screen title={title} subtitle={rows.length > 0 ? count : undefined}>
       <List
-        data={rows}
+        rows={rows}
         header={rows.length > 0 && <RecordsTotal of={of} records={found} />}
-        renderItem={({ item }) =>
+        renderRow={(item) =>
           "amountCents" in item ? (
             <TransactionRow transaction={item} when={formatDay(item.date)} />
           ) : (
@@ -39,7 +40,7 @@ export default function Records() {
             />
           )
         }
-        ListEmptyComponent={
+        empty={
           <EmptyState icon={ListIcon} title="No records" message="There are none for this figure now." />
         }
       />

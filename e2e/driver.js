@@ -19,6 +19,25 @@ function driverOn(page, context) {
     sees: (text) => expect(driver.text(text)).toBeVisible(),
     seesFigure: (name) => expect(shown(page.getByRole("group", exactly(name)))).toBeVisible(),
 
+    /** Until nothing has been drawn or moved for a few frames. */
+    rests: () =>
+      page.evaluate(async () => {
+        let stillFrames = 0;
+        const observer = new MutationObserver(() => (stillFrames = 0));
+        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+        while (stillFrames++ < 6) await new Promise(requestAnimationFrame);
+        observer.disconnect();
+      }),
+    /** A list draws a row only as it nears the view. */
+    async scrollDownTo(target) {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width - 8, height / 3);
+      await expect(async () => {
+        await driver.rests();
+        if (!(await target.isVisible())) await page.mouse.wheel(0, height / 2);
+        expect(await target.isVisible()).toBe(true);
+      }).toPass({ intervals: [0], timeout: 15_000 });
+    },
     async save(name) {
       await driver.tap(name);
       await expect(page.getByRole("dialog")).toHaveCount(0);

@@ -46,6 +46,7 @@ test("a whole mission, offline once loaded and with a reload in the middle", asy
   for (const figure of ["Odometer: 42.0 mi", "GPS: 0.4 mi", "Its own income: $120.00", "Net: $89.50"])
     await driver.seesFigure(figure);
   const stops = page.getByRole("button", { name: /^\d Stop/ });
+  await driver.scrollDownTo(stops.nth(2));
   await expect(stops).toHaveText([/Stop 1.*Done/, /Stop 2.*Failed/, /Stop 3.*Pending/]);
 
   const map = page.getByRole("img", { name: /^Map of the route/ });

@@ -31,7 +31,7 @@ test("a round: one tap or none for each stop, and a map that stays readable", as
   driver,
 }, info) => {
   async function look(name) {
-    await page.waitForTimeout(600);
+    await driver.rests();
     await page.screenshot({ path: info.outputPath(`${name}.png`) });
     expect((await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations).toEqual([]);
   }
@@ -73,7 +73,8 @@ test("a round: one tap or none for each stop, and a map that stays readable", as
   await look("full");
   await driver.tap("Play replay");
   for (let zoom = 0; zoom < 2; zoom++) await driver.tap("Zoom in");
-  await page.waitForTimeout(4000);
+  await page.clock.runFor(4000);
+  expect(Number(await driver.field("Replay position").inputValue())).toBeGreaterThan(0.1);
   await driver.tap("Pause replay");
   await expect(map.locator('circle[r="7"]').last()).toBeInViewport();
   await look("zoomed");

@@ -1,6 +1,6 @@
 // Visits every screen, checks it with axe and leaves its picture in test-results/screens.
 const { AxeBuilder } = require("@axe-core/playwright");
-const { expect, test } = require("./driver");
+const { driverOn, expect, test } = require("./driver");
 
 const LOOKS = [
   { colorScheme: "dark", viewport: { width: 320, height: 640 } },
@@ -17,7 +17,7 @@ for (const look of LOOKS) {
   const lookName = `${look.colorScheme}-${look.viewport.width}`;
 
   async function inspect(page, name) {
-    await page.waitForTimeout(400);
+    await driverOn(page).rests();
     await page.screenshot({ path: `test-results/screens/${lookName}/${name}.png` });
     const { violations } = await new AxeBuilder({ page }).analyze();
     const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
@@ -48,6 +48,7 @@ for (const look of LOOKS) {
       await driver.tap("Add Stop");
       await inspect(page, "stop-sheet");
       await driver.save("Save stop");
+      await driver.scrollDownTo(driver.button("Mark Stop 1 done"));
       await driver.tap("Mark Stop 1 done");
       await inspect(page, "active-list");
       await page.getByRole("timer").last().scrollIntoViewIfNeeded();
@@ -117,6 +118,7 @@ for (const look of LOOKS) {
       await driver.tab("Stats");
       await inspect(page, "stats");
       const inspectCard = async (name, title) => {
+        await driver.scrollDownTo(driver.text(title));
         await driver.text(title).evaluate((heading) => heading.parentElement.parentElement.scrollIntoView());
         await inspect(page, `stats-${name}`);
       };
@@ -130,6 +132,7 @@ for (const look of LOOKS) {
       await page.getByRole("img", { name: /^Net per hour by month/ }).click();
       await inspectCard("rates", /^What does an hour/);
       await inspectCard("sum", "From cash to earned");
+      await driver.scrollDownTo(driver.button("Next hour"));
       await driver.tap("Next hour");
       await inspectCard("hours", "When should I work?");
       await inspectCard("time", "Where does my time go?");

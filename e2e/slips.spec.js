@@ -13,7 +13,7 @@ async function doubleTap(page, locator, apartMs) {
   const first = page.touchscreen.tap(left, y);
   await page.waitForTimeout(apartMs);
   await Promise.all([first, page.touchscreen.tap(left + 4, y - 3)]);
-  await page.waitForTimeout(700);
+  await expect(page.getByTestId("tap shield")).toHaveCount(0);
 }
 
 for (const apartMs of [150, 350]) {

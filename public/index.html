@@ -24,6 +24,11 @@
       [style*="z-index: -1"] > [aria-hidden="true"] {
         content-visibility: hidden;
       }
+      /* The screens under the one in front keep their layout: a list whose rows have no height would draw them all. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -19,7 +19,7 @@ export default memo(function Stats() {
       title="Stats"
       footer={<Segments label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
     >
-      {data && <StatsViews key={view} view={view} data={data} />}
+      {data && <StatsViews view={view} data={data} />}
     </TabScreen>
   );
 });

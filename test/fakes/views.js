@@ -20,3 +20,15 @@ export const dateTimePicker = {
   default: Control,
   DateTimePickerAndroid: { open: (picker) => (phone.openPicker = picker) },
 };
+
+export const ROW_PT = 64;
+export const ROWS_IN_VIEW = 12;
+const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+
+/** What FlashList asks of the phone's layout. */
+export const listLayout = {
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: sized(ROWS_IN_VIEW * ROW_PT),
+  measureFirstChildLayout: sized(0),
+  measureItemLayout: sized(ROW_PT),
+};

@@ -82,7 +82,7 @@ test("acceptance 6: Mission Detail lists three stops in order, with their status
   await tap("Mark Stop 1 done", "Mark Stop 2 failed");
   await app.endMission("1010");
   await tap(/Acme/);
-  const shown = screen.getAllByText(/^Stop \d$|Done$|Failed$|Pending$/).map((text) => text.props.children);
+  const shown = app.textsLike(/^Stop \d$|Done$|Failed$|Pending$/);
   expect(shown).toEqual(["Stop 1", "09:00 · Done", "Stop 2", "09:00 · Failed", "Stop 3", "09:00 · Pending"]);
 });
 

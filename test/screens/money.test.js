@@ -27,7 +27,7 @@ async function swipe(id, translationX) {
   await app.settle();
 }
 
-const amounts = () => screen.queryAllByText(/^[+−]\$/).map((text) => text.props.children);
+const amounts = () => app.textsLike(/^[+−]\$/);
 
 test("the list is filtered by month, type and source", async () => {
   expect(amounts()).toEqual(["−$30.00", "+$8.00", "+$120.00"]);

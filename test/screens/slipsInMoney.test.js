@@ -1,13 +1,14 @@
 // A hurried driver's slips with money, sources and the lists.
 import { act } from "@testing-library/react-native";
-import { FlatList } from "react-native";
+import { ScrollView } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { phone } from "../fakes/phone";
+import { ROW_PT } from "../fakes/views";
 import * as app from "../support/app";
 import { addClient, addMission, addVehicle, at, moneyOf, vehicleOf } from "../support/records";
 
 const { choose, field, openTab, screen, sees, seesFigure, seesNo, tap, type } = app;
-const amounts = () => screen.queryAllByText(/^\+\$/).map((text) => text.props.children);
+const amounts = () => app.textsLike(/^\+\$/);
 
 let repository;
 beforeEach(async () => {
@@ -42,17 +43,19 @@ test("Undo brings back every row that was swiped away while it showed", async ()
 });
 
 test("Money doesn't open on an entry that was saved long before", async () => {
-  const scroll = jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation(() => {});
   await app.openTab("Home");
   await app.addMoney("Expense", "5");
   await app.wait(61_000);
+  const scroll = ScrollView.prototype.scrollTo.mockClear();
   await app.openTab("Money");
   sees("−$5.00");
   expect(scroll).not.toHaveBeenCalled();
 });
 
 test("money saved outside the filter and the month in view is shown, and scrolled to", async () => {
-  const scroll = jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation(() => {});
+  for (let tip = 0; tip < 40; tip++)
+    await repository.transactions.save(moneyOf(100, "2026-03-10", { id: `tip ${tip}` }));
+  const scroll = ScrollView.prototype.scrollTo.mockClear();
   await choose("Expense");
   await tap("Previous month", "Add transaction");
   await type("Amount", "5");
@@ -60,9 +63,7 @@ test("money saved outside the filter and the month in view is shown, and scrolle
   await tap("Save");
   sees("March 2026");
   expect(amounts()).toContain("+$5.00");
-  const [[{ index }]] = scroll.mock.calls;
-  expect(scroll.mock.contexts[0].props.data[index].transaction).toMatchObject({ amountCents: 500 });
-  scroll.mockRestore();
+  expect(scroll.mock.lastCall[0].y).toBeGreaterThan(30 * ROW_PT);
 });
 
 test("a far date is questioned, and one tap returns to this month", async () => {

@@ -20,8 +20,7 @@ async function openStats(prepare, { plusMode = true, now = "2026-04-20 12:00" } 
 const touch = (chart, locationX, locationY) =>
   app.press(screen.getByLabelText(chart), { nativeEvent: { locationX, locationY } });
 const seesFigures = (...figures) => figures.forEach((figure) => seesFigure(figure));
-const clientOrder = () =>
-  screen.getAllByText(/^(A|B|B \(deleted\)|Dash|Eats)$/).map((text) => text.props.children);
+const clientOrder = () => app.textsLike(/^(A|B|B \(deleted\)|Dash|Eats)$/);
 
 async function open(path) {
   await act(async () => router.push(path));

@@ -20,6 +20,8 @@ describe("the vault", () => {
     await tap("Reveal Depot gate");
     sees("#4471");
     await type("Search", "port");
+    // The list hands the revealed row on to this entry.
+    seesNo(/pass 🚚|#4471/);
     await tap(/^Portal/);
     expect(field("Secret").props).toMatchObject({ secureTextEntry: true, value: " pass 🚚 " });
     expect(field("Note (optional)").props.value).toBe("李🚚".repeat(900));

@@ -4,6 +4,7 @@ import { renderRouter } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { emitFixes } from "../fakes/location";
 import { killProcess, phone, setAppState } from "../fakes/phone";
+import { ROW_PT, ROWS_IN_VIEW } from "../fakes/views";
 import { setUp } from "./records";
 
 const { act, fireEvent } = library;
@@ -87,10 +88,13 @@ export async function fire(element, event, ...args) {
 
 /** Scrolls the list in front until it has no more to draw. */
 export async function scrollToEnd() {
-  const list = () => topmost(screen.root.findAll(({ type }) => type === "RCTScrollView").filter(isShown));
+  const list = () =>
+    topmost(screen.root.findAll(({ props }) => props.drawDistance && props.data).filter(isShown));
   for (let before; before !== list().props.data.length;) {
     before = list().props.data.length;
-    await fire(list(), "endReached");
+    await fire(list().findByType("RCTScrollView"), "scroll", {
+      nativeEvent: { contentOffset: { y: Math.max(0, before - ROWS_IN_VIEW) * ROW_PT } },
+    });
   }
 }
 
@@ -103,6 +107,15 @@ export async function pickDate(label, instant) {
   await act(async () => picker.onValueChange({}, new Date(instant)));
   await settle();
 }
+
+const placeInList = (element) => (element ? (element.props.layout?.y ?? placeInList(element.parent)) : 0);
+
+/** From top to bottom: a list moves its rows about without reordering them in the tree. */
+export const textsLike = (pattern) =>
+  screen
+    .queryAllByText(pattern)
+    .sort((one, other) => placeInList(one) - placeInList(other))
+    .map((text) => text.props.children);
 
 export const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 export const seesNo = (text) => expect(screen.queryAllByText(text)).toHaveLength(0);

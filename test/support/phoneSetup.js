@@ -23,6 +23,10 @@ jest.mock("react-native-maps", () => require("../fakes/views").maps);
 jest.mock("@react-native-community/slider", () => require("../fakes/views").slider);
 jest.mock("@react-native-community/datetimepicker", () => require("../fakes/views").dateTimePicker);
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock(
+  "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+  () => require("../fakes/views").listLayout,
+);
 jest.mock("@gorhom/bottom-sheet", () => require("../fakes/sheet").bottomSheet);
 
 fakeReactNative(require("react-native"));

@@ -10,8 +10,8 @@ import { useFormat } from "@/hooks/useFormat";
 import { useHistory } from "@/hooks/useHistory";
 import { MissionRow } from "../mission/MissionRow";
 import { RouteIcon } from "../ui/icons";
+import { List } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
-import { List } from "../ui/Screen";
 import { Text } from "../ui/Text";
 
 function MonthHeading({ month }: { month: Month }) {
@@ -40,7 +40,7 @@ interface Entry {
   beginsMonth: boolean;
 }
 
-const renderEntry = ({ item: { mission, beginsMonth } }: { item: Entry }) => (
+const renderEntry = ({ mission, beginsMonth }: Entry) => (
   <>
     {beginsMonth && <MonthHeading month={monthOf(mission.day)} />}
     <MissionRow mission={mission} />
@@ -63,12 +63,11 @@ export function MissionsByMonth({ upTo, header }: { upTo: Month | null; header: 
     : { title: "No missions yet", message: "Start one from Home. It shows here when it ends." };
   return (
     <List
-      data={entries}
+      rows={entries}
       header={header}
-      renderItem={renderEntry}
+      renderRow={renderEntry}
       onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={entries && <EmptyState icon={RouteIcon} {...empty} />}
+      empty={<EmptyState icon={RouteIcon} {...empty} />}
     />
   );
 }

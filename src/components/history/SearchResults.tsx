@@ -12,9 +12,9 @@ import { STOP_TONES } from "@/theme/tokens";
 import { MissionRow } from "../mission/MissionRow";
 import { Button } from "../ui/Button";
 import { MapPinIcon, SearchIcon } from "../ui/icons";
+import { List } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
-import { List } from "../ui/Screen";
 
 function FoundStop({ mission, stop }: { mission: MissionSummary; stop: Stop }) {
   return (
@@ -52,7 +52,7 @@ function linesOf({ id, mission, row, stops, moreStops }: Found): Line[] {
   ];
 }
 
-const renderLine = ({ item }: { item: Line }) => item.content;
+const renderLine = (item: Line) => item.content;
 
 export function SearchResults({ search, header }: { search: Search; header: ReactNode }) {
   const { found, loadMore } = useSearch(search);
@@ -62,13 +62,12 @@ export function SearchResults({ search, header }: { search: Search; header: Reac
     : { title: "No failed stops", message: "A stop that you mark failed shows here once its mission ends." };
   return (
     <List
-      data={lines}
+      rows={lines}
       header={header}
-      renderItem={renderLine}
+      renderRow={renderLine}
       keyboardDismissMode="on-drag"
       onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={found && <EmptyState icon={SearchIcon} {...empty} />}
+      empty={<EmptyState icon={SearchIcon} {...empty} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { formatDay } from "@/domain/calendar";
 import { timeOn } from "@/domain/missionClock";
 import type { MissionDetail } from "@/domain/records";
@@ -11,8 +11,8 @@ import { StopRow } from "../stops/StopRow";
 import { useSuggestedStops } from "../stops/useSuggestedStops";
 import { SectionTitle } from "../ui/Card";
 import { NotebookPenIcon } from "../ui/icons";
+import { List } from "../ui/List";
 import { Row } from "../ui/Row";
-import { List } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { NoteSheet } from "./NoteSheet";
 import { PauseRow } from "./PauseSheet";
@@ -63,26 +63,23 @@ export function Timeline({ mission, children }: { mission: MissionDetail; childr
     () => (isOver ? timelineOf(mission, suggested) : timelineOf(mission, suggested).reverse()),
     [mission, suggested, isOver],
   );
-  // The header fills most of the first screen, so it paints first.
-  const isDrawn = useDeferredValue(true, false);
   return (
     <List
-      data={isDrawn ? entries : []}
+      rows={entries}
       header={
         <>
           {children}
           <SectionTitle title="Activity" />
         </>
       }
-      renderItem={({ item }) => <Entry entry={item} mission={mission} />}
-      ListEmptyComponent={
-        entries.length > 0 ? null : (
-          <Text variant="small" tone="soft" className="px-1">
-            {isOver
-              ? "No stops, money or notes were logged."
-              : "Stops, money and notes show here as you add them."}
-          </Text>
-        )
+      kindOf={({ type }) => type}
+      renderRow={(item) => <Entry entry={item} mission={mission} />}
+      empty={
+        <Text variant="small" tone="soft" className="px-1">
+          {isOver
+            ? "No stops, money or notes were logged."
+            : "Stops, money and notes show here as you add them."}
+        </Text>
       }
     />
   );

@@ -5,14 +5,14 @@ import { type MoneyTotals, netCents, signedCents } from "@/domain/money";
 import { sumOf } from "@/domain/numberFormat";
 import type { NamedTransaction } from "@/domain/records";
 import { useFormat } from "@/hooks/useFormat";
-import { useRowInView } from "@/hooks/useRowInView";
 import { type Narrowing, narrowLedger, useLedger } from "@/store/ledger";
 import { chooseMonth, stepMonth } from "@/store/month";
 import { METRIC_TONES } from "@/theme/tokens";
 import { Tiles } from "../ui/Card";
 import { WalletIcon } from "../ui/icons";
+import { List } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
-import { List } from "../ui/Screen";
+import { useRowInView } from "../ui/useRowInView";
 import { DueBills } from "./DueBills";
 import { LedgerRow } from "./LedgerRow";
 import { MoneyFilters } from "./MoneyFilters";
@@ -27,9 +27,7 @@ const byDay = (rows: readonly NamedTransaction[]) =>
     })),
   );
 
-const renderRow = ({ item: { id, ...row } }: { item: ReturnType<typeof byDay>[number] }) => (
-  <LedgerRow {...row} />
-);
+const renderRow = ({ id, ...row }: ReturnType<typeof byDay>[number]) => <LedgerRow {...row} />;
 
 interface LedgerProps {
   page: MoneyTotals & { month: Month; rows: NamedTransaction[] };
@@ -67,11 +65,11 @@ export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
   );
   return (
     <List
-      data={rows}
+      rows={rows}
       header={header}
-      {...showingSaved}
-      renderItem={renderRow}
-      ListEmptyComponent={
+      ref={showingSaved}
+      renderRow={renderRow}
+      empty={
         <EmptyState
           icon={WalletIcon}
           title={isNarrowed ? "Nothing matches" : "No transactions this month"}

@@ -3,9 +3,10 @@ import { openSheet } from "@/store/overlays";
 import type { Tone } from "@/theme/tokens";
 import { Button } from "../ui/Button";
 import { type Icon, PlusIcon } from "../ui/icons";
+import { List } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
-import { List, Screen } from "../ui/Screen";
+import { Screen } from "../ui/Screen";
 
 interface SetupListProps<Item> {
   title: string;
@@ -31,9 +32,9 @@ export function SetupList<Item extends { id: string; name: string; archived?: bo
     <Screen title={title} footer={add}>
       {items && (
         <List
-          data={items}
-          ListEmptyComponent={<EmptyState icon={icon} title={`No ${noun}s yet`} message={emptyMessage} />}
-          renderItem={({ item }) => (
+          rows={items}
+          empty={<EmptyState icon={icon} title={`No ${noun}s yet`} message={emptyMessage} />}
+          renderRow={(item) => (
             <Row
               title={item.name}
               detail={[item.archived && "Archived", ...details(item)].filter(Boolean).join(" · ")}

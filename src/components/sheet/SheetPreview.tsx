@@ -10,7 +10,8 @@ import { TaskStatus } from "../settings/TaskStatus";
 import { Button, RoundButton } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { XIcon } from "../ui/icons";
-import { List, Screen } from "../ui/Screen";
+import { List } from "../ui/List";
+import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { SheetColumns } from "./SheetColumns";
 import { SheetQuestions } from "./SheetQuestions";
@@ -21,7 +22,7 @@ export interface OpenedSheet {
   choices: SheetChoices;
 }
 
-function renderRemark({ item }: { item: Remark & { verdict: string } }) {
+function renderRemark(item: Remark & { verdict: string }) {
   return (
     <Card>
       <View>
@@ -102,7 +103,7 @@ export function SheetPreview({ opened, onClose }: { opened: OpenedSheet; onClose
       actions={<RoundButton label="Choose another file" icon={XIcon} onPress={onClose} />}
       footer={footer}
     >
-      <List data={remarks} header={header} renderItem={renderRemark} />
+      <List rows={remarks} header={header} renderRow={renderRemark} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { CashStats, Efficiency } from "@/database/queries/stats";
 import { netCents } from "@/domain/money";
@@ -14,8 +14,8 @@ import { usePlusSwitch } from "../recording/usePlusSwitch";
 import { Button } from "../ui/Button";
 import { Segments } from "../ui/Choices";
 import { ChartColumnIcon, SparklesIcon } from "../ui/icons";
+import { LongScroll } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
-import { Scroll } from "../ui/Screen";
 import { BestHours } from "./BestHours";
 import { ClientRanking } from "./ClientRanking";
 import { NetChart } from "./NetChart";
@@ -36,43 +36,39 @@ const sumOfPeriod = ({ cash, efficiency }: StatsData) => ({
   awaitingCount: efficiency.totals.awaitingCount,
 });
 
-function Overview({ cash }: StatsData) {
-  return (
-    !isEmpty(cash.totals) && (
-      <>
-        <SourcePie kind="income" cash={cash} />
-        <SourcePie kind="expense" cash={cash} />
-        <NetChart cash={cash} />
-      </>
-    )
-  );
+function overviewCards({ cash }: StatsData): ReactElement[] {
+  if (isEmpty(cash.totals)) return [];
+  return [
+    <SourcePie key="income" kind="income" cash={cash} />,
+    <SourcePie key="expense" kind="expense" cash={cash} />,
+    <NetChart key="net" cash={cash} />,
+  ];
 }
 
-function EfficiencyView({ cash, efficiency }: StatsData) {
+function efficiencyCards({ cash, efficiency }: StatsData): ReactElement[] {
   const { period, totals } = cash;
-  return (
-    <>
-      <Rates cash={cash} efficiency={efficiency} />
-      <CashToEarned {...sumOfPeriod({ cash, efficiency })} />
-      {totals.missionCount > 0 && (
-        <>
-          <UnitFigures work={efficiency.work} />
-          <BestHours period={period} hours={efficiency.hours} />
-          <TimeSplit period={period} work={efficiency.work} />
-        </>
-      )}
-    </>
-  );
+  const ofWork = [
+    <UnitFigures key="units" work={efficiency.work} />,
+    <BestHours key="hours" period={period} hours={efficiency.hours} />,
+    <TimeSplit key="time" period={period} work={efficiency.work} />,
+  ];
+  return [
+    <Rates key="rates" cash={cash} efficiency={efficiency} />,
+    <CashToEarned key="sum" {...sumOfPeriod({ cash, efficiency })} />,
+    ...(totals.missionCount > 0 ? ofWork : []),
+  ];
 }
 
-const Clients = ({ cash, efficiency }: StatsData) =>
-  cash.totals.missionCount > 0 && <ClientRanking period={cash.period} clients={efficiency.clients} />;
+function clientCards({ cash, efficiency }: StatsData): ReactElement[] {
+  if (cash.totals.missionCount === 0) return [];
+  return [<ClientRanking key="clients" period={cash.period} clients={efficiency.clients} />];
+}
 
 const VIEWS = {
-  overview: { label: "Overview", Charts: memo(Overview) },
-  efficiency: { label: "Efficiency", Charts: memo(EfficiencyView) },
-  clients: { label: "Clients", Charts: memo(Clients) },
-} satisfies Record<string, { label: string; Charts(data: StatsData): ReactNode }>;
+  overview: { label: "Overview", cardsOf: overviewCards },
+  efficiency: { label: "Efficiency", cardsOf: efficiencyCards },
+  clients: { label: "Clients", cardsOf: clientCards },
+};
 
 export type ViewName = keyof typeof VIEWS;
 
@@ -97,21 +93,18 @@ function PlusOffer() {
   );
 }
 
-export const StatsViews = memo(function StatsViews({ view, data }: { view: ViewName; data: StatsData }) {
+export function StatsViews({ view, data }: { view: ViewName; data: StatsData }) {
   const { money } = useFormat();
   const { plusMode } = useSettings();
-  // The figures at the top paint first, and the charts follow.
-  const later = useDeferredValue<StatsData | null>(data, null);
   const { period, totals } = data.cash;
   const kind = kindOf(period);
-  const { Charts } = VIEWS[view];
   const isOverview = view === "overview";
   const isOffered = !isOverview && !plusMode;
   const figure = isOverview
     ? { name: "Net", basis: "cash, by date", total: money(netCents(totals)) }
     : { name: "Earned", basis: "by finished missions", total: money(netCents(data.efficiency.totals)) };
   return (
-    <Scroll>
+    <LongScroll page={view}>
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
           <Segments
@@ -138,7 +131,7 @@ export const StatsViews = memo(function StatsViews({ view, data }: { view: ViewN
           onExplain={() => openCashToEarned(sumOfPeriod(data))}
         />
       )}
-      {isOffered ? <PlusOffer /> : later && <Charts {...later} />}
-    </Scroll>
+      {isOffered ? <PlusOffer /> : VIEWS[view].cardsOf(data)}
+    </LongScroll>
   );
-});
+}

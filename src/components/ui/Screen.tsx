@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, type Ref, useContext } from "react";
-import { FlatList, type FlatListProps, KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { createContext, type ReactNode, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/hooks/navigation";
 import { useFieldInView } from "@/hooks/useFieldInView";
@@ -65,7 +65,7 @@ export function Screen({ title, subtitle, isTab = false, actions, footer, childr
   );
 }
 
-const CONTENT = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
+export const CONTENT = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
 
 interface ScrollProps {
   gap?: number;
@@ -84,30 +84,5 @@ export function Scroll({ gap = 12, attempts = 0, children }: ScrollProps) {
         </ErrorsInView>
       </View>
     </ScrollView>
-  );
-}
-
-const LIST_DEFAULTS = {
-  keyExtractor: ({ id }: { id: string }) => id,
-  keyboardShouldPersistTaps: "handled",
-  initialNumToRender: 8,
-  windowSize: 3,
-  maxToRenderPerBatch: 4,
-  contentContainerStyle: { ...CONTENT, gap: 8 },
-  // Leaves the rows alone when only the header changes.
-  strictMode: true,
-} as const;
-
-/** A virtualised list with the screen's padding. `header` scrolls with it. A new `renderItem` redraws every row. */
-export function List<Item extends { id: string }>({
-  header,
-  ...props
-}: FlatListProps<Item> & { header?: ReactNode; ref?: Ref<FlatList<Item>> }) {
-  return (
-    <FlatList
-      {...LIST_DEFAULTS}
-      ListHeaderComponent={header ? <View className="gap-3 pb-1">{header}</View> : null}
-      {...props}
-    />
   );
 }

@@ -6,9 +6,10 @@ import { lockVault } from "@/services/vault/access";
 import { useVault } from "@/store/vault";
 import { Button, RoundButton } from "../ui/Button";
 import { KeyRoundIcon, LockIcon, PlusIcon } from "../ui/icons";
+import { List } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
-import { List, Screen } from "../ui/Screen";
+import { Screen } from "../ui/Screen";
 import { TextField } from "../ui/TextField";
 import { CATEGORY_LABELS } from "./categories";
 import { RevealedSecret } from "./RevealedSecret";
@@ -61,7 +62,7 @@ export function EntryList({ places }: { places: readonly string[] }) {
       footer={add}
     >
       <List
-        data={searchVault(entries, query)}
+        rows={searchVault(entries, query)}
         header={
           entries.length > 0 && (
             <TextField
@@ -73,8 +74,8 @@ export function EntryList({ places }: { places: readonly string[] }) {
             />
           )
         }
-        renderItem={({ item }) => <EntryRow entry={item} />}
-        ListEmptyComponent={
+        renderRow={(item) => <EntryRow key={item.id} entry={item} />}
+        empty={
           <EmptyState
             icon={KeyRoundIcon}
             title={entries.length > 0 ? "Nothing matches" : "No entries yet"}

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import {
+  Children,
+  createContext,
+  useContext,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useLayoutEffect,
+  useRef,
+} from "react";
+import { View } from "react-native";
+import { CONTENT } from "./Screen";
+
+const HEADER = { id: "list header" };
+const idOf = ({ id }: { id: string }) => id;
+/** A new row at the top should push the others down, not stay out of sight. */
+const FREE_TO_MOVE = { disabled: true };
+
+/** A context, so that a new header leaves the rows alone. */
+const HeaderContext = createContext<ReactNode>(null);
+
+/** The empty view makes the gap below, so what draws nothing leaves none. */
+function Spaced({ gap, children }: { gap: number; children: ReactNode }) {
+  return (
+    <View style={{ gap }}>
+      {children}
+      <View />
+    </View>
+  );
+}
+
+const Header = () => <Spaced gap={12}>{useContext(HeaderContext)}</Spaced>;
+
+export type ListHandle = FlashListRef<{ id: string }>;
+
+export const scrollToRow = (list: ListHandle | null, row: number): void =>
+  void list?.scrollToIndex({ index: row + 1, viewPosition: 0.6, animated: false });
+
+interface ListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "keyboardDismissMode"> {
+  /** Undefined while they load. */
+  rows: readonly Item[] | undefined;
+  renderRow(item: Item): ReactNode;
+  /** A row is handed on only to an item of its own kind. */
+  kindOf?(item: Item): string;
+  header?: ReactNode;
+  empty?: ReactElement;
+  gap?: number;
+  ref?: Ref<ListHandle>;
+}
+
+/**
+ * Draws the rows in view under `header`, and hands each on to another item as the list scrolls or changes.
+ * A row that keeps state of its own therefore needs a `key`.
+ */
+export function List<Item extends { id: string }>({
+  rows,
+  renderRow,
+  kindOf,
+  header,
+  empty,
+  gap = 8,
+  onEndReached,
+  ...props
+}: ListProps<Item>) {
+  return (
+    <HeaderContext value={header}>
+      <FlashList
+        // The header is an item, or the list would draw its height over again in rows that are out of view.
+        data={[HEADER, ...(rows ?? [])]}
+        keyExtractor={idOf}
+        getItemType={(item) => (item === HEADER ? HEADER.id : kindOf?.(item as Item))}
+        renderItem={({ item }) =>
+          item === HEADER ? <Header /> : <Spaced gap={gap}>{renderRow(item as Item)}</Spaced>
+        }
+        ListFooterComponent={rows?.length === 0 ? empty : null}
+        contentContainerStyle={CONTENT}
+        drawDistance={100}
+        onEndReached={rows && onEndReached}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={FREE_TO_MOVE}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+    </HeaderContext>
+  );
+}
+
+/** Scrolls like Scroll, but draws a child only as it nears the view. A new `page` starts from the top. */
+export function LongScroll({ page, children }: { page: string; children: ReactNode }) {
+  const list = useRef<ListHandle>(null);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [page]);
+  const parts = Children.toArray(children)
+    .filter(isValidElement)
+    .map((content) => ({ id: String(content.key), content }));
+  return (
+    <List ref={list} rows={parts} renderRow={({ content }) => content} kindOf={({ id }) => id} gap={12} />
+  );
+}
