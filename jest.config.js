@@ -1,8 +1,12 @@
+const { availableParallelism } = require("node:os");
+
 const ES_MODULES =
   "(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|nativewind|lucide-react-native|@exodus/bytes|pbf|d3-|internmap|excel-builder-vanilla";
 
 const shared = {
   runtime: "<rootDir>/test/support/runtime.js",
+  // Inside Jest's sandbox, each look at a global is a slow call out of it.
+  sandboxInjectedGlobals: ["Array", "JSON", "Map", "Math", "Number", "Object", "Set", "String", "Symbol"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULES}))`,
     "/node_modules/@react-native/babel-preset/",
@@ -30,6 +34,9 @@ const phone = (platform, screens) => ({
 });
 
 module.exports = {
+  testSequencer: "<rootDir>/test/support/sequencer.js",
+  // Jest would leave a core idle.
+  maxWorkers: Math.min(8, availableParallelism()),
   testTimeout: 120_000,
   // A worker keeps every screen that it has loaded, and slows down past this.
   workerIdleMemoryLimit: "1GB",

@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const { defineConfig } = require("@playwright/test");
 const { findChromium } = require("./scripts/chromium");
 
@@ -7,7 +8,7 @@ module.exports = defineConfig({
   testDir: "e2e",
   timeout: 180_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: availableParallelism() < 4 ? 2 : 4,
   fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
