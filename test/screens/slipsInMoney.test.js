@@ -52,6 +52,16 @@ test("Money doesn't open on an entry that was saved long before", async () => {
   expect(scroll).not.toHaveBeenCalled();
 });
 
+test("a sheet left open overnight saves on the day that it is saved", async () => {
+  await openTab("Home");
+  await tap("Add Expense");
+  await type("Amount", "5");
+  await app.switchAway(24 * 3_600_000);
+  await tap("Save expense");
+  const { rows } = await repository.transactions.month({ month: "2026-03", kind: "expense" });
+  expect(rows).toMatchObject([{ amountCents: 500, date: "2026-03-17" }]);
+});
+
 test("money saved outside the filter and the month in view is shown, and scrolled to", async () => {
   for (let tip = 0; tip < 40; tip++)
     await repository.transactions.save(moneyOf(100, "2026-03-10", { id: `tip ${tip}` }));
