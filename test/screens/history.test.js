@@ -1,3 +1,4 @@
+import { ScrollView } from "react-native";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
 import { at, driveNorth, endOf, fixAt, MINUTE, moneyOf, startOf, stopOf } from "../support/records";
@@ -107,7 +108,7 @@ test("results follow what is typed, and an edit or a deletion made from them", a
   sees("Open the mission");
 });
 
-test("more results are read as the list is scrolled", async () => {
+test("more results are read as the list is scrolled, and a new search starts from the newest", async () => {
   await app.launchWith(async (repository) => {
     for (let day = 1; day <= 25; day++)
       await addWork(repository, `2026-01-${String(day).padStart(2, "0")}`, [day, day + 1]);
@@ -117,6 +118,10 @@ test("more results are read as the list is scrolled", async () => {
   seesNo(/Jan 1\b/);
   await app.scrollToEnd();
   sees(/Jan 1\b/);
+
+  const scroll = ScrollView.prototype.scrollTo.mockClear();
+  await type("Search", "acm");
+  expect(scroll).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 test("a mission shares as a PDF, and as GPX with a segment for each unbroken stretch", async () => {

@@ -12,7 +12,7 @@ import { STOP_TONES } from "@/theme/tokens";
 import { MissionRow } from "../mission/MissionRow";
 import { Button } from "../ui/Button";
 import { MapPinIcon, SearchIcon } from "../ui/icons";
-import { List } from "../ui/List";
+import { List, useTopOf } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
 
@@ -56,12 +56,14 @@ const renderLine = (item: Line) => item.content;
 
 export function SearchResults({ search, header }: { search: Search; header: ReactNode }) {
   const { found, loadMore } = useSearch(search);
+  const list = useTopOf(search);
   const lines = useMemo(() => found?.flatMap(linesOf), [found]);
   const empty = search.text.trim()
     ? { title: "Nothing found", message: "Try fewer words, or part of one." }
     : { title: "No failed stops", message: "A stop that you mark failed shows here once its mission ends." };
   return (
     <List
+      ref={list}
       rows={lines}
       header={header}
       renderRow={renderLine}

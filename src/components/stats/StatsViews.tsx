@@ -14,7 +14,7 @@ import { usePlusSwitch } from "../recording/usePlusSwitch";
 import { Button } from "../ui/Button";
 import { Segments } from "../ui/Choices";
 import { ChartColumnIcon, SparklesIcon } from "../ui/icons";
-import { LongScroll } from "../ui/List";
+import { LongScroll, useTopOf } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { BestHours } from "./BestHours";
 import { ClientRanking } from "./ClientRanking";
@@ -96,6 +96,7 @@ function PlusOffer() {
 export function StatsViews({ view, data }: { view: ViewName; data: StatsData }) {
   const { money } = useFormat();
   const { plusMode } = useSettings();
+  const list = useTopOf(view);
   const { period, totals } = data.cash;
   const kind = kindOf(period);
   const isOverview = view === "overview";
@@ -104,7 +105,7 @@ export function StatsViews({ view, data }: { view: ViewName; data: StatsData }) 
     ? { name: "Net", basis: "cash, by date", total: money(netCents(totals)) }
     : { name: "Earned", basis: "by finished missions", total: money(netCents(data.efficiency.totals)) };
   return (
-    <LongScroll page={view}>
+    <LongScroll ref={list}>
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
           <Segments

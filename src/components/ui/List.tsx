@@ -38,6 +38,13 @@ export type ListHandle = FlashListRef<{ id: string }>;
 export const scrollToRow = (list: ListHandle | null, row: number): void =>
   void list?.scrollToIndex({ index: row + 1, viewPosition: 0.6, animated: false });
 
+/** The ref for a list that starts from the top whenever `page` changes. */
+export function useTopOf(page: unknown): Ref<ListHandle> {
+  const list = useRef<ListHandle>(null);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [page]);
+  return list;
+}
+
 interface ListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "keyboardDismissMode"> {
   /** Undefined while they load. */
   rows: readonly Item[] | undefined;
@@ -87,14 +94,12 @@ export function List<Item extends { id: string }>({
   );
 }
 
-/** Scrolls like Scroll, but draws a child only as it nears the view. A new `page` starts from the top. */
-export function LongScroll({ page, children }: { page: string; children: ReactNode }) {
-  const list = useRef<ListHandle>(null);
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [page]);
+/** Scrolls like Scroll, but draws a child only as it nears the view. */
+export function LongScroll({ ref, children }: { ref?: Ref<ListHandle>; children: ReactNode }) {
   const parts = Children.toArray(children)
     .filter(isValidElement)
     .map((content) => ({ id: String(content.key), content }));
   return (
-    <List ref={list} rows={parts} renderRow={({ content }) => content} kindOf={({ id }) => id} gap={12} />
+    <List ref={ref} rows={parts} renderRow={({ content }) => content} kindOf={({ id }) => id} gap={12} />
   );
 }
