@@ -53,6 +53,11 @@ test("one huge outlier runs off the scale instead of flattening the rest", () =>
   ]);
 });
 
+test("a value is placed in proportion between the axis's ends, and never beyond them", () => {
+  const axis = valueAxis([-55, 100], 20, 220);
+  expect([-500, -100, 0, 50, 100].map(axis.y)).toEqual([220, 220, 120, 70, 20]);
+});
+
 test("axis numbers stay short", () => {
   expect([0, 0.25, -40, 1500, 2_000_000].map(compactNumber)).toEqual(["0", "0.25", "−40", "1.5k", "2M"]);
 });

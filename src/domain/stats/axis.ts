@@ -1,8 +1,9 @@
-import { scaleLinear } from "d3-scale";
+import { nice, ticks } from "d3-array";
 import { withCurrency } from "../money";
 import { formatNumber } from "../numberFormat";
 
 const OUTLIER_FACTOR = 4;
+const TICK_COUNT = 4;
 
 /** The largest size worth scaling to: one freak value must not flatten all the others. */
 export function ordinaryReach(values: readonly number[]): number {
@@ -27,9 +28,12 @@ export function valueAxis(values: readonly number[], top: number, bottom: number
   const reach = ordinaryReach(values) || 1;
   const low = Math.max(-reach, Math.min(0, ...values));
   const high = Math.min(reach, Math.max(low < 0 ? 0 : reach, ...values));
-  const scale = scaleLinear([low, high], [bottom, top]).nice(4).clamp(true);
-  const [min = 0, max = 0] = scale.domain();
-  return { ticks: scale.ticks(4), y: scale, isOffScale: (value) => value < min || value > max };
+  const [min, max] = nice(low, high, TICK_COUNT);
+  return {
+    ticks: ticks(min, max, TICK_COUNT),
+    y: (value) => bottom + (top - bottom) * Math.min(1, Math.max(0, (value - min) / (max - min))),
+    isOffScale: (value) => value < min || value > max,
+  };
 }
 
 /** "0.25", "40", "1.5k", "2M": short enough for an axis or a grid cell. */
