@@ -288,6 +288,9 @@ test("a task that is registered but silent is started again, and the silence is 
   expect(phone.task.isSubscribed).toBe(true);
   await app.wait(2 * MINUTE);
   sees("No GPS fix for 3 min");
+  await app.skipTo(Date.now() + 120 * MINUTE);
+  await app.wait(5000);
+  sees("No GPS fix for 2:03 h");
 });
 
 test("after a reboot, opening the app starts the recording again", async () => {

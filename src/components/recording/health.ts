@@ -1,7 +1,7 @@
 // How the recording is doing. The status line and the banner both come from here, so they can't disagree.
 import { canRecordInBackground } from "@/device/backgroundLocation";
 import type { LocationAccess } from "@/device/locationAccess";
-import { MINUTE_MS } from "@/domain/calendar";
+import { formatSpell } from "@/domain/calendar";
 import { GAP_MS } from "@/domain/route/gaps";
 import type { RecorderState } from "@/store/recorder";
 import type { Tone } from "@/theme/tokens";
@@ -89,7 +89,7 @@ export function statusOf(state: RecorderState, plusMode: boolean, now: number): 
   if (mode === "off") return ["Starting GPS…", "soft"];
   const lastFixAt = progress?.lastFixAt ?? 0;
   const silentMs = now - Math.max(lastFixAt, listeningSince);
-  if (silentMs >= GAP_MS) return [`No GPS fix for ${Math.floor(silentMs / MINUTE_MS)} min`, "danger"];
+  if (silentMs >= GAP_MS) return [`No GPS fix for ${formatSpell(silentMs)}`, "danger"];
   if (lastFixAt < listeningSince - RECENT_FIX_MS) return ["Searching for GPS…", "warning"];
   return mode === "background" && obstacle?.tone !== "warning"
     ? ["Recording, also in the background", "gain"]
