@@ -10,6 +10,7 @@ import {
   doubtAboutReadings,
   doubtAboutStart,
   doubtAboutTypedDistance,
+  type RecordedRoute,
 } from "./doubts";
 import {
   type KnownReading,
@@ -21,7 +22,7 @@ import {
   workingSpans,
 } from "./mission";
 import { timeOn } from "./missionClock";
-import { countOf } from "./numberFormat";
+import { countOf, formatShare } from "./numberFormat";
 import type { MissionDetail, MissionSummary } from "./records";
 import type { ClockFaults } from "./route/clocks";
 import { coveredShare, type RouteMeasure } from "./route/measure";
@@ -29,6 +30,7 @@ import { stopTime } from "./stops";
 import { pausesWithin } from "./timeline";
 import { formatDistance, type Unit } from "./units";
 
+const MOSTLY_MISSED_SHARE = 0.5;
 /** Less than this doesn't show in a distance. */
 const NOTICEABLE_M = 80;
 const WRONG_CLOCK_MS = 2 * MINUTE_MS;
@@ -71,9 +73,15 @@ export const spanOf = ({ startAt, endAt }: Pick<Draft, "startAt" | "endAt">, now
   endAt: endAt ?? Math.max(startAt, now),
 });
 
-function gpsDistanceOver(span: Span, { stored, measure }: Surroundings): number {
-  return measure?.(workingSpans(span, stored?.pauses ?? [])).gpsDistanceM ?? stored?.gpsDistanceM ?? 0;
+function routeOver(span: Span, { stored, measure }: Surroundings): RecordedRoute | undefined {
+  const pauses = stored?.pauses ?? [];
+  const measured = measure?.(workingSpans(span, pauses));
+  const durationMs = workedMs(span, pauses);
+  return measured && { ...measured, coveredShare: coveredShare({ ...measured, durationMs }) };
 }
+
+const gpsDistanceOver = (span: Span, around: Surroundings): number =>
+  routeOver(span, around)?.gpsDistanceM ?? around.stored?.gpsDistanceM ?? 0;
 
 /** What lies within the stored times and outside the new ones, in words. */
 function cutOff(draft: Draft, stored: MissionDetail, around: Surroundings): string[] {
@@ -149,28 +157,28 @@ function doubtAboutClock(ended: MissionDetail & Span, { setBackMs, aheadMs }: Cl
   };
 }
 
-function doubtAboutNoReading(draft: Draft, gpsDistanceM: number, unit: Unit): Doubt | null {
-  if (measuredBy(draft) !== "GPS" || draft.acceptsGps) return null;
-  if (gpsDistanceM === 0) {
+function doubtAboutNoReading(draft: Draft, route: RecordedRoute | undefined, unit: Unit): Doubt | null {
+  if (measuredBy(draft) !== "GPS") return null;
+  if (!route?.gpsDistanceM) {
     const message = "No route was recorded, so the mission would count no mileage. You can add it later.";
     return { title: "End without a distance?", message, label: "End anyway" };
   }
-  if (draft.startOdometer === null) return null;
-  const message = `The mileage will be the GPS distance, ${formatDistance(gpsDistanceM, unit)}. You can add the reading later.`;
-  return { title: "End without a reading?", message, label: "Use GPS distance" };
+  const distance = formatDistance(route.gpsDistanceM, unit);
+  const label = "Use GPS distance";
+  if (route.coveredShare < MOSTLY_MISSED_SHARE) {
+    const message = `The route covers ${formatShare(route.coveredShare)} of the time, so its ${distance} may be far too short. You can correct it later.`;
+    return { title: "GPS missed most of it", message, label };
+  }
+  if (draft.acceptsGps || draft.startOdometer === null) return null;
+  const message = `The mileage will be the GPS distance, ${distance}. You can add the reading later.`;
+  return { title: "End without a reading?", message, label };
 }
 
 function readingDoubts(draft: Draft, isNew: (...keys: Field[]) => boolean, around: Surroundings) {
   const { startOdometer, endOdometer, typedDistanceM, odometerUnit } = draft;
   const { before, after } = around.readings;
   const lastReading = endOdometer ?? startOdometer;
-  const span = spanOf(draft, around.now);
-  const pauses = around.stored?.pauses ?? [];
-  const measured = around.measure?.(workingSpans(span, pauses));
-  const route = measured && {
-    ...measured,
-    coveredShare: coveredShare({ ...measured, durationMs: workedMs(span, pauses) }),
-  };
+  const route = routeOver(spanOf(draft, around.now), around);
   return [
     before &&
       startOdometer !== null &&
@@ -203,7 +211,7 @@ export function doubtsAboutMission(draft: Draft, around: Surroundings): Doubt[] 
     stored && doubtAboutLoss(draft, stored, around),
     isRetimed && doubtAboutOverlap(around.overlapping),
     ...readingDoubts(draft, isNew, around),
-    ended && doubtAboutNoReading(draft, gpsDistanceOver(span, around), around.unit),
+    ended && doubtAboutNoReading(draft, routeOver(span, around), around.unit),
   ];
   return doubts.flatMap((doubt) => doubt || []);
 }

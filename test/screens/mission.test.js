@@ -163,6 +163,16 @@ describe("after a recorded drive of 5.6 miles", () => {
     sees(/5.6 mi by GPS/);
   });
 
+  test("a suggestion from a route that misses most of the mission is not taken without a question", async () => {
+    await app.skipTo(Date.now() + 90 * MINUTE);
+    await tap("GPS suggests 1,005.6 mi", "Save mission");
+    sees(/^The route covers 10% of the time, so its 5.6 mi may be far too short/);
+    await tap("Go back");
+    await type("End odometer", "1056");
+    await tap("Save mission");
+    seesFigure("Driven: 56.0 mi");
+  });
+
   test("a failed write keeps the form, the mission and the route", async () => {
     await type("End odometer", "1005.6");
     phone.failingSql = /update "vehicles"/;
