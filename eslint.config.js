@@ -15,11 +15,11 @@ const BARRELS = [
   { name: "date-fns", message: "Import date-fns/<function>." },
 ];
 
-// A browser and Jest let it pass.
+// A browser and Jest let it pass. JSX drops spaces only where they come with a line break.
 const BARE_TEXT = {
   selector:
-    ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text|SvgLabel/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
-  message: "On a phone, text outside <Text> throws, even a space.",
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text|SvgLabel/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+  message: "On a phone, text outside <Text> is an error, even a space.",
 };
 
 const PRIMITIVES_ONLY = {

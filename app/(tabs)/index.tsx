@@ -35,7 +35,7 @@ export default memo(function Dashboard() {
   );
   return (
     <TabScreen title="Today" subtitle={formatDay(day, "EEEE, MMMM d")} footer={footer}>
-      <Scroll>{mission ? <OnMission mission={mission} /> : <BetweenMissions day={day} />} </Scroll>
+      <Scroll>{mission ? <OnMission mission={mission} /> : <BetweenMissions day={day} />}</Scroll>
     </TabScreen>
   );
 });
