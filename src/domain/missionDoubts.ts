@@ -12,20 +12,12 @@ import {
   doubtAboutTypedDistance,
   type RecordedRoute,
 } from "./doubts";
-import {
-  type KnownReading,
-  MEASURED_TEXT,
-  measuredBy,
-  mileageOf,
-  type Span,
-  workedMs,
-  workingSpans,
-} from "./mission";
+import { type KnownReading, MEASURED_TEXT, measuredBy, mileageOf, type Span, workedMs } from "./mission";
 import { timeOn } from "./missionClock";
 import { countOf, formatShare } from "./numberFormat";
 import type { MissionDetail, MissionSummary } from "./records";
 import type { ClockFaults } from "./route/clocks";
-import { coveredShare, type RouteMeasure } from "./route/measure";
+import { measureWork, type Route } from "./route/measure";
 import { stopTime } from "./stops";
 import { pausesWithin } from "./timeline";
 import { formatDistance, type Unit } from "./units";
@@ -57,8 +49,8 @@ type Field = keyof Draft & keyof MissionDetail;
 export interface Surroundings {
   /** Null for a new mission. */
   stored: MissionDetail | null;
-  /** Measures its stored route over these stretches; null where it has none. */
-  measure: ((spans: readonly Span[]) => RouteMeasure) | null;
+  /** Null where it has no points. */
+  route: Route | null;
   readings: { before: KnownReading | null; after: KnownReading | null };
   overlapping: MissionSummary | null;
   now: number;
@@ -73,12 +65,8 @@ export const spanOf = ({ startAt, endAt }: Pick<Draft, "startAt" | "endAt">, now
   endAt: endAt ?? Math.max(startAt, now),
 });
 
-function routeOver(span: Span, { stored, measure }: Surroundings): RecordedRoute | undefined {
-  const pauses = stored?.pauses ?? [];
-  const measured = measure?.(workingSpans(span, pauses));
-  const durationMs = workedMs(span, pauses);
-  return measured && { ...measured, coveredShare: coveredShare({ ...measured, durationMs }) };
-}
+const routeOver = (span: Span, { stored, route }: Surroundings): RecordedRoute | undefined =>
+  route ? measureWork(route, span, stored?.pauses ?? []) : undefined;
 
 const gpsDistanceOver = (span: Span, around: Surroundings): number =>
   routeOver(span, around)?.gpsDistanceM ?? around.stored?.gpsDistanceM ?? 0;
@@ -174,11 +162,15 @@ function doubtAboutNoReading(draft: Draft, route: RecordedRoute | undefined, uni
   return { title: "End without a reading?", message, label };
 }
 
-function readingDoubts(draft: Draft, isNew: (...keys: Field[]) => boolean, around: Surroundings) {
+function readingDoubts(
+  draft: Draft,
+  isNew: (...keys: Field[]) => boolean,
+  around: Surroundings,
+  route: RecordedRoute | undefined,
+) {
   const { startOdometer, endOdometer, typedDistanceM, odometerUnit } = draft;
   const { before, after } = around.readings;
   const lastReading = endOdometer ?? startOdometer;
-  const route = routeOver(spanOf(draft, around.now), around);
   return [
     before &&
       startOdometer !== null &&
@@ -200,6 +192,7 @@ export function doubtsAboutMission(draft: Draft, around: Surroundings): Doubt[] 
   const { stored, now } = around;
   const isNew = (...keys: Field[]) => keys.some((key) => draft[key] !== stored?.[key]);
   const span = spanOf(draft, now);
+  const route = routeOver(span, around);
   const isRetimed = isNew("startAt", "endAt");
   const ended = stored?.endAt === null && draft.endAt !== null && { ...stored, ...span };
   const mayBeShort = span.endAt >= now;
@@ -210,8 +203,8 @@ export function doubtsAboutMission(draft: Draft, around: Surroundings): Doubt[] 
     ended && doubtAboutBreaks(ended),
     stored && doubtAboutLoss(draft, stored, around),
     isRetimed && doubtAboutOverlap(around.overlapping),
-    ...readingDoubts(draft, isNew, around),
-    ended && doubtAboutNoReading(draft, routeOver(span, around), around.unit),
+    ...readingDoubts(draft, isNew, around, route),
+    ended && doubtAboutNoReading(draft, route, around.unit),
   ];
   return doubts.flatMap((doubt) => doubt || []);
 }

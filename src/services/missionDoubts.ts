@@ -2,7 +2,6 @@ import type { Repository } from "@/database/repository";
 import type { Doubt } from "@/domain/doubts";
 import { checkReadings, checkTimes } from "@/domain/mission";
 import { doubtsAboutMission, type Draft, spanOf } from "@/domain/missionDoubts";
-import { measureRoute } from "@/domain/route/measure";
 import { confirm } from "@/store/overlays";
 
 /** True if there is no doubt, or the driver stands by the entry. */
@@ -25,7 +24,7 @@ export async function confirmMission(
   const route = stored && (await routes.get(draft.id));
   const doubts = doubtsAboutMission(draft, {
     stored,
-    measure: route?.points.length ? (spans) => measureRoute(route, spans) : null,
+    route: route?.points.length ? route : null,
     readings: await missions.readingsAround(draft),
     overlapping: await missions.overlapping(spanOf(draft, now), draft.id),
     now,

@@ -4,11 +4,11 @@ import { View } from "react-native";
 import * as z from "zod/mini";
 import { LONGEST_DAY_MS, WELL_COVERED_SHARE } from "@/domain/doubts";
 import { fields } from "@/domain/fields";
-import { hasOdometer, mileageOf, suggestedReading, workedMs, workingSpans } from "@/domain/mission";
+import { hasOdometer, mileageOf, suggestedReading, workedMs } from "@/domain/mission";
 import { zoneOf } from "@/domain/missionClock";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
-import { coveredShare, measureRoute, type Route } from "@/domain/route/measure";
+import { measureWork, type Route } from "@/domain/route/measure";
 import type { SourceChoices } from "@/domain/sourceChoices";
 import { lastActivityAt, pausesWithin } from "@/domain/timeline";
 import { formatReading, toMetres } from "@/domain/units";
@@ -35,18 +35,6 @@ import { PauseRow } from "./PauseSheet";
 import { PlaceField, usePlace } from "./PlaceField";
 
 const NO_ROUTE: Route = { points: [], outages: [] };
-
-/** The mission's time and route if it ends then. */
-function useEnding(mission: MissionDetail, route: Route, endAt: number) {
-  return useMemo(() => {
-    const span = { startAt: mission.startAt, endAt };
-    const ending = {
-      ...measureRoute(route, workingSpans(span, mission.pauses)),
-      durationMs: workedMs(span, mission.pauses),
-    };
-    return { ...ending, coveredShare: coveredShare(ending) };
-  }, [route, mission.startAt, mission.pauses, endAt]);
-}
 
 export function EndForm({ mission, sources }: { mission: MissionDetail; sources: SourceChoices }) {
   const repository = useRepository();
@@ -111,7 +99,11 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     control,
     name: ["endOdometer", "distance", "incomes", "endAt"],
   });
-  const ending = useEnding(mission, route, endAt ?? now);
+  const endsAt = endAt ?? now;
+  const ending = useMemo(
+    () => measureWork(route, { startAt: mission.startAt, endAt: endsAt }, mission.pauses),
+    [route, mission.startAt, mission.pauses, endsAt],
+  );
   const suggestion =
     startOdometer === null ? null : suggestedReading(startOdometer, ending.gpsDistanceM, odometerUnit);
   const isPartly = ending.gpsDistanceM > 0 && ending.coveredShare < WELL_COVERED_SHARE;

@@ -1,4 +1,5 @@
-import type { Span } from "../mission";
+import { type Span, workedMs, workingSpans } from "../mission";
+import type { Pause } from "../records";
 import { MAX_ACCURACY_M, type RoutePoint } from "./fix";
 import { isGapBetween, type Outage } from "./gaps";
 import { haversineM } from "./geometry";
@@ -75,4 +76,10 @@ export function measureRoute(
 /** The share of a mission's unpaused time that its route accounts for. */
 export function coveredShare(mission: { movingMs: number; standingMs: number; durationMs: number }): number {
   return mission.durationMs > 0 ? (mission.movingMs + mission.standingMs) / mission.durationMs : 0;
+}
+
+/** A mission's time and route if it has this span. */
+export function measureWork(route: Route, span: Span, pauses: readonly Pause[]) {
+  const work = { ...measureRoute(route, workingSpans(span, pauses)), durationMs: workedMs(span, pauses) };
+  return { ...work, coveredShare: coveredShare(work) };
 }
