@@ -7,12 +7,14 @@ const DRAWING = ["app", "src/components", "src/hooks", "src/device"].map(
 module.exports = (api) => {
   api.cache(true);
   return {
-    presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+    presets: ["babel-preset-expo"],
     plugins: [["inline-import", { extensions: [".sql"] }]],
-    // Here rather than in app.config.ts, so that Jest runs the same compiled screens as a phone.
     overrides: [
       {
         test: (file) => DRAWING.some((folder) => file?.startsWith(folder)),
+        // No library takes a className, and NativeWind would wrap each of their views all the same.
+        presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+        // Here rather than in app.config.ts, so that Jest runs the same compiled screens as a phone.
         plugins: ["react-compiler"],
       },
     ],
