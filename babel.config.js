@@ -5,11 +5,13 @@ const DRAWING = ["app", "src/components", "src/hooks", "src/device"].map(
 );
 
 module.exports = (api) => {
-  api.cache(true);
+  const isTest = api.env("test");
   return {
     presets: ["babel-preset-expo"],
     plugins: [["inline-import", { extensions: [".sql"] }]],
     overrides: [
+      // As Metro does for a phone, Jest loads a library's modules when they are first used.
+      isTest ? { test: /node_modules/, presets: [["babel-preset-expo", { lazyImports: () => true }]] } : {},
       {
         test: (file) => DRAWING.some((folder) => file?.startsWith(folder)),
         // No library takes a className, and NativeWind would wrap each of their views all the same.

@@ -3,16 +3,22 @@ const { availableParallelism } = require("node:os");
 const ES_MODULES =
   "(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|nativewind|lucide-react-native|@exodus/bytes|pbf|d3-|internmap|excel-builder-vanilla";
 
+// The syntax that a phone's Hermes gets. The presets name no engine, and would compile classes away as well.
+const compiledFor = (platform) => ({
+  "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "jest", engine: "hermes", platform } }],
+  "\\.mjs$": ["babel-jest", { caller: { name: "metro", bundler: "jest", engine: "hermes", platform } }],
+});
+
 const shared = {
   runtime: "<rootDir>/test/support/runtime.js",
   // Inside Jest's sandbox, each look at a global is a slow call out of it.
-  sandboxInjectedGlobals: ["Array", "JSON", "Map", "Math", "Number", "Object", "Set", "String", "Symbol"],
+  sandboxInjectedGlobals: ["Array", "JSON", "Map", "Math", "Number", "Object", "Set", "String"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULES}))`,
+    "/node_modules/.+/(lib/commonjs|dist/cjs)/.+\\.js$",
     "/node_modules/@react-native/babel-preset/",
     "/node_modules/react-native-(reanimated|worklets)/plugin/",
   ],
-  transform: { "\\.mjs$": "babel-jest" },
   modulePathIgnorePatterns: ["<rootDir>/dist"],
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/support/empty.js",
@@ -29,6 +35,7 @@ const phone = (platform, screens) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: compiledFor(platform),
   testMatch: ["<rootDir>/test/device/*.test.js", `<rootDir>/test/screens/${screens}.test.js`],
   setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.js"],
 });
@@ -44,7 +51,7 @@ module.exports = {
     {
       ...shared,
       displayName: "rules",
-      transform: { "\\.m?[jt]s$": "babel-jest" },
+      transform: compiledFor(),
       testMatch: ["<rootDir>/test/{domain,database}/**/*.test.js"],
     },
     phone("ios", "*"),
