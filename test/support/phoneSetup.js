@@ -32,6 +32,10 @@ jest.mock("@gorhom/bottom-sheet", () => require("../fakes/sheet").bottomSheet);
 fakeReactNative(require("react-native"));
 require("react-native").Keyboard.dismiss = require("../fakes/sheet").hideKeyboard;
 
+// React takes a stack trace for each element, and reads the clock, which the preset would record, for each too.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
+
 afterEach(() => expect(console.error.mock.calls).toEqual([]));
 
 beforeEach(() => {

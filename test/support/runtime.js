@@ -2,9 +2,12 @@ const { join, sep } = require("node:path");
 const Runtime = require("jest-runtime").default;
 
 const APP_FOLDERS = ["app", "src"].map((folder) => join(__dirname, "..", "..", folder) + sep);
+const REACT_NATIVE = require.resolve("react-native");
 
 /** Jest, with two things that a test can't do from inside its sandbox. */
 module.exports = class extends Runtime {
+  #partsOfReactNative = new Map();
+
   constructor(config, environment, ...rest) {
     super(config, environment, ...rest);
     const setTimeZone = (zone) => void (process.env.TZ = zone);
@@ -18,5 +21,13 @@ module.exports = class extends Runtime {
         }
       },
     });
+  }
+
+  // Each use of `View` or `StyleSheet` is a `require`, which Jest would resolve anew.
+  requireModuleOrMock(from, name) {
+    if (from !== REACT_NATIVE) return super.requireModuleOrMock(from, name);
+    const parts = this.#partsOfReactNative;
+    if (!parts.has(name)) parts.set(name, super.requireModuleOrMock(from, name));
+    return parts.get(name);
   }
 };
