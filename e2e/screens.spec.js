@@ -19,7 +19,9 @@ for (const look of LOOKS) {
   async function inspect(page, name) {
     await driverOn(page).rests();
     await page.screenshot({ path: `test-results/screens/${lookName}/${name}.png` });
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // The app has no frames, so axe needs no second page to gather its results in.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
+    const { violations } = await axe.analyze();
     const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
     expect.soft(serious.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
   }
