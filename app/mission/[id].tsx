@@ -16,7 +16,6 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { formatFullDay } from "@/domain/calendar";
 import { goBack } from "@/hooks/navigation";
-import { useMission } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
 import { useDeleteMission } from "@/hooks/useDeleteMission";
 import { useLastPresent } from "@/hooks/useLastPresent";
@@ -24,13 +23,12 @@ import { openSheet } from "@/store/overlays";
 
 export default function MissionDetail() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const mission = useLastPresent(useMission(id));
-  const earning = useLastPresent(useRead(["earning", id], ({ stats }) => stats.earning(id)));
+  const mission = useLastPresent(useRead(["missionInFull", id], ({ missions }) => missions.inFull(id)));
   const deleteMission = useDeleteMission();
   if (!mission) return mission === null && <NoMission />;
   if (mission.status !== "completed") return <Redirect href="/mission/active" />;
-  if (!earning) return null;
 
+  const { earning } = mission;
   const actions = (
     <>
       <RoundButton

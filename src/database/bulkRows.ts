@@ -1,4 +1,4 @@
-// Whole rows in bulk. Drizzle's builder and row mapper are several times slower than SQLite at this.
+// Whole rows, in bulk or for a screen. Drizzle's builder and row mapper are several times slower than SQLite at this.
 import { getTableColumns, getTableName } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
@@ -11,10 +11,13 @@ const repeated = (times: number, sql: string) => Array<string>(times).fill(sql).
 
 function layoutOf(table: SQLiteTable, only?: readonly string[]) {
   const columns = Object.entries(getTableColumns(table)).filter(([key]) => only?.includes(key) ?? true);
+  const name = `"${getTableName(table)}"`;
+  const names = columns.map(([key]) => `"${toSnakeCase(key)}"`);
   return {
-    name: `"${getTableName(table)}"`,
+    name,
     keys: columns.map(([key]) => key),
-    names: columns.map(([key]) => `"${toSnakeCase(key)}"`).join(),
+    names: names.join(),
+    fullNames: names.map((column) => `${name}.${column}`).join(),
     isFlag: columns.map(([, column]) => column.dataType === "boolean"),
     json: columns.flatMap(([key, column]) => (column.dataType === "json" ? [key] : [])),
     /** By number of rows. */
@@ -69,17 +72,33 @@ export const insertWithDefaults = <Table extends SQLiteTable>(
 ): Promise<void> => insert(db, layoutOf(table, Object.keys(rows[0] ?? {})), rows);
 
 /** `clause` is the SQL that follows the table's name. */
-export async function selectRows<Table extends SQLiteTable>(
+export const selectRows = <Table extends SQLiteTable>(
   db: Db,
   table: Table,
   clause: string,
+  params: SqlValue[] = [],
+): Promise<Table["$inferSelect"][]> => selectWith(db, table, {}, clause, params);
+
+/** The SQL for each field that a row has beyond its table's. */
+export type MoreColumns<Row, Table extends SQLiteTable> = Record<
+  Exclude<keyof Row, keyof Table["$inferSelect"]>,
+  string
+>;
+
+export async function selectWith<Table extends SQLiteTable, Row extends Table["$inferSelect"]>(
+  db: Db,
+  table: Table,
+  more: MoreColumns<Row, Table>,
+  clause: string,
   params: SqlValue[],
-): Promise<Table["$inferSelect"][]> {
-  const { name, keys, names, json, isFlag } = layout(table);
-  return (await db.rows(`select ${names} from ${name} ${clause}`, params)).map((values) => {
+): Promise<Row[]> {
+  const { name, fullNames, json, isFlag, ...own } = layout(table);
+  const keys = [...own.keys, ...Object.keys(more)];
+  const sql = `select ${[fullNames, ...Object.values(more)].join()} from ${name} ${clause}`;
+  return (await db.rows(sql, params)).map((values) => {
     const row: Record<string, unknown> = {};
     keys.forEach((key, index) => (row[key] = isFlag[index] ? values[index] === 1 : values[index]));
     for (const key of json) row[key] = JSON.parse(String(row[key]));
-    return row;
+    return row as Row;
   });
 }

@@ -16,6 +16,12 @@ export const netCents = (totals: MoneyTotals): number => totals.incomeCents - to
 export const signedCents = ({ kind, amountCents }: Pick<Transaction, "kind" | "amountCents">): number =>
   kind === "income" ? amountCents : -amountCents;
 
+export function totalsOfMoney(entries: readonly Pick<Transaction, "kind" | "amountCents">[]): MoneyTotals {
+  const totals = { incomeCents: 0, expenseCents: 0 };
+  for (const { kind, amountCents } of entries) totals[`${kind}Cents`] += amountCents;
+  return totals;
+}
+
 export const perHour = (value: number, durationMs: number): number | null =>
   ratio(value, durationMs / HOUR_MS);
 

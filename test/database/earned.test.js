@@ -173,7 +173,7 @@ test("each mission earns what the rules say, and the same to the cent on every s
     const listed = [...(await missions.history()), ...(await stats.dashboard("2027-02-01")).recent];
     listed.push(...(await stats.records({ of: "earned", from: "2026-01-01", to: "2027-12-31" })).missions);
     for (const mission of history.missions) {
-      const earning = await stats.earning(mission.id);
+      const { earning } = await missions.inFull(mission.id);
       // Each share is rounded once.
       const roundings = 2 + history.money.filter(({ coversFrom }) => coversFrom).length;
       expect(Math.abs(earnedCents(earning) - expected.get(mission.id))).toBeLessThan(roundings);

@@ -130,7 +130,7 @@ test.each([
         expect(hourSums).toEqual(Array(3).fill(sum(missions, duration)));
 
         const earnings = await Promise.all(
-          missions.filter(duration).map(({ id }) => repository.stats.earning(id)),
+          missions.filter(duration).map(async ({ id }) => (await repository.missions.inFull(id)).earning),
         );
         const paidByLink = earnings.filter(
           (one) => incomeOf(one) === 0 || one.ownIncomeCents > incomeOf(one) / 2,

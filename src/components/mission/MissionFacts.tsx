@@ -1,22 +1,21 @@
 import { formatDuration } from "@/domain/calendar";
 import { missionFacts } from "@/domain/missionTexts";
 import { formatShare } from "@/domain/numberFormat";
+import type { Places } from "@/domain/places";
 import type { MissionDetail } from "@/domain/records";
 import { coveredShare } from "@/domain/route/measure";
-import { useRead, useSettings } from "@/hooks/records";
+import { useSettings } from "@/hooks/records";
 import { openSheet } from "@/store/overlays";
 import { PlacesSheet } from "../reports/PlacesSheet";
 import { Button } from "../ui/Button";
 import { Card, Fact } from "../ui/Card";
 import { Text } from "../ui/Text";
 
-export function MissionFacts({ mission }: { mission: MissionDetail }) {
+export function MissionFacts({ mission }: { mission: MissionDetail & Places }) {
   const { unit } = useSettings();
-  const places = useRead(["places", mission.id], ({ reports }) => reports.placesOf(mission.id));
-  const named = { ...mission, startPlace: "", endPlace: "", lacksName: false, ...places };
   const hasRoute = mission.movingMs + mission.standingMs > 0;
   const facts = {
-    ...missionFacts(named, unit),
+    ...missionFacts(mission, unit),
     Paused: mission.pausedMs > 0 && `${formatDuration(mission.pausedMs)} h`,
     [mission.vehicleKind === "foot" ? "Walking" : "Driving"]:
       hasRoute && `${formatDuration(mission.movingMs)} h`,
@@ -33,7 +32,7 @@ export function MissionFacts({ mission }: { mission: MissionDetail }) {
       <Button
         kind="link"
         label="Places and purpose"
-        onPress={() => openSheet(<PlacesSheet mission={named} />)}
+        onPress={() => openSheet(<PlacesSheet mission={mission} />)}
       />
     </Card>
   );

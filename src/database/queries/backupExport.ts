@@ -85,7 +85,7 @@ async function withTheirParts(db: Db, page: (typeof missions.$inferSelect)[]): P
 }
 
 async function withTheirBills(db: Db, page: (typeof sources.$inferSelect)[]) {
-  const all = await selectRows(db, bills, "", []);
+  const all = await selectRows(db, bills, "");
   return page.map((source) => ({
     ...source,
     bills: all.flatMap(({ sourceId, ...bill }) => (sourceId === source.id ? bill : [])),

@@ -1,13 +1,13 @@
-import { and, eq, getTableColumns, lte, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { coverOfBill, dueAfter } from "@/domain/bills";
 import type { Day } from "@/domain/calendar";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Bill, MoneyKind } from "@/domain/records";
 import type { SourceChoice } from "@/domain/sourceChoices";
-import { builtOnce } from "../builtOnce";
+import { type MoreColumns, selectWith } from "../bulkRows";
 import type { Db } from "../connection";
-import { bills, sources } from "../schema";
-import { alphabetically } from "./names";
+import { bills } from "../schema";
+import { BY_NAME } from "./names";
 import { resolveSource } from "./sources";
 import { saveTransaction, type TransactionInput } from "./transactions";
 
@@ -20,34 +20,27 @@ export interface NamedBill extends Bill {
   enteredOn: Day | null;
 }
 
-const near = (sign: "-" | "+") =>
-  sql.raw(`date(due_day, iif(repeats = 'weekly', '${sign}3 days', '${sign}10 days'))`);
-const enteredOn = sql<Day | null>`(select max(date) from transactions where date between ${near("-")} and ${near("+")}
-  and source_id = bills.source_id and amount_cents = bills.amount_cents)`;
+const near = (sign: "-" | "+") => `date(due_day, iif(repeats = 'weekly', '${sign}3 days', '${sign}10 days'))`;
 
-const selectBills = (db: Db) =>
-  db
-    .select({
-      ...getTableColumns(bills),
-      name: sources.name,
-      kind: sources.kind,
-      archived: sources.archived,
-      enteredOn,
-    })
-    .from(bills)
-    .innerJoin(sources, eq(sources.id, bills.sourceId));
+const NAMED: MoreColumns<NamedBill, typeof bills> = {
+  name: "name",
+  kind: "kind",
+  archived: "archived",
+  enteredOn: `(select max(date) from transactions where date between ${near("-")} and ${near("+")}
+    and source_id = bills.source_id and amount_cents = bills.amount_cents)`,
+};
 
-const soonestFirst = [bills.dueDay, alphabetically(sources.name)];
-const dueBy = builtOnce((db) =>
-  selectBills(db)
-    .where(and(lte(bills.dueDay, sql.placeholder("day")), eq(sources.archived, false)))
-    .orderBy(...soonestFirst),
-);
+async function selectBills(db: Db, where: string, params: string[]): Promise<NamedBill[]> {
+  const clause = `join sources on sources.id = source_id ${where} order by due_day, ${BY_NAME}`;
+  const found = await selectWith<typeof bills, NamedBill>(db, bills, NAMED, clause, params);
+  return found.map((bill) => ({ ...bill, archived: Boolean(bill.archived) }));
+}
 
-const list = (db: Db): Promise<NamedBill[]> => selectBills(db).orderBy(...soonestFirst);
+const list = (db: Db): Promise<NamedBill[]> => selectBills(db, "", []);
 
 /** Archiving a source stops its bills. */
-const due = (db: Db, day: Day): Promise<NamedBill[]> => dueBy(db).all({ day });
+const due = (db: Db, day: Day): Promise<NamedBill[]> =>
+  selectBills(db, "where due_day <= ? and not archived", [day]);
 
 type BillInput = Omit<Bill, "sourceId"> & { source: SourceChoice; newSourceId: string };
 
@@ -74,9 +67,7 @@ async function settle(
   { id, dueDay }: Pick<Bill, "id" | "dueDay">,
   transactionId: string | null,
 ): Promise<void> {
-  const bill = await selectBills(db)
-    .where(and(eq(bills.id, id), eq(bills.dueDay, dueDay)))
-    .get();
+  const [bill] = await selectBills(db, "where bills.id = ? and due_day = ?", [id, dueDay]);
   if (!bill) return;
   await db
     .update(bills)

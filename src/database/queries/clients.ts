@@ -3,14 +3,15 @@ import { RuleError } from "@/domain/errors";
 import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Client, ClientTerms } from "@/domain/records";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { clients } from "../schema";
 import { findOpenMission } from "./missionReads";
-import { alphabetically } from "./names";
+import { BY_NAME } from "./names";
 
 /** Deleted clients are left out; missions still show their names. */
 function list(db: Db): Promise<Client[]> {
-  return db.select().from(clients).where(eq(clients.deleted, false)).orderBy(alphabetically(clients.name));
+  return selectRows(db, clients, `where not deleted order by ${BY_NAME}`);
 }
 
 /** Returns its id: a new client with a deleted one's name is that client again. */

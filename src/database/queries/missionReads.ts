@@ -1,8 +1,9 @@
-import { and, between, desc, eq, getTableColumns, gt, lt, ne, sql, type SQL } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { DayRange } from "@/domain/calendar";
 import type { Earned } from "@/domain/earned/model";
 import { RuleError } from "@/domain/errors";
 import type { Span } from "@/domain/mission";
+import type { Places } from "@/domain/places";
 import type {
   Mission,
   MissionDetail,
@@ -13,94 +14,57 @@ import type {
   Vehicle,
 } from "@/domain/records";
 import type { FoundStop } from "@/domain/route/fix";
-import { builtOnce } from "../builtOnce";
-import type { Db } from "../connection";
-import {
-  activityNotes,
-  clients,
-  foundStops,
-  isOpen,
-  missions,
-  pauses,
-  stops,
-  transactions,
-  vehicles,
-} from "../schema";
+import { type MoreColumns, selectRows, selectWith } from "../bulkRows";
+import type { Db, SqlValue } from "../connection";
+import { activityNotes, foundStops, IS_OPEN, missions, pauses, stops, vehicles } from "../schema";
 import { withEarnings } from "./earned";
 import { readingsAround } from "./odometer";
-import { selectNamedTransactions, sumOfKind } from "./transactions";
+import { withPlaces } from "./places";
+import { selectNamedTransactions } from "./transactions";
 
 export const HISTORY_PAGE_SIZE = 20;
 
 export type HistoryCursor = Pick<Mission, "startAt" | "id">;
 
-const isCompleted = eq(missions.status, "completed");
+/** The finished missions from one day to another. */
+export const DRIVEN = "day between ? and ? and status = 'completed'";
+export const NEWEST_FIRST = "start_at desc, missions.id desc";
 
-/** The finished missions of these days. */
-export const driven = ({ from, to }: DayRange) => and(between(missions.day, from, to), isCompleted);
+const linkedSum = (kind: MoneyKind) =>
+  `(select coalesce(sum(amount_cents), 0) from transactions where mission_id = missions.id and kind = '${kind}')`;
 
-const linkedSum = (kind: MoneyKind): SQL<number> =>
-  sql`(select ${sumOfKind(kind)} from ${transactions} where ${transactions.missionId} = ${missions.id})`;
-
-const countStops = (condition: string) =>
-  sql<number>`(select count(*) from ${stops} where ${stops.missionId} = ${missions.id} ${sql.raw(condition)})`;
 // Each is written so that an index alone answers it.
-const [allStops, notDone] = [countStops(""), "and stops.status <> 'done'"];
+const countStops = (condition = "") =>
+  `(select count(*) from stops where mission_id = missions.id ${condition})`;
+const NOT_DONE = "and stops.status <> 'done'";
 
-const summaryColumns = {
-  ...getTableColumns(missions),
-  clientName: clients.name,
+const SUMMARY: MoreColumns<MissionSummary, typeof missions> = {
+  clientName: "clients.name",
   // A deleted client keeps its row, and a backup keeps the rows' order.
-  clientNumber: sql<number>`${clients}.rowid`,
-  vehicleName: vehicles.name,
-  vehicleKind: vehicles.kind,
-  odometerUnit: vehicles.unit,
+  clientNumber: "clients.rowid",
+  vehicleName: "vehicles.name",
+  vehicleKind: "vehicles.kind",
+  odometerUnit: "vehicles.unit",
   incomeCents: linkedSum("income"),
   expenseCents: linkedSum("expense"),
-  stopCount: allStops,
-  doneStopCount: sql<number>`${allStops} - ${countStops(notDone)}`,
-  failedStopCount: countStops(`${notDone} and stops.status = 'failed'`),
+  stopCount: countStops(),
+  doneStopCount: `${countStops()} - ${countStops(NOT_DONE)}`,
+  failedStopCount: countStops(`${NOT_DONE} and stops.status = 'failed'`),
 };
+const PARTIES = "join clients on clients.id = client_id join vehicles on vehicles.id = vehicle_id";
 
-export function selectSummaries(db: Db) {
-  return db
-    .select(summaryColumns)
-    .from(missions)
-    .innerJoin(clients, eq(clients.id, missions.clientId))
-    .innerJoin(vehicles, eq(vehicles.id, missions.vehicleId));
-}
+export const selectSummaries = (db: Db, clause: string, params: SqlValue[] = []): Promise<MissionSummary[]> =>
+  selectWith(db, missions, SUMMARY, `${PARTIES} ${clause}`, params);
 
-const ID = sql.placeholder("id");
-
-// These run for every fix, or again after every write.
-const openRow = builtOnce((db) => db.select().from(missions).where(isOpen));
-const openSummary = builtOnce((db) => selectSummaries(db).where(isOpen));
-const summaryOf = builtOnce((db) => selectSummaries(db).where(eq(missions.id, ID)));
-const pausesOf = builtOnce((db) =>
-  db
-    .select({ startAt: pauses.startAt, endAt: pauses.endAt })
-    .from(pauses)
-    .where(eq(pauses.missionId, ID))
-    .orderBy(pauses.startAt),
-);
-const stopsOf = builtOnce((db) => db.select().from(stops).where(eq(stops.missionId, ID)).orderBy(stops.seq));
-const foundOf = builtOnce((db) => {
-  const { missionId, ...columns } = getTableColumns(foundStops);
-  return db.select(columns).from(foundStops).where(eq(missionId, ID)).orderBy(foundStops.startAt);
-});
-const notesOf = builtOnce((db) =>
-  db.select().from(activityNotes).where(eq(activityNotes.missionId, ID)).orderBy(activityNotes.writtenAt),
-);
-const moneyOf = builtOnce((db) =>
-  selectNamedTransactions(db).where(eq(transactions.missionId, ID)).orderBy(transactions.createdAt),
-);
+const findSummary = async (db: Db, id: string) =>
+  (await selectSummaries(db, "where missions.id = ?", [id]))[0];
 
 export async function findOpenMission(db: Db): Promise<Mission | null> {
-  return (await openRow(db).get()) ?? null;
+  return (await selectRows(db, missions, `where ${IS_OPEN}`))[0] ?? null;
 }
 
 export async function requireMission(db: Db, id: string): Promise<MissionSummary> {
-  const mission = await summaryOf(db).get({ id });
+  const mission = await findSummary(db, id);
   if (!mission) throw new RuleError("That mission no longer exists.");
   return mission;
 }
@@ -111,9 +75,15 @@ export async function requireVehicle(db: Db, id: string): Promise<Vehicle> {
   return vehicle;
 }
 
-export const listPauses = (db: Db, id: string): Promise<Pause[]> => pausesOf(db).all({ id });
-export const listStops = (db: Db, id: string): Promise<Stop[]> => stopsOf(db).all({ id });
-export const listFoundStops = (db: Db, id: string): Promise<FoundStop[]> => foundOf(db).all({ id });
+const ownedInOrder = (column: string) => `where mission_id = ? order by ${column}`;
+const withoutOwner = <Row extends { missionId: string }>({ missionId, ...row }: Row) => row;
+
+export const listPauses = async (db: Db, id: string): Promise<Pause[]> =>
+  (await selectRows(db, pauses, ownedInOrder("start_at"), [id])).map(withoutOwner);
+export const listStops = (db: Db, id: string): Promise<Stop[]> =>
+  selectRows(db, stops, ownedInOrder("seq"), [id]);
+export const listFoundStops = async (db: Db, id: string): Promise<FoundStop[]> =>
+  (await selectRows(db, foundStops, ownedInOrder("start_at"), [id])).map(withoutOwner);
 
 async function inDetail(db: Db, mission: MissionSummary | undefined): Promise<MissionDetail | null> {
   if (!mission) return null;
@@ -123,25 +93,27 @@ async function inDetail(db: Db, mission: MissionSummary | undefined): Promise<Mi
     pauses: await listPauses(db, id),
     stops: await listStops(db, id),
     foundStops: await listFoundStops(db, id),
-    activityNotes: await notesOf(db).all({ id }),
-    transactions: await moneyOf(db).all({ id }),
+    activityNotes: await selectRows(db, activityNotes, ownedInOrder("written_at"), [id]),
+    transactions: await selectNamedTransactions(db, ownedInOrder("created_at"), [id]),
   };
 }
 
-export const newestFirst = [desc(missions.startAt), desc(missions.id)];
+const detail = async (db: Db, id: string) => inDetail(db, await findSummary(db, id));
 
-const selectFinished = (db: Db, where?: SQL) =>
-  selectSummaries(db)
-    .where(and(isCompleted, where))
-    .orderBy(...newestFirst)
-    .limit(sql.placeholder("limit"));
-const firstPage = builtOnce((db) => selectFinished(db));
-const laterPage = builtOnce((db) =>
-  selectFinished(db, sql`(${missions.startAt}, ${missions.id}) < (${sql.placeholder("startAt")}, ${ID})`),
-);
+/** All that a mission's own page shows but its route, so that the page is drawn once. */
+async function inFull(db: Db, id: string): Promise<Earned<MissionDetail & Places> | null> {
+  const mission = await detail(db, id);
+  return (await withEarnings(db, await withPlaces(db, mission ? [mission] : [])))[0] ?? null;
+}
 
-export const latestFinished = (db: Db, limit: number): Promise<MissionSummary[]> =>
-  firstPage(db).all({ limit });
+export function latestFinished(db: Db, limit: number, after?: HistoryCursor): Promise<MissionSummary[]> {
+  const older = after ? "and (start_at, missions.id) < (?, ?)" : "";
+  const cursor = after ? [after.startAt, after.id] : [];
+  return selectSummaries(db, `where status = 'completed' ${older} order by ${NEWEST_FIRST} limit ?`, [
+    ...cursor,
+    limit,
+  ]);
+}
 
 /** Finished missions, newest first. Paging by key keeps a page as cheap in year five as on day one. */
 async function history(
@@ -149,31 +121,29 @@ async function history(
   after?: HistoryCursor,
   limit = HISTORY_PAGE_SIZE,
 ): Promise<Earned<MissionSummary>[]> {
-  return withEarnings(db, await (after ? laterPage(db).all({ ...after, limit }) : latestFinished(db, limit)));
+  return withEarnings(db, await latestFinished(db, limit, after));
 }
 
 /** Missions of these days, the open one included, newest first. */
 function onDays(db: Db, { from, to }: DayRange): Promise<MissionSummary[]> {
-  return selectSummaries(db)
-    .where(between(missions.day, from, to))
-    .orderBy(desc(missions.day), ...newestFirst);
+  return selectSummaries(db, `where day between ? and ? order by day desc, ${NEWEST_FIRST}`, [from, to]);
 }
 
 /** Another mission that shares time with the span; its hours would count twice. */
 async function overlapping(db: Db, span: Span, exceptId: string): Promise<MissionSummary | null> {
-  const stillRunning = gt(sql`coalesce(${missions.endAt}, ${span.endAt})`, span.startAt);
-  const found = await selectSummaries(db)
-    .where(and(lt(missions.startAt, span.endAt), stillRunning, ne(missions.id, exceptId)))
-    .orderBy(...newestFirst)
-    .limit(1)
-    .get();
+  const [found] = await selectSummaries(
+    db,
+    `where start_at < ? and coalesce(end_at, ?) > ? and missions.id <> ? order by ${NEWEST_FIRST} limit 1`,
+    [span.endAt, span.endAt, span.startAt, exceptId],
+  );
   return found ?? null;
 }
 
 export const missionReads = {
-  open: async (db: Db) => inDetail(db, await openSummary(db).get()),
+  open: async (db: Db) => inDetail(db, (await selectSummaries(db, `where ${IS_OPEN}`))[0]),
   openRow: findOpenMission,
-  detail: async (db: Db, id: string) => inDetail(db, await summaryOf(db).get({ id })),
+  detail,
+  inFull,
   history,
   onDays,
   overlapping,

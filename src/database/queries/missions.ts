@@ -5,11 +5,12 @@ import { checkReadings, checkTimes, hasOdometer, type Span } from "@/domain/miss
 import { clockBetween } from "@/domain/missionClock";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Coordinates, Mission, MissionChoices } from "@/domain/records";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, transactions } from "../schema";
 import { clientQueries } from "./clients";
 import { changeMission } from "./missionFigures";
-import { findOpenMission, missionReads, newestFirst, requireMission, requireVehicle } from "./missionReads";
+import { findOpenMission, missionReads, NEWEST_FIRST, requireMission, requireVehicle } from "./missionReads";
 import { refreshLastOdometer } from "./odometer";
 import { closePause, pauseWrites } from "./pauses";
 import { missionNow, retrack } from "./routeRecording";
@@ -39,12 +40,7 @@ export type FinishedMission = MissionBeginning & Ending & Span;
 async function choices(db: Db): Promise<MissionChoices> {
   const clients = await clientQueries.reads.list(db);
   const vehicles = (await vehicleQueries.reads.list(db)).filter(({ archived }) => !archived);
-  const last = await db
-    .select({ clientId: missions.clientId, vehicleId: missions.vehicleId })
-    .from(missions)
-    .orderBy(...newestFirst)
-    .limit(1)
-    .get();
+  const [last] = await selectRows(db, missions, `order by ${NEWEST_FIRST} limit 1`);
   const preselect = (records: readonly { id: string }[], lastId?: string) =>
     (records.find(({ id }) => id === lastId) ?? records[0])?.id ?? "";
   return {

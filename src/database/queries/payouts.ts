@@ -5,6 +5,7 @@ import { type PayFacts, PROPOSAL_REACH_DAYS } from "@/domain/earned/proposal";
 import { TIP_NAMES } from "@/domain/earned/sourceNames";
 import type { SourceChoice } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
+import { BY_NAME } from "./names";
 
 // Of two that end on one day, the larger is the pay and the other a bonus.
 const LATEST = "order by covers_to desc, amount_cents desc limit 1";
@@ -112,9 +113,10 @@ async function facts(db: Db, today: Day): Promise<PayFacts> {
     string | null,
   ][];
   const missions = (await db.rows(MISSIONS_AND_PAYERS, [from, today])) as [string, Day, string, string][];
-  const clients = (await db.rows(
-    "select id, name from clients where not deleted order by name collate nocase",
-  )) as [string, string][];
+  const clients = (await db.rows(`select id, name from clients where not deleted order by ${BY_NAME}`)) as [
+    string,
+    string,
+  ][];
   return {
     clients: clients.map(([id, name]) => ({ id, name })),
     incomes: incomes.map(([sourceId, date, coversFrom, coversTo, coversClientId]) => ({

@@ -36,7 +36,8 @@ export async function withPlaces<Ends extends MissionEnds>(
   clientId?: string,
 ): Promise<(Ends & Places)[]> {
   const named = new Map<unknown, NamedPlace[]>();
-  const rows = await db.rows(NAMED_IN_BOXES, [JSON.stringify(boxesToName(some)), clientId ?? null]);
+  const boxes = JSON.stringify(boxesToName(some));
+  const rows = boxes === "{}" ? [] : await db.rows(NAMED_IN_BOXES, [boxes, clientId ?? null]);
   for (const [key, label, lat, lng, isStop] of rows) {
     const near = named.get(key) ?? [];
     near.push({ label: String(label), lat: Number(lat), lng: Number(lng), isStop: isStop === 1 });

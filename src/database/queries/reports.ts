@@ -1,99 +1,85 @@
-import { and, between, eq, exists, inArray, sql, type SQL } from "drizzle-orm";
+import type { Day, DayRange } from "@/domain/calendar";
 import { RuleError } from "@/domain/errors";
-import type { Places } from "@/domain/places";
-import { countedDays } from "@/domain/report/allowance";
+import type { VehicleKind } from "@/domain/records";
+import { countedDays, type Drive } from "@/domain/report/allowance";
 import { rangeFault } from "@/domain/report/period";
 import type { Proof } from "@/domain/report/proof";
 import { buildReport, type Report, type ReportedMoney, type ReportScope } from "@/domain/report/report";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
-import { clients, missions, sources, stops, transactions, vehicles } from "../schema";
-import { driven, missionReads, selectSummaries } from "./missionReads";
-import { alphabetically } from "./names";
+import { clients, vehicles } from "../schema";
+import { DRIVEN, listStops, missionReads, selectSummaries } from "./missionReads";
+import { BY_NAME } from "./names";
 import { describeMission, withPlaces } from "./places";
 import { routeQueries } from "./routes";
 import { readSettings } from "./settings";
 import { selectNamedTransactions } from "./transactions";
 
-const oldestFirst = [missions.day, missions.startAt, missions.id];
+const OLDEST_FIRST = "order by day, start_at, missions.id";
+
+// `coalesce` also keeps SQLite on the index by day; the one by vehicle spans all years.
+const IN_SCOPE = `${DRIVEN} and client_id = coalesce(?, client_id) and vehicle_id = coalesce(?, vehicle_id)`;
+const paramsOf = ({ from, to, clientId, vehicleId }: ReportScope) => [
+  from,
+  to,
+  clientId ?? null,
+  vehicleId ?? null,
+];
+
+const OF_VEHICLE = "and exists (select 1 from missions where id = mission_id and vehicle_id = ?)";
+const AS_ENTERED = "order by date, created_at";
 
 /**
  * A statement holds only what its client could be asked to pay: the expenses of its missions. A tank of fuel
  * serves other work too, and income on a mission may have come from another client.
  */
-async function moneyOf(db: Db, scope: ReportScope, inScope: SQL | undefined): Promise<ReportedMoney[]> {
-  const ofMissions = (where: SQL | undefined) => db.select({ id: missions.id }).from(missions).where(where);
+async function moneyOf(db: Db, scope: ReportScope): Promise<ReportedMoney[]> {
   const { clientId, vehicleId, from, to } = scope;
-  const ofVehicle = (id: string) =>
-    exists(ofMissions(and(eq(missions.id, transactions.missionId), eq(missions.vehicleId, id))));
-  const where = clientId
-    ? and(
-        inArray(transactions.missionId, ofMissions(inScope)),
-        eq(sources.kind, "expense"),
-        eq(sources.isRunningCost, false),
-      )
-    : and(between(transactions.date, from, to), vehicleId ? ofVehicle(vehicleId) : undefined);
-  const running = await db.select({ id: sources.id }).from(sources).where(eq(sources.isRunningCost, true));
-  const rows = await selectNamedTransactions(db)
-    .where(where)
-    .orderBy(transactions.date, transactions.createdAt);
-  return rows.map((row) => ({ ...row, isRunningCost: running.some(({ id }) => id === row.sourceId) }));
+  const [condition, params] = clientId
+    ? [`mission_id in (select id from missions where ${IN_SCOPE}) and +kind = 'expense'`, paramsOf(scope)]
+    : [`date between ? and ? ${vehicleId ? OF_VEHICLE : ""}`, vehicleId ? [from, to, vehicleId] : [from, to]];
+  const running = (await db.rows("select id from sources where is_running_cost")).flat();
+  return (await selectNamedTransactions(db, `where ${condition} ${AS_ENTERED}`, params))
+    .map((row) => ({ ...row, isRunningCost: running.includes(row.sourceId) }))
+    .filter(({ isRunningCost }) => !clientId || !isRunningCost);
+}
+
+const DRIVES = `select missions.id, day, distance_m, kind from missions join vehicles on vehicles.id = vehicle_id
+  where ${DRIVEN} ${OLDEST_FIRST}`;
+
+async function drivesIn(db: Db, { from, to }: DayRange): Promise<(Drive & { id: string })[]> {
+  const rows = (await db.rows(DRIVES, [from, to])) as [string, Day, number, VehicleKind][];
+  return rows.map(([id, day, distanceM, vehicleKind]) => ({ id, day, distanceM, vehicleKind }));
 }
 
 /** A year may have tens of thousands of stops, which only the spreadsheets list. */
 async function make(db: Db, scope: ReportScope, { withStops = false } = {}): Promise<Report> {
-  const { clientId, vehicleId } = scope;
+  const { clientId } = scope;
   const fault = rangeFault(scope);
   if (fault) throw new RuleError(fault);
-  const inScope = and(
-    driven(scope),
-    clientId ? eq(missions.clientId, clientId) : undefined,
-    // The plus keeps SQLite on the index by day; the one by vehicle spans all years.
-    vehicleId ? sql`+${missions.vehicleId} = ${vehicleId}` : undefined,
-  );
   const settings = await readSettings(db);
-  const client = clientId ? await db.select().from(clients).where(eq(clients.id, clientId)).get() : null;
+  const client = clientId ? (await selectRows(db, clients, "where id = ?", [clientId]))[0] : null;
   if (client === undefined) throw new RuleError("That client no longer exists.");
-  const summaries = await selectSummaries(db)
-    .where(inScope)
-    .orderBy(...oldestFirst);
+  const summaries = await selectSummaries(db, `where ${IN_SCOPE} ${OLDEST_FIRST}`, paramsOf(scope));
   const logged = [];
   for (const mission of await withPlaces(db, summaries, clientId)) {
     const isRead = withStops && mission.stopCount > 0;
-    const own = isRead ? await selectRows(db, stops, "where mission_id = ? order by seq", [mission.id]) : [];
-    logged.push({ ...mission, stops: own });
+    logged.push({ ...mission, stops: isRead ? await listStops(db, mission.id) : [] });
   }
   return buildReport({
     scope,
     settings,
     client,
     missions: logged,
-    vehicles: await db.select().from(vehicles).orderBy(alphabetically(vehicles.name)),
-    money: await moneyOf(db, scope, inScope),
-    drives: await db
-      .select({
-        id: missions.id,
-        day: missions.day,
-        distanceM: missions.distanceM,
-        vehicleKind: vehicles.kind,
-      })
-      .from(missions)
-      .innerJoin(vehicles, eq(vehicles.id, missions.vehicleId))
-      .where(driven(countedDays(scope, settings.yearStart)))
-      .orderBy(...oldestFirst),
+    vehicles: await selectRows(db, vehicles, `order by ${BY_NAME}`),
+    money: await moneyOf(db, scope),
+    drives:
+      settings.mileageRates.length > 0 ? await drivesIn(db, countedDays(scope, settings.yearStart)) : [],
   });
 }
 
 /** Deleted ones too: a client that is gone may still owe for past work. */
-const listClients = (db: Db) =>
-  db.select().from(clients).orderBy(clients.deleted, alphabetically(clients.name));
-
-async function placesOf(db: Db, id: string): Promise<Places | null> {
-  const [mission] = await withPlaces(db, await db.select().from(missions).where(eq(missions.id, id)));
-  return mission
-    ? { startPlace: mission.startPlace, endPlace: mission.endPlace, lacksName: mission.lacksName }
-    : null;
-}
+const listClients = (db: Db) => selectRows(db, clients, `order by deleted, ${BY_NAME}`);
 
 /** A mission as it is handed to its client. */
 async function proof(db: Db, missionId: string): Promise<Proof> {
@@ -104,6 +90,6 @@ async function proof(db: Db, missionId: string): Promise<Proof> {
 }
 
 export const reportQueries = {
-  reads: { make, proof, clients: listClients, placesOf },
+  reads: { make, proof, clients: listClients },
   writes: { describeMission },
 };

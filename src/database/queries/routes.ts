@@ -6,6 +6,7 @@ import type { Route } from "@/domain/route/measure";
 import { packPoints, unpackPoints } from "@/domain/route/packing";
 import { standingWithin, summariseRoute } from "@/domain/route/summary";
 import { foundStopOf, spansAtStops } from "@/domain/stops";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, routes } from "../schema";
 import { listFoundStops, listPauses, listStops, requireMission } from "./missionReads";
@@ -21,11 +22,7 @@ import {
 } from "./routeRecording";
 
 async function sealedPoints(db: Db, missionId: string): Promise<RoutePoint[] | undefined> {
-  const row = await db
-    .select({ points: routes.points })
-    .from(routes)
-    .where(eq(routes.missionId, missionId))
-    .get();
+  const [row] = await selectRows(db, routes, "where mission_id = ?", [missionId]);
   return row && unpackPoints(row.points);
 }
 

@@ -1,10 +1,9 @@
-import { inArray } from "drizzle-orm";
 import { fold, type Found, type Hit, LINE_END, type MissionTexts, TEXT_START } from "@/domain/search";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
-import { missions, stops } from "../schema";
+import { stops } from "../schema";
 import { withEarnings } from "./earned";
-import { selectSummaries } from "./missionReads";
+import { NEWEST_FIRST, selectSummaries } from "./missionReads";
 
 const MAX_STOPS_A_MISSION = 8;
 
@@ -14,7 +13,7 @@ const TEXTS = `select missions.id,
     (select group_concat(concat(seq, ' ', status, ?, label, ' ', reason, ' ', note, ?), '')
       from stops where mission_id = missions.id)
   from missions join clients on clients.id = client_id
-  where status = 'completed' order by start_at desc, missions.id desc`;
+  where status = 'completed' order by ${NEWEST_FIRST}`;
 
 /** All that can be searched for, newest first. */
 async function texts(db: Db): Promise<MissionTexts[]> {
@@ -26,8 +25,8 @@ async function texts(db: Db): Promise<MissionTexts[]> {
 }
 
 async function found(db: Db, hits: readonly Hit[]): Promise<Found[]> {
-  const ids = hits.map(({ id }) => id);
-  const summaries = await selectSummaries(db).where(inArray(missions.id, ids));
+  const ids = JSON.stringify(hits.map(({ id }) => id));
+  const summaries = await selectSummaries(db, "where missions.id in (select value from json_each(?))", [ids]);
   const rows = await withEarnings(
     db,
     summaries.filter(({ id }) => hits.some((hit) => hit.id === id && hit.isMatch)),

@@ -2,6 +2,7 @@ import { checked, RULES } from "@/domain/recordRules";
 import type { Settings } from "@/domain/records";
 import { region } from "@/domain/region";
 import { FIRST_REPORT_SETTINGS } from "@/domain/report/allowance";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { settings } from "../schema";
 
@@ -11,7 +12,7 @@ export function freshSettings(): Settings {
 }
 
 export async function readSettings(db: Db): Promise<Settings> {
-  const row = await db.select().from(settings).get();
+  const [row] = await selectRows(db, settings, "");
   if (!row) return freshSettings();
   const { id, ...stored } = row;
   return stored;

@@ -1,16 +1,17 @@
-import { desc, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { soundsLikeRunningCost } from "@/domain/earned/sourceNames";
 import { checkNameIsFree, namesakeToBringBack, sameName } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
 import type { MoneyKind, Source } from "@/domain/records";
 import { choicesOf, type SourceChoice, type SourceChoices } from "@/domain/sourceChoices";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { sources, transactions } from "../schema";
-import { alphabetically } from "./names";
+import { BY_NAME } from "./names";
 
 /** Archived sources are included, last. */
 function list(db: Db): Promise<Source[]> {
-  return db.select().from(sources).orderBy(sources.archived, alphabetically(sources.name));
+  return selectRows(db, sources, `order by archived, ${BY_NAME}`);
 }
 
 const USUAL_SOURCE = `select source_id from
@@ -32,13 +33,9 @@ async function usualSourceId(db: Db, clientId: string, all: readonly Source[]): 
 async function choices(db: Db, clientId?: string): Promise<SourceChoices> {
   const all = await list(db);
   async function ofKind(kind: MoneyKind) {
-    const last = await db
-      .select({ sourceId: transactions.sourceId })
-      .from(transactions)
-      .where(eq(transactions.kind, kind))
-      .orderBy(desc(transactions.createdAt))
-      .limit(1)
-      .get();
+    const [last] = await selectRows(db, transactions, "where kind = ? order by created_at desc limit 1", [
+      kind,
+    ]);
     const usualId = kind === "income" && clientId ? await usualSourceId(db, clientId, all) : undefined;
     return choicesOf(kind, all, usualId ?? last?.sourceId);
   }

@@ -1,7 +1,7 @@
 // Cash goes by transaction date, and work by the days of finished missions. Rates come from earned.ts.
 import { type Day, type DayRange, isWithin, weekRange } from "@/domain/calendar";
 import { type Accounts, accountsOf } from "@/domain/earned/accounts";
-import type { Earned, EarningMission } from "@/domain/earned/model";
+import type { Earned } from "@/domain/earned/model";
 import { type EarnedTotals, sumEarned } from "@/domain/earned/rates";
 import { firstDayOnHome } from "@/domain/homeDay";
 import { groupedBy } from "@/domain/lists";
@@ -12,6 +12,7 @@ import { type Keyed, NO_TOTALS, type SourceTotal, sumTotals, type Totals } from 
 import type { Db } from "../connection";
 import { earningsIn, earningsOn, withEarnings } from "./earned";
 import { latestFinished } from "./missionReads";
+import { BY_NAME } from "./names";
 import { type AwaitedPay, awaitedPay } from "./payouts";
 import { records } from "./statsRecords";
 import { workedMissions } from "./workedMissions";
@@ -110,9 +111,12 @@ async function efficiency(db: Db, period: Period) {
   const missions = await workedMissions(db, earnings, range);
   const parts = groupedBy(missions, ({ day }) => partAt(period, day));
   const clients = clientsOf(missions);
-  const known = (await db.rows(
-    "select id, name, deleted, rowid from clients order by name collate nocase",
-  )) as [string, string, number, number][];
+  const known = (await db.rows(`select id, name, deleted, rowid from clients order by ${BY_NAME}`)) as [
+    string,
+    string,
+    number,
+    number,
+  ][];
   return {
     totals: sumEarned(missions),
     parts: partsOf(period).map((key) => ({ key, ...sumEarned(parts.get(key) ?? []) })),
@@ -134,11 +138,4 @@ async function efficiency(db: Db, period: Period) {
 
 export type Efficiency = Awaited<ReturnType<typeof efficiency>>;
 
-async function earning(db: Db, missionId: string): Promise<EarningMission | null> {
-  const days = (await db.rows("select day from missions where id = ?", [missionId])).map(([day]) =>
-    String(day),
-  );
-  return (await earningsOn(db, days)).missions.find(({ id }) => id === missionId) ?? null;
-}
-
-export const statsQueries = { reads: { dashboard, cash, efficiency, earning, records }, writes: {} };
+export const statsQueries = { reads: { dashboard, cash, efficiency, records }, writes: {} };

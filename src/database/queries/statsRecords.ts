@@ -1,5 +1,4 @@
 // The missions or transactions behind a figure, and their total, which is that figure.
-import { and, between, desc, eq, type SQL, sql } from "drizzle-orm";
 import { type DayRange, isWithin } from "@/domain/calendar";
 import type { Earned } from "@/domain/earned/model";
 import { signedCents } from "@/domain/money";
@@ -9,10 +8,9 @@ import { GRIDS, isPaidByTheLump, type WorkedMission } from "@/domain/stats/effic
 import type { HourCell } from "@/domain/stats/hourGrid";
 import { isTimeUse, TIME_USES, type TimeUse } from "@/domain/stats/timeUse";
 import type { Db } from "../connection";
-import { transactions } from "../schema";
 import { earningsIn, sharedMoney, wholeMonths, withEarnings } from "./earned";
-import { driven, newestFirst, selectSummaries } from "./missionReads";
-import { selectNamedTransactions } from "./transactions";
+import { DRIVEN, NEWEST_FIRST, selectSummaries } from "./missionReads";
+import { LATEST_FIRST, selectNamedTransactions } from "./transactions";
 import { workedMissions } from "./workedMissions";
 
 /** Each is told the filter's `id`. */
@@ -39,18 +37,15 @@ export interface Records {
   unmatchedCents?: number;
 }
 
-const isOneOf = (ids: readonly string[]) =>
-  sql`${transactions.id} in (select value from json_each(${JSON.stringify(ids)}))`;
-
-async function money(db: Db, where: SQL | undefined): Promise<Records> {
-  const order = [desc(transactions.date), desc(transactions.createdAt)];
+async function money(db: Db, condition: string, params: string[]): Promise<Records> {
   return {
     missions: [],
-    transactions: await selectNamedTransactions(db)
-      .where(where)
-      .orderBy(...order),
+    transactions: await selectNamedTransactions(db, `where ${condition} ${LATEST_FIRST}`, params),
   };
 }
+
+const moneyOf = (db: Db, parts: readonly { id: string }[]) =>
+  money(db, "id in (select value from json_each(?))", [JSON.stringify(parts.map(({ id }) => id))]);
 
 /** The income that these days' missions share without its naming a mission or a client. */
 async function untiedIncome(db: Db, range: DayRange): Promise<Records> {
@@ -61,22 +56,22 @@ async function untiedIncome(db: Db, range: DayRange): Promise<Records> {
       clientId === null &&
       (!covers || (covers.from <= range.to && covers.to >= range.from)),
   );
-  return money(db, isOneOf(untied.map(({ id }) => id)));
+  return moneyOf(db, untied);
 }
 
 const isKeyOf = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table => key in table;
 
 export async function records(db: Db, { of, id = "", ...range }: RecordsFilter): Promise<Records> {
-  const dated = between(transactions.date, range.from, range.to);
-  if (of === "cash") return money(db, dated);
-  if (of === "source") return money(db, and(dated, eq(transactions.sourceId, id)));
+  const days = [range.from, range.to];
+  if (of === "cash") return money(db, "date between ? and ?", days);
+  if (of === "source") return money(db, "date between ? and ? and source_id = ?", [...days, id]);
   if (of === "untied") return untiedIncome(db, range);
 
   const earnings = await earningsIn(db, range);
   if (of === "unmatched") {
     const parts = earnings.unmatched.filter(({ day }) => isWithin(day, range));
     return {
-      ...(await money(db, isOneOf(parts.map((part) => part.id)))),
+      ...(await moneyOf(db, parts)),
       unmatchedCents: sumOf(parts, signedCents),
     };
   }
@@ -90,9 +85,7 @@ export async function records(db: Db, { of, id = "", ...range }: RecordsFilter):
       : isTimeUse(of)
         ? TIME_USES[of](mission) > 0
         : cell?.missionIds.includes(mission.id);
-  const summaries = await selectSummaries(db)
-    .where(driven(range))
-    .orderBy(...newestFirst);
+  const summaries = await selectSummaries(db, `where ${DRIVEN} order by ${NEWEST_FIRST}`, days);
   return {
     missions: await withEarnings(db, summaries, { ...earnings, missions: worked.filter(belongs) }),
     transactions: [],

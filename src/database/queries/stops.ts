@@ -3,17 +3,17 @@ import { checked, RULES } from "@/domain/recordRules";
 import type { Coordinates, Stop, StopStatus } from "@/domain/records";
 import { stopTime, suggestedStops, UNMARKED } from "@/domain/stops";
 import { defaultStopLabel } from "@/domain/timeline";
-import { insertRows } from "../bulkRows";
+import { insertRows, insertWithDefaults, selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { stops } from "../schema";
-import { listFoundStops, listStops, requireMission } from "./missionReads";
+import { findOpenMission, listFoundStops, listStops, requireMission } from "./missionReads";
 import { missionNow } from "./routeRecording";
 import { remeasureStops } from "./routes";
 
 export type StopInput = Pick<Stop, "id" | "missionId" | "label" | "note" | "status" | "arrivedAt"> &
   Partial<Pick<Stop, "reason">>;
 
-const findStop = (db: Db, id: string) => db.select().from(stops).where(eq(stops.id, id)).get();
+const findStop = async (db: Db, id: string) => (await selectRows(db, stops, "where id = ?", [id]))[0];
 
 async function change(db: Db, id: string, values: Partial<Stop>): Promise<void> {
   await db.update(stops).set(checked(RULES.stop, values)).where(eq(stops.id, id));
@@ -23,25 +23,36 @@ async function change(db: Db, id: string, values: Partial<Stop>): Promise<void> 
  * A correction, whether from done to failed or after the mission, keeps the marking's time and place. A failed stop
  * that is done after all was tried again: at a new time, but at the same door.
  */
+async function marking(
+  db: Db,
+  stop: Pick<Stop, "missionId" | "status">,
+  status: StopStatus,
+  now: number,
+): Promise<Partial<Stop>> {
+  if (stop.status === status) return {};
+  const marked = { status, reason: null };
+  if ((await findOpenMission(db))?.id !== stop.missionId) return marked;
+  if (status === "pending") return { ...marked, markedAt: null, markedLat: null, markedLng: null };
+  return stop.status === "done" ? marked : { ...marked, markedAt: await missionNow(db, now) };
+}
+
 async function markStop(db: Db, id: string, status: StopStatus, now = Date.now()): Promise<void> {
   const stop = await findStop(db, id);
-  if (!stop || stop.status === status) return;
-  await change(db, id, { status, reason: null });
-  if ((await requireMission(db, stop.missionId)).endAt !== null) return;
-  if (status === "pending") await change(db, id, { markedAt: null, markedLat: null, markedLng: null });
-  else if (stop.status !== "done") await change(db, id, { markedAt: await missionNow(db, now) });
+  if (stop && stop.status !== status) await change(db, id, await marking(db, stop, status, now));
 }
 
 /** Adds a stop at the end of the mission's list, or changes the one with that id. `arrivedAt` is the time now. */
 async function saveStop(db: Db, { arrivedAt: now, status, reason, ...input }: StopInput): Promise<void> {
   const { id, missionId, label, note } = checked(RULES.stop, input);
-  if (!(await findStop(db, id))) {
-    const [[last] = []] = await db.rows("select max(seq) from stops where mission_id = ?", [missionId]);
-    const added = { seq: Number(last) + 1, arrivedAt: await missionNow(db, now), status: "pending" } as const;
-    await db.insert(stops).values({ id, missionId, label, ...added });
-  }
-  await markStop(db, id, status, now);
-  await change(db, id, { label, note, ...(status === "failed" && reason !== undefined && { reason }) });
+  const known = await findStop(db, id);
+  const values = {
+    ...(await marking(db, known ?? { missionId, status: "pending" }, status, now)),
+    ...{ label, note, ...(status === "failed" && reason !== undefined && { reason }) },
+  };
+  if (known) return change(db, id, values);
+  const [[last] = []] = await db.rows("select max(seq) from stops where mission_id = ?", [missionId]);
+  const added = { id, missionId, seq: Number(last) + 1, arrivedAt: await missionNow(db, now), status };
+  await insertWithDefaults(db, stops, [{ ...added, ...checked(RULES.stop, values) }]);
 }
 
 async function locateStop(db: Db, id: string, { lat, lng }: Coordinates): Promise<void> {

@@ -1,13 +1,14 @@
-import { and, between, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { type Month, monthRange } from "@/domain/calendar";
 import { coverFault, NO_COVER } from "@/domain/earned/cover";
 import { RuleError } from "@/domain/errors";
-import type { MoneyTotals } from "@/domain/money";
+import { type MoneyTotals, totalsOfMoney } from "@/domain/money";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Cover, MoneyKind, NamedTransaction, Transaction } from "@/domain/records";
 import type { SourceChoice } from "@/domain/sourceChoices";
-import type { Db } from "../connection";
-import { sources, transactions } from "../schema";
+import { type MoreColumns, selectWith } from "../bulkRows";
+import type { Db, SqlValue } from "../connection";
+import { transactions } from "../schema";
 import { pinSettings } from "./settings";
 import { resolveSource } from "./sources";
 
@@ -24,48 +25,33 @@ export interface TransactionFilter {
   sourceId?: string;
 }
 
-export const sumOfKind = (kind: MoneyKind): SQL<number> =>
-  sql`coalesce(sum(case when ${transactions.kind} = ${kind} then ${transactions.amountCents} end), 0)`;
+const NAMES: MoreColumns<NamedTransaction, typeof transactions> = {
+  sourceName: "(select name from sources where id = source_id)",
+  clientName: `(select name from clients where id = coalesce(covers_client_id,
+    (select client_id from missions where id = mission_id)))`,
+};
 
-export const moneyTotals = { incomeCents: sumOfKind("income"), expenseCents: sumOfKind("expense") };
+export const selectNamedTransactions = (
+  db: Db,
+  clause: string,
+  params: SqlValue[],
+): Promise<NamedTransaction[]> => selectWith(db, transactions, NAMES, clause, params);
 
-const linkedClient = sql<
-  string | null
->`(select name from clients where id = coalesce(transactions.covers_client_id,
-  (select client_id from missions where id = transactions.mission_id)))`;
-
-export function selectNamedTransactions(db: Db) {
-  return db
-    .select({ ...getTableColumns(transactions), sourceName: sources.name, clientName: linkedClient })
-    .from(transactions)
-    .innerJoin(sources, eq(sources.id, transactions.sourceId));
-}
-
-export async function sumTransactions(db: Db, where: SQL | undefined): Promise<MoneyTotals> {
-  const [totals = { incomeCents: 0, expenseCents: 0 }] = await db
-    .select(moneyTotals)
-    .from(transactions)
-    .where(where);
-  return totals;
-}
+export const LATEST_FIRST = "order by date desc, created_at desc";
 
 /** A month's transactions, newest first, with their totals. */
 async function month(db: Db, filter: TransactionFilter): Promise<MoneyTotals & { rows: NamedTransaction[] }> {
   const { from, to } = monthRange(filter.month);
-  const where = and(
-    between(transactions.date, from, to),
-    // The plus keeps SQLite on the date index; the index by kind spans all years.
-    filter.kind && sql`+${transactions.kind} = ${filter.kind}`,
-    filter.sourceId ? eq(transactions.sourceId, filter.sourceId) : undefined,
+  const rows = await selectNamedTransactions(
+    db,
+    `where date between ? and ? and kind = coalesce(?, kind) and source_id = coalesce(?, source_id) ${LATEST_FIRST}`,
+    [from, to, filter.kind ?? null, filter.sourceId ?? null],
   );
-  const rows = await selectNamedTransactions(db)
-    .where(where)
-    .orderBy(desc(transactions.date), desc(transactions.createdAt));
-  return { rows, ...(await sumTransactions(db, where)) };
+  return { rows, ...totalsOfMoney(rows) };
 }
 
 async function get(db: Db, id: string): Promise<NamedTransaction | null> {
-  return (await selectNamedTransactions(db).where(eq(transactions.id, id)).get()) ?? null;
+  return (await selectNamedTransactions(db, "where id = ?", [id]))[0] ?? null;
 }
 
 export async function saveTransaction(db: Db, input: TransactionInput): Promise<void> {

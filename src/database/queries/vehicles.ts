@@ -5,10 +5,11 @@ import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Vehicle } from "@/domain/records";
 import type { Unit } from "@/domain/units";
+import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, vehicles } from "../schema";
 import { findOpenMission } from "./missionReads";
-import { alphabetically } from "./names";
+import { BY_NAME } from "./names";
 import { refreshLastOdometer } from "./odometer";
 import { pinSettings, updateSettings } from "./settings";
 
@@ -16,7 +17,7 @@ export type VehicleInput = Pick<typeof vehicles.$inferInsert, keyof typeof RULES
 
 /** Archived vehicles are included, last. */
 function list(db: Db): Promise<Vehicle[]> {
-  return db.select().from(vehicles).orderBy(vehicles.archived, alphabetically(vehicles.name));
+  return selectRows(db, vehicles, `order by archived, ${BY_NAME}`);
 }
 
 /** Vehicles with an odometer and no mission yet: their unit can change and nothing else moves. */

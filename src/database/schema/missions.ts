@@ -5,7 +5,7 @@ import { flag, oneOf } from "./columns";
 import { clients, vehicles } from "./setup";
 
 /** Written out, since SQLite uses a partial index only for the very same expression. */
-export const isOpen = sql.raw("status <> 'completed'");
+export const IS_OPEN = "status <> 'completed'";
 
 /** A label that the driver typed, and the position of the stop's pin. No commas, which drizzle-kit splits on. */
 export const hasOwnLabel = "label <> 'Stop ' || seq";
@@ -52,8 +52,8 @@ export const missions = sqliteTable(
   },
   (table) => [
     uniqueIndex("one_open_mission")
-      .on(sql`(${isOpen})`)
-      .where(isOpen),
+      .on(sql.raw(`(${IS_OPEN})`))
+      .where(sql.raw(IS_OPEN)),
     index("missions_by_start").on(table.startAt, table.id),
     index("missions_by_day").on(table.day),
     index("missions_by_vehicle").on(table.vehicleId, table.startAt),

@@ -1,6 +1,6 @@
 import type { DayRange } from "../calendar";
 import { type Charge, chargesAt } from "../clientRates";
-import type { MoneyTotals } from "../money";
+import { type MoneyTotals, totalsOfMoney } from "../money";
 import { sumOf } from "../numberFormat";
 import type { Places } from "../places";
 import type {
@@ -35,7 +35,7 @@ export interface ReportRecords {
   missions: LoggedMission[];
   /** By date within the scope; for a statement, the expenses of its missions. */
   money: ReportedMoney[];
-  /** Every finished mission of the allowance's `countedDays`. */
+  /** Every finished mission of the allowance's `countedDays`, unless there is no rate. */
   drives: Pick<MissionSummary, "id" | "day" | "distanceM" | "vehicleKind">[];
 }
 
@@ -68,12 +68,9 @@ export interface Report extends Pick<ReportRecords, "scope" | "settings" | "clie
 }
 
 function totalsOf({ missions, money }: ReportRecords): ReportTotals {
-  const cents = (counts: (entry: ReportedMoney) => boolean) =>
-    sumOf(money.filter(counts), ({ amountCents }) => amountCents);
   return {
-    incomeCents: cents(({ kind }) => kind === "income"),
-    expenseCents: cents(({ kind }) => kind === "expense"),
-    runningCostCents: cents(({ kind, isRunningCost }) => kind === "expense" && isRunningCost),
+    ...totalsOfMoney(money),
+    runningCostCents: totalsOfMoney(money.filter(({ isRunningCost }) => isRunningCost)).expenseCents,
     missionCount: missions.length,
     durationMs: sumOf(missions, ({ durationMs }) => durationMs),
     distanceM: sumOf(missions, ({ distanceM }) => distanceM),
