@@ -22,16 +22,16 @@ const FREE_TO_MOVE = { disabled: true };
 const HeaderContext = createContext<ReactNode>(null);
 
 /** The empty view makes the gap below, so what draws nothing leaves none. */
-function Spaced({ gap, children }: { gap: number; children: ReactNode }) {
+function Spaced({ children }: { children: ReactNode }) {
   return (
-    <View style={{ gap }}>
+    <View className="gap-3">
       {children}
       <View />
     </View>
   );
 }
 
-const Header = () => <Spaced gap={12}>{useContext(HeaderContext)}</Spaced>;
+const Header = () => <Spaced>{useContext(HeaderContext)}</Spaced>;
 
 export type ListHandle = FlashListRef<{ id: string }>;
 
@@ -79,7 +79,13 @@ export function List<Item extends { id: string }>({
         keyExtractor={idOf}
         getItemType={(item) => (item === HEADER ? HEADER.id : kindOf?.(item as Item))}
         renderItem={({ item }) =>
-          item === HEADER ? <Header /> : <Spaced gap={gap}>{renderRow(item as Item)}</Spaced>
+          item === HEADER ? (
+            <Header />
+          ) : (
+            <View cssInterop={false} style={{ paddingBottom: gap }}>
+              {renderRow(item as Item)}
+            </View>
+          )
         }
         ListFooterComponent={rows?.length === 0 ? empty : null}
         contentContainerStyle={CONTENT}
@@ -100,6 +106,12 @@ export function LongScroll({ ref, children }: { ref?: Ref<ListHandle>; children:
     .filter(isValidElement)
     .map((content) => ({ id: String(content.key), content }));
   return (
-    <List ref={ref} rows={parts} renderRow={({ content }) => content} kindOf={({ id }) => id} gap={12} />
+    <List
+      ref={ref}
+      rows={parts}
+      renderRow={({ content }) => <Spaced>{content}</Spaced>}
+      kindOf={({ id }) => id}
+      gap={0}
+    />
   );
 }

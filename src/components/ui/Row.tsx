@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { PixelRatio, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { type Tone, TYPE_SCALE } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -18,6 +18,11 @@ const longestWordPt = (title: string): number =>
   LETTER_WIDTH *
   TYPE_SCALE.body[0] *
   PixelRatio.getFontScale();
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  detail: { width: "100%" },
+});
 
 interface RowProps {
   title: string;
@@ -49,44 +54,40 @@ export function Row({
   onPress,
 }: RowProps) {
   const palette = usePalette();
-  return (
-    <View
-      className={`${CARD} flex-row items-center overflow-hidden`}
-      style={isMarked && { borderColor: palette.accent }}
+  const outline = isMarked && { borderColor: palette.accent };
+  const button = (
+    <Touchable
+      role="button"
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-16 flex-row items-center gap-3 p-3 active:bg-pressed ${actions ? "flex-1" : CARD}`}
+      style={outline}
     >
-      <Touchable
-        role="button"
-        disabled={disabled}
-        onPress={onPress}
-        className="min-h-16 flex-1 flex-row items-center gap-3 p-3 active:bg-pressed"
-      >
-        {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
-        <View className="flex-1">
-          {/* With too little room, the value moves under the title. */}
-          <View className="flex-row flex-wrap gap-x-2">
-            <Text
-              variant="strong"
-              numberOfLines={2}
-              className="min-w-0 shrink grow"
-              style={{ flexBasis: longestWordPt(title) }}
-            >
-              {title}
-            </Text>
-            {value && (
-              <Text variant="strong" tone={value.tone} maxFontSizeMultiplier={1.3}>
-                {value.text}
-              </Text>
-            )}
-          </View>
-          {detail ? (
-            <Text variant="small" tone="soft" numberOfLines={4}>
-              {detail}
-            </Text>
-          ) : null}
-        </View>
-        {!value && !actions && <Glyph icon={ChevronRightIcon} size={18} color={palette.soft} />}
-      </Touchable>
-      {actions && <View className="flex-row pr-2">{actions}</View>}
+      {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {/* With too little room, the value moves under the title. */}
+      <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <Text variant="strong" numberOfLines={2} style={[styles.title, { flexBasis: longestWordPt(title) }]}>
+          {title}
+        </Text>
+        {value && (
+          <Text variant="strong" tone={value.tone} maxFontSizeMultiplier={1.3}>
+            {value.text}
+          </Text>
+        )}
+        {detail ? (
+          <Text variant="small" tone="soft" numberOfLines={4} style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {!value && !actions && <Glyph icon={ChevronRightIcon} size={18} color={palette.soft} />}
+    </Touchable>
+  );
+  if (!actions) return button;
+  return (
+    <View className={`${CARD} flex-row items-center overflow-hidden pr-2`} style={outline}>
+      {button}
+      {actions}
     </View>
   );
 }
