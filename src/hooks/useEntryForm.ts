@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useRef, useState } from "react";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
 import type { ZodMiniType } from "zod/mini";
 import { failureMessage, RuleError } from "@/domain/errors";
@@ -63,8 +63,7 @@ export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOp
     form.setError(at, { message: failureMessage(error) }, { shouldFocus: true });
   }
 
-  /** Saves what is typed, with this change on top. */
-  function submitWith(change?: Partial<Values>) {
+  function submit(change?: Partial<Values>) {
     if (phase.current !== "editing") return;
     phase.current = "saving";
     void form
@@ -74,17 +73,26 @@ export function useEntryForm<Typed extends FieldValues, Values>(options: EntryOp
       });
   }
 
-  const status: FormStatus = {
-    submit: () => submitWith(),
-    attempts: submitCount,
-    isSlow,
-    failure: errors.root?.message,
-    hasUnsavedText: () => isDirty && phase.current !== "done",
-    leave(go) {
-      phase.current = "done";
-      go();
-    },
-  };
+  // useForm draws its caller again on mounting and on saving. While these two stay the same, the fields are spared.
+  const latestSubmit = useRef(submit);
+  useLayoutEffect(() => void (latestSubmit.current = submit));
+  /** Saves what is typed, with this change on top. */
+  const submitWith = useCallback((change?: Partial<Values>) => latestSubmit.current(change), []);
+  const failure = errors.root?.message;
+  const status = useMemo(
+    (): FormStatus => ({
+      submit: () => submitWith(),
+      attempts: submitCount,
+      isSlow,
+      failure,
+      hasUnsavedText: () => isDirty && phase.current !== "done",
+      leave(go) {
+        phase.current = "done";
+        go();
+      },
+    }),
+    [submitWith, submitCount, isSlow, failure, isDirty],
+  );
   return { ...form, status, submitWith };
 }
 
