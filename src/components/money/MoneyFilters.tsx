@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { memo } from "react";
 import { View } from "react-native";
 import { useSources } from "@/hooks/reads";
 import type { Narrowing } from "@/store/ledger";
@@ -12,15 +11,14 @@ import { KIND_OPTIONS } from "./kinds";
 
 const TYPES = [{ value: undefined, label: "All" }, ...KIND_OPTIONS];
 
-export const MoneyFilters = memo(function MoneyFilters({
-  value,
-  onChange,
-}: {
+interface FilterProps {
   value: Narrowing;
   onChange(value: Narrowing): void;
-}) {
-  const { kind, sourceId } = value;
-  const sources = (useSources() ?? []).filter((source) => !kind || source.kind === kind);
+}
+
+function SourceFilterSheet({ value: { kind, sourceId }, onChange }: FilterProps) {
+  const sources = useSources()?.filter((source) => !kind || source.kind === kind);
+  if (!sources) return null;
   const options = [
     { value: undefined, label: "All sources" },
     ...sources.map(({ id, name, archived }) => ({
@@ -28,22 +26,25 @@ export const MoneyFilters = memo(function MoneyFilters({
       label: archived ? `${name} (archived)` : name,
     })),
   ];
-  function chooseSource(chosen: string | undefined) {
+  function choose(chosen: string | undefined) {
     onChange({ kind, sourceId: chosen });
     closeSheet();
   }
-  const sheet = (
+  return (
     <Sheet title="Filter by source">
-      <Chips
-        label="Source"
-        options={options}
-        value={sourceId}
-        onChange={chooseSource}
-        shownAtFirst={Infinity}
-      />
+      <Chips label="Source" options={options} value={sourceId} onChange={choose} shownAtFirst={Infinity} />
       <Button label="Manage sources" onPress={() => router.navigate("/sources")} />
     </Sheet>
   );
+}
+
+function ChosenSource({ value: { kind, sourceId }, onChange }: FilterProps) {
+  const name = useSources()?.find(({ id }) => id === sourceId)?.name ?? "one source";
+  return <Chip label={`Only ${name}`} icon={XIcon} onPress={() => onChange({ kind })} />;
+}
+
+export function MoneyFilters({ value, onChange }: FilterProps) {
+  const { kind, sourceId } = value;
   return (
     <View className="items-start gap-2">
       <View className="w-full flex-row items-center gap-1">
@@ -59,16 +60,10 @@ export const MoneyFilters = memo(function MoneyFilters({
           label="Filter by source"
           icon={FunnelIcon}
           activeTone={sourceId ? "ink" : undefined}
-          onPress={() => openSheet(sheet)}
+          onPress={() => openSheet(<SourceFilterSheet value={value} onChange={onChange} />)}
         />
       </View>
-      {sourceId && (
-        <Chip
-          label={`Only ${sources.find(({ id }) => id === sourceId)?.name ?? "one source"}`}
-          icon={XIcon}
-          onPress={() => onChange({ kind })}
-        />
-      )}
+      {sourceId && <ChosenSource value={value} onChange={onChange} />}
     </View>
   );
-});
+}

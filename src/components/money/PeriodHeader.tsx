@@ -32,17 +32,14 @@ export function PeriodHeader({ period, total, name, basis, onChoose, onStep }: P
   const present = periodAt(kind, today);
   const { from } = periodRange(period);
   const isOldWeek = kind === "week" && periodAt("year", from) !== periodAt("year", today);
-  const months = (
-    <MonthSheet month={monthOf(from)} onChoose={(month) => onChoose(periodAt(kind, `${month}-01`))} />
-  );
+  const chooseMonth = () =>
+    openSheet(
+      <MonthSheet month={monthOf(from)} onChoose={(month) => onChoose(periodAt(kind, `${month}-01`))} />,
+    );
   return (
     <View>
       <View className="flex-row flex-wrap items-center justify-center gap-x-1">
-        <Touchable
-          role="button"
-          onPress={() => openSheet(months)}
-          className="min-h-12 justify-center active:opacity-60"
-        >
+        <Touchable role="button" onPress={chooseMonth} className="min-h-12 justify-center active:opacity-60">
           <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-raised px-4 py-2.5">
             <Text variant="label" tone="ink">
               {periodName(period) + (isOldWeek ? ` · ${periodAt("year", from)}` : "")}

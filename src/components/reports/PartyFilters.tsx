@@ -21,19 +21,20 @@ interface FilterProps {
 function Filter({ noun, title, icon, records, value, onChange }: FilterProps) {
   const all = { value: undefined, label: `All ${noun}s` };
   const options = records.map(({ id, name }) => ({ value: id, label: name }));
-  const sheet = (
-    <Sheet title={title}>
-      <Chips<string | undefined>
-        label={title}
-        options={[all, ...options]}
-        value={value}
-        onChange={(id) => (onChange(id), closeSheet())}
-        shownAtFirst={Infinity}
-      />
-    </Sheet>
-  );
+  const choose = () =>
+    openSheet(
+      <Sheet title={title}>
+        <Chips<string | undefined>
+          label={title}
+          options={[all, ...options]}
+          value={value}
+          onChange={(id) => (onChange(id), closeSheet())}
+          shownAtFirst={Infinity}
+        />
+      </Sheet>,
+    );
   const { label } = options.find((option) => option.value === value) ?? all;
-  return <Chip label={label} icon={icon} onPress={() => openSheet(sheet)} />;
+  return <Chip label={label} icon={icon} onPress={choose} />;
 }
 
 export function PartyFilters({ value, onChange }: { value: Parties; onChange(value: Parties): void }) {
