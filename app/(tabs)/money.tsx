@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { View } from "react-native";
+import { useDueBills } from "@/components/money/DueBills";
 import { Ledger } from "@/components/money/Ledger";
 import { ReportsButton } from "@/components/money/ReportsButton";
 import { TabScreen } from "@/components/shell/TabScreen";
@@ -30,6 +31,8 @@ export default memo(function Money() {
     month,
     ...(await transactions.month({ month, ...narrowing })),
   }));
+  // The ledger waits for these, or they would push its rows from under a thumb.
+  const dueBills = useDueBills();
   const footer = (
     <View className="flex-row items-center gap-1">
       <AddButton />
@@ -39,7 +42,7 @@ export default memo(function Money() {
   );
   return (
     <TabScreen title="Money" footer={footer}>
-      {page && <Ledger page={page} narrowing={narrowing} />}
+      {page && dueBills && <Ledger page={page} dueBills={dueBills} narrowing={narrowing} />}
     </TabScreen>
   );
 });

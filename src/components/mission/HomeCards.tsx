@@ -4,9 +4,9 @@ import type { MissionDetail } from "@/domain/records";
 import { useMissionChoices } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
 import { AwaitedPayRow } from "../money/AwaitedPayRow";
-import { DueBills } from "../money/DueBills";
+import { DueBills, useDueBills } from "../money/DueBills";
 import { LocationBanner } from "../recording/LocationBanner";
-import { BackupReminder } from "../settings/BackupReminder";
+import { BackupReminder, useBackupDueSince } from "../settings/BackupReminder";
 import { FirstSteps, WaysToFill } from "../setup/FirstSteps";
 import { useIsSample } from "../shell/SampleBanner";
 import { SectionTitle } from "../ui/Card";
@@ -47,7 +47,10 @@ export function BetweenMissions({ day }: { day: Day }) {
   const isSample = useIsSample();
   const choices = useMissionChoices();
   const dashboard = useRead(["dashboard", day], ({ stats }) => stats.dashboard(day), { keepPrevious: true });
-  if (!choices || !dashboard) return null;
+  const dueBills = useDueBills();
+  const backupDueSince = useBackupDueSince();
+  // All at once: a row that came late would push the others from under a thumb.
+  if (!choices || !dashboard || !dueBills || backupDueSince === undefined) return null;
 
   const isSetUp = choices.clients.length > 0 && choices.vehicles.length > 0;
   return (
@@ -58,8 +61,8 @@ export function BetweenMissions({ day }: { day: Day }) {
       {dashboard.awaited.map((awaited) => (
         <AwaitedPayRow key={awaited.clientId} awaited={awaited} />
       ))}
-      <DueBills />
-      {!isSample && <BackupReminder />}
+      <DueBills bills={dueBills} />
+      {!isSample && backupDueSince !== null && <BackupReminder since={backupDueSince} />}
       <RecentMissions recent={dashboard.recent} />
     </>
   );

@@ -43,10 +43,12 @@ function DueBill({ bill }: { bill: NamedBill }) {
   );
 }
 
-/** Each is booked with one tap. Nothing is booked without one. */
-export function DueBills() {
+export function useDueBills(): NamedBill[] | undefined {
   const day = useToday();
-  return useRead(["dueBills", day], ({ bills }) => bills.due(day))?.map((bill) => (
-    <DueBill key={bill.id} bill={bill} />
-  ));
+  return useRead(["dueBills", day], ({ bills }) => bills.due(day), { keepPrevious: true });
+}
+
+/** Each is booked with one tap. Nothing is booked without one. */
+export function DueBills({ bills }: { bills: readonly NamedBill[] }) {
+  return bills.map((bill) => <DueBill key={bill.id} bill={bill} />);
 }

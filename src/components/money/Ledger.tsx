@@ -1,4 +1,5 @@
 import { memo, useMemo } from "react";
+import type { NamedBill } from "@/database/queries/bills";
 import type { Month } from "@/domain/calendar";
 import { groupedBy } from "@/domain/lists";
 import { type MoneyTotals, netCents, signedCents } from "@/domain/money";
@@ -31,10 +32,11 @@ const renderRow = ({ id, ...row }: ReturnType<typeof byDay>[number]) => <LedgerR
 
 interface LedgerProps {
   page: MoneyTotals & { month: Month; rows: NamedTransaction[] };
+  dueBills: readonly NamedBill[];
   narrowing: Narrowing;
 }
 
-export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
+export const Ledger = memo(function Ledger({ page, dueBills, narrowing }: LedgerProps) {
   const { money } = useFormat();
   const isNarrowed = Boolean(narrowing.kind ?? narrowing.sourceId);
   const rows = useMemo(() => byDay(page.rows), [page.rows]);
@@ -59,7 +61,7 @@ export const Ledger = memo(function Ledger({ page, narrowing }: LedgerProps) {
           { label: "Expenses", value: money(page.expenseCents), tone: METRIC_TONES.expense },
         ]}
       />
-      <DueBills />
+      <DueBills bills={dueBills} />
       <MoneyFilters value={narrowing} onChange={narrowLedger} />
     </>
   );

@@ -8,12 +8,17 @@ import { Row } from "../ui/Row";
 
 const EVERY_MS = 3_600_000;
 
-/** Nothing, until the oldest work that is in no backup is two weeks old. */
-export function BackupReminder() {
+/** When the oldest work that is in no backup was done, once that is two weeks ago. Undefined while it loads. */
+export function useBackupDueSince(): number | null | undefined {
   const now = useNow(EVERY_MS);
   const after = coveredUntil(useSettings().lastExportAt, now);
-  const since = useRead(["oldestWork", after], ({ backup }) => backup.oldestWorkAfter(after));
-  if (since === undefined || since === null || !isBackupDue(since, now)) return null;
+  const since = useRead(["oldestWork", after], ({ backup }) => backup.oldestWorkAfter(after), {
+    keepPrevious: true,
+  });
+  return typeof since === "number" && !isBackupDue(since, now) ? null : since;
+}
+
+export function BackupReminder({ since }: { since: number }) {
   return (
     <Row
       title="Export a backup"
