@@ -14,11 +14,16 @@ const store = createStore("databases", "names");
 const readFiles = async () => (await get<Files>(KEY, store)) ?? FIRST_FILES;
 const note = async (change: Files) => set(KEY, { ...(await readFiles()), ...change }, store);
 
+// SQLite's worker starts while the names are read and the screens load. It can't take a second request meanwhile.
+const workerStarted = openSqlite(":memory:").then(({ close }) => close());
+workerStarted.catch(() => {});
+
 export const databaseFolder = {
   async open(name: string) {
     const known = (await readFiles())[name];
     const file = known ?? `${newId()}.db`;
     if (!known) await note({ [name]: file });
+    await workerStarted;
     return openSqlite(file);
   },
   has: async (name: string) => (await readFiles())[name] !== undefined,
