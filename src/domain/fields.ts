@@ -2,6 +2,7 @@
 import * as z from "zod/mini";
 import { isDay, YEARS } from "./calendar";
 import { RuleError } from "./errors";
+import { CURRENCY_SYMBOL } from "./region";
 import { readAmountCents, readDistance, readOdometer, readRateMills } from "./typedNumber";
 
 /** In characters as people count them: an emoji is one. */
@@ -12,7 +13,7 @@ export const TEXT_LIMITS = {
   sourceName: 60,
   label: 200,
   note: 10_000,
-  currency: 3,
+  currency: CURRENCY_SYMBOL.maxLength,
 } as const;
 
 export function fitsIn(text: string, limit: number): boolean {
@@ -95,7 +96,7 @@ export const fields = {
   // Anything else would be read as part of the amount beside it.
   currency: requiredText("currency symbol", TEXT_LIMITS.currency).check(
     z.regex(
-      /^[^\d.,'’+\-−–()][^\d,+\-−–()]*$/,
+      CURRENCY_SYMBOL.pattern,
       "A currency symbol is letters or a sign such as $ or €, with no digits, plus or minus.",
     ),
   ),

@@ -1,5 +1,4 @@
-import { fields } from "./fields";
-import type { Region } from "./region";
+import { CURRENCY_SYMBOL, type Region } from "./region";
 
 /** What the phone or the browser says of itself. */
 export interface LocaleFacts {
@@ -27,7 +26,8 @@ export function regionOf(facts: LocaleFacts): Region {
   const sample = new Date(2001, 10, 22, 13);
   const written = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, options).format(sample);
-  const symbol = facts.currencySymbol ?? amount.replace(/\d[\d.,]*|[\s\u200e\u200f]/g, "");
+  const symbol = facts.currencySymbol?.trim() ?? amount.replace(/\d[\d.,]*|[\s\u200e\u200f]/g, "");
+  const isUsable = symbol.length <= CURRENCY_SYMBOL.maxLength && CURRENCY_SYMBOL.pattern.test(symbol);
   const isDecimalComma = facts.decimalSeparator === ",";
   return {
     // Digits are written in ASCII, so other scripts' marks are not used.
@@ -40,7 +40,7 @@ export function regionOf(facts: LocaleFacts): Region {
     firstWeekday: ((facts.firstWeekday ?? 2) + 5) % 7,
     isSymbolLast: /^\u200f?\d/.test(amount),
     unit: MILE_REGIONS.includes(facts.regionCode ?? "US") ? "mi" : "km",
-    currency: fields.currency.safeParse(symbol).data ?? currency,
+    currency: isUsable ? symbol : currency,
     currencyHasCents: /1[.,]0/.test(amount),
   };
 }

@@ -14,6 +14,9 @@ export interface Region {
   currencyHasCents: boolean;
 }
 
+/** What can't be mistaken for part of an amount. */
+export const CURRENCY_SYMBOL = { maxLength: 3, pattern: /^[^\d.,'’+\-−–()][^\d,+\-−–()]*$/ };
+
 /** Until the phone has been asked, and where there is none. */
 let current: Region = {
   marks: { group: ",", decimal: "." },
