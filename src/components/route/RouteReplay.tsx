@@ -16,6 +16,8 @@ import { GapList } from "./GapList";
 import { RouteMap } from "./RouteMap";
 
 const MAP_HEIGHT = 260;
+/** Held free while the route loads, so that the figures below stay where they are. */
+const CONTROLS_HEIGHT = 81;
 const FRAME_MS = 50;
 const REPLAY_MS = 30_000;
 
@@ -55,7 +57,13 @@ export function RouteReplay({
     );
     return stored && { drawing: drawRoute(stored, spans), playback: playbackOf(stored, spans) };
   }, [stored, mission.startAt, mission.endAt, mission.pauses]);
-  if (!route) return <View className="bg-raised" style={{ height: mission.routePreview ? MAP_HEIGHT : 0 }} />;
+  if (!route)
+    return (
+      <View
+        className="bg-raised"
+        style={{ height: mission.routePreview ? MAP_HEIGHT + CONTROLS_HEIGHT : 0 }}
+      />
+    );
 
   const moment = route.playback.at(share);
   const speed =
