@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import type { MapProps } from "@/device/controlProps";
 import type { RouteDrawing } from "@/domain/route/drawing";
-import { boundsOf, planeAround, type PlanePoint } from "@/domain/route/geometry";
+import { boundsOf, cornersOf, planeAround, type PlanePoint } from "@/domain/route/geometry";
 import { isOnTop, MARKER, type Pin, PIN_TONES, pinLook, pinNear } from "@/domain/route/pins";
 import {
   type Camera,
@@ -28,12 +28,16 @@ const SCALE_BAR_PT = 90;
 
 function layOut({ lines, bridges }: RouteDrawing, pins: readonly Pin[]) {
   const project = planeAround(lines[0]?.[0] ?? pins[0] ?? { lat: 0, lng: 0 });
-  const projected = lines.map((line) => line.map(project));
+  const pieces = cutIntoPieces(lines.map((line) => line.map(project)));
+  const lonePoints = lines.filter((line) => line.length === 1).flat();
   return {
     project,
-    pieces: cutIntoPieces(projected),
+    pieces,
     bridges: bridges.map((bridge) => pathThrough(bridge.map(project))).join(""),
-    bounds: boundsOf(pins.map(project).concat(...projected)),
+    bounds: boundsOf([
+      ...[...pins, ...lonePoints].map(project),
+      ...pieces.flatMap(({ bounds }) => cornersOf(bounds)),
+    ]),
   };
 }
 

@@ -25,11 +25,14 @@ export interface Gap extends Span {
 const sharedMs = ({ startAt, endAt }: Outage, from: number, to: number) =>
   Math.max(0, Math.min(endAt ?? to, to) - Math.max(startAt, from));
 
-/** Whether the route is broken between two neighbouring fixes or points. Outages are in order. */
-export function isGapBetween(from: number, to: number, outages: readonly Outage[]): boolean {
+function beginsBetween(from: number, to: number, outages: readonly Outage[]): boolean {
   const next = outages[firstIndexWhere(outages, ({ startAt }) => startAt >= from)];
-  return to - from > GAP_MS || (next !== undefined && next.startAt < to);
+  return next !== undefined && next.startAt < to;
 }
+
+/** Whether the route is broken between two neighbouring fixes or points. Outages are in order. */
+export const isGapBetween = (from: number, to: number, outages: readonly Outage[]): boolean =>
+  to - from > GAP_MS || (outages.length > 0 && beginsBetween(from, to, outages));
 
 /** The cause that took most of the gap. The first two minutes without a fix are no sign of a lost signal. */
 export function gapBetween(startAt: number, endAt: number, outages: readonly Outage[]): Gap {

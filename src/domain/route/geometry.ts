@@ -58,3 +58,8 @@ export function boundsOf(points: readonly PlanePoint[]): Bounds {
   }
   return { left, top, width: right - left, height: bottom - top };
 }
+
+export const cornersOf = ({ left, top, width, height }: Bounds): PlanePoint[] => [
+  { x: left, y: top },
+  { x: left + width, y: top + height },
+];
