@@ -1,7 +1,7 @@
 import { doubtAboutReadings, doubtAboutStart } from "@/domain/doubts";
 import { changeFrom } from "@/domain/earned/rates";
 import { compactNumber, moneyTick, valueAxis } from "@/domain/stats/axis";
-import { bestCell, strengthAmong } from "@/domain/stats/hourGrid";
+import { areAllLike, bestCell, strengthAmong } from "@/domain/stats/hourGrid";
 import { PALETTES } from "@/theme/tokens";
 import { HOUR } from "../support/records";
 
@@ -109,6 +109,17 @@ test("a cell with little time behind it is never the best", () => {
   const lucky = { hourOfWeek: 1, durationMs: HOUR, value: 90_000 };
   const steady = { hourOfWeek: 2, durationMs: 3 * HOUR, value: 6000 };
   expect([bestCell([lucky, steady]), bestCell([lucky])]).toEqual([steady, undefined]);
+});
+
+test.each([
+  [[6000, 5900], true],
+  [[6000, 5900, 5800], false],
+  [[-6000, -6100], true],
+  [[0, 0], true],
+  [[6000], false],
+])("hours that bring %j are all alike: %s", (values, areAlike) => {
+  const cells = values.map((value, hourOfWeek) => ({ hourOfWeek, durationMs: 3 * HOUR, value }));
+  expect(areAllLike(bestCell(cells), [...cells, { durationMs: HOUR, value: -9000 }])).toBe(areAlike);
 });
 
 function luminance(hex) {

@@ -314,6 +314,18 @@ test("clients can be ranked, and hours by pay or by done stops", async () => {
   sees("Busiest: Mon 09:00, about 1.5 stops per hour.");
 });
 
+test("shifts with the same hours have no best hour", async () => {
+  await openStats(async (repository) => {
+    await addWorkedExample(repository);
+    for (const day of ["2026-04-06", "2026-04-13"]) {
+      await addMission(repository, { id: day, clientId: "A", from: `${day} 09:00`, to: `${day} 11:00` });
+      await repository.transactions.save(moneyOf(4000, day, { missionId: day }));
+    }
+  });
+  await choose("Efficiency");
+  sees("No hour stands out: about $20.00 per hour in each.");
+});
+
 test("income that names no work stops the ranking and the best hour, until it is tied to a client", async () => {
   await openStats(async (repository) => {
     await addApril(repository);

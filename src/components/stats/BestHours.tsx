@@ -3,7 +3,7 @@ import type { Efficiency } from "@/database/queries/stats";
 import { HOUR_MS } from "@/domain/calendar";
 import { formatShare } from "@/domain/numberFormat";
 import type { Grid } from "@/domain/stats/efficiency";
-import { bestCell, cellName, cellRate, ENOUGH_MS } from "@/domain/stats/hourGrid";
+import { areAllLike, bestCell, cellName, cellRate, ENOUGH_MS } from "@/domain/stats/hourGrid";
 import { kindOf, type Period, periodRange } from "@/domain/stats/period";
 import { useFormat } from "@/hooks/useFormat";
 import { openRecords } from "../earned/openRecords";
@@ -36,11 +36,13 @@ export function BestHours({ period, hours }: { period: Period; hours: Efficiency
   const range = periodRange(period);
   const cells = hours[grid];
   const mayNameBest = grid === "stops" || basis.isSound;
-  const best = mayNameBest ? bestCell(cells) : undefined;
+  const top = mayNameBest ? bestCell(cells) : undefined;
+  const best = top && areAllLike(top, cells) ? undefined : top;
 
   function verdict(): string {
     if (best)
       return `${grid === "pay" ? "Best" : "Busiest"}: ${cellName(best.hourOfWeek)}, about ${measure.text(cellRate(best))} per hour.`;
+    if (top) return `No hour stands out: about ${measure.text(cellRate(top))} per hour in each.`;
     if (!mayNameBest) return "No best hour can be named by pay.";
     if (cells.length === 0) return NOTHING_YET[grid];
     return `No hour has enough time behind it to be named best yet.${kindOf(period) === "year" ? "" : " Try a longer period."}`;

@@ -11,6 +11,7 @@ export const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"] as con
 export const ENOUGH_MS = 2 * HOUR_MS;
 /** The shades span at least this share of the best rate, so that a few cents don't look like a gulf. */
 const LEAST_SPREAD = 0.25;
+const ALIKE_WITHIN = 0.02;
 const HOURS_A_WEEK = 7 * 24;
 /** 1 January 1970 was a Thursday. */
 const EPOCH_HOUR_OF_WEEK = 3 * 24;
@@ -77,15 +78,20 @@ export function hourGrid<Mission extends GridMission>(
   return cells.filter((cell) => cell !== undefined);
 }
 
-export function bestCell(cells: readonly HourCell[]): HourCell | undefined {
-  return cells
-    .filter((cell) => cell.durationMs >= ENOUGH_MS)
-    .sort((one, other) => cellRate(other) - cellRate(one))[0];
+const solid = (cells: readonly HourCell[]) => cells.filter(({ durationMs }) => durationMs >= ENOUGH_MS);
+
+export const bestCell = (cells: readonly HourCell[]): HourCell | undefined =>
+  solid(cells).sort((one, other) => cellRate(other) - cellRate(one))[0];
+
+/** Whether there are others beside the best, and all as good: as when every shift has the same hours. */
+export function areAllLike(best: HourCell, cells: readonly HourCell[]): boolean {
+  const least = cellRate(best) - Math.abs(cellRate(best)) * ALIKE_WITHIN;
+  return solid(cells).length > 1 && solid(cells).every((cell) => cellRate(cell) >= least);
 }
 
 /** How strongly a rate is shaded among these cells, from 0 to 1. */
 export function strengthAmong(cells: readonly HourCell[]): (rate: number) => number {
-  const solidRates = cells.filter(({ durationMs }) => durationMs >= ENOUGH_MS).map(cellRate);
+  const solidRates = solid(cells).map(cellRate);
   const highest = ordinaryReach(solidRates);
   // From the lowest tenth, so that one poor hour doesn't make all the others look alike.
   const poor = solidRates.sort((one, other) => one - other)[Math.floor(solidRates.length / 10)];
