@@ -83,6 +83,25 @@ describe("damaged database", () => {
     expect(existsSync(inFolder("damaged-1.db"))).toBe(false);
   });
 
+  test("an import that mends the records but can't write the vault says so", async () => {
+    await app.relaunch("/vault");
+    await app.setPin(PIN);
+    await app.addSecret("Depot gate", "#4471");
+    await app.relaunch("/backup");
+    await app.toggle("Include vault", true);
+    await tap("Export all data");
+    await app.enterPin(PIN, "Confirm");
+    phone.fileToPick = phone.shared.at(-1).text;
+    await damage("sqlite_schema");
+    await tap("Import a backup", "Replace");
+    phone.keychainFailsOn = /index/;
+    await app.enterPin(PIN, "Confirm");
+    app.seesNo(CLOSED);
+    sees("The vault is as it was");
+    sees(/^The records were imported.*The keychain refused/);
+    app.seesNo("Backup imported");
+  });
+
   test("the export names what it lacks, and importing it mends the rest", async () => {
     await damage("clients");
     await tap("Export all data");

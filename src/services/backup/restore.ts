@@ -89,12 +89,13 @@ async function getVaultAccess({ askForPin }: RestoreOptions): Promise<{ firstPin
   return entries || (await askForPin("present", reason)) !== null ? {} : null;
 }
 
+/** False if the records were replaced but the vault could not be. */
 async function restoreAll(
   file: PickedFile,
   stage: (entries: VaultEntry[]) => Promise<StagedVault>,
   options: RestoreOptions,
   waived: Waiver[] = [],
-): Promise<void> {
+): Promise<boolean> {
   let vault: StagedVault | undefined;
   try {
     await recordsFile.replace(async (fresh) => {
@@ -109,15 +110,22 @@ async function restoreAll(
   }
   try {
     await vault?.commit();
+    return true;
   } catch (error) {
-    throw new RuleError(failureMessage(error, "The records were imported, but the vault is as it was"));
+    // Not thrown: the screen that would show it may go with the old records.
+    const message = failureMessage(
+      error,
+      "The records were imported, but the vault's entries couldn't be stored",
+    );
+    void ask({ title: "The vault is as it was", message, answers: [], cancelLabel: "OK" });
+    return false;
   } finally {
     await reconcileRecording();
     await options.onReplaced();
   }
 }
 
-/** Resolves to what was restored, or to null if the driver backed out. */
+/** Resolves to what was restored, or to null if the driver backed out or has been told what failed. */
 export async function restoreBackup(options: RestoreOptions): Promise<"all" | "vault" | null> {
   const file = await pickFile();
   if (!file) return null;
@@ -128,10 +136,7 @@ export async function restoreBackup(options: RestoreOptions): Promise<"all" | "v
     if (!access) return null;
     const stage = (entries: VaultEntry[]) =>
       stageVault({ ...access, entries, exportedAt: header.exportedAt });
-    if (answer === REPLACE) {
-      await restoreAll(file, stage, options);
-      return "all";
-    }
+    if (answer === REPLACE) return (await restoreAll(file, stage, options)) ? "all" : null;
     await (await stage(await readVault(file, header, options.onProgress))).commit();
     return "vault";
   } finally {
