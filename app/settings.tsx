@@ -7,8 +7,15 @@ import { UnitSetting } from "@/components/settings/UnitSetting";
 import { VaultSettings } from "@/components/settings/VaultSettings";
 import { useIsSample } from "@/components/shell/SampleBanner";
 import { SectionTitle } from "@/components/ui/Card";
-
-import { BanknoteIcon, CarIcon, MapPinIcon, SparklesIcon, TagIcon, UsersIcon } from "@/components/ui/icons";
+import {
+  BanknoteIcon,
+  CarIcon,
+  FileTextIcon,
+  MapPinIcon,
+  SparklesIcon,
+  TagIcon,
+  UsersIcon,
+} from "@/components/ui/icons";
 import { Row, SwitchRow } from "@/components/ui/Row";
 import { Screen, Scroll } from "@/components/ui/Screen";
 import { hasTileMap } from "@/device/TileMap";
@@ -64,6 +71,14 @@ export default function Settings() {
         />
 
         {!isSample && <VaultSettings />}
+        <SectionTitle title="Your data" />
+        <Row
+          title="Reports"
+          detail="Mileage log and statements, for tax or billing"
+          icon={FileTextIcon}
+          tone="info"
+          onPress={() => router.navigate("/reports")}
+        />
         {!isSample && <DataSettings />}
       </Scroll>
     </Screen>

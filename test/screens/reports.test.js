@@ -166,8 +166,7 @@ test("a place that is named once is named on every mission from there", async ()
 test("a report of the sample says so in place of the driver's name", async () => {
   await app.launchWith(({ settings }) => settings.update({ reportName: "Round 7" }));
   await tap("Look around with sample data");
-  await app.openTab("Money");
-  await tap("Reports", "Share PDF");
+  await tap("Settings", /^Reports/, "Share PDF");
   expect(printed().html).toContain("Sample data: not real work");
   expect(printed().html).not.toContain("Round 7");
 });

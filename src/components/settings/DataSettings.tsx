@@ -5,8 +5,7 @@ import { useAction, useSettings } from "@/hooks/records";
 import { vaultExportedAt } from "@/services/vault/backups";
 import { wipeEverything } from "@/services/wipe";
 import { confirm, showToast } from "@/store/overlays";
-import { SectionTitle } from "../ui/Card";
-import { DownloadIcon, FileSpreadsheetIcon, FileTextIcon, TrashIcon } from "../ui/icons";
+import { DownloadIcon, FileSpreadsheetIcon, TrashIcon } from "../ui/icons";
 import { Row } from "../ui/Row";
 
 export function DataSettings() {
@@ -29,14 +28,6 @@ export function DataSettings() {
 
   return (
     <>
-      <SectionTitle title="Your data" />
-      <Row
-        title="Reports"
-        detail="Mileage log and statements, for tax or billing"
-        icon={FileTextIcon}
-        tone="info"
-        onPress={() => router.navigate("/reports")}
-      />
       <Row
         title="Export and import"
         detail={lastExportText(lastExportAt)}
