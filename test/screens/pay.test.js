@@ -88,6 +88,9 @@ test("a client that the driver says pays later awaits its first payout, tips or 
   seesNo(/await/i);
   await setPaysLater(true);
   await tap(/^Record payout from Acme/);
+  expect(app.screen.getAllByRole("radio")).toEqual([
+    app.screen.getByRole("radio", { name: "Acme", checked: true }),
+  ]);
   await type("Amount", "40");
   await tap("Save income");
   expect((await rowsOf(repository, "2026-03"))[0]).toMatchObject({

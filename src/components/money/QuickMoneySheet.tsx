@@ -120,7 +120,13 @@ function QuickMoneyForm({
         autoFocus
         onSubmitEditing={status.submit}
       />
-      <SourceField control={control} name="source" options={sources.options} own={awaited?.source} />
+      <SourceField
+        control={control}
+        name="source"
+        options={sources.options}
+        own={awaited?.source}
+        isKnown={awaited !== undefined}
+      />
       {mayBePayout &&
         (awaited !== undefined ||
           cover !== null ||

@@ -10,6 +10,8 @@ interface SourceFieldProps {
   options: readonly SourceChoice[];
   /** The entry's own source, which is on offer even if it has been archived or is yet to be stored. */
   own?: SourceChoice;
+  /** Where the source is as good as known, the others wait behind one chip. */
+  isKnown?: boolean;
 }
 
 const keyOf = ({ id, name }: SourceChoice) => id ?? name;
@@ -18,6 +20,7 @@ const keyOf = ({ id, name }: SourceChoice) => id ?? name;
 export function SourceField<Typed extends FieldValues, Values>({
   options,
   own,
+  isKnown,
   ...bound
 }: Bound<Typed, Values, SourceChoice> & SourceFieldProps) {
   const { field, fieldState } = useController(bound);
@@ -56,6 +59,7 @@ export function SourceField<Typed extends FieldValues, Values>({
         }))}
         value={keyOf(value)}
         onChange={(key) => onChange(offered.find((source) => keyOf(source) === key))}
+        shownAtFirst={isKnown ? 0 : undefined}
         add={{ label: "New source", onPress: () => setTyping(true) }}
       />
     </Labelled>
