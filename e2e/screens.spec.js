@@ -88,6 +88,17 @@ for (const look of LOOKS) {
       await driver.tap("Back");
       await driver.tap(/^Export and import/);
       await inspect(page, "backup");
+      await driver.tap("Back");
+      await driver.tap(/^Bring in past work/);
+      const buffer = Buffer.from(
+        "Date,Client,Miles,Pay\n2025-02-23,Café Nord,40.5,102\n2025-02-30,Café Nord,8,20",
+      );
+      page.once("filechooser", (chooser) =>
+        chooser.setFiles({ name: "rounds.csv", mimeType: "text/csv", buffer }),
+      );
+      await driver.tap("Choose a file");
+      await expect(driver.button("Bring it in")).toBeVisible();
+      await inspect(page, "spreadsheet");
     });
 
     test("the screens of the sample", async ({ page, driver }) => {
