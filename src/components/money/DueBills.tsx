@@ -24,7 +24,7 @@ function DueBill({ bill }: { bill: NamedBill }) {
   return (
     <Row
       title={name}
-      detail={`${money(bill.amountCents)} due\u00a0${day.replace(" ", "\u00a0")}${enteredOn ? `. Entered already on ${formatDay(enteredOn, "MMM d")}?` : ""}`}
+      detail={`${money(bill.amountCents)} due ${day.replace(" ", "\u00a0")}${enteredOn ? `. Entered already on ${formatDay(enteredOn, "MMM d")}?` : ""}`}
       icon={sourceIcon(bill.kind, name)}
       tone={METRIC_TONES[bill.kind]}
       onPress={() => openSheet(<BillSheet bill={bill} />)}
