@@ -28,7 +28,7 @@ export function EndMissionButton() {
       kind="danger"
       large
       grow
-      icon={FlagIcon}
+      icon={useIsNarrow() ? undefined : FlagIcon}
       label="End Mission"
       onPress={withFeedback(() => router.navigate("/mission/end"))}
     />
