@@ -15,6 +15,10 @@ export interface Question {
   cancelLabel?: string;
 }
 
+export interface OpenQuestion extends Question {
+  settle(answer: Answer | null): void;
+}
+
 export interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
@@ -22,7 +26,7 @@ export interface Toast {
 
 interface Overlays {
   sheet: ReactElement | null;
-  question: (Question & { settle(answer: Answer | null): void }) | null;
+  question: OpenQuestion | null;
   toast: (Toast & { serial: number }) | null;
   /** The height of the buttons at the foot of the screen in front, which a toast must not cover. */
   footPt: number;
