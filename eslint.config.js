@@ -63,7 +63,11 @@ module.exports = defineConfig([
     },
     settings: { "import/internal-regex": "^@/" },
   },
-  { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    // tsc knows what each module exports, which ESLint would parse every library to find out.
+    rules: { "@typescript-eslint/no-explicit-any": "error", "import/namespace": "off" },
+  },
   { files: ["*.js", "scripts/**", "e2e/**"], languageOptions: { globals: globals.node } },
   {
     files: ["test/**"],
