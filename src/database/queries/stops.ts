@@ -27,31 +27,33 @@ async function marking(
   db: Db,
   stop: Pick<Stop, "missionId" | "status">,
   status: StopStatus,
-  now: number,
+  markedAt: number,
 ): Promise<Partial<Stop>> {
   if (stop.status === status) return {};
   const marked = { status, reason: null };
   if ((await findOpenMission(db))?.id !== stop.missionId) return marked;
   if (status === "pending") return { ...marked, markedAt: null, markedLat: null, markedLng: null };
-  return stop.status === "done" ? marked : { ...marked, markedAt: await missionNow(db, now) };
+  return stop.status === "done" ? marked : { ...marked, markedAt };
 }
 
 async function markStop(db: Db, id: string, status: StopStatus, now = Date.now()): Promise<void> {
   const stop = await findStop(db, id);
-  if (stop && stop.status !== status) await change(db, id, await marking(db, stop, status, now));
+  if (!stop || stop.status === status) return;
+  await change(db, id, await marking(db, stop, status, await missionNow(db, now)));
 }
 
 /** Adds a stop at the end of the mission's list, or changes the one with that id. `arrivedAt` is the time now. */
 async function saveStop(db: Db, { arrivedAt: now, status, reason, ...input }: StopInput): Promise<void> {
   const { id, missionId, label, note } = checked(RULES.stop, input);
   const known = await findStop(db, id);
+  const at = await missionNow(db, now);
   const values = {
-    ...(await marking(db, known ?? { missionId, status: "pending" }, status, now)),
+    ...(await marking(db, known ?? { missionId, status: "pending" }, status, at)),
     ...{ label, note, ...(status === "failed" && reason !== undefined && { reason }) },
   };
   if (known) return change(db, id, values);
   const [[last] = []] = await db.rows("select max(seq) from stops where mission_id = ?", [missionId]);
-  const added = { id, missionId, seq: Number(last) + 1, arrivedAt: await missionNow(db, now), status };
+  const added = { id, missionId, seq: Number(last) + 1, arrivedAt: at, status };
   await insertWithDefaults(db, stops, [{ ...added, ...checked(RULES.stop, values) }]);
 }
 
