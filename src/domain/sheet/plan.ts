@@ -3,6 +3,7 @@ import type { Day } from "../calendar";
 import { RuleError } from "../errors";
 import { missionTotals } from "../mission";
 import { clockBetween, type MissionClock, wallTimeAt } from "../missionClock";
+import { totalsOfMoney } from "../money";
 import { nameKey } from "../names";
 import { MONEY_KINDS, type Mission, type Pause, type Transaction } from "../records";
 import type { Unit } from "../units";
@@ -286,13 +287,11 @@ export function totalsOf({ missions, money }: Plan) {
     items.reduce((total, item) => total + of(item), 0);
   const days = [...missions.map(({ day }) => day), ...money.map(({ date }) => date)].sort();
   const [from, to] = [days[0], days.at(-1)];
-  const centsOf = (kind: string) => sum(money, (entry) => (entry.kind === kind ? entry.amountCents : 0));
   return {
     days: from && to ? { from, to } : null,
     distanceM: sum(missions, (mission) => mission.distanceM),
     durationMs: sum(missions, (mission) => mission.durationMs),
     untimedCount: sum(missions, (mission) => Number(mission.durationMs === 0)),
-    incomeCents: centsOf("income"),
-    expenseCents: centsOf("expense"),
+    ...totalsOfMoney(money),
   };
 }
