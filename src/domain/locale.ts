@@ -27,7 +27,7 @@ export function regionOf(facts: LocaleFacts): Region {
   const written = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, options).format(sample);
   const symbol = facts.currencySymbol?.trim() ?? amount.replace(/\d[\d.,]*|[\s\u200e\u200f]/g, "");
-  const isUsable = symbol.length <= CURRENCY_SYMBOL.maxLength && CURRENCY_SYMBOL.pattern.test(symbol);
+  const isUsable = [...symbol].length <= CURRENCY_SYMBOL.maxLength && CURRENCY_SYMBOL.pattern.test(symbol);
   const isDecimalComma = facts.decimalSeparator === ",";
   return {
     // Digits are written in ASCII, so other scripts' marks are not used.
