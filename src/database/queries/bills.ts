@@ -7,7 +7,7 @@ import type { SourceChoice } from "@/domain/sourceChoices";
 import { type MoreColumns, selectWith } from "../bulkRows";
 import type { Db } from "../connection";
 import { bills } from "../schema";
-import { BY_NAME } from "./names";
+import { BY_NAME } from "./clauses";
 import { resolveSource } from "./sources";
 import { saveTransaction, type TransactionInput } from "./transactions";
 

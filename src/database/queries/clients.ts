@@ -6,8 +6,8 @@ import type { Client, ClientTerms } from "@/domain/records";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { clients } from "../schema";
+import { BY_NAME } from "./clauses";
 import { findOpenMission } from "./missionReads";
-import { BY_NAME } from "./names";
 
 /** Deleted clients are left out; missions still show their names. */
 function list(db: Db): Promise<Client[]> {

@@ -17,6 +17,7 @@ import type { FoundStop } from "@/domain/route/fix";
 import { type MoreColumns, selectRows, selectWith } from "../bulkRows";
 import type { Db, SqlValue } from "../connection";
 import { activityNotes, foundStops, IS_OPEN, missions, pauses, stops, vehicles } from "../schema";
+import { NEWEST_FIRST } from "./clauses";
 import { withEarnings } from "./earned";
 import { readingsAround } from "./odometer";
 import { withPlaces } from "./places";
@@ -25,10 +26,6 @@ import { selectNamedTransactions } from "./transactions";
 export const HISTORY_PAGE_SIZE = 20;
 
 export type HistoryCursor = Pick<Mission, "startAt" | "id">;
-
-/** The finished missions from one day to another. */
-export const DRIVEN = "day between ? and ? and status = 'completed'";
-export const NEWEST_FIRST = "start_at desc, missions.id desc";
 
 const linkedSum = (kind: MoneyKind) =>
   `(select coalesce(sum(amount_cents), 0) from transactions where mission_id = missions.id and kind = '${kind}')`;

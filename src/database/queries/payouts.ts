@@ -5,7 +5,7 @@ import { type PayFacts, PROPOSAL_REACH_DAYS } from "@/domain/earned/proposal";
 import { TIP_NAMES } from "@/domain/earned/sourceNames";
 import type { SourceChoice } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
-import { BY_NAME } from "./names";
+import { BY_NAME, DRIVEN } from "./clauses";
 
 // Of two that end on one day, the larger is the pay and the other a bonus.
 const LATEST = "order by covers_to desc, amount_cents desc limit 1";
@@ -89,8 +89,7 @@ async function paysLater(db: Db, clientId: string): Promise<boolean> {
   return (await db.rows(`${PAYERS} select 1 from payers where payer = ?`, [clientId])).length > 0;
 }
 
-const COVERED =
-  "select count(*) from missions where day between ? and ? and status = 'completed' and client_id = coalesce(?, client_id)";
+const COVERED = `select count(*) from missions where ${DRIVEN} and client_id = coalesce(?, client_id)`;
 
 /** The missions that a payout would cover. */
 async function countCovered(db: Db, { from, to }: DayRange, clientId: string | null): Promise<number> {
@@ -101,7 +100,7 @@ const UNLINKED_INCOME = `select source_id, date, covers_from, covers_to, covers_
   where date >= ? and +kind = 'income' and +mission_id is null order by date desc`;
 const MISSIONS_AND_PAYERS = `select id, day, client_id, (select json_group_array(source_id) from transactions
     where mission_id = missions.id and kind = 'income')
-  from missions where day between ? and ? and status = 'completed' order by day`;
+  from missions where ${DRIVEN} order by day`;
 
 async function facts(db: Db, today: Day): Promise<PayFacts> {
   const from = shiftDay(today, -PROPOSAL_REACH_DAYS);

@@ -8,8 +8,8 @@ import { buildReport, type Report, type ReportedMoney, type ReportScope } from "
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { clients, vehicles } from "../schema";
-import { DRIVEN, listStops, missionReads, selectSummaries } from "./missionReads";
-import { BY_NAME } from "./names";
+import { BY_NAME, DRIVEN } from "./clauses";
+import { listStops, missionReads, selectSummaries } from "./missionReads";
 import { describeMission, withPlaces } from "./places";
 import { routeQueries } from "./routes";
 import { readSettings } from "./settings";

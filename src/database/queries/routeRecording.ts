@@ -25,7 +25,7 @@ import { unpackPoints } from "@/domain/route/packing";
 import { type Course, finishTracking, spanAt, track } from "@/domain/route/tracker";
 import { insertRows } from "../bulkRows";
 import type { Db } from "../connection";
-import { foundStops, routeChunks } from "../schema";
+import { foundStops, IS_OPEN, routeChunks } from "../schema";
 import { listPauses } from "./missionReads";
 
 /** Ten minutes of batches: a day of them is taken in steps, between which the screen can read. */
@@ -60,7 +60,7 @@ export async function findRecording(db: Db): Promise<Recording | undefined> {
   const [row] = await db.rows(
     `select missions.id, start_at, status, kind, (select clocks_json from route_clocks where mission_id = missions.id),
      exists (select 1 from waiting_batches) from missions join vehicles on vehicles.id = vehicle_id
-     where status <> 'completed'`,
+     where ${IS_OPEN}`,
   );
   if (!row) return undefined;
   const [missionId, startAt, status, kind, json, hasWaiting] = row as [string, number, ...unknown[]];

@@ -2,8 +2,9 @@ import { fold, type Found, type Hit, LINE_END, type MissionTexts, TEXT_START } f
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { stops } from "../schema";
+import { NEWEST_FIRST } from "./clauses";
 import { withEarnings } from "./earned";
-import { NEWEST_FIRST, selectSummaries } from "./missionReads";
+import { selectSummaries } from "./missionReads";
 
 const MAX_STOPS_A_MISSION = 8;
 

@@ -7,7 +7,7 @@ import { choicesOf, type SourceChoice, type SourceChoices } from "@/domain/sourc
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { sources, transactions } from "../schema";
-import { BY_NAME } from "./names";
+import { BY_NAME } from "./clauses";
 
 /** Archived sources are included, last. */
 function list(db: Db): Promise<Source[]> {

@@ -10,9 +10,9 @@ import { clientsOf, finishedIn, hoursOf, workOf } from "@/domain/stats/efficienc
 import { partAt, partsOf, type Period, periodRange, periodsUpTo } from "@/domain/stats/period";
 import { type Keyed, NO_TOTALS, type SourceTotal, sumTotals, type Totals } from "@/domain/stats/totals";
 import type { Db } from "../connection";
+import { BY_NAME, DRIVEN } from "./clauses";
 import { earningsIn, earningsOn, withEarnings } from "./earned";
 import { latestFinished } from "./missionReads";
-import { BY_NAME } from "./names";
 import { type AwaitedPay, awaitedPay } from "./payouts";
 import { records } from "./statsRecords";
 import { workedMissions } from "./workedMissions";
@@ -22,7 +22,7 @@ export const RECENT_COUNT = 3;
 const CASH = `select substr(date, 1, ?) as part, total(amount_cents) filter (where kind = 'income'), total(amount_cents) filter (where kind = 'expense')
   from transactions where date between ? and ? group by part`;
 const WORK = `select substr(day, 1, ?) as part, count(*), total(duration_ms), total(distance_m)
-  from missions where day between ? and ? and status = 'completed' group by part`;
+  from missions where ${DRIVEN} group by part`;
 
 /** The totals of each day or each month: whichever `keys` holds. */
 async function totalsOf(db: Db, { from, to }: DayRange, keys: readonly string[]): Promise<Keyed<Totals>[]> {

@@ -8,8 +8,9 @@ import { GRIDS, isPaidByTheLump, type WorkedMission } from "@/domain/stats/effic
 import type { HourCell } from "@/domain/stats/hourGrid";
 import { isTimeUse, TIME_USES, type TimeUse } from "@/domain/stats/timeUse";
 import type { Db } from "../connection";
+import { DRIVEN, NEWEST_FIRST } from "./clauses";
 import { earningsIn, sharedMoney, wholeMonths, withEarnings } from "./earned";
-import { DRIVEN, NEWEST_FIRST, selectSummaries } from "./missionReads";
+import { selectSummaries } from "./missionReads";
 import { LATEST_FIRST, selectNamedTransactions } from "./transactions";
 import { workedMissions } from "./workedMissions";
 

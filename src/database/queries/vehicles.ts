@@ -8,8 +8,8 @@ import type { Unit } from "@/domain/units";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, vehicles } from "../schema";
+import { BY_NAME } from "./clauses";
 import { findOpenMission } from "./missionReads";
-import { BY_NAME } from "./names";
 import { refreshLastOdometer } from "./odometer";
 import { pinSettings, updateSettings } from "./settings";
 

@@ -3,13 +3,14 @@ import type { Earnings } from "@/domain/earned/model";
 import type { Pause } from "@/domain/records";
 import { finishedIn, type WorkedMission } from "@/domain/stats/efficiency";
 import type { Db } from "../connection";
+import { DRIVEN } from "./clauses";
 
 const WORK = `select id, start_at, end_at, utc_offset_min, clock_change_at, clock_shift_min, paused_ms, moving_ms, standing_ms, at_stops_ms,
     (select count(*) from stops where mission_id = missions.id and stops.status <> 'done' and stops.status = 'failed'),
     (select json_group_array(coalesce(marked_at, arrived_at)) from stops where mission_id = missions.id and stops.status = 'done'),
     iif(paused_ms > 0, (select json_group_array(json_object('startAt', start_at, 'endAt', end_at))
       from (select * from pauses where mission_id = missions.id order by start_at)), '[]')
-  from missions where day between ? and ? and status = 'completed'`;
+  from missions where ${DRIVEN}`;
 
 type WorkRow = [
   string,

@@ -1,1 +1,0 @@
-export const BY_NAME = "name collate nocase";
