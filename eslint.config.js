@@ -8,8 +8,8 @@ const LAYERS = ["components", "hooks", "services", "store", "database", "device"
 // The barrel files of these packages would add megabytes to the phone bundles.
 const BARRELS = [
   {
-    name: "lucide-react-native",
-    message: "Import lucide-react-native/icons/<name>.",
+    name: "@lucide/icons",
+    message: "Import @lucide/icons/icons/<name>.",
     allowTypeImports: true,
   },
   { name: "date-fns", message: "Import date-fns/<function>." },

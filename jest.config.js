@@ -1,7 +1,7 @@
 const { availableParallelism } = require("node:os");
 
 const ES_MODULES =
-  "(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|nativewind|lucide-react-native|@exodus/bytes|pbf|d3-|internmap|excel-builder-vanilla";
+  "(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|nativewind|@lucide|@exodus/bytes|pbf|d3-|internmap|excel-builder-vanilla";
 
 // The syntax that a phone's Hermes gets. The presets name no engine, and would compile classes away as well.
 const compiledFor = (platform) => ({
@@ -23,7 +23,6 @@ const shared = {
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/support/empty.js",
     "^@/(.*)$": "<rootDir>/src/$1",
-    "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
   },
 };
 

@@ -1,5 +1,10 @@
 declare module "*.css";
 
+declare module "@lucide/icons/icons/*" {
+  const icon: import("@lucide/icons").LucideIconData;
+  export default icon;
+}
+
 /** The part that src/device/sqliteWorkerApi.ts uses; metro.config.js says where it is. */
 declare module "wa-sqlite-api" {
   export interface FileSystem {
