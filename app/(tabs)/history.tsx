@@ -1,13 +1,15 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { MissionsByMonth } from "@/components/history/MissionsByMonth";
-import { SearchResults } from "@/components/history/SearchResults";
+import type { Line } from "@/components/history/listing";
+import { useMissionsByMonth } from "@/components/history/useMissionsByMonth";
+import { useSearchResults } from "@/components/history/useSearchResults";
 import { MonthSheet } from "@/components/money/MonthSheet";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Choices";
 import { CalendarIcon, FunnelIcon, PlusIcon, XIcon } from "@/components/ui/icons";
+import { List, useTopOf } from "@/components/ui/List";
 import { TextField } from "@/components/ui/TextField";
 import { formatMonth, type Month, monthOf, today } from "@/domain/calendar";
 import type { Search } from "@/domain/search";
@@ -17,6 +19,8 @@ import { openSheet } from "@/store/overlays";
 
 const NO_SEARCH: Search = { text: "", onlyFailed: false };
 
+const renderLine = ({ content }: Line) => content;
+
 export default memo(function History() {
   const [search, setSearch] = useState(NO_SEARCH);
   const [upTo, setUpTo] = useState<Month | null>(null);
@@ -24,6 +28,9 @@ export default memo(function History() {
   const prepareSearch = usePrepareSearch();
   const { text, onlyFailed } = search;
   const isSearching = onlyFailed || text.trim() !== "";
+  const byMonth = useMissionsByMonth(upTo);
+  const results = useSearchResults(isSearching ? search : null);
+  const list = useTopOf(isSearching ? search : upTo);
 
   function jumpTo(month: Month) {
     setSearch(NO_SEARCH);
@@ -71,11 +78,13 @@ export default memo(function History() {
           trailing={trailing}
         />
       </View>
-      {isSearching ? (
-        <SearchResults search={search} header={header} />
-      ) : (
-        <MissionsByMonth key={upTo} upTo={upTo} header={header} />
-      )}
+      <List
+        ref={list}
+        {...(results ?? byMonth)}
+        header={header}
+        renderRow={renderLine}
+        keyboardDismissMode="on-drag"
+      />
     </TabScreen>
   );
 });

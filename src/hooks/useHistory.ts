@@ -39,20 +39,20 @@ export function usePrepareSearch(): () => void {
     void queryClient.prefetchQuery({ queryKey: TEXTS_KEY, queryFn: () => repository.search.texts() });
 }
 
-export function useSearch(search: Search) {
-  const texts = useRead(TEXTS_KEY, (repository) => repository.search.texts());
-  const [longer, setLonger] = useState<{ search: Search; limit: number }>();
-  const limit = longer?.search === search ? longer.limit : HISTORY_PAGE_SIZE;
-  const hits = useMemo(() => texts && findIn(texts, search, limit), [texts, search, limit]);
-  const found = useRead(
-    ["found", hits],
-    async (repository) => (hits ? repository.search.found(hits) : null),
-    {
-      keepPrevious: true,
-    },
+/** With no search, nothing is read or found. */
+export function useSearch(search: Search | null) {
+  const texts = useRead(
+    search ? TEXTS_KEY : ["noSearch"],
+    async (records) => search && records.search.texts(),
   );
+  const [longer, setLonger] = useState<{ search: Search | null; limit: number }>();
+  const limit = longer?.search === search ? longer.limit : HISTORY_PAGE_SIZE;
+  const hits = texts && search ? findIn(texts, search, limit) : null;
+  const found = useRead(["found", hits], async (repository) => hits && repository.search.found(hits), {
+    keepPrevious: true,
+  });
   return {
-    found: found ?? undefined,
+    found: search && found,
     loadMore: () => hits?.length === limit && setLonger({ search, limit: limit + HISTORY_PAGE_SIZE }),
   };
 }

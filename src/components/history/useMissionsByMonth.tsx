@@ -1,18 +1,15 @@
-import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { formatMonth, type Month, monthOf } from "@/domain/calendar";
-import type { Earned } from "@/domain/earned/model";
 import { netCents } from "@/domain/money";
 import { countOf } from "@/domain/numberFormat";
-import type { MissionSummary } from "@/domain/records";
 import { useRead } from "@/hooks/records";
 import { useFormat } from "@/hooks/useFormat";
 import { useHistory } from "@/hooks/useHistory";
 import { MissionRow } from "../mission/MissionRow";
 import { RouteIcon } from "../ui/icons";
-import { List } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Text } from "../ui/Text";
+import type { Listing } from "./listing";
 
 function MonthHeading({ month }: { month: Month }) {
   const { money, distance } = useFormat();
@@ -34,40 +31,20 @@ function MonthHeading({ month }: { month: Month }) {
   );
 }
 
-interface Entry {
-  id: string;
-  mission: Earned<MissionSummary>;
-  beginsMonth: boolean;
-}
-
-const renderEntry = ({ mission, beginsMonth }: Entry) => (
-  <>
-    {beginsMonth && <MonthHeading month={monthOf(mission.day)} />}
-    <MissionRow mission={mission} />
-  </>
-);
-
-export function MissionsByMonth({ upTo, header }: { upTo: Month | null; header: ReactNode }) {
+export function useMissionsByMonth(upTo: Month | null): Listing {
   const { missions, loadMore } = useHistory(upTo);
-  const entries = useMemo(
-    () =>
-      missions?.map((mission, index) => ({
-        id: mission.id,
-        mission,
-        beginsMonth: monthOf(mission.day) !== monthOf(missions[index - 1]?.day ?? ""),
-      })),
-    [missions],
-  );
+  const rows = missions?.map((mission, index) => {
+    const month = monthOf(mission.day);
+    const content = (
+      <>
+        {month !== monthOf(missions[index - 1]?.day ?? "") && <MonthHeading month={month} />}
+        <MissionRow mission={mission} />
+      </>
+    );
+    return { id: mission.id, content };
+  });
   const empty = upTo
     ? { title: `No missions up to ${formatMonth(upTo)}`, message: "Choose a later month." }
     : { title: "No missions yet", message: "Start one from Home. It shows here when it ends." };
-  return (
-    <List
-      rows={entries}
-      header={header}
-      renderRow={renderEntry}
-      onEndReached={loadMore}
-      empty={<EmptyState icon={RouteIcon} {...empty} />}
-    />
-  );
+  return { rows, onEndReached: loadMore, empty: <EmptyState icon={RouteIcon} {...empty} /> };
 }

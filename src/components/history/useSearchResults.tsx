@@ -1,4 +1,3 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
 import { formatFullDay } from "@/domain/calendar";
 import { dayOn, timeOn } from "@/domain/missionClock";
 import { outcomeOf } from "@/domain/missionTexts";
@@ -12,9 +11,9 @@ import { STOP_TONES } from "@/theme/tokens";
 import { MissionRow } from "../mission/MissionRow";
 import { Button } from "../ui/Button";
 import { MapPinIcon, SearchIcon } from "../ui/icons";
-import { List, useTopOf } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
+import type { Line, Listing } from "./listing";
 
 function FoundStop({ mission, stop }: { mission: MissionSummary; stop: Stop }) {
   return (
@@ -29,11 +28,6 @@ function FoundStop({ mission, stop }: { mission: MissionSummary; stop: Stop }) {
       onPress={() => openStopPage(stop)}
     />
   );
-}
-
-interface Line {
-  id: string;
-  content: ReactElement;
 }
 
 /** A list item for each row, not each mission, so that a keystroke draws only what is in view. */
@@ -52,24 +46,16 @@ function linesOf({ id, mission, row, stops, moreStops }: Found): Line[] {
   ];
 }
 
-const renderLine = (item: Line) => item.content;
-
-export function SearchResults({ search, header }: { search: Search; header: ReactNode }) {
+/** Null until a search has its first results. */
+export function useSearchResults(search: Search | null): Listing | null {
   const { found, loadMore } = useSearch(search);
-  const list = useTopOf(search);
-  const lines = useMemo(() => found?.flatMap(linesOf), [found]);
+  if (!search || !found) return null;
   const empty = search.text.trim()
     ? { title: "Nothing found", message: "Try fewer words, or part of one." }
     : { title: "No failed stops", message: "A stop that you mark failed shows here once its mission ends." };
-  return (
-    <List
-      ref={list}
-      rows={lines}
-      header={header}
-      renderRow={renderLine}
-      keyboardDismissMode="on-drag"
-      onEndReached={loadMore}
-      empty={<EmptyState icon={SearchIcon} {...empty} />}
-    />
-  );
+  return {
+    rows: found.flatMap(linesOf),
+    onEndReached: loadMore,
+    empty: <EmptyState icon={SearchIcon} {...empty} />,
+  };
 }
