@@ -3,15 +3,24 @@ import { NoMission } from "@/components/mission/NoMission";
 import { LiveRoute } from "@/components/route/LiveRoute";
 import { RouteReplay } from "@/components/route/RouteReplay";
 import { Screen } from "@/components/ui/Screen";
-import { useMission } from "@/hooks/reads";
+import type { MissionDetail } from "@/domain/records";
+import { useMission, useRoute } from "@/hooks/reads";
+
+function FinishedRoute({ mission }: { mission: MissionDetail }) {
+  const route = useRoute(mission.id);
+  return route && <RouteReplay mission={mission} route={route} isFullScreen />;
+}
 
 export default function FullScreenMap() {
   const mission = useMission(useLocalSearchParams<{ id: string }>().id);
   if (!mission) return mission === null && <NoMission />;
-  const Route = mission.endAt === null ? LiveRoute : RouteReplay;
   return (
     <Screen title="Route" subtitle={mission.clientName}>
-      <Route mission={mission} isFullScreen />
+      {mission.endAt === null ? (
+        <LiveRoute mission={mission} isFullScreen />
+      ) : (
+        <FinishedRoute mission={mission} />
+      )}
     </Screen>
   );
 }

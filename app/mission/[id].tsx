@@ -7,7 +7,7 @@ import { NoMission } from "@/components/mission/NoMission";
 import { WorkTiles } from "@/components/mission/OutcomeTiles";
 import { Timeline } from "@/components/mission/Timeline";
 import { ShareMissionSheet } from "@/components/reports/Sharing";
-import { RouteReplay } from "@/components/route/RouteReplay";
+import { ReplayPlace, RouteReplay } from "@/components/route/RouteReplay";
 import { FoundStopsOffer } from "@/components/stops/FoundStops";
 import { Button, RoundButton } from "@/components/ui/Button";
 import { CARD } from "@/components/ui/Card";
@@ -16,20 +16,20 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { formatFullDay } from "@/domain/calendar";
 import { goBack } from "@/hooks/navigation";
-import { useRead } from "@/hooks/records";
 import { useDeleteMission } from "@/hooks/useDeleteMission";
-import { useLastPresent } from "@/hooks/useLastPresent";
+import { useMissionPage } from "@/hooks/useMissionPage";
 import { openSheet } from "@/store/overlays";
 
 export default function MissionDetail() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const mission = useLastPresent(useRead(["missionInFull", id], ({ missions }) => missions.inFull(id)));
+  const { summary, whole } = useMissionPage(id);
+  const mission = whole?.mission;
   const deleteMission = useDeleteMission();
-  if (!mission) return mission === null && <NoMission />;
-  if (mission.status !== "completed") return <Redirect href="/mission/active" />;
+  if (!summary) return summary === null && <NoMission />;
+  if (summary.status !== "completed") return <Redirect href="/mission/active" />;
 
-  const { earning } = mission;
-  const actions = (
+  const { earning } = summary;
+  const actions = mission && (
     <>
       <RoundButton
         label="Share mission"
@@ -48,27 +48,31 @@ export default function MissionDetail() {
     <Screen title="Mission" actions={actions}>
       <Timeline mission={mission}>
         <View className={`${CARD} overflow-hidden`}>
-          <RouteReplay mission={mission} />
+          {whole ? <RouteReplay {...whole} /> : summary.routePreview !== null && <ReplayPlace />}
           <View className="gap-2 p-4">
             <View className="mb-2">
-              <Text variant="heading">{mission.clientName}</Text>
+              <Text variant="heading">{summary.clientName}</Text>
               <Text variant="small" tone="soft">
-                {formatFullDay(mission.day) + (mission.enteredLater ? " · entered later" : "")}
+                {formatFullDay(summary.day) + (summary.enteredLater ? " · entered later" : "")}
               </Text>
             </View>
             <EarnedFigure earning={earning} />
-            <MissionRates earning={earning} stopCount={mission.stopCount} />
-            <WorkTiles outcome={mission} />
+            <MissionRates earning={earning} stopCount={summary.stopCount} />
+            <WorkTiles outcome={summary} />
           </View>
         </View>
-        <FoundStopsOffer mission={mission} />
-        <EarningSum earning={earning} />
-        <MissionFacts mission={mission} />
-        <Button
-          icon={PlusIcon}
-          label="Add income or expense"
-          onPress={() => router.navigate({ pathname: "/transaction", params: { missionId: id } })}
-        />
+        {mission && (
+          <>
+            <FoundStopsOffer mission={mission} />
+            <EarningSum earning={earning} />
+            <MissionFacts mission={mission} />
+            <Button
+              icon={PlusIcon}
+              label="Add income or expense"
+              onPress={() => router.navigate({ pathname: "/transaction", params: { missionId: id } })}
+            />
+          </>
+        )}
       </Timeline>
     </Screen>
   );

@@ -60,3 +60,20 @@ test("tabs that were drawn last month move on with the calendar", async () => {
   await openTab("Stats");
   sees("April 2026");
 });
+
+test("a mission's page shows its row's figures while it is read, and then the stored ones", async () => {
+  const { inFull } = repository.missions;
+  let goOn;
+  const held = new Promise((resolve) => (goOn = resolve));
+  jest.spyOn(repository.missions, "inFull").mockImplementationOnce((id) => held.then(() => inFull(id)));
+  await openTab("History");
+  await tap(/^Acme/);
+  seesFigure("Net: $200.00");
+  app.seesNo("How it adds up");
+
+  await repository.transactions.save(moneyOf(500, "2026-03-11"));
+  goOn();
+  await app.settle();
+  seesFigure("Net: $205.00");
+  sees("How it adds up");
+});

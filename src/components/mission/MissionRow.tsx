@@ -5,8 +5,8 @@ import { RATES, sumEarned } from "@/domain/earned/rates";
 import { MEASURED_TEXT, measuredBy } from "@/domain/mission";
 import { stopTally } from "@/domain/missionTexts";
 import type { MissionSummary } from "@/domain/records";
-import { openMission } from "@/hooks/navigation";
 import { useFormat } from "@/hooks/useFormat";
+import { useOpenFromRow } from "@/hooks/useMissionPage";
 import { clientTone } from "@/theme/tokens";
 import { toneOfNet } from "../earned/wording";
 import { RouteThumbnail } from "../route/RouteThumbnail";
@@ -20,6 +20,7 @@ interface MissionRowProps {
 
 export const MissionRow = memo(function MissionRow({ mission, figure }: MissionRowProps) {
   const { money, distance } = useFormat();
+  const open = useOpenFromRow();
   const { earning } = mission;
   const net = earnedCents(earning);
   const perHour = RATES.perHour(sumEarned([earning]));
@@ -39,7 +40,7 @@ export const MissionRow = memo(function MissionRow({ mission, figure }: MissionR
       detail={[day, driven + rate, stopTally(mission)].filter(Boolean).join("\n")}
       lead={<RouteThumbnail preview={mission.routePreview} tone={clientTone(mission.clientNumber)} />}
       value={figure ? { text: figure, tone: "ink" } : value}
-      onPress={() => openMission(mission.id)}
+      onPress={() => open(mission)}
     />
   );
 });

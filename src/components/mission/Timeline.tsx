@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { formatDay } from "@/domain/calendar";
 import { timeOn } from "@/domain/missionClock";
 import type { MissionDetail } from "@/domain/records";
@@ -55,25 +55,29 @@ function Entry({ entry, mission }: { entry: TimelineEntry; mission: MissionDetai
   }
 }
 
+interface TimelineProps {
+  /** Undefined while it is read. */
+  mission: MissionDetail | undefined;
+  children: ReactNode;
+}
+
 /** A mission's entries under the given header: newest first while it runs, in order once it is over. */
-export function Timeline({ mission, children }: { mission: MissionDetail; children: ReactNode }) {
-  const isOver = mission.status === "completed";
+export function Timeline({ mission, children }: TimelineProps) {
+  const isOver = mission?.status === "completed";
   const suggested = useSuggestedStops(mission);
-  const entries = useMemo(
-    () => (isOver ? timelineOf(mission, suggested) : timelineOf(mission, suggested).reverse()),
-    [mission, suggested, isOver],
-  );
+  const inOrder = mission && timelineOf(mission, suggested);
+  const entries = isOver ? inOrder : inOrder && [...inOrder].reverse();
   return (
     <List
       rows={entries}
       header={
         <>
           {children}
-          <SectionTitle title="Activity" />
+          {mission && <SectionTitle title="Activity" />}
         </>
       }
       kindOf={({ type }) => type}
-      renderRow={(item) => <Entry entry={item} mission={mission} />}
+      renderRow={(item) => mission && <Entry entry={item} mission={mission} />}
       empty={
         <Text variant="small" tone="soft" className="px-1">
           {isOver

@@ -6,8 +6,8 @@ import { timeOn } from "@/domain/missionClock";
 import { formatNumber } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
 import { drawRoute, playbackOf } from "@/domain/route/drawing";
+import type { Route } from "@/domain/route/measure";
 import { inUnit } from "@/domain/units";
-import { useRoute } from "@/hooks/reads";
 import { useFormat } from "@/hooks/useFormat";
 import { RoundButton } from "../ui/Button";
 import { PauseIcon, PlayIcon } from "../ui/icons";
@@ -16,7 +16,6 @@ import { GapList } from "./GapList";
 import { RouteMap } from "./RouteMap";
 
 const MAP_HEIGHT = 260;
-/** Held free while the route loads, so that the figures below stay where they are. */
 const CONTROLS_HEIGHT = 81;
 const FRAME_MS = 50;
 const REPLAY_MS = 30_000;
@@ -40,32 +39,21 @@ function usePlayhead() {
   };
 }
 
-export function RouteReplay({
-  mission,
-  isFullScreen = false,
-}: {
+interface RouteReplayProps {
   mission: MissionDetail;
+  route: Route;
   isFullScreen?: boolean;
-}) {
-  const { unit, distance } = useFormat();
-  const stored = useRoute(mission.id);
-  const { share, isPlaying, toggle, seek } = usePlayhead();
-  const route = useMemo(() => {
-    const spans = workingSpans(
-      { startAt: mission.startAt, endAt: mission.endAt ?? Infinity },
-      mission.pauses,
-    );
-    return stored && { drawing: drawRoute(stored, spans), playback: playbackOf(stored, spans) };
-  }, [stored, mission.startAt, mission.endAt, mission.pauses]);
-  if (!route)
-    return (
-      <View
-        className="bg-raised"
-        style={{ height: mission.routePreview ? MAP_HEIGHT + CONTROLS_HEIGHT : 0 }}
-      />
-    );
+}
 
-  const moment = route.playback.at(share);
+export function RouteReplay({ mission, route, isFullScreen }: RouteReplayProps) {
+  const { unit, distance } = useFormat();
+  const { share, isPlaying, toggle, seek } = usePlayhead();
+  const spans = workingSpans({ startAt: mission.startAt, endAt: mission.endAt ?? Infinity }, mission.pauses);
+  const { drawing, playback } = useMemo(
+    () => ({ drawing: drawRoute(route, spans), playback: playbackOf(route, spans) }),
+    [route, spans],
+  );
+  const moment = playback.at(share);
   const speed =
     typeof moment?.speedMps === "number" &&
     `${formatNumber(inUnit(moment.speedMps * 3600, unit))} ${unit === "mi" ? "mph" : "km/h"}`;
@@ -75,7 +63,7 @@ export function RouteReplay({
     <>
       <RouteMap
         mission={mission}
-        drawing={route.drawing}
+        drawing={drawing}
         marker={share > 0 ? moment : null}
         height={isFullScreen ? undefined : MAP_HEIGHT}
         emptyMessage="No route was recorded."
@@ -93,9 +81,14 @@ export function RouteReplay({
           <Text variant="smallStrong" tone="soft" className="pb-2 text-center">
             {readout}
           </Text>
-          {!isFullScreen && <GapList clock={mission} gaps={route.drawing.gaps} />}
+          {!isFullScreen && <GapList clock={mission} gaps={drawing.gaps} />}
         </View>
       )}
     </>
   );
+}
+
+/** Holds the map's place while the route is read, so that the figures below stay where they are. */
+export function ReplayPlace() {
+  return <View className="bg-raised" style={{ height: MAP_HEIGHT + CONTROLS_HEIGHT }} />;
 }

@@ -5,7 +5,7 @@ import { suggestedStops } from "@/domain/stops";
 import { useSettings } from "@/hooks/records";
 
 /** The found stops that are not on the mission's list. Without Plus the recorder sees too little to suggest any. */
-export function useSuggestedStops(mission: MissionDetail): FoundStop[] {
+export function useSuggestedStops(mission: MissionDetail | undefined): FoundStop[] {
   const { plusMode } = useSettings();
-  return useMemo(() => (plusMode ? suggestedStops(mission) : []), [mission, plusMode]);
+  return useMemo(() => (plusMode && mission ? suggestedStops(mission) : []), [mission, plusMode]);
 }
