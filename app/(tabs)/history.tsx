@@ -27,10 +27,9 @@ export default memo(function History() {
   const isNarrow = useIsNarrow();
   const prepareSearch = usePrepareSearch();
   const { text, onlyFailed } = search;
-  const isSearching = onlyFailed || text.trim() !== "";
   const byMonth = useMissionsByMonth(upTo);
-  const results = useSearchResults(isSearching ? search : null);
-  const list = useTopOf(isSearching ? search : upTo);
+  const results = useSearchResults(onlyFailed || text.trim() ? search : null);
+  const list = useTopOf(results ? search : upTo);
 
   function jumpTo(month: Month) {
     setSearch(NO_SEARCH);
@@ -52,7 +51,7 @@ export default memo(function History() {
         icon={onlyFailed ? XIcon : FunnelIcon}
         onPress={() => setSearch({ text, onlyFailed: !onlyFailed })}
       />
-      {!isSearching &&
+      {!results &&
         (upTo ? (
           <Chip label={`Up to ${formatMonth(upTo)}`} icon={XIcon} onPress={() => setUpTo(null)} />
         ) : (
