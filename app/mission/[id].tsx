@@ -48,7 +48,7 @@ export default function MissionDetail() {
     <Screen title="Mission" actions={actions}>
       <Timeline mission={mission}>
         <View className={`${CARD} overflow-hidden`}>
-          {whole ? <RouteReplay {...whole} /> : summary.routePreview !== null && <ReplayPlace />}
+          {whole ? <RouteReplay {...whole} /> : <ReplayPlace mission={summary} />}
           <View className="gap-2 p-4">
             <View className="mb-2">
               <Text variant="heading">{summary.clientName}</Text>

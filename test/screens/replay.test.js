@@ -40,3 +40,22 @@ describe("Mission Detail", () => {
     },
   );
 });
+
+test("the map of a running mission has its place before its route is read, so the stops don't move", async () => {
+  app.allowLocation();
+  const { routes } = await app.launchWith();
+  await app.startMission();
+  await app.drive(driveNorth(Date.now(), 60));
+  await tap("Back");
+  const { get } = routes;
+  let goOn;
+  const held = new Promise((resolve) => (goOn = resolve));
+  jest.spyOn(routes, "get").mockImplementationOnce((id) => held.then(() => get(id)));
+  await app.press(screen.getByRole("timer"));
+  expect(screen.getByTestId("map's place")).toHaveStyle({ height: 204 });
+
+  goOn();
+  await app.settle();
+  expect(screen.queryByTestId("map's place")).toBeNull();
+  expect(app.button("Full-screen map")).toBeOnTheScreen();
+});

@@ -5,9 +5,10 @@ import { workingSpans } from "@/domain/mission";
 import type { MissionDetail } from "@/domain/records";
 import { drawRoute } from "@/domain/route/drawing";
 import { useRoute } from "@/hooks/reads";
+import { useRecorder } from "@/store/recorder";
 import { CARD } from "../ui/Card";
 import { GapList } from "./GapList";
-import { RouteMap } from "./RouteMap";
+import { MapPlace, RouteMap } from "./RouteMap";
 
 const MAP_HEIGHT = 204;
 
@@ -27,8 +28,13 @@ export function LiveRoute({
     );
     return stored && { last, drawing: drawRoute(stored, spans) };
   }, [stored, mission.startAt, mission.pauses]);
-  if (!route) return null;
-  const map = (
+  const hasHadFix = useRecorder(
+    ({ progress }) => progress?.missionId === mission.id && progress.lastFixAt !== null,
+  );
+  if (!route && !hasHadFix) return null;
+  const map = !route ? (
+    <MapPlace height={MAP_HEIGHT} />
+  ) : (
     <RouteMap
       mission={mission}
       drawing={route.drawing}
@@ -37,11 +43,11 @@ export function LiveRoute({
       emptyMessage="The route and stops will show here."
     />
   );
-  if (isFullScreen) return map;
+  if (isFullScreen) return route && map;
   return (
     <View className={`${CARD} overflow-hidden`}>
       {map}
-      <GapList clock={mission} gaps={route.drawing.gaps} />
+      <GapList clock={mission} gaps={route?.drawing.gaps ?? []} />
     </View>
   );
 }

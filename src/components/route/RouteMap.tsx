@@ -29,6 +29,11 @@ interface RouteMapProps extends Pick<MapProps, "drawing" | "marker"> {
   emptyMessage: string;
 }
 
+/** Holds a map's place while its route is read, so that what is below stays where it is. */
+export function MapPlace({ height }: { height: number }) {
+  return <View testID="map's place" className="bg-raised" style={{ height }} />;
+}
+
 export function RouteMap({ mission, drawing, marker, onlyPins, height, emptyMessage }: RouteMapProps) {
   const { mapTiles } = useSettings();
   const color = usePalette()[clientTone(mission.clientNumber)];

@@ -4,7 +4,7 @@ import { Scrubber } from "@/device/Scrubber";
 import { workingSpans } from "@/domain/mission";
 import { timeOn } from "@/domain/missionClock";
 import { formatNumber } from "@/domain/numberFormat";
-import type { MissionDetail } from "@/domain/records";
+import type { Mission, MissionDetail } from "@/domain/records";
 import { drawRoute, playbackOf } from "@/domain/route/drawing";
 import type { Route } from "@/domain/route/measure";
 import { inUnit } from "@/domain/units";
@@ -13,7 +13,7 @@ import { RoundButton } from "../ui/Button";
 import { PauseIcon, PlayIcon } from "../ui/icons";
 import { Text } from "../ui/Text";
 import { GapList } from "./GapList";
-import { RouteMap } from "./RouteMap";
+import { MapPlace, RouteMap } from "./RouteMap";
 
 const MAP_HEIGHT = 260;
 const CONTROLS_HEIGHT = 81;
@@ -48,11 +48,11 @@ interface RouteReplayProps {
 export function RouteReplay({ mission, route, isFullScreen }: RouteReplayProps) {
   const { unit, distance } = useFormat();
   const { share, isPlaying, toggle, seek } = usePlayhead();
-  const spans = workingSpans({ startAt: mission.startAt, endAt: mission.endAt ?? Infinity }, mission.pauses);
-  const { drawing, playback } = useMemo(
-    () => ({ drawing: drawRoute(route, spans), playback: playbackOf(route, spans) }),
-    [route, spans],
-  );
+  const { startAt, endAt, pauses } = mission;
+  const { drawing, playback } = useMemo(() => {
+    const spans = workingSpans({ startAt, endAt: endAt ?? Infinity }, pauses);
+    return { drawing: drawRoute(route, spans), playback: playbackOf(route, spans) };
+  }, [route, startAt, endAt, pauses]);
   const moment = playback.at(share);
   const speed =
     typeof moment?.speedMps === "number" &&
@@ -88,7 +88,7 @@ export function RouteReplay({ mission, route, isFullScreen }: RouteReplayProps) 
   );
 }
 
-/** Holds the map's place while the route is read, so that the figures below stay where they are. */
-export function ReplayPlace() {
-  return <View className="bg-raised" style={{ height: MAP_HEIGHT + CONTROLS_HEIGHT }} />;
+export function ReplayPlace({ mission: { routePreview, startLat } }: { mission: Mission }) {
+  if (routePreview === null && startLat === null) return null;
+  return <MapPlace height={MAP_HEIGHT + (routePreview ? CONTROLS_HEIGHT : 0)} />;
 }
