@@ -120,3 +120,19 @@ test.describe("in Ireland", () => {
     await driver.seesFigure("Driven: 0.0 km");
   });
 });
+
+test("a search that is typed far down History keeps every letter", async ({ page, driver }) => {
+  await driver.tap("Look around with sample data");
+  await driver.sees("Recent missions");
+  await driver.tab("History");
+  await driver.sees(/cash.net$/);
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByRole("button", { name: "Failed", exact: true })).not.toBeInViewport();
+
+  await driver.field("Search").pressSequentially("h");
+  await expect(driver.button("Failed")).toBeInViewport();
+  await driver.rests();
+  await page.keyboard.type("ot pl");
+  await expect(driver.field("Search")).toHaveValue("hot pl");
+});

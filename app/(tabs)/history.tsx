@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import type { Line } from "@/components/history/listing";
 import { useMissionsByMonth } from "@/components/history/useMissionsByMonth";
 import { useSearchResults } from "@/components/history/useSearchResults";
@@ -82,7 +82,8 @@ export default memo(function History() {
         {...(results ?? byMonth)}
         header={header}
         renderRow={renderLine}
-        keyboardDismissMode="on-drag"
+        // Not keyboardDismissMode: a browser would apply that to the jump to the top too, in mid-word.
+        onScrollBeginDrag={Keyboard.dismiss}
       />
     </TabScreen>
   );

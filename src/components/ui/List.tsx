@@ -45,7 +45,7 @@ export function useTopOf(page: unknown): Ref<ListHandle> {
   return list;
 }
 
-interface ListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "keyboardDismissMode"> {
+interface ListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "onScrollBeginDrag"> {
   /** Undefined while they load. */
   rows: readonly Item[] | undefined;
   renderRow(item: Item): ReactNode;
