@@ -78,7 +78,7 @@ export function RouteReplay({ mission, route, isFullScreen }: RouteReplayProps) 
             />
             <Scrubber label="Replay position" value={share} valueText={readout} onChange={seek} />
           </View>
-          <Text variant="smallStrong" tone="soft" className="pb-2 text-center">
+          <Text variant="smallStrong" tone="soft" maxFontSizeMultiplier={1.2} className="min-h-7 text-center">
             {readout}
           </Text>
           {!isFullScreen && <GapList clock={mission} gaps={drawing.gaps} />}

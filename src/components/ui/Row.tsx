@@ -19,6 +19,9 @@ const longestWordPt = (title: string): number =>
   TYPE_SCALE.body[0] *
   PixelRatio.getFontScale();
 
+/** At the usual text size. */
+const DETAIL_LINES = 4;
+
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   detail: { width: "100%" },
@@ -75,7 +78,14 @@ export function Row({
           </Text>
         )}
         {detail ? (
-          <Text variant="small" tone="soft" numberOfLines={4} style={styles.detail}>
+          <Text
+            variant="small"
+            tone="soft"
+            numberOfLines={Math.ceil(DETAIL_LINES * PixelRatio.getFontScale())}
+            // Beside buttons, a larger time would be broken in two.
+            {...(actions ? { maxFontSizeMultiplier: 1.4 } : null)}
+            style={styles.detail}
+          >
             {detail}
           </Text>
         ) : null}
