@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { HISTORY_PAGE_SIZE, type HistoryCursor } from "@/database/queries/missionReads";
 import { DAY_MS, type Month, monthOf, shiftMonth } from "@/domain/calendar";
 import { findIn, type Search } from "@/domain/search";
@@ -14,19 +14,22 @@ const afterMonth = (month: Month): HistoryCursor => ({
 /** Finished missions, from the newest or from the end of that month. */
 export function useHistory(upTo: Month | null) {
   const repository = useRepository();
+  const queryClient = useQueryClient();
+  const queryKey = ["history", upTo];
   const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ["history", upTo],
+    queryKey,
     queryFn: ({ pageParam }) => repository.missions.history(pageParam),
     initialPageParam: upTo ? afterMonth(upTo) : undefined,
     ...useWhileShown(),
     getNextPageParam: (page): HistoryCursor | undefined => page[HISTORY_PAGE_SIZE - 1],
   });
-  const missions = useMemo(
-    () => data?.pages.flat().filter(({ day }) => !upTo || monthOf(day) <= upTo),
-    [data, upTo],
-  );
-  // Cancelling would drop a refresh that an edit has just started.
-  return { missions, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+  const missions = data?.pages.flat().filter(({ day }) => !upTo || monthOf(day) <= upTo);
+
+  function loadMore() {
+    // A covered list can reach its end too, and a new page would pass the stale ones off as fresh.
+    if (!queryClient.getQueryState(queryKey)?.isInvalidated) void fetchNextPage({ cancelRefetch: false });
+  }
+  return { missions, loadMore };
 }
 
 const TEXTS_KEY = ["searchTexts"];

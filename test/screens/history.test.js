@@ -146,3 +146,18 @@ test("a mission shares as a PDF, and as GPX with a segment for each unbroken str
     expect.stringContaining("<name>12 Elm St</name><desc>Failed: No answer</desc>"),
   ]);
 });
+
+test.each([7, 25])("a covered list of %d that reaches its end still shows an edit", async (count) => {
+  await app.launchWith(async (records) => {
+    for (let day = 1; day <= count; day++)
+      await addWork(records, `2026-02-${String(day).padStart(2, "0")}`, [day * 100, day * 100 + 10]);
+  }, "/history");
+  const [list] = app.screen.root.findAll(({ props }) => props.drawDistance && props.data);
+  await tap(new RegExp(`Feb ${count}\\b`), "Edit mission");
+  await type("End odometer", String(count * 100 + 33));
+  await tap(/^Save/);
+  // On a phone the keyboard resizes the list under the form too, and FlashList looks for its end again.
+  await app.fire(list, "endReached");
+  await tap("Back");
+  sees(new RegExp(`Feb ${count}\\b[^]*33\\.0 mi`));
+});
