@@ -24,7 +24,8 @@ export function useMissionPage(id: string) {
   const mission = useLastPresent(useRead(["missionInFull", id], ({ missions }) => missions.inFull(id)));
   const route = useRoute(id);
   const row = queryClient.getQueryData<Earned<MissionSummary>>(rowKey(id));
-  const whole = mission && route ? { mission, route } : undefined;
-  const isReading = mission !== null && !whole;
-  return { summary: isReading ? (row ?? mission) : mission, whole };
+  return {
+    summary: mission === undefined ? row : mission,
+    whole: mission && route ? { mission, route } : undefined,
+  };
 }
