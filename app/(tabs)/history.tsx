@@ -55,12 +55,13 @@ export default memo(function History() {
         (upTo ? (
           <Chip label={`Up to ${formatMonth(upTo)}`} icon={XIcon} onPress={() => setUpTo(null)} />
         ) : (
-          <Button
-            grow
-            icon={isNarrow ? undefined : PlusIcon}
-            label="Add a past mission"
-            onPress={() => router.navigate("/mission/edit")}
-          />
+          <View className="grow">
+            <Button
+              icon={isNarrow ? undefined : PlusIcon}
+              label="Add a past mission"
+              onPress={() => router.navigate("/mission/edit")}
+            />
+          </View>
         ))}
     </View>
   );

@@ -19,7 +19,7 @@ const styles = () =>
     .findAll(({ type }) => typeof type === "string")
     .map(({ props }) => StyleSheet.flatten(props.style) ?? {});
 
-test("a divider is a line on one side, and cards and buttons have their colours and sizes", async () => {
+async function launchStyled() {
   setupAllComponents();
   registerCSS(css, {
     ...require("nativewind/dist/metro/common").cssToReactNativeRuntimeOptions,
@@ -34,6 +34,10 @@ test("a divider is a line on one side, and cards and buttons have their colours 
     });
     await records.transactions.save(moneyOf(12_000, "2026-03-10", { missionId: "mission" }));
   });
+}
+
+test("a divider is a line on one side, and cards and buttons have their colours and sizes", async () => {
+  await launchStyled();
   expect(StyleSheet.flatten(app.button("Add Stop").props.style)).toMatchObject({
     minHeight: 64,
     borderRadius: 12,
@@ -51,4 +55,25 @@ test("a divider is a line on one side, and cards and buttons have their colours 
     (style) => style.backgroundColor?.toUpperCase?.() === PALETTES.light.card && style.borderRadius,
   );
   expect(new Set(cards.map((card) => card.borderWidth))).toEqual(new Set([1]));
+});
+
+const isView = (node) => typeof node.type === "string";
+const styleOf = (view) => StyleSheet.flatten(view.props.style) ?? {};
+const viewsIn = (node) =>
+  node.children.flatMap((child) =>
+    typeof child === "string" ? [] : isView(child) ? [child] : viewsIn(child),
+  );
+
+// Unlike a browser, Yoga starts such a child from no width at all, so it would never wrap.
+test("no wrapping row has a lone flexible child that both grows and shrinks", async () => {
+  await launchStyled();
+  for (const tab of ["Money", "Stats", "History"]) await app.openTab(tab);
+  const rows = app.screen.root.findAll((node) => isView(node) && styleOf(node).flexWrap === "wrap");
+  expect(rows.length).toBeGreaterThan(3);
+  for (const row of rows) {
+    const flexible = viewsIn(row)
+      .map(styleOf)
+      .filter(({ flexGrow, flexShrink }) => flexGrow || flexShrink);
+    expect(flexible).not.toMatchObject([{ flexGrow: 1, flexShrink: 1 }]);
+  }
 });

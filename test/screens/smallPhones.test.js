@@ -23,5 +23,5 @@ test("figures side by side shrink together", async () => {
 test("with large text, a title keeps its size and a row keeps room for its longest word", async () => {
   await launchSmall("/money");
   expect(app.screen.getByRole("heading", { name: "Money" }).props.maxFontSizeMultiplier).toBe(1);
-  expect(styleOf("Platform A").flexBasis).toBeCloseTo("Platform".length * 0.6 * 16 * 1.5);
+  expect(styleOf("Platform A").width).toBeCloseTo("Platform".length * 0.6 * 16 * 1.5);
 });

@@ -23,7 +23,8 @@ const longestWordPt = (title: string): number =>
 const DETAIL_LINES = 4;
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  // If it could shrink too, a phone would ignore its width. A flex basis would outlive a row that is handed on.
+  title: { flexGrow: 1, maxWidth: "100%" },
   detail: { width: "100%" },
 });
 
@@ -69,7 +70,7 @@ export function Row({
       {lead ?? (icon && <IconTile icon={icon} tone={tone} />)}
       {/* With too little room, the value moves under the title. */}
       <View className="flex-1 flex-row flex-wrap gap-x-2">
-        <Text variant="strong" numberOfLines={2} style={[styles.title, { flexBasis: longestWordPt(title) }]}>
+        <Text variant="strong" numberOfLines={2} style={[styles.title, { width: longestWordPt(title) }]}>
           {title}
         </Text>
         {value && (
