@@ -136,6 +136,59 @@ test("End Mission offers the sum at the client's rates under its usual source, a
   ]);
 });
 
+describe("pay at a client's rates", () => {
+  const OFFER = /^Add pay at its rates/;
+  const savedIncome = async ({ missions }) =>
+    (await missions.detail("mission")).transactions.map((each) => [each.sourceName, each.amountCents]).sort();
+  const launchToEnd = () =>
+    launchAt(
+      "2026-03-16 12:00",
+      async ({ clients, missions }) => {
+        await clients.save({ id: "Acme", name: "Acme", notes: null, perDistanceMills: 500 });
+        await missions.start(startOf({ startAt: Date.now() - 2 * HOUR }));
+      },
+      "/mission/end",
+    );
+
+  test("is added beside a tip that was typed first", async () => {
+    const repository = await launchToEnd();
+    await type("End odometer", "1100");
+    await type("Income to add (optional)", "10");
+    await choose("Tips");
+    await tap(OFFER, "Save mission");
+    expect(await savedIncome(repository)).toEqual([
+      ["Deliveries", 5000],
+      ["Tips", 1000],
+    ]);
+  });
+
+  test("follows a corrected reading, through the half-typed ones", async () => {
+    const repository = await launchToEnd();
+    await type("End odometer", "1200");
+    await tap(OFFER);
+    seesFigure("Income: $100.00");
+    for (const reading of ["", "1", "11", "110"]) await type("End odometer", reading);
+    seesFigure("Income: $0.00");
+    await type("End odometer", "1100");
+    seesNo(OFFER);
+    await tap("Save mission");
+    expect(await savedIncome(repository)).toEqual([["Deliveries", 5000]]);
+  });
+
+  test("stays as the driver changed it, and is offered again only once it is cleared", async () => {
+    await launchToEnd();
+    await type("End odometer", "1200");
+    await tap(OFFER);
+    await type("Income to add (optional)", "95");
+    await type("End odometer", "1100");
+    seesFigure("Income: $95.00");
+    seesNo(OFFER);
+    await type("Income to add (optional)", "");
+    await tap(OFFER);
+    seesFigure("Income: $50.00");
+  });
+});
+
 test("a bill is due again each month, is booked by one tap or two alike, and can be skipped or stopped", async () => {
   const repository = await launchAt("2026-01-31 12:00", undefined, "/money");
   await tap("Add transaction");

@@ -3,25 +3,17 @@ import { View } from "react-native";
 import * as z from "zod/mini";
 import type { TransactionInput } from "@/database/queries/transactions";
 import { newId } from "@/device/ids";
-import { chargesAt, chargeText, type RatedWork } from "@/domain/clientRates";
+import type { RatedWork } from "@/domain/clientRates";
 import { fields } from "@/domain/fields";
-import { editableAmount } from "@/domain/money";
 import { sumOf } from "@/domain/numberFormat";
 import type { Mission } from "@/domain/records";
-import type { SourceChoice, SourcesOfKind } from "@/domain/sourceChoices";
-import { useClients } from "@/hooks/reads";
+import type { SourcesOfKind } from "@/domain/sourceChoices";
 import { useFormat } from "@/hooks/useFormat";
-import { METRIC_TONES } from "@/theme/tokens";
 import { Button, RoundButton } from "../ui/Button";
 import { FormText } from "../ui/FormFields";
-import { BanknoteIcon, XIcon } from "../ui/icons";
-import { Row } from "../ui/Row";
+import { XIcon } from "../ui/icons";
+import { PayAtRates, type TypedIncome } from "./PayAtRates";
 import { SourceField } from "./SourceField";
-
-export interface TypedIncome {
-  amountCents: string;
-  source: SourceChoice;
-}
 
 /** A source is hidden, and so can't be at fault, until it has an amount. */
 export const incomesField = (currency: string) =>
@@ -55,14 +47,16 @@ interface IncomeFieldsProps {
 
 /** The `incomes` of the form around it: an amount for each source that paid for the mission. */
 export function IncomeFields({ sources, clientId, work }: IncomeFieldsProps) {
-  const { money, currency } = useFormat();
-  const { control, setValue } = useFormContext<{ incomes: TypedIncome[] }>();
-  const { fields: rows, append, remove } = useFieldArray({ control, name: "incomes" });
+  const { money } = useFormat();
+  const { control } = useFormContext<{ incomes: TypedIncome[] }>();
+  const { fields: rows, append, update, remove } = useFieldArray({ control, name: "incomes" });
   const incomes = useWatch({ control, name: "incomes" });
-  const client = useClients()?.find(({ id }) => id === clientId);
-  const charges = client && chargesAt(client, work);
-  const offered =
-    charges && work.distanceM >= 0 && charges.totalCents > 0 && editableAmount(charges.totalCents, currency);
+
+  function addPay(pay: TypedIncome) {
+    const empty = incomes.findIndex(({ amountCents }) => amountCents === "");
+    if (empty >= 0) update(empty, pay);
+    else append(pay, { shouldFocus: false });
+  }
 
   function addSource() {
     const unused = sources.options.find(({ name }) => !incomes.some(({ source }) => source.name === name));
@@ -70,16 +64,7 @@ export function IncomeFields({ sources, clientId, work }: IncomeFieldsProps) {
   }
   return (
     <View className="gap-3">
-      {offered && offered !== incomes[0]?.amountCents && (
-        <Row
-          title="Add pay at its rates"
-          detail={charges.lines.map((line) => chargeText(line, client.rateUnit)).join("\n")}
-          icon={BanknoteIcon}
-          tone={METRIC_TONES.income}
-          value={{ text: money(charges.totalCents), tone: METRIC_TONES.income }}
-          onPress={() => setValue("incomes.0.amountCents", offered, { shouldDirty: true })}
-        />
-      )}
+      <PayAtRates clientId={clientId} work={work} source={sources.preselected} onAdd={addPay} />
       {rows.map(({ id }, index) => (
         <View key={id} className="gap-3">
           <FormText
