@@ -6,6 +6,7 @@ import { timeOn } from "@/domain/missionClock";
 import { formatNumber } from "@/domain/numberFormat";
 import type { Mission, MissionDetail } from "@/domain/records";
 import { drawRoute, playbackOf } from "@/domain/route/drawing";
+import { GAP_MS } from "@/domain/route/gaps";
 import type { Route } from "@/domain/route/measure";
 import { inUnit } from "@/domain/units";
 import { useFormat } from "@/hooks/useFormat";
@@ -15,8 +16,7 @@ import { Text } from "../ui/Text";
 import { GapList } from "./GapList";
 import { MapPlace, RouteMap } from "./RouteMap";
 
-const MAP_HEIGHT = 260;
-const CONTROLS_HEIGHT = 81;
+const HEIGHTS = { map: 260, noMap: 60, controls: 81, gaps: 48 };
 const FRAME_MS = 50;
 const REPLAY_MS = 30_000;
 
@@ -65,7 +65,7 @@ export function RouteReplay({ mission, route, isFullScreen }: RouteReplayProps) 
         mission={mission}
         drawing={drawing}
         marker={share > 0 ? moment : null}
-        height={isFullScreen ? undefined : MAP_HEIGHT}
+        height={isFullScreen ? undefined : HEIGHTS.map}
         emptyMessage="No route was recorded."
       />
       {readout && (
@@ -88,7 +88,11 @@ export function RouteReplay({ mission, route, isFullScreen }: RouteReplayProps) 
   );
 }
 
-export function ReplayPlace({ mission: { routePreview, startLat } }: { mission: Mission }) {
-  if (routePreview === null && startLat === null) return null;
-  return <MapPlace height={MAP_HEIGHT + (routePreview ? CONTROLS_HEIGHT : 0)} />;
+/** As tall as the mission's stored figures say that its replay will be. */
+export function ReplayPlace({ mission }: { mission: Mission }) {
+  const recordedMs = mission.movingMs + mission.standingMs;
+  if (recordedMs === 0 && mission.routePreview === null)
+    return <MapPlace height={mission.startLat === null ? HEIGHTS.noMap : HEIGHTS.map} />;
+  const hasGap = mission.durationMs - recordedMs > GAP_MS;
+  return <MapPlace height={HEIGHTS.map + HEIGHTS.controls + (hasGap ? HEIGHTS.gaps : 0)} />;
 }
