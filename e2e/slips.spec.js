@@ -136,3 +136,29 @@ test("a search that is typed far down History keeps every letter", async ({ page
   await page.keyboard.type("ot pl");
   await expect(driver.field("Search")).toHaveValue("hot pl");
 });
+
+test("a month that is chosen in Stats opens Money at its top", async ({ page, driver }) => {
+  await driver.tap("Look around with sample data");
+  await driver.sees("Recent missions");
+  await driver.tab("Money");
+  await driver.tap("Previous month");
+  await driver.rests();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByRole("button", { name: "Previous month" })).not.toBeInViewport();
+  await driver.tab("Stats");
+  await driver.tap("Previous month");
+  await driver.tab("Money");
+  await expect(driver.button("Previous month")).toBeInViewport();
+});
+
+test.describe("on a small phone", () => {
+  test.use({ viewport: { width: 320, height: 520 } });
+  test("the code of the vault's last entry comes into view when it is revealed", async ({ driver }) => {
+    await driver.tap("Vault");
+    await driver.setPin("4821");
+    for (const door of ["C", "B", "A"]) await driver.addSecret(`Door ${door}`, `#447${door}`);
+    await driver.tap("Reveal Door C");
+    await expect(driver.text("#447C")).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -11,13 +11,16 @@ import { chooseMonth, stepMonth } from "@/store/month";
 import { METRIC_TONES } from "@/theme/tokens";
 import { Tiles } from "../ui/Card";
 import { WalletIcon } from "../ui/icons";
-import { List } from "../ui/List";
+import { List, useTopOf } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { useRowInView } from "../ui/useRowInView";
 import { DueBills } from "./DueBills";
 import { LedgerRow } from "./LedgerRow";
 import { MoneyFilters } from "./MoneyFilters";
 import { PeriodHeader } from "./PeriodHeader";
+
+/** A month that is changed by its arrows leaves them under the thumb. */
+const ARROWS_IN_VIEW_PT = 110;
 
 const byDay = (rows: readonly NamedTransaction[]) =>
   [...groupedBy(rows, ({ date }) => date).values()].flatMap((day) =>
@@ -40,7 +43,9 @@ export const Ledger = memo(function Ledger({ page, dueBills, narrowing }: Ledger
   const { money } = useFormat();
   const isNarrowed = Boolean(narrowing.kind ?? narrowing.sourceId);
   const rows = useMemo(() => byDay(page.rows), [page.rows]);
-  const showingSaved = useRowInView(
+  const list = useTopOf(page.month, ARROWS_IN_VIEW_PT);
+  useRowInView(
+    list,
     rows,
     useLedger((state) => state.savedId),
   );
@@ -69,7 +74,7 @@ export const Ledger = memo(function Ledger({ page, dueBills, narrowing }: Ledger
     <List
       rows={rows}
       header={header}
-      ref={showingSaved}
+      ref={list}
       renderRow={renderRow}
       empty={
         <EmptyState

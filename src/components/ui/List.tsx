@@ -7,12 +7,14 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  type RefObject,
   useLayoutEffect,
   useRef,
 } from "react";
 import { View } from "react-native";
 import { CONTENT } from "./Screen";
 
+const ROW_GAP_PT = 8;
 const HEADER = { id: "list header" };
 const idOf = ({ id }: { id: string }) => id;
 /** A new row at the top should push the others down, not stay out of sight. */
@@ -38,10 +40,21 @@ export type ListHandle = FlashListRef<{ id: string }>;
 export const scrollToRow = (list: ListHandle | null, row: number): void =>
   void list?.scrollToIndex({ index: row + 1, viewPosition: 0.6, animated: false });
 
-/** The ref for a list that starts from the top whenever `page` changes. */
-export function useTopOf(page: unknown): Ref<ListHandle> {
+/** Scrolls no further than it takes to show the foot of a row that has grown to this height. */
+export function showFootOfRow(list: ListHandle | null, row: number, heightPt: number): void {
+  const top = list?.getLayout(row + 1)?.y;
+  if (!list || top === undefined) return;
+  const offset = list.getFirstItemOffset() + top + heightPt + ROW_GAP_PT - list.getWindowSize().height;
+  if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: false });
+}
+
+/** The ref for a list that starts from the top whenever `page` changes, unless it is within `slackPt` of it. */
+export function useTopOf(page: unknown, slackPt = 0): RefObject<ListHandle | null> {
   const list = useRef<ListHandle>(null);
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [page]);
+  useLayoutEffect(() => {
+    if (list.current && list.current.getAbsoluteLastScrollOffset() > slackPt)
+      list.current.scrollToTop({ animated: false });
+  }, [page, slackPt]);
   return list;
 }
 
@@ -67,7 +80,7 @@ export function List<Item extends { id: string }>({
   kindOf,
   header,
   empty,
-  gap = 8,
+  gap = ROW_GAP_PT,
   onEndReached,
   ...props
 }: ListProps<Item>) {

@@ -1,12 +1,13 @@
+import { useLayoutState } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { type ListedEntry, orderVault, searchVault } from "@/domain/vaultOrder";
 import { lockVault } from "@/services/vault/access";
 import { useVault } from "@/store/vault";
 import { Button, RoundButton } from "../ui/Button";
 import { KeyRoundIcon, LockIcon, PlusIcon } from "../ui/icons";
-import { List } from "../ui/List";
+import { List, type ListHandle, showFootOfRow } from "../ui/List";
 import { EmptyState } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
@@ -15,11 +16,12 @@ import { CATEGORY_LABELS } from "./categories";
 import { RevealedSecret } from "./RevealedSecret";
 import { SecretButtons } from "./SecretButtons";
 
-function EntryRow({ entry }: { entry: ListedEntry }) {
+function EntryRow({ entry, onGrown }: { entry: ListedEntry; onGrown(heightPt: number): void }) {
   const { id, title, category, secret, place } = entry;
-  const [isRevealed, setRevealed] = useState(false);
+  // The list makes room at once, so there is something to scroll to.
+  const [isRevealed, setRevealed] = useLayoutState(false);
   return (
-    <View className="gap-1">
+    <View className="gap-1" onLayout={({ nativeEvent }) => isRevealed && onGrown(nativeEvent.layout.height)}>
       <Row
         title={title}
         detail={CATEGORY_LABELS[category] + (place ? ` · for ${place}` : "")}
@@ -46,6 +48,8 @@ export function EntryList({ places }: { places: readonly string[] }) {
   const [recentIds] = useState(useVault.getState().recentIds);
   const entries = useMemo(() => orderVault(stored ?? [], places, recentIds), [stored, places, recentIds]);
   const [query, setQuery] = useState("");
+  const list = useRef<ListHandle>(null);
+  const rows = searchVault(entries, query);
   const add = (
     <Button
       kind="primary"
@@ -62,7 +66,8 @@ export function EntryList({ places }: { places: readonly string[] }) {
       footer={add}
     >
       <List
-        rows={searchVault(entries, query)}
+        ref={list}
+        rows={rows}
         header={
           entries.length > 0 && (
             <TextField
@@ -74,7 +79,13 @@ export function EntryList({ places }: { places: readonly string[] }) {
             />
           )
         }
-        renderRow={(item) => <EntryRow key={item.id} entry={item} />}
+        renderRow={(item) => (
+          <EntryRow
+            key={item.id}
+            entry={item}
+            onGrown={(heightPt) => showFootOfRow(list.current, rows.indexOf(item), heightPt)}
+          />
+        )}
         empty={
           <EmptyState
             icon={KeyRoundIcon}
