@@ -1,6 +1,7 @@
+import { useIsFocused } from "expo-router";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
-import MapView, { Marker, Polyline, type Region } from "react-native-maps";
+import MapView, { type MapMarker, Marker, Polyline, type Region } from "react-native-maps";
 import type { Coordinates } from "@/domain/records";
 import { type RouteDrawing, thinLines } from "@/domain/route/drawing";
 import { METRES_PER_DEGREE } from "@/domain/route/geometry";
@@ -46,8 +47,16 @@ function Spot({ pin, scale, zIndex, onPress }: SpotProps) {
   const color = palette[PIN_TONES[pin.kind]];
   const { radiusPt, text, isHollow } = pinLook(pin, scale);
   const size = 2 * radiusPt + 4;
+  // Android shows a picture of the pin, and takes a new one only when asked.
+  const marker = useRef<MapMarker>(null);
+  const look = [text, size, color].join();
+  const pictured = useRef(look);
+  useEffect(() => {
+    if (Platform.OS === "android" && pictured.current !== look) marker.current?.redraw();
+    pictured.current = look;
+  }, [look]);
   return (
-    <Marker coordinate={toLatLng(pin)} anchor={CENTRED} zIndex={zIndex} onPress={onPress}>
+    <Marker ref={marker} coordinate={toLatLng(pin)} anchor={CENTRED} zIndex={zIndex} onPress={onPress}>
       {/* A dot is too small to tap, so each pin has a clear margin. */}
       <View collapsable={false} className="h-9 w-9 items-center justify-center">
         <View
@@ -104,7 +113,7 @@ const Route = memo(function Route({ lines, bridges, color, pins, scale, onPinPre
   );
 });
 
-export function TileMap({ drawing, color, pins, marker, onPinPress, height }: MapProps) {
+function NativeMap({ drawing, color, pins, marker, onPinPress, height }: MapProps) {
   const map = useRef<MapView>(null);
   const isMovedByHand = useRef(false);
   const lines = useMemo(() => thinLines(drawing.lines, MAX_DRAWN_POINTS), [drawing]);
@@ -146,4 +155,9 @@ export function TileMap({ drawing, color, pins, marker, onPinPress, height }: Ma
       {marker && <Spot pin={{ ...marker, ...MARKER }} scale={scale} zIndex={pins.length} />}
     </MapView>
   );
+}
+
+/** Android's map loses pins when it comes back from under another screen, so there it is made anew. */
+export function TileMap(props: MapProps) {
+  return (useIsFocused() || Platform.OS !== "android") && <NativeMap {...props} />;
 }

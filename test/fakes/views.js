@@ -1,16 +1,33 @@
 // Native views that draw nothing here; tests read their props.
-import { useImperativeHandle } from "react";
+import { useImperativeHandle, useState } from "react";
 import { Platform, View } from "react-native";
 import { phone } from "./phone";
 
-function MapView({ ref, children }) {
+const isGoogle = Platform.OS === "android";
+
+function MapView({ ref, children, ...props }) {
   useImperativeHandle(ref, () => ({ animateToRegion() {} }));
-  if (Platform.OS === "android") throw new Error("Google Maps crashes without an API key");
-  return <View testID="tile-map">{children}</View>;
+  if (isGoogle && !process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY)
+    throw new Error("Google Maps crashes without an API key");
+  return (
+    <View testID="tile-map" {...props}>
+      {children}
+    </View>
+  );
+}
+
+/** Google's marker is a picture of its children, taken again only when asked. */
+function Marker({ ref, children, ...props }) {
+  const [picture, setPicture] = useState(children);
+  useImperativeHandle(ref, () => ({ redraw: () => setPicture(children) }));
+  return (
+    <View testID="marker" {...props}>
+      {isGoogle ? picture : children}
+    </View>
+  );
 }
 
 const Polyline = (props) => <View testID="polyline" {...props} />;
-const Marker = (props) => <View testID="marker" {...props} />;
 const Control = (props) => <View accessible {...props} />;
 
 export const maps = { __esModule: true, default: MapView, Polyline, Marker };

@@ -1,3 +1,4 @@
+import { within } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import * as app from "../support/app";
 import { addMission, at, driveNorth, stopOf } from "../support/records";
@@ -28,6 +29,33 @@ describe("Mission Detail", () => {
     await tap("Pause replay");
     await app.wait(6000);
     sees(/^09:07 · 5\d km\/h · 6.3 km$/);
+  });
+
+  describe("on the native map", () => {
+    beforeEach(() => void (process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = "a-key"));
+    afterEach(() => void delete process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY);
+    const map = () => screen.getByTestId("tile-map");
+
+    test("a stop's number shows once there is room for it", async () => {
+      const { activity } = await open({});
+      await activity.saveStop(stopOf({ id: "next door", status: "done" }));
+      await activity.locateStop("next door", { lat: 41.9305, lng: -87.7 });
+      await app.relaunch("/mission/mission");
+      expect(within(map()).queryByText("2")).toBeNull();
+      const close = { latitude: 41.93, longitude: -87.7, latitudeDelta: 0.002, longitudeDelta: 0.002 };
+      await app.fire(map(), "regionChangeComplete", close);
+      expect(within(map()).getByText("2")).toBeOnTheScreen();
+    });
+
+    test("Android's is made anew after another screen has covered it", async () => {
+      await open({});
+      await tap("Edit mission");
+      expect(screen.queryAllByTestId("tile-map", { includeHiddenElements: true })).toHaveLength(
+        isAndroid ? 0 : 1,
+      );
+      await tap("Back");
+      expect(within(map()).getAllByTestId("marker")).toHaveLength(3);
+    });
   });
 
   test.each([true, false])(
