@@ -45,7 +45,8 @@ export function showFootOfRow(list: ListHandle | null, row: number, heightPt: nu
   const top = list?.getLayout(row + 1)?.y;
   if (!list || top === undefined) return;
   const offset = list.getFirstItemOffset() + top + heightPt + ROW_GAP_PT - list.getWindowSize().height;
-  if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: false });
+  // Android would cut a jump short if the list hasn't grown yet.
+  if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
 }
 
 /** The ref for a list that starts from the top whenever `page` changes, unless it is within `slackPt` of it. */
