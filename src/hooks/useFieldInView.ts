@@ -1,19 +1,12 @@
 import { useRef } from "react";
-import {
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  Platform,
-  type ScrollView,
-  TextInput,
-  type View,
-} from "react-native";
+import { type LayoutChangeEvent, type NativeScrollEvent, Platform, TextInput, type View } from "react-native";
 
 /** Room for the hint or error under a field. */
 const MARGIN_PT = 48;
 
 /** When the keyboard shrinks a scroll view, iOS leaves the focused field behind it; this scrolls it back. */
-export function useFieldInView() {
-  const scroller = useRef<ScrollView>(null);
+export function useFieldInView<Scroller extends { scrollTo(place: { y: number }): void }>() {
+  const scroller = useRef<Scroller>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
 
@@ -23,7 +16,7 @@ export function useFieldInView() {
       const y = top + height + MARGIN_PT - nativeEvent.layout.height;
       if (y > offset.current) scroller.current?.scrollTo({ y });
     };
-    // Measuring fails for a field that is on another screen or in a sheet.
+    // Measuring fails for a field that is outside this content.
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, reveal, () => {});
   }
   const onScroll = ({ nativeEvent }: { nativeEvent: NativeScrollEvent }) =>

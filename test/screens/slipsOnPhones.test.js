@@ -1,5 +1,5 @@
 // What depends on where things are drawn. e2e/slips.spec.js has real touches.
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { phone } from "../fakes/phone";
 import { showKeyboard } from "../fakes/sheet";
 import * as app from "../support/app";
@@ -60,4 +60,14 @@ test("each refused save scrolls to the topmost error", async () => {
   await type("Start odometer", "1");
   await tap("Start");
   expect(scrollTo.mock.calls).toEqual([[{ y: 388 }], [{ y: 888 }]]);
+});
+
+test("when the keyboard shortens a sheet, an iPhone scrolls to the focused field as Android does by itself", async () => {
+  await app.launchWith(undefined, "/clients");
+  await tap(/^Acme/);
+  const measureLayout = (_, found) => found(0, 500, 300, 56);
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValueOnce({ measureLayout });
+  const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+  await app.fire(button("Save client"), "layout", { nativeEvent: { layout: { height: 300 } } });
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === "ios" ? [[{ y: 304 }]] : []);
 });

@@ -75,7 +75,7 @@ interface ScrollProps {
 }
 
 export function Scroll({ gap = 12, attempts = 0, children }: ScrollProps) {
-  const { scroller, content, ...handlers } = useFieldInView();
+  const { scroller, content, ...handlers } = useFieldInView<ScrollView>();
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" scrollEventThrottle={100} {...handlers}>
       <View ref={content} collapsable={false} style={[CONTENT, { gap }]}>

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetInput } from "@/device/SheetInput";
 import { SheetIsOpen } from "@/device/sheetIsOpen";
 import { mayLeave } from "@/hooks/useEntryForm";
+import { useFieldInView } from "@/hooks/useFieldInView";
 import { closeSheet, useOverlays } from "@/store/overlays";
 import { RADII } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
@@ -31,8 +32,7 @@ interface SheetProps {
 
 /** Shown with `openSheet`. */
 export function Sheet({ title, actions, onRequestClose, attempts = 0, children }: SheetProps) {
-  const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  const content = useRef<View>(null);
+  const { scroller, content, ...handlers } = useFieldInView<BottomSheetScrollViewMethods>();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { backdrop } = useTheme().colors;
@@ -75,6 +75,7 @@ export function Sheet({ title, actions, onRequestClose, attempts = 0, children }
       >
         <BottomSheetScrollView
           ref={scroller}
+          {...handlers}
           keyboardShouldPersistTaps="handled"
           style={{
             backgroundColor: palette.card,
