@@ -158,6 +158,16 @@ describe("after a recorded drive of 5.6 miles", () => {
     expect((await (await app.records()).missions.history())[0].endOdometer).toBeNull();
   });
 
+  test("a suggestion follows a corrected start, and the same number typed by hand is a reading", async () => {
+    await tap("GPS suggests 1,005.6 mi", "Edit mission");
+    await type("Start odometer", "999");
+    await tap("Save");
+    expect(field("End odometer")).toHaveDisplayValue("1004.6");
+    for (const text of ["", "1004.6"]) await type("End odometer", text);
+    await tap("Save mission");
+    expect((await (await app.records()).missions.history())[0].endOdometer).toBe(1004.6);
+  });
+
   test("without a reading, the mileage is the GPS distance and is marked so", async () => {
     await tap("Save mission", "Use GPS distance");
     sees(/5.6 mi by GPS/);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod/mini";
@@ -34,6 +34,9 @@ import { OutcomeTiles } from "./OutcomeTiles";
 import { PauseRow } from "./PauseSheet";
 import { PlaceField, usePlace } from "./PlaceField";
 
+/** A reading that GPS filled in was never read off the odometer, so the mission keeps its GPS distance instead. */
+const asRead = (reading: number | null, filled: number | null) => (reading === filled ? null : reading);
+
 const NO_ROUTE: Route = { points: [], outages: [] };
 
 export function EndForm({ mission, sources }: { mission: MissionDetail; sources: SourceChoices }) {
@@ -44,9 +47,6 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const route = useRoute(mission.id) ?? NO_ROUTE;
   const { currency, distance, unit } = useFormat();
   const [wantsDistance, setWantsDistance] = useState(false);
-  // A reading that GPS filled in was never read off the odometer, so the mission keeps its GPS distance instead.
-  const [filled, setFilled] = useState<number>();
-  const asRead = (reading: number | null) => (reading === filled ? null : reading);
   const { id, odometerUnit } = mission;
   const startOdometer = wantsDistance || !hasOdometer(mission.vehicleKind) ? null : mission.startOdometer;
   const entries = {
@@ -55,6 +55,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     incomes: incomesField(currency),
     endLabel: fields.placeLabel,
     endAt: z.nullable(z.number()),
+    filled: z.nullable(z.number()),
   };
 
   const form = useEntryForm({
@@ -65,10 +66,11 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
       incomes: [{ amountCents: "", source: sources.income.preselected }],
       endLabel: "",
       endAt: null,
+      filled: null,
     },
-    async save({ incomes, distance: typedDistance, ...values }) {
+    async save({ incomes, distance: typedDistance, filled, ...values }) {
       await settleRecording();
-      const endOdometer = asRead(values.endOdometer);
+      const endOdometer = asRead(values.endOdometer, filled);
       const change = { ...values, id, endOdometer, typedDistanceM: toMetres(typedDistance, unit) };
       const draftAt = (at: number) => ({
         ...mission,
@@ -95,9 +97,9 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   });
 
   const { control, status, setValue } = form;
-  const [typedReading, typedDistance, incomes, endAt] = useWatch({
+  const [typedReading, typedDistance, incomes, endAt, filled] = useWatch({
     control,
-    name: ["endOdometer", "distance", "incomes", "endAt"],
+    name: ["endOdometer", "distance", "incomes", "endAt", "filled"],
   });
   const endsAt = endAt ?? now;
   const ending = useMemo(
@@ -109,11 +111,19 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   const isPartly = ending.gpsDistanceM > 0 && ending.coveredShare < WELL_COVERED_SHARE;
   const partly = isPartly ? ` GPS covers ${formatShare(ending.coveredShare)} of the time.` : "";
   const reading = entries.endOdometer.safeParse(typedReading).data ?? null;
-  const isFilled = reading === filled;
+  const isFilled = filled !== null && reading === filled;
+  function fillFromGps() {
+    setValue("filled", suggestion);
+    setValue("endOdometer", suggestion === null ? "" : editableNumber(suggestion), { shouldDirty: true });
+  }
+  // It follows a corrected start or end until the driver types, and from then on the reading is theirs.
+  const followGps = useEffectEvent(() => (isFilled ? fillFromGps() : setValue("filled", null)));
+  const isOutdated = filled !== null && (!isFilled || filled !== suggestion);
+  useEffect(() => void (isOutdated && followGps()), [isOutdated]);
   const outcome = {
     ...mission,
     ...ending,
-    endOdometer: asRead(reading),
+    endOdometer: asRead(reading, filled),
     typedDistanceM: toMetres(entries.distance.safeParse(typedDistance).data ?? null, unit),
     incomeCents: mission.incomeCents + typedIncomeCents(incomes, currency),
   };
@@ -178,10 +188,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
           <Button
             label={`GPS suggests ${formatReading(suggestion, odometerUnit)}`}
             icon={GaugeIcon}
-            onPress={() => {
-              setFilled(suggestion);
-              setValue("endOdometer", editableNumber(suggestion), { shouldDirty: true });
-            }}
+            onPress={fillFromGps}
           />
         )}
         {(wantsDistance || (startOdometer !== null && typedReading === "")) && (
