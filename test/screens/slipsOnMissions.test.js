@@ -397,3 +397,11 @@ describe("without readings", () => {
     expect((await repository.missions.history())[0].distanceM).toBe(33.33 * 1609.344);
   });
 });
+
+test("a past mission's end day stays where it was put when the start day is set after it", async () => {
+  const repository = await app.launchWith(undefined, "/mission/edit");
+  for (const end of ["End", "Start"]) await app.pickDate(`${end} date`, at("2026-03-02 12:00"));
+  await type("Distance", "30");
+  await tap("Save");
+  expect(await repository.missions.history()).toMatchObject([{ day: "2026-03-02", durationMs: HOUR }]);
+});

@@ -121,6 +121,8 @@ export function EditMissionForm({
     onSaved: goBack,
   });
 
+  // The end moves with the start until its own day is chosen.
+  const [hasEndDay, setHasEndDay] = useState(false);
   function moveEnd(days: number) {
     const endAt = Number(getValues("endAt"));
     setValue("endAt", withWallTime(endAt, { day: shiftDay(dayAt(endAt), days) }, utcOffsetAt));
@@ -150,9 +152,17 @@ export function EditMissionForm({
         name="startAt"
         label="Start"
         zone={zone}
-        onDayMoved={edited ? undefined : moveEnd}
+        onDayMoved={edited || hasEndDay ? undefined : moveEnd}
       />
-      {!isRunning && <FormInstant control={control} name="endAt" label="End" zone={zone} />}
+      {!isRunning && (
+        <FormInstant
+          control={control}
+          name="endAt"
+          label="End"
+          zone={zone}
+          onDayMoved={() => setHasEndDay(true)}
+        />
+      )}
       {showsReadings && <FormText {...reading} name="startOdometer" label="Start odometer" />}
       {showsReadings && !isRunning && <FormText {...reading} name="endOdometer" label="End odometer" />}
       {!isRunning && takesDistance(showsReadings, endOdometer) && (
