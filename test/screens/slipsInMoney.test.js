@@ -170,3 +170,18 @@ test("the sample leaves the month as it found it", async () => {
   await openTab("Money");
   sees("February 2026");
 });
+
+test("a source that was chosen stays when a mission is picked, even if the form began with it", async () => {
+  await tap("Add transaction");
+  expect(screen.getByRole("radio", { name: "Tips" })).toBeChecked();
+  for (const choice of ["Bonus", "Tips", /Acme$/]) await choose(choice);
+  expect(screen.getByRole("radio", { name: "Tips" })).toBeChecked();
+});
+
+test("the days that income pays for don't become an expense's spread", async () => {
+  await tap("Add transaction", "Say which days it pays for");
+  await choose("Expense");
+  sees("Spread it over a range of days");
+  await choose("Income");
+  expect(app.button(/^Pays for: .*Mar 9–15/)).toBeOnTheScreen();
+});

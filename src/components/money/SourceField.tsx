@@ -25,11 +25,12 @@ export function SourceField<Typed extends FieldValues, Values>({
 }: Bound<Typed, Values, SourceChoice> & SourceFieldProps) {
   const { field, fieldState } = useController(bound);
   const [chosenBeforeTyping, setChosenBeforeTyping] = useState<SourceChoice | null>(null);
-  const { ref, onChange } = field;
+  const { ref, onChange, onBlur: markChosen } = field;
   const value: SourceChoice = field.value;
   const error = fieldState.error?.message;
 
   function setTyping(isTyping: boolean) {
+    markChosen();
     onChange(isTyping ? { id: null, name: "" } : chosenBeforeTyping);
     setChosenBeforeTyping(isTyping ? value : null);
   }
@@ -47,18 +48,21 @@ export function SourceField<Typed extends FieldValues, Values>({
       />
     );
   }
-  const extra = own && !options.some((source) => keyOf(source) === keyOf(own)) ? own : undefined;
-  const offered = extra ? [extra, ...options] : options;
+  // A name that was typed outlives its field, which is made anew when the type or the amount changes.
+  const extras = [own, value.name && keyOf(value) !== (own && keyOf(own)) ? value : undefined].flatMap(
+    (extra) => (extra && !options.some((source) => keyOf(source) === keyOf(extra)) ? extra : []),
+  );
+  const offered = [...extras, ...options];
   return (
     <Labelled label="Source" error={error}>
       <Chips
         label="Source"
         options={offered.map((source) => ({
           value: keyOf(source),
-          label: source.name + (source === extra && source.id !== null ? " (archived)" : ""),
+          label: source.name + (extras.includes(source) && source.id !== null ? " (archived)" : ""),
         }))}
         value={keyOf(value)}
-        onChange={(key) => onChange(offered.find((source) => keyOf(source) === key))}
+        onChange={(key) => (markChosen(), onChange(offered.find((source) => keyOf(source) === key)))}
         shownAtFirst={isKnown ? 0 : undefined}
         add={{ label: "New source", onPress: () => setTyping(true) }}
       />

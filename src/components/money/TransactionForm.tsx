@@ -147,15 +147,17 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
     },
   });
 
-  // Each type keeps its source while the other one is looked at.
-  const otherSource = useRef<SourceChoice>(null);
-  function swapSource() {
-    const next = otherSource.current ?? sources[getValues("kind")].preselected;
-    otherSource.current = getValues("source");
-    setValue("source", next);
+  // Each type keeps its source and its days while the other one is looked at.
+  const ofOtherKind = useRef<Pick<Chosen, "source" | "cover">>(null);
+  function swapKind() {
+    const { kind, source, cover } = getValues();
+    const next = ofOtherKind.current ?? { source: sources[kind].preselected, cover: edited && NOTHING_NAMED };
+    ofOtherKind.current = { source, cover };
+    setValue("source", next.source);
+    setValue("cover", next.cover);
   }
   // Money of another day is seldom the running mission's.
-  const dropGuess = () => isGuess && !getFieldState("missionId").isDirty && setValue("missionId", "");
+  const dropGuess = () => isGuess && !getFieldState("missionId").isTouched && setValue("missionId", "");
   const [kind, date, source, missionId, cover, repeats] = useWatch({
     control,
     name: ["kind", "date", "source", "missionId", "cover", "repeats"],
@@ -167,7 +169,7 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
   async function preselectSource(chosenId: string) {
     const { clientId } = missionOptions.find(({ value }) => value === chosenId) ?? {};
     const { income } = await repository.sources.choices(clientId);
-    if (!edited && clientId && getValues("kind") === "income" && !getFieldState("source").isDirty)
+    if (!edited && clientId && getValues("kind") === "income" && !getFieldState("source").isTouched)
       setValue("source", income.preselected);
   }
   const remove = edited && (
@@ -185,7 +187,7 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
         label="Type"
         options={KIND_OPTIONS}
         segmented
-        onChosen={swapSource}
+        onChosen={swapKind}
       />
       <FormText
         control={control}

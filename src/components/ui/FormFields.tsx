@@ -41,6 +41,8 @@ export function FormChoice<Typed extends FieldValues, Values>({
   const { field, fieldState } = useController({ control, name });
   const Choices = segmented ? Segments : Chips;
   function choose(value: string) {
+    // Touched, even where the choice is the one that the form began with.
+    field.onBlur();
     if (value === field.value) return;
     field.onChange(value);
     onChosen?.(value);
