@@ -1,3 +1,4 @@
+import { TIP_NAMES } from "./earned/sourceNames";
 import { sameName } from "./names";
 import type { MoneyKind, Source } from "./records";
 
@@ -19,14 +20,18 @@ export interface SourceChoice {
 export interface SourcesOfKind {
   options: SourceChoice[];
   preselected: SourceChoice;
+  /** The likeliest that is not for tips. */
+  forPay: SourceChoice;
 }
 
 export type SourceChoices = Record<MoneyKind, SourcesOfKind>;
 
+export const isForTips = ({ name }: SourceChoice): boolean => TIP_NAMES.some((tip) => sameName(tip, name));
+
 export function choicesOf(
   kind: MoneyKind,
   sources: readonly Source[],
-  likeliestId: string | undefined,
+  likeliestIds: readonly (string | undefined)[],
 ): SourcesOfKind {
   const known = sources.filter((source) => source.kind === kind);
   const inUse = known.filter((source) => !source.archived).map(({ id, name }) => ({ id, name }));
@@ -34,8 +39,10 @@ export function choicesOf(
     .filter((name) => !known.some((source) => sameName(source.name, name)))
     .slice(0, Math.max(0, ENOUGH_SOURCES - inUse.length));
   const options = [...inUse, ...suggested.map((name) => ({ id: null, name }))];
-  return {
-    options,
-    preselected: inUse.find(({ id }) => id === likeliestId) ?? options[0] ?? { id: null, name: "" },
-  };
+  const likeliest = [
+    ...likeliestIds.flatMap((likely) => inUse.filter(({ id }) => id === likely)),
+    ...options,
+  ];
+  const preselected = likeliest[0] ?? { id: null, name: "" };
+  return { options, preselected, forPay: likeliest.find((source) => !isForTips(source)) ?? preselected };
 }

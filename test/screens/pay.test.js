@@ -175,6 +175,44 @@ describe("pay at a client's rates", () => {
     expect(await savedIncome(repository)).toEqual([["Deliveries", 5000]]);
   });
 
+  test("is not booked as a tip, though tips are all that the client has paid so far", async () => {
+    const repository = await launchToEnd();
+    await repository.transactions.save(
+      moneyOf(400, "2026-03-16", { missionId: "mission", sourceName: "Tips" }),
+    );
+    await app.relaunch("/mission/end");
+    await type("End odometer", "1100");
+    await tap(OFFER, "Save mission");
+    expect(await savedIncome(await app.records())).toEqual([
+      ["Deliveries", 5000],
+      ["Tips", 400],
+    ]);
+  });
+
+  test("keeps the source that the driver chose, and shows a typed one after the amount was blank", async () => {
+    const repository = await launchToEnd();
+    await type("End odometer", "1200");
+    await type("Income to add (optional)", "1");
+    await tap("New source");
+    await type("New source name", "Acme pay");
+    await type("Income to add (optional)", "");
+    await tap(OFFER);
+    expect(screen.getByRole("radio", { name: "Acme pay" })).toBeChecked();
+    await tap("Save mission");
+    expect(await savedIncome(repository)).toEqual([["Acme pay", 10_000]]);
+  });
+
+  test("follows a corrected client, with all that was typed still there", async () => {
+    const repository = await launchToEnd();
+    await repository.clients.save({ id: "Beta", name: "Beta", notes: null, perDistanceMills: 700 });
+    await type("End odometer", "1100");
+    await tap(OFFER, "Edit mission");
+    await choose("Beta");
+    await tap("Save");
+    expect(app.field("End odometer")).toHaveDisplayValue("1100");
+    seesFigure("Income: $70.00");
+  });
+
   test("stays as the driver changed it, and is offered again only once it is cleared", async () => {
     await launchToEnd();
     await type("End odometer", "1200");

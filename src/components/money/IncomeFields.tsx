@@ -7,7 +7,7 @@ import type { RatedWork } from "@/domain/clientRates";
 import { fields } from "@/domain/fields";
 import { sumOf } from "@/domain/numberFormat";
 import type { Mission } from "@/domain/records";
-import type { SourcesOfKind } from "@/domain/sourceChoices";
+import { isForTips, type SourcesOfKind } from "@/domain/sourceChoices";
 import { useFormat } from "@/hooks/useFormat";
 import { Button, RoundButton } from "../ui/Button";
 import { FormText } from "../ui/FormFields";
@@ -52,10 +52,11 @@ export function IncomeFields({ sources, clientId, work }: IncomeFieldsProps) {
   const { fields: rows, append, update, remove } = useFieldArray({ control, name: "incomes" });
   const incomes = useWatch({ control, name: "incomes" });
 
-  function addPay(pay: TypedIncome) {
-    const empty = incomes.findIndex(({ amountCents }) => amountCents === "");
-    if (empty >= 0) update(empty, pay);
-    else append(pay, { shouldFocus: false });
+  function addPay(pay: Omit<TypedIncome, "source">) {
+    const index = incomes.findIndex(({ amountCents }) => amountCents === "");
+    const source = incomes[index]?.source;
+    if (source) update(index, { ...pay, source: isForTips(source) ? sources.forPay : source });
+    else append({ ...pay, source: sources.forPay }, { shouldFocus: false });
   }
 
   function addSource() {
@@ -64,7 +65,7 @@ export function IncomeFields({ sources, clientId, work }: IncomeFieldsProps) {
   }
   return (
     <View className="gap-3">
-      <PayAtRates clientId={clientId} work={work} source={sources.preselected} onAdd={addPay} />
+      <PayAtRates clientId={clientId} work={work} onAdd={addPay} />
       {rows.map(({ id }, index) => (
         <View key={id} className="gap-3">
           <FormText

@@ -19,12 +19,11 @@ export interface TypedIncome {
 interface PayAtRatesProps {
   clientId: string;
   work: RatedWork;
-  source: SourceChoice;
-  onAdd(income: TypedIncome): void;
+  onAdd(pay: Omit<TypedIncome, "source">): void;
 }
 
 /** Offers the sum at the client's rates as one of the form's `incomes`. It never replaces a typed amount. */
-export function PayAtRates({ clientId, work, source, onAdd }: PayAtRatesProps) {
+export function PayAtRates({ clientId, work, onAdd }: PayAtRatesProps) {
   const { money, currency } = useFormat();
   const { control, setValue } = useFormContext<{ incomes: TypedIncome[] }>();
   const incomes = useWatch({ control, name: "incomes" });
@@ -48,7 +47,7 @@ export function PayAtRates({ clientId, work, source, onAdd }: PayAtRatesProps) {
       icon={BanknoteIcon}
       tone={METRIC_TONES.income}
       value={{ text: money(charges.totalCents), tone: METRIC_TONES.income }}
-      onPress={() => onAdd({ amountCents: pay, atRates: pay, source })}
+      onPress={() => onAdd({ amountCents: pay, atRates: pay })}
     />
   );
 }

@@ -14,19 +14,16 @@ function list(db: Db): Promise<Source[]> {
   return selectRows(db, sources, `order by archived, ${BY_NAME}`);
 }
 
-const USUAL_SOURCE = `select source_id from
+const USUAL_SOURCES = `select source_id from
     (select id from missions where client_id = ? order by day desc limit 10) as latest
   cross join transactions on mission_id = latest.id and +kind = 'income'
-  group by source_id order by count(*) desc, sum(amount_cents) desc limit 1`;
+  group by source_id order by count(*) desc, sum(amount_cents) desc`;
 
-/** The source that has paid for most of the client's latest missions, or else the one of its name. */
-async function usualSourceId(db: Db, clientId: string, all: readonly Source[]): Promise<string | undefined> {
-  const [[usualId] = []] = await db.rows(USUAL_SOURCE, [clientId]);
+/** The sources that have paid for most of the client's latest missions, then the one of its name. */
+async function usualSourceIds(db: Db, clientId: string, all: readonly Source[]): Promise<string[]> {
+  const usualIds = (await db.rows(USUAL_SOURCES, [clientId])).map(([id]) => String(id));
   const [[clientName] = []] = await db.rows("select name from clients where id = ?", [clientId]);
-  const inUse = all.filter(({ kind, archived }) => kind === "income" && !archived);
-  return (
-    inUse.find(({ id }) => id === usualId) ?? inUse.find(({ name }) => sameName(name, String(clientName)))
-  )?.id;
+  return [...usualIds, ...all.filter(({ name }) => sameName(name, String(clientName))).map(({ id }) => id)];
 }
 
 /** What a money form offers. It preselects the source that was used last or, for a client's income, its usual one. */
@@ -36,8 +33,8 @@ async function choices(db: Db, clientId?: string): Promise<SourceChoices> {
     const [last] = await selectRows(db, transactions, "where kind = ? order by created_at desc limit 1", [
       kind,
     ]);
-    const usualId = kind === "income" && clientId ? await usualSourceId(db, clientId, all) : undefined;
-    return choicesOf(kind, all, usualId ?? last?.sourceId);
+    const usualIds = kind === "income" && clientId ? await usualSourceIds(db, clientId, all) : [];
+    return choicesOf(kind, all, [...usualIds, last?.sourceId]);
   }
   return { income: await ofKind("income"), expense: await ofKind("expense") };
 }
