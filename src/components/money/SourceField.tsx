@@ -16,6 +16,9 @@ interface SourceFieldProps {
 
 const keyOf = ({ id, name }: SourceChoice) => id ?? name;
 
+const including = (choices: readonly SourceChoice[], extra: SourceChoice | undefined) =>
+  extra?.name && !choices.some((choice) => keyOf(choice) === keyOf(extra)) ? [extra, ...choices] : choices;
+
 /** Picks a source; a typed name becomes one, or brings an archived one back, when the form is saved. */
 export function SourceField<Typed extends FieldValues, Values>({
   options,
@@ -49,17 +52,14 @@ export function SourceField<Typed extends FieldValues, Values>({
     );
   }
   // A name that was typed outlives its field, which is made anew when the type or the amount changes.
-  const extras = [own, value.name && keyOf(value) !== (own && keyOf(own)) ? value : undefined].flatMap(
-    (extra) => (extra && !options.some((source) => keyOf(source) === keyOf(extra)) ? extra : []),
-  );
-  const offered = [...extras, ...options];
+  const offered = including(including(options, own), value);
   return (
     <Labelled label="Source" error={error}>
       <Chips
         label="Source"
         options={offered.map((source) => ({
           value: keyOf(source),
-          label: source.name + (extras.includes(source) && source.id !== null ? " (archived)" : ""),
+          label: source.name + (source.id !== null && !options.includes(source) ? " (archived)" : ""),
         }))}
         value={keyOf(value)}
         onChange={(key) => (markChosen(), onChange(offered.find((source) => keyOf(source) === key)))}
