@@ -119,7 +119,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
   // It follows a corrected start or end until the driver types, and from then on the reading is theirs.
   const followGps = useEffectEvent(() => (isFilled ? fillFromGps() : setValue("filled", null)));
   const isOutdated = filled !== null && (!isFilled || filled !== suggestion);
-  useEffect(() => void (isOutdated && followGps()), [isOutdated]);
+  useEffect(() => void (isOutdated && followGps()), [isOutdated, suggestion]);
   const outcome = {
     ...mission,
     ...ending,
