@@ -42,7 +42,7 @@ export function usePrepareSearch(): () => void {
     void queryClient.prefetchQuery({ queryKey: TEXTS_KEY, queryFn: () => repository.search.texts() });
 }
 
-/** With no search, nothing is read or found. */
+/** With no search, nothing is read. */
 export function useSearch(search: Search | null) {
   const texts = useRead(
     search ? TEXTS_KEY : ["noSearch"],
@@ -55,7 +55,7 @@ export function useSearch(search: Search | null) {
     keepPrevious: true,
   });
   return {
-    found: search && found,
+    found,
     loadMore: () => hits?.length === limit && setLonger({ search, limit: limit + HISTORY_PAGE_SIZE }),
   };
 }
