@@ -1,6 +1,7 @@
 // Screens read through React Query and write through `useWrite`; SQLite stays the only truth.
 import {
   focusManager,
+  hashKey,
   keepPreviousData,
   type Query,
   QueryClient,
@@ -8,7 +9,7 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { NavigationContext } from "expo-router/react-navigation";
-import { createContext, useCallback, useContext, useEffect, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useMemo } from "react";
 import type { Repository } from "@/database/repository";
 import { onAppState } from "@/device/appState";
 import { failureMessage } from "@/domain/errors";
@@ -65,10 +66,15 @@ export function useRead<Data>(
   const repository = useRepository();
   const queryClient = useQueryClient();
   // A form takes its first values once, so it must not start from what a hidden screen left stale.
-  const [startedStale] = useState(() => queryClient.getQueryState(key)?.isInvalidated);
+  const queryHash = hashKey(key);
+  const startedStale = useMemo(
+    () => queryClient.getQueryCache().get(queryHash)?.state.isInvalidated,
+    [queryClient, queryHash],
+  );
   const placeholderData = keepPrevious ? keepPreviousData : undefined;
   const query = useQuery({
     queryKey: key,
+    queryHash,
     queryFn: () => read(repository),
     placeholderData,
     ...useWhileShown(),

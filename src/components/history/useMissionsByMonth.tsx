@@ -37,7 +37,7 @@ export function useMissionsByMonth(upTo: Month | null): Listing {
     const month = monthOf(mission.day);
     const content = (
       <>
-        {month !== monthOf(missions[index - 1]?.day ?? "") && <MonthHeading key={month} month={month} />}
+        {month !== monthOf(missions[index - 1]?.day ?? "") && <MonthHeading month={month} />}
         <MissionRow mission={mission} />
       </>
     );
