@@ -185,3 +185,17 @@ test("the days that income pays for don't become an expense's spread", async () 
   await choose("Income");
   expect(app.button(/^Pays for: .*Mar 9–15/)).toBeOnTheScreen();
 });
+
+test("a range that was only asked for follows a corrected date, and one that was set stays", async () => {
+  await tap("Add transaction");
+  await type("Amount", "600");
+  await choose("Expense");
+  await tap("Spread it over a range of days");
+  await app.pickDate("Date", at("2026-03-01 12:00"));
+  expect(app.button(/^Spread over: Mar 1\b.*Feb 28, 2027/)).toBeOnTheScreen();
+  await app.pickDate("Last day", at("2026-08-31 12:00"));
+  await app.pickDate("Date", at("2026-03-05 12:00"));
+  await tap("Save");
+  await tap(/−\$600\.00/);
+  expect(app.button(/^Spread over: Mar 1\b.*Aug 31/)).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { DayPicker } from "@/device/DatePicker";
 import { type DayRange, formatDay, formatDays } from "@/domain/calendar";
 import { coveredDays, coverFault, coverOf } from "@/domain/earned/cover";
-import { NOTHING_NAMED, type PayFacts, type PaysFor } from "@/domain/earned/proposal";
+import { type CoverChoice, NOTHING_NAMED, type PayFacts, type PaysFor } from "@/domain/earned/proposal";
 import { countOf } from "@/domain/numberFormat";
 import type { MoneyKind } from "@/domain/records";
 import { useRead } from "@/hooks/records";
@@ -41,10 +41,8 @@ function useWorkText(paysFor: PaysFor, { clients, missions }: PayFacts): string 
 interface CoverFieldProps {
   kind: MoneyKind;
   facts: PayFacts;
-  /** What is in force. The field's own value is null until the driver changes it. */
+  /** What the field's choice comes to. */
   shown: PaysFor;
-  /** Where the driver starts from, on asking for a range. */
-  usual: PaysFor;
 }
 
 /** What money is for, as one line that opens to be changed. */
@@ -52,17 +50,16 @@ export function CoverField<Typed extends FieldValues, Values>({
   kind,
   facts,
   shown,
-  usual,
   ...bound
-}: Bound<Typed, Values, PaysFor | null> & CoverFieldProps) {
+}: Bound<Typed, Values, CoverChoice> & CoverFieldProps) {
   const { field, fieldState } = useController(bound);
   const [isOpen, setOpen] = useState(false);
   const workText = useWorkText(shown, facts);
   const wording = WORDING[kind];
   const days = coveredDays(shown);
-  const choose = (paysFor: PaysFor, staysOpen = true) => (field.onChange(paysFor), setOpen(staysOpen));
+  const choose = (choice: CoverChoice, staysOpen = true) => (field.onChange(choice), setOpen(staysOpen));
   if (!days && !shown.missionId)
-    return <Button kind="link" label={wording.add} onPress={() => choose(usual)} />;
+    return <Button kind="link" label={wording.add} onPress={() => choose("some days")} />;
 
   const change = (range: DayRange, clientId = shown.coversClientId) =>
     choose({ ...coverOf(range, clientId), missionId: null });
@@ -80,7 +77,7 @@ export function CoverField<Typed extends FieldValues, Values>({
         role="button"
         aria-label={`${wording.label}: ${text}`}
         aria-expanded={isOpen}
-        onPress={() => (days ? setOpen(!isOpen) : choose(usual))}
+        onPress={() => (days ? setOpen(!isOpen) : choose("some days"))}
         className="min-h-12 flex-row items-center gap-3 rounded-button border border-line bg-raised px-3.5 py-2 active:bg-pressed"
       >
         <Text variant="smallStrong" className="flex-1">

@@ -6,13 +6,14 @@ import { newId } from "@/device/ids";
 import { formatDay } from "@/domain/calendar";
 import { coverOf } from "@/domain/earned/cover";
 import {
+  type CoverChoice,
+  coverInForce,
   hasWorkWithoutPay,
   likeliestPayer,
   NOTHING_NAMED,
   type PayFacts,
   type PaysFor,
   proposePay,
-  usualCover,
 } from "@/domain/earned/proposal";
 import { fields } from "@/domain/fields";
 import type { Mission, MoneyKind } from "@/domain/records";
@@ -64,16 +65,17 @@ function QuickMoneyForm({
   const date = mission?.day ?? today;
   const mayBePayout = kind === "income" && !mission;
 
-  function paysForOf(source: SourceChoice, cover: PaysFor | null): PaysFor {
+  function paysForOf(source: SourceChoice, cover: CoverChoice): PaysFor {
     if (!mayBePayout) return { ...NOTHING_NAMED, missionId: mission?.id ?? null };
-    const proposed = cover ?? proposePay(facts, source, date, awaited?.clientId)?.paysFor;
-    return proposed ?? (awaited ? { ...coverOf(awaited, awaited.clientId), missionId: null } : NOTHING_NAMED);
+    const offered = awaited ? { ...coverOf(awaited, awaited.clientId), missionId: null } : NOTHING_NAMED;
+    const proposed = proposePay(facts, source, date, awaited?.clientId)?.paysFor ?? offered;
+    return coverInForce({ kind, source, date, cover }, facts, proposed);
   }
   const { control, status } = useEntryForm({
     schema: z.object({
       amountCents: fields.amountCents(currency),
       source: fields.source,
-      cover: z.custom<PaysFor | null>(),
+      cover: z.custom<CoverChoice>(),
       note: fields.note,
     }),
     initial: {
@@ -132,14 +134,7 @@ function QuickMoneyForm({
           cover !== null ||
           paysFor !== NOTHING_NAMED ||
           hasWorkWithoutPay(facts)) && (
-          <CoverField
-            control={control}
-            name="cover"
-            kind={kind}
-            facts={facts}
-            shown={paysFor}
-            usual={usualCover(kind, facts, source, date)}
-          />
+          <CoverField control={control} name="cover" kind={kind} facts={facts} shown={paysFor} />
         )}
       {hasNote && <FormText control={control} name="note" label="Note (optional)" autoFocus />}
     </FormSheet>

@@ -6,18 +6,20 @@ import { type Day, formatDay, shiftDay, today } from "@/domain/calendar";
 import { doubtAboutDay } from "@/domain/doubts";
 import { coveredDays, coverOf } from "@/domain/earned/cover";
 import {
+  type CoverChoice,
+  coverInForce,
   likeliestPayer,
   NOTHING_NAMED,
   type PayFacts,
+  type Payment,
   type PaysFor,
   proposePay,
-  usualCover,
 } from "@/domain/earned/proposal";
 import { fields } from "@/domain/fields";
 import { timeOn } from "@/domain/missionClock";
 import { editableAmount } from "@/domain/money";
-import { type Mission, MONEY_KINDS, type MoneyKind, type NamedTransaction, REPEATS } from "@/domain/records";
-import type { SourceChoice, SourceChoices } from "@/domain/sourceChoices";
+import { type Mission, MONEY_KINDS, type NamedTransaction, REPEATS } from "@/domain/records";
+import type { SourceChoices } from "@/domain/sourceChoices";
 import { goBack } from "@/hooks/navigation";
 import { showFailure, useRead, useRepository, useWrite } from "@/hooks/records";
 import { useDeleteTransaction } from "@/hooks/useDeleteTransaction";
@@ -64,19 +66,10 @@ function storedCover(edited: NamedTransaction): PaysFor {
   return days ? { ...coverOf(days, edited.coversClientId), missionId: null } : NOTHING_NAMED;
 }
 
-interface Chosen {
-  kind: MoneyKind;
-  date: Day;
-  source: SourceChoice;
-  missionId: string;
-  /** Null while a new entry follows the proposal. */
-  cover: PaysFor | null;
-}
-
-function paysForOf({ kind, date, source, missionId, cover }: Chosen, facts: PayFacts): PaysFor {
+function paysForOf({ missionId, ...payment }: Payment & { missionId: string }, facts: PayFacts): PaysFor {
   if (missionId) return { ...NOTHING_NAMED, missionId };
-  if (kind === "income") return cover ?? proposePay(facts, source, date)?.paysFor ?? NOTHING_NAMED;
-  return cover ? { ...cover, coversClientId: null } : NOTHING_NAMED;
+  const proposal = payment.kind === "income" ? proposePay(facts, payment.source, payment.date) : null;
+  return coverInForce(payment, facts, proposal?.paysFor ?? NOTHING_NAMED);
 }
 
 interface TransactionFormProps {
@@ -102,7 +95,7 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
       kind: z.enum(MONEY_KINDS),
       amountCents: fields.amountCents(currency),
       date: fields.day,
-      cover: z.custom<PaysFor | null>(),
+      cover: z.custom<CoverChoice>(),
       repeats: z.enum(["", ...REPEATS]),
       source: fields.source,
       missionId: z.string(),
@@ -148,7 +141,7 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
   });
 
   // Each type keeps its source and its days while the other one is looked at.
-  const ofOtherKind = useRef<Pick<Chosen, "source" | "cover">>(null);
+  const ofOtherKind = useRef<Pick<Payment, "source" | "cover">>(null);
   function swapKind() {
     const { kind, source, cover } = getValues();
     const next = ofOtherKind.current ?? { source: sources[kind].preselected, cover: edited && NOTHING_NAMED };
@@ -215,14 +208,7 @@ export function TransactionForm({ edited, sources, facts, mission, isGuess }: Tr
         />
       )}
       {missionId === "" && (
-        <CoverField
-          control={control}
-          name="cover"
-          kind={kind}
-          facts={facts}
-          shown={paysFor}
-          usual={usualCover(kind, facts, source, date)}
-        />
+        <CoverField control={control} name="cover" kind={kind} facts={facts} shown={paysFor} />
       )}
       {kind === "expense" &&
         !edited &&

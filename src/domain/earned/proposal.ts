@@ -156,7 +156,7 @@ export const likeliestPayer = (
 ): SourceChoice => options.find((source) => proposePay(facts, source, date)?.isDue) ?? preselected;
 
 /** Where a driver who asks for a range of days starts from: last week's work, or the year ahead. */
-export function usualCover(kind: MoneyKind, facts: PayFacts, source: SourceChoice, date: Day): PaysFor {
+function usualCover(kind: MoneyKind, facts: PayFacts, source: SourceChoice, date: Day): PaysFor {
   if (kind === "expense")
     return { ...coverOfBill({ repeats: "yearly", firstDay: date, dueDay: date }), missionId: null };
   const days = payWeek(shiftDay(date, -7));
@@ -165,4 +165,23 @@ export function usualCover(kind: MoneyKind, facts: PayFacts, source: SourceChoic
   );
   const client = namesakeOf(source, facts) ?? (worked.size === 1 ? [...worked][0] : undefined);
   return { ...coverOf(days, client), missionId: null };
+}
+
+/** Null takes what is proposed, and "some days" any likely range. Both follow the form's source and date. */
+export type CoverChoice = PaysFor | "some days" | null;
+
+export interface Payment {
+  kind: MoneyKind;
+  source: SourceChoice;
+  date: Day;
+  cover: CoverChoice;
+}
+
+export function coverInForce(
+  { kind, source, date, cover }: Payment,
+  facts: PayFacts,
+  proposed: PaysFor,
+): PaysFor {
+  if (cover !== "some days") return cover ?? proposed;
+  return coveredDays(proposed) ? proposed : usualCover(kind, facts, source, date);
 }
