@@ -162,3 +162,27 @@ test.describe("on a small phone", () => {
     await expect(driver.text("#447C")).toBeInViewport({ ratio: 1 });
   });
 });
+
+test("a new stop doesn't move the rows of a running mission that is scrolled down", async ({
+  page,
+  driver,
+}) => {
+  await driver.setUp();
+  await driver.tap("Start Mission");
+  await driver.type("Start odometer", "1000");
+  await driver.type("Start location", "Depot");
+  await driver.tap("Start");
+  const done = (door) => driver.button(`Done: Stop ${door}`).press("Enter");
+  for (let door = 1; door <= 12; door++) await done(door);
+  await expect(driver.button(/^12 Stop/)).toBeInViewport();
+  const row = driver.button(/^4 Stop/);
+  await driver.scrollDownTo(driver.button(/^1 Stop/));
+  await page.mouse.wheel(0, 1000);
+  await expect(page.getByRole("timer").last()).not.toBeInViewport();
+  await driver.rests();
+  const before = await row.boundingBox();
+  await done(13);
+  await driver.button("Done: Stop 14").waitFor();
+  await driver.rests();
+  expect(await row.boundingBox()).toEqual(before);
+});

@@ -70,6 +70,7 @@ export function Timeline({ mission, children }: TimelineProps) {
   return (
     <List
       rows={entries}
+      holdsPlace={mission?.endAt === null}
       header={
         <>
           {children}

@@ -17,8 +17,6 @@ import { CONTENT } from "./Screen";
 const ROW_GAP_PT = 8;
 const HEADER = { id: "list header" };
 const idOf = ({ id }: { id: string }) => id;
-/** A new row at the top should push the others down, not stay out of sight. */
-const FREE_TO_MOVE = { disabled: true };
 
 /** A context, so that a new header leaves the rows alone. */
 const HeaderContext = createContext<ReactNode>(null);
@@ -68,6 +66,8 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, "onEndReached" | "o
   header?: ReactNode;
   empty?: ReactElement;
   gap?: number;
+  /** For a list that grows at its top: once the header is scrolled away, the rows in view stay where they are. */
+  holdsPlace?: boolean;
   ref?: Ref<ListHandle>;
 }
 
@@ -82,6 +82,7 @@ export function List<Item extends { id: string }>({
   header,
   empty,
   gap = ROW_GAP_PT,
+  holdsPlace = false,
   onEndReached,
   ...props
 }: ListProps<Item>) {
@@ -106,7 +107,7 @@ export function List<Item extends { id: string }>({
         drawDistance={100}
         onEndReached={rows && onEndReached}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={FREE_TO_MOVE}
+        maintainVisibleContentPosition={{ disabled: !holdsPlace }}
         keyboardShouldPersistTaps="handled"
         {...props}
       />
