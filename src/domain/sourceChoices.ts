@@ -1,4 +1,4 @@
-import { TIP_NAMES } from "./earned/sourceNames";
+import { EXTRA_NAMES } from "./earned/sourceNames";
 import { sameName } from "./names";
 import type { MoneyKind, Source } from "./records";
 
@@ -20,13 +20,14 @@ export interface SourceChoice {
 export interface SourcesOfKind {
   options: SourceChoice[];
   preselected: SourceChoice;
-  /** The likeliest that is not for tips. */
+  /** The likeliest that is not for tips or bonuses. */
   forPay: SourceChoice;
 }
 
 export type SourceChoices = Record<MoneyKind, SourcesOfKind>;
 
-export const isForTips = ({ name }: SourceChoice): boolean => TIP_NAMES.some((tip) => sameName(tip, name));
+export const isForExtras = ({ name }: SourceChoice): boolean =>
+  EXTRA_NAMES.some((tip) => sameName(tip, name));
 
 export function choicesOf(
   kind: MoneyKind,
@@ -44,5 +45,5 @@ export function choicesOf(
     ...options,
   ];
   const preselected = likeliest[0] ?? { id: null, name: "" };
-  return { options, preselected, forPay: likeliest.find((source) => !isForTips(source)) ?? preselected };
+  return { options, preselected, forPay: likeliest.find((source) => !isForExtras(source)) ?? preselected };
 }

@@ -22,6 +22,7 @@ import { addWeeklyPayExample, covering } from "../support/weeklyPayExample";
 
 const NOW = at("2028-01-01 12:00");
 const CLIENTS = ["A", "B", "C"];
+const EXTRAS = ["Tips", "Bonus"];
 const RUNNING_COSTS = ["Fuel", "Phone"];
 
 const addFinished = (repository, { id, clientId = "Acme", day, hours, miles }) =>
@@ -70,7 +71,7 @@ async function addRandomHistory(repository, seed) {
       covering(from, shiftDay(from, pick([0, 6, 6, 45, 200])), cents > 0 ? pick([...CLIENTS, null]) : null),
     ]);
     return moneyOf(cents, anyDay(), {
-      sourceName: pick(cents > 0 ? ["Pay", "Other", "Tips"] : [...RUNNING_COSTS, "Parking"]),
+      sourceName: pick(cents > 0 ? ["Pay", "Other", ...EXTRAS] : [...RUNNING_COSTS, "Parking"]),
       ...about,
     });
   });
@@ -122,6 +123,7 @@ function plainlyAwaits(mission, { missions, money, timings }) {
   const { id, clientId, day } = mission;
   const incomes = money.filter(({ kind }) => kind === "income");
   const [last] = incomes
+    .filter(({ source }) => !EXTRAS.includes(source.name))
     .filter(
       (entry) =>
         entry.coversClientId === clientId ||
@@ -132,7 +134,7 @@ function plainlyAwaits(mission, { missions, money, timings }) {
   const paidBy = incomes.filter(({ missionId }) => missionId === id).map(({ source }) => source.name);
   return last
     ? day > last.coversTo && !paidBy.includes(last.source.name)
-    : paidBy.every((name) => name === "Tips");
+    : paidBy.every((name) => EXTRAS.includes(name));
 }
 
 const overHistories = (numRuns, check) =>
@@ -199,6 +201,23 @@ test.each([
     2500, 15_000, 250,
   ]);
   if (clients.basis.isSound) expect(RATES.perHour(clients.totals[0])).toBe(2500);
+});
+
+test.each([
+  ["Tips", null],
+  ["Bonus", "Acme"],
+])("%s for a week are not its payout", async (sourceName, clientId) => {
+  const repository = await setUp(await openTestRepository());
+  for (const day of ["2026-02-24", "2026-03-03", "2026-03-10"])
+    await addFinished(repository, { id: day, day, hours: 4, miles: 40 });
+  await repository.transactions.save(
+    moneyOf(9000, "2026-03-02", covering("2026-02-23", "2026-03-01", "Acme")),
+  );
+  const extra = { sourceName, ...covering("2026-03-09", "2026-03-15", clientId) };
+  await repository.transactions.save(moneyOf(1200, "2026-03-15", extra));
+  expect((await repository.stats.dashboard("2026-03-16")).awaited).toMatchObject([
+    { from: "2026-03-03", missionCount: 2, source: { name: "Platform A" } },
+  ]);
 });
 
 test("the client on whose missions the tank was filled still ranks first", async () => {

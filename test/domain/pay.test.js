@@ -94,6 +94,13 @@ test.each([
   ["nothing when all is paid", [payout(28, 21, 27)], [22], 29, null],
   ["whole weeks of the namesake's unpaid missions", [], [16, 22, 28], 28, [14, 27, "dash"]],
   ["only the weeks since pay that named no days", [lump(22)], [16, 22, 24], 29, [21, 27, "dash"]],
+  [
+    "the weeks that only tips have covered",
+    [{ ...payout(28, 21, 27), sourceId: "tips" }],
+    [22],
+    28,
+    [21, 27, "dash"],
+  ],
   ["this week's days where there are no earlier ones", [], [21, 23], 24, [21, 23, "dash"]],
   ["a link to this week's one mission", [], [23], 24, "mission 23"],
 ])("income is proposed to pay for %s", (_, incomes, worked, today, expected) => {
@@ -103,7 +110,7 @@ test.each([
     clientId: "dash",
     paidBy: ["tips"],
   }));
-  const facts = { clients: [{ id: "dash", name: "Dash" }], incomes, missions, tipSourceIds: ["tips"] };
+  const facts = { clients: [{ id: "dash", name: "Dash" }], incomes, missions, extraSourceIds: ["tips"] };
   const paysFor = Array.isArray(expected)
     ? {
         coversFrom: day(expected[0]),

@@ -7,7 +7,7 @@ import type { RatedWork } from "@/domain/clientRates";
 import { fields } from "@/domain/fields";
 import { sumOf } from "@/domain/numberFormat";
 import type { Mission } from "@/domain/records";
-import { isForTips, type SourcesOfKind } from "@/domain/sourceChoices";
+import { isForExtras, type SourcesOfKind } from "@/domain/sourceChoices";
 import { useFormat } from "@/hooks/useFormat";
 import { Button, RoundButton } from "../ui/Button";
 import { FormText } from "../ui/FormFields";
@@ -55,7 +55,7 @@ export function IncomeFields({ sources, clientId, work }: IncomeFieldsProps) {
   function addPay(pay: Omit<TypedIncome, "source">) {
     const index = incomes.findIndex(({ amountCents }) => amountCents === "");
     const source = incomes[index]?.source;
-    if (source) update(index, { ...pay, source: isForTips(source) ? sources.forPay : source });
+    if (source) update(index, { ...pay, source: isForExtras(source) ? sources.forPay : source });
     else append({ ...pay, source: sources.forPay }, { shouldFocus: false });
   }
 

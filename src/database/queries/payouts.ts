@@ -2,15 +2,17 @@
 import { type Day, type DayRange, shiftDay } from "@/domain/calendar";
 import { MAX_COVER_DAYS } from "@/domain/earned/cover";
 import { type PayFacts, PROPOSAL_REACH_DAYS } from "@/domain/earned/proposal";
-import { TIP_NAMES } from "@/domain/earned/sourceNames";
+import { EXTRA_NAMES } from "@/domain/earned/sourceNames";
 import type { SourceChoice } from "@/domain/sourceChoices";
 import type { Db } from "../connection";
 import { BY_NAME, DRIVEN } from "./clauses";
 
-// Of two that end on one day, the larger is the pay and the other a bonus.
+const EXTRAS = `select id from sources where lower(name) in (${EXTRA_NAMES.map((name) => `'${name}'`).join()})`;
+
+// Of two that end on one day, the larger is the pay and the other a bonus by some other name.
 const LATEST = "order by covers_to desc, amount_cents desc limit 1";
 const PAYOUTS = `select rowid as payout, covers_to, amount_cents from transactions
-  where covers_to is not null and kind = 'income'`;
+  where covers_to is not null and kind = 'income' and +source_id not in (${EXTRAS})`;
 const itsDay = (which: "min" | "max") => `(select ${which}(day) from missions where client_id = clients.id)`;
 
 /** Each client that pays later, with its last payout: one for that client, or one for all that covered any of its missions. */
@@ -28,15 +30,13 @@ const PAYERS = `with payers as materialized (
     from clients where pay_timing <> 'atOnce' limit -1)
   where payout is not null or pay_timing = 'later')`;
 
-const TIPS = `select id from sources where lower(name) in (${TIP_NAMES.map((name) => `'${name}'`).join()})`;
-
-// Before its first payout, any income but a tip shows that a mission has been paid.
+// Before its first payout, any income but an extra shows that a mission has been paid.
 const AWAITING = `${PAYERS}
   select missions.id, day, payer, last.source_id
   from payers left join transactions as last on last.rowid = payout cross join missions
   where client_id = payer and day > max(?, coalesce(last.covers_to, '')) and day <= ? and status = 'completed'
     and not exists (select 1 from transactions where mission_id = missions.id and kind = 'income'
-      and coalesce(source_id = last.source_id, source_id not in (${TIPS})))`;
+      and coalesce(source_id = last.source_id, source_id not in (${EXTRAS})))`;
 
 interface AwaitingMission {
   id: string;
@@ -131,7 +131,7 @@ async function facts(db: Db, today: Day): Promise<PayFacts> {
       clientId,
       paidBy: JSON.parse(paidBy) as string[],
     })),
-    tipSourceIds: (await db.rows(TIPS)).map(([id]) => String(id)),
+    extraSourceIds: (await db.rows(EXTRAS)).map(([id]) => String(id)),
   };
 }
 

@@ -29,7 +29,7 @@ export interface PayFacts {
   incomes: (Cover & Pick<Transaction, "sourceId" | "date">)[];
   /** Finished, oldest first, each with the sources of its linked income. */
   missions: { id: string; day: Day; clientId: string; paidBy: string[] }[];
-  tipSourceIds: string[];
+  extraSourceIds: string[];
 }
 
 /** One mission, a range of days, or neither. */
@@ -95,12 +95,12 @@ function afterPayouts(facts: PayFacts, [last, previous]: readonly Payout[], date
   };
 }
 
-const hasOnlyTips = (paidBy: readonly string[], facts: PayFacts) =>
-  paidBy.every((id) => facts.tipSourceIds.includes(id));
+const hasOnlyExtras = (paidBy: readonly string[], facts: PayFacts) =>
+  paidBy.every((id) => facts.extraSourceIds.includes(id));
 
 /** False for a driver who enters each mission's pay on it, and has no use for payouts. */
 export const hasWorkWithoutPay = (facts: PayFacts): boolean =>
-  facts.missions.some(({ paidBy }) => hasOnlyTips(paidBy, facts));
+  facts.missions.some(({ paidBy }) => hasOnlyExtras(paidBy, facts));
 
 function firstPayout(facts: PayFacts, clientId: string, sourceId: string | null, date: Day): Proposal | null {
   // Earlier pay from this source, though it names no days, was for the weeks before its own.
@@ -108,10 +108,14 @@ function firstPayout(facts: PayFacts, clientId: string, sourceId: string | null,
     (income) => income.sourceId === sourceId && income.date < date && income.coversTo === null,
   )?.date;
   const reach = { from: paidOn ? payWeek(paidOn).from : shiftDay(date, -FIRST_PAYOUT_DAYS), to: date };
-  const coveredTo = payoutsIn(facts).find((payout) => payout.clientId === clientId)?.to ?? "";
+  const pay = payoutsIn(facts).filter((payout) => !hasOnlyExtras([payout.sourceId], facts));
+  const coveredTo = pay.find((payout) => payout.clientId === clientId)?.to ?? "";
   const unpaid = facts.missions.filter(
     ({ day, paidBy, ...mission }) =>
-      mission.clientId === clientId && isWithin(day, reach) && day > coveredTo && hasOnlyTips(paidBy, facts),
+      mission.clientId === clientId &&
+      isWithin(day, reach) &&
+      day > coveredTo &&
+      hasOnlyExtras(paidBy, facts),
   );
   const [first, latest] = [unpaid[0], unpaid.at(-1)];
   if (!first || !latest) return null;

@@ -5,5 +5,5 @@ const RUNNING_COST = /\b(fuel|gas|gasoline|petrol|diesel|charging|maintenance|re
 /** For a new expense source, and for those from before the switch existed. */
 export const soundsLikeRunningCost = (name: string): boolean => RUNNING_COST.test(name);
 
-/** In lower case. A tip doesn't show that a mission has been paid for. */
-export const TIP_NAMES = ["tip", "tips"];
+/** In lower case. What comes on top of the pay doesn't show that any work has been paid for. */
+export const EXTRA_NAMES = ["tip", "tips", "bonus", "bonuses"];
