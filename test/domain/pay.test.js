@@ -66,6 +66,13 @@ test.each([
   ["the first week with work after a holiday", [payout(7, 0, 6)], [22], 28, [21, 27, "dash"]],
   ["the earlier of two weeks that are unpaid", [payout(14, 7, 13)], [15, 22], 28, [14, 20, "dash"]],
   ["a fortnight after a fortnight", [payout(14, 0, 13)], [15, 22], 28, [14, 27, "dash"]],
+  [
+    "one week when it comes a week after two at once",
+    [payout(30, 14, 27)],
+    [29, 33, 35],
+    37,
+    [28, 34, "dash"],
+  ],
   ["a calendar month after one", [payout(5, -29, 0)], [3, 30, 33], 36, [1, 31, "dash"]],
   ["what has been driven, for an early cash-out", [payout(21, 14, 20)], [21, 23], 24, [21, 23, "dash"]],
   ["up to the day, where payouts have no rhythm", [payout(20, 18, 20)], [21, 23, 25], 25, [21, 25, "dash"]],

@@ -53,13 +53,16 @@ const payoutsIn = ({ incomes }: PayFacts): Payout[] =>
     .sort((one, other) => daysBetween(one.to, other.to));
 
 /** The stretch that holds the day, where payouts go by whole weeks or calendar months. */
-function inRhythm(last: Payout, day: Day): DayRange | null {
+function inRhythm(last: Payout, day: Day, paidOn: Day): DayRange | null {
   const month = monthRange(monthOf(last.from));
   if (last.from === month.from && last.to === month.to) return monthRange(monthOf(day));
   const length = daysBetween(last.from, last.to) + 1;
   if (length % 7 !== 0) return null;
   const from = shiftDay(last.from, Math.floor(daysBetween(last.from, day) / length) * length);
-  return { from, to: shiftDay(from, length - 1) };
+  // Two weeks at once may have been a late payout, so one that comes sooner is for the weeks that are over.
+  const pastDays = Math.floor((daysBetween(from, paidOn) + 1) / 7) * 7;
+  const isSooner = pastDays < length && daysBetween(from, day) < pastDays;
+  return { from, to: shiftDay(from, (isSooner ? pastDays : length) - 1) };
 }
 
 export interface Proposal {
@@ -82,8 +85,9 @@ function afterPayouts(facts: PayFacts, [last, previous]: readonly Payout[], date
   const [first, latest] = [unpaid[0]?.day, unpaid.at(-1)?.day];
   if (!first || !latest) return null;
   // One early cash-out doesn't break the rhythm.
-  const regular = inRhythm(last, first) || !previous || !inRhythm(previous, first) ? last : previous;
-  const next = inRhythm(regular, first);
+  const regular =
+    inRhythm(last, first, date) || !previous || !inRhythm(previous, first, date) ? last : previous;
+  const next = inRhythm(regular, first, date);
   const usualEnd = shiftDay(date, -Math.max(0, daysBetween(regular.to, regular.date)));
   // With no rhythm, or ahead of it, a cash-out is for all that has been driven.
   const days = next
