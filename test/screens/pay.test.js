@@ -1,7 +1,7 @@
 // Payouts, clients' rates and bills, from the screens that offer them.
 import * as app from "../support/app";
-import { addMission, at, HOUR, moneyOf, startOf, stopOf } from "../support/records";
-import { addWeeklyPayExample } from "../support/weeklyPayExample";
+import { addClient, addMission, at, HOUR, moneyOf, startOf, stopOf } from "../support/records";
+import { addWeeklyPayExample, covering } from "../support/weeklyPayExample";
 
 const { button, choose, openTab, screen, sees, seesFigure, seesNo, tap, type } = app;
 
@@ -66,6 +66,32 @@ test("the proposal follows the source, can be changed, and refuses days out of o
   await openTab("Money");
   await tap("For Dec 22 – Jan 3", /^Pays for/, "No particular days", "Save");
   expect((await rowsOf(repository, "2027-01"))[0]).toMatchObject({ amountCents: 7000, coversFrom: null });
+});
+
+test("another client under the same source gets its own unpaid days, unless days were set", async () => {
+  await launchAt("2026-12-16 09:00", async (records) => {
+    await addClient(records, "Eats");
+    for (const [clientId, day] of [
+      ["Acme", "08"],
+      ["Eats", "10"],
+      ["Acme", "14"],
+    ])
+      await addMission(records, {
+        id: day,
+        clientId,
+        from: `2026-12-${day} 09:00`,
+        to: `2026-12-${day} 11:00`,
+      });
+    await records.transactions.save(
+      moneyOf(9000, "2026-12-15", covering("2026-12-07", "2026-12-13", "Acme")),
+    );
+  });
+  await tap("Add Income", "Pays for: Acme · 1 mission, Dec 14");
+  await choose("Eats");
+  seesFigure("Pays for: Eats · 1 mission, Dec 7–13");
+  await app.pickDate("First day", at("2026-12-08 12:00"));
+  await choose("Acme");
+  seesFigure("Pays for: Acme · 1 mission, Dec 8–13");
 });
 
 test("a client that the driver says pays later awaits its first payout, tips or not, until told otherwise", async () => {

@@ -4,7 +4,13 @@ import { View } from "react-native";
 import { DayPicker } from "@/device/DatePicker";
 import { type DayRange, formatDay, formatDays } from "@/domain/calendar";
 import { coveredDays, coverFault, coverOf } from "@/domain/earned/cover";
-import { type CoverChoice, NOTHING_NAMED, type PayFacts, type PaysFor } from "@/domain/earned/proposal";
+import {
+  type CoverChoice,
+  isSet,
+  NOTHING_NAMED,
+  type PayFacts,
+  type PaysFor,
+} from "@/domain/earned/proposal";
 import { countOf } from "@/domain/numberFormat";
 import type { MoneyKind } from "@/domain/records";
 import { useRead } from "@/hooks/records";
@@ -59,7 +65,7 @@ export function CoverField<Typed extends FieldValues, Values>({
   const days = coveredDays(shown);
   const choose = (choice: CoverChoice, staysOpen = true) => (field.onChange(choice), setOpen(staysOpen));
   if (!days && !shown.missionId)
-    return <Button kind="link" label={wording.add} onPress={() => choose("some days")} />;
+    return <Button kind="link" label={wording.add} onPress={() => choose({ wantsDays: true })} />;
 
   const change = (range: DayRange, clientId = shown.coversClientId) =>
     choose({ ...coverOf(range, clientId), missionId: null });
@@ -77,7 +83,7 @@ export function CoverField<Typed extends FieldValues, Values>({
         role="button"
         aria-label={`${wording.label}: ${text}`}
         aria-expanded={isOpen}
-        onPress={() => (days ? setOpen(!isOpen) : choose("some days"))}
+        onPress={() => (days ? setOpen(!isOpen) : choose({ wantsDays: true }))}
         className="min-h-12 flex-row items-center gap-3 rounded-button border border-line bg-raised px-3.5 py-2 active:bg-pressed"
       >
         <Text variant="smallStrong" className="flex-1">
@@ -94,7 +100,11 @@ export function CoverField<Typed extends FieldValues, Values>({
               label="Client"
               options={clientOptions}
               value={shown.coversClientId}
-              onChange={(id) => change(days, id)}
+              onChange={(id) =>
+                id === null || isSet(field.value)
+                  ? change(days, id)
+                  : choose({ wantsDays: true, clientId: id })
+              }
             />
           )}
           <View className="flex-row gap-2">

@@ -4,7 +4,6 @@ import * as z from "zod/mini";
 import type { AwaitedPay } from "@/database/queries/payouts";
 import { newId } from "@/device/ids";
 import { formatDay } from "@/domain/calendar";
-import { coverOf } from "@/domain/earned/cover";
 import {
   type CoverChoice,
   coverInForce,
@@ -13,7 +12,6 @@ import {
   NOTHING_NAMED,
   type PayFacts,
   type PaysFor,
-  proposePay,
 } from "@/domain/earned/proposal";
 import { fields } from "@/domain/fields";
 import type { Mission, MoneyKind } from "@/domain/records";
@@ -65,12 +63,10 @@ function QuickMoneyForm({
   const date = mission?.day ?? today;
   const mayBePayout = kind === "income" && !mission;
 
-  function paysForOf(source: SourceChoice, cover: CoverChoice): PaysFor {
-    if (!mayBePayout) return { ...NOTHING_NAMED, missionId: mission?.id ?? null };
-    const offered = awaited ? { ...coverOf(awaited, awaited.clientId), missionId: null } : NOTHING_NAMED;
-    const proposed = proposePay(facts, source, date, awaited?.clientId)?.paysFor ?? offered;
-    return coverInForce({ kind, source, date, cover }, facts, proposed);
-  }
+  const paysForOf = (source: SourceChoice, cover: CoverChoice): PaysFor =>
+    mayBePayout
+      ? coverInForce({ kind, source, date, cover }, facts, awaited)
+      : { ...NOTHING_NAMED, missionId: mission?.id ?? null };
   const { control, status } = useEntryForm({
     schema: z.object({
       amountCents: fields.amountCents(currency),
@@ -132,7 +128,7 @@ function QuickMoneyForm({
       {mayBePayout &&
         (awaited !== undefined ||
           cover !== null ||
-          paysFor !== NOTHING_NAMED ||
+          (paysFor.coversFrom ?? paysFor.missionId) !== null ||
           hasWorkWithoutPay(facts)) && (
           <CoverField control={control} name="cover" kind={kind} facts={facts} shown={paysFor} />
         )}

@@ -13,7 +13,6 @@ import {
   type PayFacts,
   type Payment,
   type PaysFor,
-  proposePay,
 } from "@/domain/earned/proposal";
 import { fields } from "@/domain/fields";
 import { timeOn } from "@/domain/missionClock";
@@ -66,11 +65,8 @@ function storedCover(edited: NamedTransaction): PaysFor {
   return days ? { ...coverOf(days, edited.coversClientId), missionId: null } : NOTHING_NAMED;
 }
 
-function paysForOf({ missionId, ...payment }: Payment & { missionId: string }, facts: PayFacts): PaysFor {
-  if (missionId) return { ...NOTHING_NAMED, missionId };
-  const proposal = payment.kind === "income" ? proposePay(facts, payment.source, payment.date) : null;
-  return coverInForce(payment, facts, proposal?.paysFor ?? NOTHING_NAMED);
-}
+const paysForOf = ({ missionId, ...payment }: Payment & { missionId: string }, facts: PayFacts): PaysFor =>
+  missionId ? { ...NOTHING_NAMED, missionId } : coverInForce(payment, facts);
 
 interface TransactionFormProps {
   edited: NamedTransaction | null;

@@ -175,8 +175,8 @@ function usualCover(kind: MoneyKind, facts: PayFacts, source: SourceChoice, date
   return { ...coverOf(days, client), missionId: null };
 }
 
-/** Null takes what is proposed, and "some days" any likely range. Both follow the form's source and date. */
-export type CoverChoice = PaysFor | "some days" | null;
+/** What the driver has set, or a wish for some range of days, or null for whatever is proposed. */
+export type CoverChoice = PaysFor | { wantsDays: true; clientId?: string } | null;
 
 export interface Payment {
   kind: MoneyKind;
@@ -185,11 +185,20 @@ export interface Payment {
   cover: CoverChoice;
 }
 
+export const isSet = (cover: CoverChoice): cover is PaysFor => cover !== null && !("wantsDays" in cover);
+
+/** Until the driver sets it, it follows the source, date and client. `awaited` is what Home offered to record. */
 export function coverInForce(
   { kind, source, date, cover }: Payment,
   facts: PayFacts,
-  proposed: PaysFor,
+  awaited?: DayRange & { clientId: string },
 ): PaysFor {
-  if (cover !== "some days") return cover ?? proposed;
-  return coveredDays(proposed) ? proposed : usualCover(kind, facts, source, date);
+  if (isSet(cover)) return cover;
+  const clientId = cover?.clientId ?? awaited?.clientId;
+  const proposal = kind === "income" ? proposePay(facts, source, date, clientId) : null;
+  const offered = awaited && awaited.clientId === clientId ? coverOf(awaited, clientId) : NO_COVER;
+  const proposed = proposal?.paysFor ?? { ...offered, missionId: null };
+  if (!cover) return proposed;
+  const days = coveredDays(proposed) ? proposed : usualCover(kind, facts, source, date);
+  return { ...days, coversClientId: cover.clientId ?? days.coversClientId };
 }
