@@ -2,13 +2,11 @@ import { memo, useState } from "react";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { type StatsData, StatsViews, type ViewName, VIEW_OPTIONS } from "@/components/stats/StatsViews";
 import { Segments } from "@/components/ui/Choices";
-import { useMonth, usePeriodRead } from "@/hooks/usePeriodRead";
-import { useChosenPeriod } from "@/store/stats";
+import { usePeriod, usePeriodRead } from "@/hooks/usePeriodRead";
 
 export default memo(function Stats() {
   const [view, setView] = useState<ViewName>("overview");
-  const month = useMonth();
-  const period = useChosenPeriod((state) => state.period) ?? month;
+  const period = usePeriod();
   const data = usePeriodRead<StatsData>(["stats"], period, async ({ stats }, shown) => {
     // Asked for together, so that no write comes between them.
     const [cash, efficiency] = await Promise.all([stats.cash(shown), stats.efficiency(shown)]);

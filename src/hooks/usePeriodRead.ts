@@ -2,8 +2,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import type { Repository } from "@/database/repository";
 import { type Month, monthOf } from "@/domain/calendar";
-import { type Period, shiftPeriod } from "@/domain/stats/period";
+import { type Period, periodAt, shiftPeriod } from "@/domain/stats/period";
 import { useChosenMonth } from "@/store/month";
+import { useChosenPeriod } from "@/store/stats";
 import { useRead, useRepository } from "./records";
 import { useToday } from "./useNow";
 
@@ -11,6 +12,14 @@ import { useToday } from "./useNow";
 export function useMonth(): Month {
   const present = monthOf(useToday());
   return useChosenMonth((state) => state.month) ?? present;
+}
+
+/** The week, month or year that Stats shows. */
+export function usePeriod(): Period {
+  const { kind, period } = useChosenPeriod();
+  const month = useMonth();
+  const today = useToday();
+  return kind === "month" ? month : (period ?? periodAt(kind, today));
 }
 
 /** Reads the period, then the one before and after, so that a step shows at once. */

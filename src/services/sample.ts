@@ -18,7 +18,7 @@ function switchTo(repository: Repository | null): void {
   hideToast();
   narrowLedger({});
   stopScript();
-  useChosenPeriod.setState({ period: null });
+  useChosenPeriod.setState(useChosenPeriod.getInitialState());
   useSample.setState({ repository });
 }
 

@@ -10,19 +10,25 @@ import {
 } from "@/domain/stats/period";
 import { chooseMonth, stepMonth } from "./month";
 
-/** The week or year that Stats shows; null while it shows the month that it shares with Money. */
-export const useChosenPeriod = create<{ period: Period | null }>(() => ({ period: null }));
+/** A month is the one shared with Money. A week or year is null for the present one, and so moves on with the calendar. */
+export const useChosenPeriod = create<{ kind: PeriodKind; period: Period | null }>(() => ({
+  kind: "month",
+  period: null,
+}));
 
 export function choosePeriod(period: Period): void {
-  const isMonth = kindOf(period) === "month";
-  if (isMonth) chooseMonth(period);
-  useChosenPeriod.setState({ period: isMonth ? null : period });
+  const kind = kindOf(period);
+  if (kind === "month") chooseMonth(period);
+  useChosenPeriod.setState({
+    kind,
+    period: kind === "month" || period === periodAt(kind, today()) ? null : period,
+  });
 }
 
 export function stepPeriod(step: number): void {
-  const { period } = useChosenPeriod.getState();
-  if (period) choosePeriod(shiftPeriod(period, step));
-  else stepMonth(step);
+  const { kind, period } = useChosenPeriod.getState();
+  if (kind === "month") stepMonth(step);
+  else choosePeriod(shiftPeriod(period ?? periodAt(kind, today()), step));
 }
 
 /** Stays with today if it is in view, and otherwise with the end of what was. */

@@ -59,6 +59,12 @@ test("tabs that were drawn last month move on with the calendar", async () => {
   sees("April 2026");
   await openTab("Stats");
   sees("April 2026");
+  await app.choose("Week");
+  await app.switchAway(272 * 24 * HOUR);
+  sees("Dec 28 – Jan 3");
+  await tap("Previous week");
+  await app.switchAway(7 * 24 * HOUR);
+  sees("Dec 21–27 · 2026");
 });
 
 test("a mission's page shows its row's figures while it is read, and then the stored ones", async () => {

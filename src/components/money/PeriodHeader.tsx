@@ -30,8 +30,9 @@ export function PeriodHeader({ period, total, name, basis, onChoose, onStep }: P
   const kind = kindOf(period);
   const today = useToday();
   const present = periodAt(kind, today);
-  const { from } = periodRange(period);
-  const isOldWeek = kind === "week" && periodAt("year", from) !== periodAt("year", today);
+  const { from, to } = periodRange(period);
+  const year = periodAt("year", to);
+  const isOldWeek = kind === "week" && period !== present && year !== periodAt("year", today);
   const chooseMonth = () =>
     openSheet(
       <MonthSheet month={monthOf(from)} onChoose={(month) => onChoose(periodAt(kind, `${month}-01`))} />,
@@ -42,7 +43,7 @@ export function PeriodHeader({ period, total, name, basis, onChoose, onStep }: P
         <Touchable role="button" onPress={chooseMonth} className="min-h-12 justify-center active:opacity-60">
           <View className="flex-row items-center gap-1.5 rounded-full border border-divider bg-raised px-4 py-2.5">
             <Text variant="label" tone="ink">
-              {periodName(period) + (isOldWeek ? ` · ${periodAt("year", from)}` : "")}
+              {periodName(period) + (isOldWeek ? ` · ${year}` : "")}
             </Text>
             <Glyph icon={ChevronDownIcon} size={14} color={palette.soft} />
           </View>
