@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import { memo } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { memo, useCallback } from "react";
 import { View } from "react-native";
 import { useDueBills } from "@/components/money/DueBills";
 import { Ledger } from "@/components/money/Ledger";
@@ -9,7 +9,7 @@ import { Button, RoundButton } from "@/components/ui/Button";
 import { PlusIcon, RepeatIcon } from "@/components/ui/icons";
 import { useMonth, usePeriodRead } from "@/hooks/usePeriodRead";
 import { useIsNarrow } from "@/hooks/useWidth";
-import { useLedger } from "@/store/ledger";
+import { turnToSavedMonth, useLedger } from "@/store/ledger";
 
 function AddButton() {
   return (
@@ -26,6 +26,8 @@ function AddButton() {
 
 export default memo(function Money() {
   const narrowing = useLedger((state) => state.narrowing);
+  const savedMonth = useLedger((state) => state.savedMonth);
+  useFocusEffect(useCallback(() => void (savedMonth && turnToSavedMonth(savedMonth)), [savedMonth]));
   const chosen = useMonth();
   const page = usePeriodRead(["money", narrowing], chosen, async ({ transactions }, month) => ({
     month,

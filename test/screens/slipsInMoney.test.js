@@ -52,6 +52,18 @@ test("Money doesn't open on an entry that was saved long before", async () => {
   expect(scroll).not.toHaveBeenCalled();
 });
 
+test("money for a mission of last month doesn't leave Money on that month", async () => {
+  await openTab("Home");
+  await app.skipTo(at("2026-03-31 21:00"));
+  await app.startMission("1042");
+  await app.skipTo(at("2026-04-01 00:40"));
+  await app.addMoney("Income", "5");
+  await app.wait(61_000);
+  await tap("Back");
+  await openTab("Money");
+  sees("April 2026");
+});
+
 test("a sheet left open overnight saves on the day that it is saved", async () => {
   await openTab("Home");
   await tap("Add Expense");
