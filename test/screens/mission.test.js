@@ -1,6 +1,17 @@
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
-import { addClient, addMission, addVehicle, at, driveNorth, HOUR, MINUTE, moneyOf } from "../support/records";
+import {
+  addClient,
+  addMission,
+  addVehicle,
+  at,
+  driveNorth,
+  HOUR,
+  MINUTE,
+  moneyOf,
+  startOf,
+  stopOf,
+} from "../support/records";
 
 const { button, field, openTab, screen, sees, seesFigure, seesNo, tap, type } = app;
 const YESTERDAY = { id: "yesterday", from: "2026-03-15 09:00", to: "2026-03-15 11:00" };
@@ -112,6 +123,21 @@ test("a mission noticed a day later is ended at the time it really ended", async
   seesFigure("Income: $0.00");
   await tap(/Acme/);
   for (const figure of ["Duration: 8:00", "GPS: 1.9 mi", "Its own income: $10.00"]) seesFigure(figure);
+});
+
+test.each([
+  ["the next morning", "21:00", "2026-03-17 01:01", "2026-03-17 08:31", true],
+  ["a night shift with a late stop", "21:00", "2026-03-17 03:30", "2026-03-17 06:00", false],
+  ["a night shift with nothing logged", "21:00", null, "2026-03-17 06:00", false],
+  ["a day with one early stop", "08:00", "2026-03-16 08:10", "2026-03-16 18:00", false],
+])("End Mission asks if it was forgotten: %s", async (_, start, stopAt, now, isAsked) => {
+  jest.setSystemTime(at(now));
+  await app.launchWith(async ({ missions, activity }) => {
+    await missions.start(startOf({ startAt: at(`2026-03-16 ${start}`) }));
+    if (stopAt) await activity.saveStop(stopOf({ arrivedAt: at(stopAt) }));
+  }, "/mission/end");
+  sees("End odometer");
+  expect(app.textsLike(/Did you forget to end it/)).toHaveLength(Number(isAsked));
 });
 
 test("with the clock set back, no duration is negative", async () => {

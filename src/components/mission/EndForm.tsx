@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod/mini";
-import { LONGEST_DAY_MS, WELL_COVERED_SHARE } from "@/domain/doubts";
+import { looksForgotten, WELL_COVERED_SHARE } from "@/domain/doubts";
 import { fields } from "@/domain/fields";
-import { hasOdometer, mileageOf, suggestedReading, workedMs } from "@/domain/mission";
+import { hasOdometer, mileageOf, suggestedReading } from "@/domain/mission";
 import { zoneOf } from "@/domain/missionClock";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
@@ -13,7 +13,6 @@ import type { SourceChoices } from "@/domain/sourceChoices";
 import { lastActivityAt, pausesWithin } from "@/domain/timeline";
 import { formatReading, toMetres } from "@/domain/units";
 import { goHome } from "@/hooks/navigation";
-import { useRoute } from "@/hooks/reads";
 import { useRepository, useWrite } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
 import { useFormat } from "@/hooks/useFormat";
@@ -37,14 +36,17 @@ import { PlaceField, usePlace } from "./PlaceField";
 /** A reading that GPS filled in was never read off the odometer, so the mission keeps its GPS distance instead. */
 const asRead = (reading: number | null, filled: number | null) => (reading === filled ? null : reading);
 
-const NO_ROUTE: Route = { points: [], outages: [] };
+interface EndFormProps {
+  mission: MissionDetail;
+  route: Route;
+  sources: SourceChoices;
+}
 
-export function EndForm({ mission, sources }: { mission: MissionDetail; sources: SourceChoices }) {
+export function EndForm({ mission, route, sources }: EndFormProps) {
   const repository = useRepository();
   const write = useWrite();
   const place = usePlace();
   const now = useMissionNow(mission.id, 20_000);
-  const route = useRoute(mission.id) ?? NO_ROUTE;
   const { currency, distance, unit } = useFormat();
   const [wantsDistance, setWantsDistance] = useState(false);
   const { id, odometerUnit } = mission;
@@ -136,7 +138,7 @@ export function EndForm({ mission, sources }: { mission: MissionDetail; sources:
     label: "Set an earlier end time",
     onPress: () => setValue("endAt", lastActivityAt(mission, route.points, Math.max(now, Date.now()))),
   };
-  const isForgotten = workedMs({ startAt: mission.startAt, endAt: now }, mission.pauses) > LONGEST_DAY_MS;
+  const isForgotten = looksForgotten(mission, lastActivityAt(mission, route.points, now), now);
   const endTime = endAt !== null && (
     <FormInstant control={control} name="endAt" label="End" zone={zoneOf(mission)} />
   );
