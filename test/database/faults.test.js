@@ -110,6 +110,10 @@ const WRITES = {
   "bills.save": { args: [{ ...BILL, id: "new", source: { id: null, name: "Rent" }, newSourceId: "rent" }] },
   "bills.start": { args: [moneyOf(-900, "2026-03-20"), "yearly"] },
   "bills.settle": { args: [BILL, "booked"], first: addBill },
+  "bills.unsettle": {
+    args: [BILL, "booked"],
+    first: async (repository) => (await addBill(repository), repository.bills.settle(BILL, "booked")),
+  },
   "bills.remove": { args: ["bill"], first: addBill },
   "clients.save": { args: [{ id: "new", name: "New", notes: null }] },
   "clients.remove": { args: ["Idle"] },

@@ -72,6 +72,11 @@ const WRITES = {
     taps(/^Book Fuel/),
     async () => (await addBill(), await tap("Back"), app.openTab("Money")),
   ],
+  "bills.unsettle": [
+    "/bills",
+    taps("Undo"),
+    async () => (await addBill(), await tap("Back"), await app.openTab("Money"), tap(/^Book Fuel/)),
+  ],
   "bills.remove": ["/bills", taps(/^Fuel/, "Delete bill", "Delete"), addBill],
   "clients.save": ["/clients", typesThenTaps("Add client", "Client name", "New", "Save client")],
   "clients.remove": ["/clients", taps("Idle", "Delete client", "Delete")],

@@ -268,6 +268,7 @@ test("a bill is due again each month, is booked by one tap or two alike, and can
   await app.relaunch();
   await app.doubleTap("Book Parking of Feb 28");
   sees("$45.00 due Mar 31. Entered already on Apr 2?");
+  await tap("Book Parking of Mar 31", "Undo", "Skip Parking of Mar 31", "Undo");
   await tap("Skip Parking of Mar 31", /\$45.00 due Apr 30$/, "Delete bill", "Delete");
   seesNo(/ due /);
   const records = await app.records();

@@ -18,8 +18,11 @@ function DueBill({ bill }: { bill: NamedBill }) {
   const { name, enteredOn } = bill;
   const day = formatDay(bill.dueDay, "MMM d");
   async function settle(transactionId: string | null) {
-    if (await act(({ bills }) => bills.settle(bill, transactionId)))
-      showToast(`${name} of ${day} ${transactionId ? "booked" : "skipped"}`);
+    if (!(await act(({ bills }) => bills.settle(bill, transactionId)))) return;
+    showToast(`${name} of ${day} ${transactionId ? "booked" : "skipped"}`, {
+      label: "Undo",
+      onPress: () => void act(({ bills }) => bills.unsettle(bill, transactionId)),
+    });
   }
   return (
     <Row

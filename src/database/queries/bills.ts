@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { coverOfBill, dueAfter } from "@/domain/bills";
 import type { Day } from "@/domain/calendar";
 import { checked, RULES } from "@/domain/recordRules";
@@ -9,7 +9,7 @@ import type { Db } from "../connection";
 import { bills } from "../schema";
 import { BY_NAME } from "./clauses";
 import { resolveSource } from "./sources";
-import { saveTransaction, type TransactionInput } from "./transactions";
+import { removeTransaction, saveTransaction, type TransactionInput } from "./transactions";
 
 export interface NamedBill extends Bill {
   /** Its source's. */
@@ -88,8 +88,16 @@ async function settle(
   });
 }
 
+/** Undoes `settle`, unless the bill has been settled or changed again since. */
+async function unsettle(db: Db, settled: Bill, transactionId: string | null): Promise<void> {
+  const { id, dueDay } = settled;
+  const isUntouched = and(eq(bills.id, id), eq(bills.dueDay, dueAfter(settled)));
+  const reopened = await db.update(bills).set({ dueDay }).where(isUntouched).returning({ id: bills.id });
+  if (reopened.length > 0 && transactionId) await removeTransaction(db, transactionId);
+}
+
 async function remove(db: Db, id: string): Promise<void> {
   await db.delete(bills).where(eq(bills.id, id));
 }
 
-export const billQueries = { reads: { list, due }, writes: { save, start, settle, remove } };
+export const billQueries = { reads: { list, due }, writes: { save, start, settle, unsettle, remove } };

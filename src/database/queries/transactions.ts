@@ -66,7 +66,7 @@ export async function saveTransaction(db: Db, input: TransactionInput): Promise<
     .onConflictDoUpdate({ target: transactions.id, set: { ...values, sourceId } });
 }
 
-async function remove(db: Db, id: string): Promise<void> {
+export async function removeTransaction(db: Db, id: string): Promise<void> {
   await db.delete(transactions).where(eq(transactions.id, id));
 }
 
@@ -83,5 +83,5 @@ async function restore(db: Db, removed: readonly Transaction[]): Promise<void> {
 
 export const transactionQueries = {
   reads: { month, get },
-  writes: { save: saveTransaction, remove, restore },
+  writes: { save: saveTransaction, remove: removeTransaction, restore },
 };
