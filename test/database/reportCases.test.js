@@ -157,6 +157,21 @@ test("report case 7: a statement holds nothing of another client", async () => {
     expect(file).not.toMatch(/Own (note|code|receipt)/);
 });
 
+test("each fill of the workbook names its pattern, and a total's figure is as bold as its label", async () => {
+  await spend(repository, 1234, "2026-03-02", null);
+  const xml = workbookXml(await workbookOf(await make()));
+  expect(xml.match(/<fill\b.{0,34}/g)).toEqual([
+    expect.stringContaining('patternType="none"'),
+    expect.stringContaining('patternType="gray1'),
+  ]);
+  const styles = xml.match(/<cellXfs.*<\/cellXfs>/s)[0].match(/<xf\b[^>]*>/g);
+  const isBold = [...xml.matchAll(/ s="(\d+)"><v>12\.34</g)].map(([, at]) =>
+    /fontId="[1-9]/.test(styles[at]),
+  );
+  // The summary, the source, its total, and the Money sheet.
+  expect(isBold).toEqual([false, false, true, false]);
+});
+
 describe("report case 8: notes stay text", () => {
   const NOTES = [
     "- picked up 3",

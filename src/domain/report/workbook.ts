@@ -17,6 +17,7 @@ export interface Sheet {
 /** Spreadsheets count days from 30 December 1899. */
 const DAYS_BEFORE_1970 = 25_569;
 const ROWS_PER_STEP = 500;
+const BOLD = { font: { bold: true } };
 const WIDTHS = { least: 12, most: 48, sampleRows: 200 };
 
 const same = (value: number) => value;
@@ -40,10 +41,12 @@ const literal = (text: string) => withoutControls(text).replace(/_(?=x[\da-f]{4}
 
 function rowWriter(workbook: Workbook) {
   const styleOf = (style: object) => workbook.getStyleSheet().createFormat(style).id;
-  const bold = ` s="${styleOf({ font: { bold: true } })}"`;
-  const styles = Object.fromEntries(
-    Object.entries(NUMBERS).map(([kind, { format }]) => [kind, format ? ` s="${styleOf({ format })}"` : ""]),
-  );
+  const stylesIn = (look: object) =>
+    Object.fromEntries(
+      Object.entries(NUMBERS).map(([kind, { format }]) => [kind, ` s="${styleOf({ ...look, format })}"`]),
+    );
+  const [plain, bold] = [stylesIn({}), stylesIn(BOLD)];
+  const boldText = ` s="${styleOf(BOLD)}"`;
   const texts = new Map<string, number>();
 
   function textIndex(text: string): number {
@@ -58,8 +61,8 @@ function rowWriter(workbook: Workbook) {
       if (!cell) return;
       const start = `<c r="${Util.positionToLetterRef(column + 1, number)}"`;
       xml += isFigure(cell)
-        ? `${start}${styles[cell.kind]}><v>${NUMBERS[cell.kind].of(cell.value)}</v></c>`
-        : `${start}${isBold ? bold : ""} t="s"><v>${textIndex(cell)}</v></c>`;
+        ? `${start}${(isBold ? bold : plain)[cell.kind]}><v>${NUMBERS[cell.kind].of(cell.value)}</v></c>`
+        : `${start}${isBold ? boldText : ""} t="s"><v>${textIndex(cell)}</v></c>`;
     });
     return `${xml}</row>`;
   };
@@ -91,6 +94,8 @@ export async function writeWorkbook(
   onProgress: (share: number) => Promise<void>,
 ): Promise<void> {
   const workbook = new Workbook();
+  // The library's first fill is an empty element, which openpyxl, and so pandas, refuses.
+  workbook.getStyleSheet().fills[0] = { type: "pattern", patternType: "none" };
   const rowXml = rowWriter(workbook);
   const added = new Map(
     sheets.map((sheet, index) => [`/xl/worksheets/sheet${index + 1}.xml`, addSheet(workbook, sheet)]),
