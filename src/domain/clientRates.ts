@@ -1,4 +1,4 @@
-import { HOUR_MS, formatDuration } from "./calendar";
+import { formatDuration, HOUR_MS, MINUTE_MS } from "./calendar";
 import { countOf, editableNumber, formatNumber, sumOf } from "./numberFormat";
 import type { ClientRates, ClientTerms } from "./records";
 import { formatDistance, inUnit, METRES_PER, type Unit } from "./units";
@@ -17,6 +17,10 @@ export interface RatedWork {
   distanceM: number;
 }
 
+const minutesOf = ({ durationMs }: Pick<RatedWork, "durationMs">) => Math.round(durationMs / MINUTE_MS);
+const tenthsOf = ({ distanceM }: Pick<RatedWork, "distanceM">, unit: Unit) =>
+  Math.round(inUnit(distanceM, unit) * 10);
+
 export interface Charge {
   per: "stop" | "hour" | "distance";
   /** Stops, hours, or distance in the rate's unit. */
@@ -24,6 +28,13 @@ export interface Charge {
   rateMills: number;
   cents: number;
 }
+
+/** To the minute and the tenth, as a statement shows it. */
+export const asShown = <Work extends Omit<RatedWork, "doneStops">>(work: Work, unit: Unit): Work => ({
+  ...work,
+  durationMs: minutesOf(work) * MINUTE_MS,
+  distanceM: (tenthsOf(work, unit) / 10) * METRES_PER[unit],
+});
 
 /** What the work comes to at a client's rates. Time and distance count as they are shown, so each line can be checked. */
 export function chargesAt(rates: ClientRates, work: RatedWork): { lines: Charge[]; totalCents: number } {
@@ -41,8 +52,8 @@ export function chargesAt(rates: ClientRates, work: RatedWork): { lines: Charge[
         ];
   const lines = [
     ...line("stop", rates.perStopMills, work.doneStops, 1),
-    ...line("hour", rates.perHourMills, Math.round((work.durationMs * 60) / HOUR_MS), 60),
-    ...line("distance", rates.perDistanceMills, Math.round(inUnit(work.distanceM, rates.rateUnit) * 10), 10),
+    ...line("hour", rates.perHourMills, minutesOf(work), 60),
+    ...line("distance", rates.perDistanceMills, tenthsOf(work, rates.rateUnit), 10),
   ];
   return { lines, totalCents: sumOf(lines, ({ cents }) => cents) };
 }

@@ -121,6 +121,21 @@ test("report case 6: hours and distance are charged, and linked expenses listed"
   );
 });
 
+test("a statement's rows add up to what it bills, in the unit of its rate", async () => {
+  await setTerms({ perHourMills: 70_000, perDistanceMills: 585, rateUnit: "km" });
+  for (const day of [2, 3, 4, 5])
+    await addWork(repository, `2026-03-0${day}`, [], { hours: 1820 / 3600, typedDistanceM: 10_040 });
+  const rows = printedRows(await make({ clientId: "Acme" }));
+  expect(rows).toEqual(
+    expect.arrayContaining([
+      ["Distance (km)", "40.0"],
+      ["Hours worked", "2:00", "$70.00", "$140.00"],
+      ["Distance in kilometres", "40.0", "$0.585", "$23.40"],
+    ]),
+  );
+  expect(rows.filter((row) => row.includes("0:30") && row.includes("10.0"))).toHaveLength(4);
+});
+
 test("report case 7: a statement holds nothing of another client", async () => {
   await addClient(repository, "Rival Co");
   await setRates([rateOf("2026-01-01", 700)]);

@@ -5,6 +5,7 @@ import { countOf, formatNumber } from "@/domain/numberFormat";
 import type { Client } from "@/domain/records";
 import type { Report } from "@/domain/report/report";
 import { cashCaption } from "@/domain/report/summary";
+import { formatDistance } from "@/domain/units";
 import { useFormat } from "@/hooks/useFormat";
 import { openSheet } from "@/store/overlays";
 import { ClientSheet } from "../setup/ClientSheet";
@@ -56,7 +57,7 @@ function AmountRow({ report: { charges, totals }, client }: { report: Report; cl
 }
 
 export function ReportFigures({ report }: { report: Report }) {
-  const { money, distance } = useFormat();
+  const { money } = useFormat();
   const { totals, client, missions } = report;
   if (missions.length + report.money.length === 0)
     return (
@@ -76,7 +77,7 @@ export function ReportFigures({ report }: { report: Report }) {
   const work: Tile[] = [
     { label: "Missions", value: formatNumber(totals.missionCount) },
     { label: "Hours", value: formatDuration(totals.durationMs) },
-    { label: "Distance", value: distance(totals.distanceM) },
+    { label: "Distance", value: formatDistance(totals.distanceM, report.settings.unit) },
   ];
   const stops: Tile[] = [
     { label: "Stops done", value: formatNumber(totals.doneStops) },

@@ -106,7 +106,7 @@ export function ClientSheet({ client, onSaved }: { client?: Client; onSaved?(id:
             kind="number"
             label={`Rate per ${UNIT_NAMES[rateUnit].one}`}
             suffix={currency}
-            hint="Fill in any that apply. End Mission then offers their sum."
+            hint="Fill in any that apply. End Mission offers their sum. Statements use them for past work too."
           />
         </>
       ) : (

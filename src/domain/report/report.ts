@@ -1,5 +1,5 @@
 import type { DayRange } from "../calendar";
-import { type Charge, chargesAt } from "../clientRates";
+import { asShown, type Charge, chargesAt } from "../clientRates";
 import { type MoneyTotals, totalsOfMoney } from "../money";
 import { sumOf } from "../numberFormat";
 import type { Places } from "../places";
@@ -100,7 +100,15 @@ export const withoutNotes = <Noted extends { notes: string | null; stops: Stop[]
 
 export const purposeOf = ({ purpose, clientName }: MissionSummary): string => purpose ?? clientName;
 
-export function buildReport(records: ReportRecords): Report {
+/** A client checks the bill against the rows, so they are in its rate's unit and add up as they are shown. */
+function asBilled(records: ReportRecords, { perDistanceMills, rateUnit }: Client): ReportRecords {
+  const unit = perDistanceMills === null ? records.settings.unit : rateUnit;
+  const missions = records.missions.map((mission) => asShown(mission, unit));
+  return { ...records, missions, settings: { ...records.settings, unit } };
+}
+
+export function buildReport(stored: ReportRecords): Report {
+  const records = stored.client ? asBilled(stored, stored.client) : stored;
   const { scope, settings, client, vehicles, missions, money, drives } = records;
   const totals = totalsOf(records);
   const claimed = new Set(missions.map(({ id }) => id));
