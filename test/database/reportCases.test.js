@@ -133,6 +133,8 @@ test("a statement's rows add up to what it bills, in the unit of its rate", asyn
       ["Distance in kilometres", "40.0", "$0.585", "$23.40"],
     ]),
   );
+  expect(rows).toContainEqual(["Date", "Places", "Hours", "Distance (km)", "Measured"]);
+  expect(rows.at(-1)).toEqual(["Total", "", "2:00", "40.0", ""]);
   expect(rows.filter((row) => row.includes("0:30") && row.includes("10.0"))).toHaveLength(4);
 });
 

@@ -28,7 +28,7 @@ const STYLE = `
   table.long { table-layout: fixed; font-size: 8pt; }
   table.long + table.long { margin-top: 8pt; }
   th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; white-space: pre-wrap; }
-  th { background: #eee; vertical-align: bottom; }
+  th { background: #eee; vertical-align: bottom; overflow-wrap: normal; }
   td { border-top: 0.5pt solid #ccc; }
   .figure { text-align: right; }
   section td.figure, .labelled td:first-child { white-space: nowrap; }
@@ -107,15 +107,15 @@ export function longTable(table: LongTable, currency: string, { repeatsHeaders }
   if (rows.length === 0) return null;
   const row = rowsOf(table, currency);
   const blocks = repeatsHeaders ? [rows.map((_, index) => index)] : blocksOf(table, currency);
+  // The total shares the last row's body, so that it never stands alone on a page.
   const body = (index: number) =>
     markup`<tbody>${row(rows[index], "td")}${
       notes[index] && markup`<tr class="note"><td colspan="${widths.length}">${notes[index]}</td></tr>`
-    }</tbody>`;
+    }${index === rows.length - 1 && row(table.total, "td", "total")}</tbody>`;
   const tables = blocks.map(
-    (block, at) => markup`<table class="long${repeatsHeaders ? "" : " whole"}">
+    (block) => markup`<table class="long${repeatsHeaders ? "" : " whole"}">
 <colgroup>${widths.map((width) => markup`<col style="width:${width}%">`)}</colgroup>
-<thead>${row(table.headers, "th")}</thead>${block.map(body)}
-${at === blocks.length - 1 && markup`<tbody>${row(table.total, "td", "total")}</tbody>`}</table>`,
+<thead>${row(table.headers, "th")}</thead>${block.map(body)}</table>`,
   );
   return markup`<h2>${title}</h2>${tables}${caption(table.caption)}`;
 }

@@ -1,65 +1,93 @@
 import { MEASURED_TEXT, measuredBy } from "../mission";
 import { timeOn } from "../missionClock";
+import { sumOf } from "../numberFormat";
 import { formatReading, inUnit } from "../units";
 import { markup } from "./markup";
 import { type LongTable, longTable, type Page, type Printer, shortTable } from "./page";
 import { formatDate } from "./period";
 import { type LoggedMission, purposeOf, type Report } from "./report";
-import { headingOf, summaryTables } from "./summary";
-import { type Columns, dayCell, figure, listOf } from "./table";
+import { hasStops, headingOf, summaryTables } from "./summary";
+import { type Cell, dayCell, figure, type FigureKind, listOf } from "./table";
 
 const lines = (...texts: (string | false)[]) => texts.filter(Boolean).join("\n");
 
-const WHEN_AND_WHERE: Columns<LoggedMission> = {
-  Date: (mission) => lines(formatDate(mission.day), timeOn(mission, mission.startAt)),
-  Places: ({ startPlace, endPlace }) =>
-    lines(startPlace && `From ${startPlace}`, endPlace && `To ${endPlace}`),
-  Purpose: purposeOf,
+interface LogColumn {
+  header: string;
+  /** Its share of the page, beside the others'. */
+  width: number;
+  cell(mission: LoggedMission): Cell;
+  total?: Cell;
+}
+
+const DATE: LogColumn = {
+  header: "Date",
+  width: 13,
+  cell: (mission) => lines(formatDate(mission.day), timeOn(mission, mission.startAt)),
+  total: "Total",
+};
+const PLACES: LogColumn = {
+  header: "Places",
+  width: 25,
+  cell: ({ startPlace, endPlace }) => lines(startPlace && `From ${startPlace}`, endPlace && `To ${endPlace}`),
+};
+const PURPOSE: LogColumn = { header: "Purpose", width: 15, cell: purposeOf };
+const VEHICLE: LogColumn = { header: "Vehicle", width: 12, cell: ({ vehicleName }) => vehicleName };
+const READINGS: LogColumn = {
+  header: "Start and end reading",
+  width: 13,
+  cell: ({ startOdometer, endOdometer, odometerUnit }) =>
+    lines(...[startOdometer, endOdometer].map((each) => each !== null && formatReading(each, odometerUnit))),
+};
+const MEASURED: LogColumn = {
+  header: "Measured",
+  width: 12,
+  cell: (mission) => lines(MEASURED_TEXT[measuredBy(mission)], mission.enteredLater && "entered later"),
 };
 
-function logTable({ missions, client, totals, settings: { unit } }: Report): LongTable {
-  const distance = (metres: number) => figure("distance", inUnit(metres, unit));
-  const mileage: Columns<LoggedMission> = {
-    [`Distance (${unit})`]: ({ distanceM }) => distance(distanceM),
-    Measured: (mission) => lines(MEASURED_TEXT[measuredBy(mission)], mission.enteredLater && "entered later"),
-  };
-  const notes = missions.map((mission) => mission.notes);
-  if (client) {
-    const work: Columns<LoggedMission> = {
-      Hours: ({ durationMs }) => figure("durationMs", durationMs),
-      "Stops done": ({ doneStopCount }) => figure("count", doneStopCount),
-      "Stops failed": ({ failedStopCount }) => figure("count", failedStopCount),
-    };
-    const counts = [totals.doneStops, totals.failedStops].map((count) => figure("count", count));
-    return {
-      title: "Missions",
-      ...listOf({ ...WHEN_AND_WHERE, ...work, ...mileage }, missions),
-      total: [
-        "Total",
-        null,
-        null,
-        figure("durationMs", totals.durationMs),
-        ...counts,
-        distance(totals.distanceM),
-        null,
-      ],
-      widths: [13, 25, 16, 9, 8, 7, 10, 12],
-      notes,
-    };
-  }
-  const vehicle: Columns<LoggedMission> = {
-    Vehicle: ({ vehicleName }) => vehicleName,
-    "Start and end reading": ({ startOdometer, endOdometer, odometerUnit }) =>
-      lines(
-        ...[startOdometer, endOdometer].map((each) => each !== null && formatReading(each, odometerUnit)),
-      ),
-  };
+function logColumns(report: Report): LogColumn[] {
+  const { missions, client, settings } = report;
+  const summed = (
+    header: string,
+    width: number,
+    kind: FigureKind,
+    of: (mission: LoggedMission) => number,
+  ): LogColumn => ({
+    header,
+    width,
+    cell: (mission) => figure(kind, of(mission)),
+    total: figure(kind, sumOf(missions, of)),
+  });
+  const distance = summed(`Distance (${settings.unit})`, 10, "distance", ({ distanceM }) =>
+    inUnit(distanceM, settings.unit),
+  );
+  if (!client) return [DATE, PLACES, PURPOSE, VEHICLE, READINGS, distance, MEASURED];
+  const stops = [
+    summed("Stops done", 8, "count", ({ doneStopCount }) => doneStopCount),
+    summed("Stops failed", 8, "count", ({ failedStopCount }) => failedStopCount),
+  ];
+  // With none given, the purpose is only the client's own name.
+  const hasPurposes = missions.some(({ purpose }) => purpose !== null);
+  return [
+    DATE,
+    PLACES,
+    ...(hasPurposes ? [PURPOSE] : []),
+    summed("Hours", 9, "durationMs", ({ durationMs }) => durationMs),
+    ...(hasStops(report) ? stops : []),
+    distance,
+    MEASURED,
+  ];
+}
+
+function logTable(report: Report): LongTable {
+  const columns = logColumns(report);
+  const whole = sumOf(columns, ({ width }) => width);
   return {
-    title: "Mileage log",
-    ...listOf({ ...WHEN_AND_WHERE, ...vehicle, ...mileage }, missions),
-    total: ["Total", null, null, null, null, distance(totals.distanceM), null],
-    widths: [13, 25, 15, 12, 13, 10, 12],
-    notes,
+    title: report.client ? "Missions" : "Mileage log",
+    headers: columns.map(({ header }) => header),
+    rows: report.missions.map((mission) => columns.map(({ cell }) => cell(mission))),
+    total: columns.map(({ total }) => total ?? null),
+    widths: columns.map(({ width }) => (100 * width) / whole),
+    notes: report.missions.map(({ notes }) => notes),
   };
 }
 

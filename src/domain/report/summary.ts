@@ -30,12 +30,18 @@ export function cashCaption({ vehicle }: Report): string {
   return `Money counts on the day it was paid, and a mission on the day it began.${linked}`;
 }
 
+export const hasStops = ({ totals }: Report): boolean => totals.doneStops + totals.failedStops > 0;
+
 function totalsTable(report: Report): Table {
   const { totals, client, settings } = report;
   const cash: Cell[][] = [
     ["Income", cents(totals.incomeCents)],
     ["Expenses", cents(totals.expenseCents)],
     ["Net", cents(netCents(totals))],
+  ];
+  const stops: Cell[][] = [
+    ["Stops done", figure("count", totals.doneStops)],
+    ["Stops failed", figure("count", totals.failedStops)],
   ];
   return {
     title: "Summary",
@@ -44,8 +50,7 @@ function totalsTable(report: Report): Table {
       ["Missions", figure("count", totals.missionCount)],
       ["Hours worked", figure("durationMs", totals.durationMs)],
       [`Distance (${settings.unit})`, figure("distance", inUnit(totals.distanceM, settings.unit))],
-      ["Stops done", figure("count", totals.doneStops)],
-      ["Stops failed", figure("count", totals.failedStops)],
+      ...(hasStops(report) ? stops : []),
     ],
     caption: client ? undefined : cashCaption(report),
   };
