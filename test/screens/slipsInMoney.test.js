@@ -158,6 +158,28 @@ test("a deleted client and an archived vehicle are marked, and come back by thei
   expect(await (await app.records()).missions.open()).toMatchObject({ clientId: "Acme", vehicleId: "Van" });
 });
 
+test("a namesake neither wipes a deleted client's rates nor takes an archived vehicle's unit", async () => {
+  const terms = { payTiming: "later", perHourMills: 48_000, perDistanceMills: 520, rateUnit: "km" };
+  await repository.clients.save({ id: "Acme", name: "Acme", notes: null, ...terms });
+  await repository.clients.remove("Acme");
+  await repository.vehicles.save(vehicleOf("Van", { archived: true }));
+  await app.relaunch("/clients");
+  await tap("Add client", "How it pays (optional)");
+  await type("Client name", "Acme");
+  await type("Rate per hour", "50");
+  await tap("Save client", /^Acme/);
+  expect(field("Rate per kilometre")).toHaveDisplayValue("0.52");
+  expect(await (await app.records()).clients.list()).toMatchObject([{ ...terms, perHourMills: 50_000 }]);
+
+  await app.relaunch("/vehicles");
+  await tap("Add vehicle");
+  await type("Vehicle name", "Van");
+  await choose("Kilometres");
+  await tap("Save vehicle");
+  sees(/^An archived vehicle with another unit has this name/);
+  expect(await (await app.records()).vehicles.list()).toMatchObject([{ unit: "mi", archived: true }]);
+});
+
 test("digits and signs are no currency symbol", async () => {
   await tap("Settings", /^Currency symbol/);
   for (const symbol of ["1", "-", "$5"]) {

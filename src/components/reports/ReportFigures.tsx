@@ -51,7 +51,7 @@ function AmountRow({ report: { charges, totals }, client }: { report: Report; cl
       tone="gain"
       value={charges ? { text: money(charges.totalCents), tone: "gain" } : undefined}
       disabled={client.deleted}
-      onPress={() => openSheet(<ClientSheet client={client} />)}
+      onPress={() => openSheet(<ClientSheet client={client} isForRates />)}
     />
   );
 }

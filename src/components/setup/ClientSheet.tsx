@@ -17,13 +17,22 @@ import { HourglassIcon } from "../ui/icons";
 import { SwitchRow } from "../ui/Row";
 import { FormSheet } from "../ui/Sheet";
 
-export function ClientSheet({ client, onSaved }: { client?: Client; onSaved?(id: string): void }) {
+interface ClientSheetProps {
+  client?: Client;
+  /** Opens with its rates in view, even if it has none. */
+  isForRates?: boolean;
+  onSaved?(id: string): void;
+}
+
+export function ClientSheet({ client, isForRates, onSaved }: ClientSheetProps) {
   const write = useWrite();
   const id = useRecordId(client);
   const { currency, unit } = useFormat();
   const terms = client ?? USUAL_TERMS;
   const rateUnit = terms.perDistanceMills === null ? unit : terms.rateUnit;
-  const [showsTerms, setShowsTerms] = useState(false);
+  const [showsTerms, setShowsTerms] = useState(
+    isForRates || (terms.perStopMills ?? terms.perHourMills ?? terms.perDistanceMills) !== null,
+  );
   const isPaidLater = useRead(["paysLater", id], ({ payouts }) => payouts.paysLater(id));
   const rate = fields.optionalRateMills(currency);
   const { control, status } = useEntryForm({
@@ -43,11 +52,8 @@ export function ClientSheet({ client, onSaved }: { client?: Client; onSaved?(id:
       perHourMills: editableRate(terms.perHourMills),
       perDistanceMills: editableRate(terms.perDistanceMills),
     },
-    async save({ name, notes, ...typedTerms }) {
-      // Terms that were never shown stay as they are, for a deleted client that is brought back too.
-      const savedId = await write(({ clients }) =>
-        clients.save({ id, name, notes, ...(showsTerms && { ...typedTerms, rateUnit }) }),
-      );
+    async save(values) {
+      const savedId = await write(({ clients }) => clients.save({ id, ...values, rateUnit }));
       onSaved?.(savedId);
     },
     onSaved: closeSheet,

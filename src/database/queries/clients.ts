@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { USUAL_TERMS } from "@/domain/clientRates";
 import { RuleError } from "@/domain/errors";
 import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
@@ -14,15 +15,28 @@ function list(db: Db): Promise<Client[]> {
   return selectRows(db, clients, `where not deleted order by ${BY_NAME}`);
 }
 
+type ClientInput = Pick<Client, "id" | "name" | "notes"> & Partial<ClientTerms>;
+
+/** The form didn't show what the deleted client had, so a blank in it changes nothing. */
+function broughtBack(deleted: Client, typed: ClientInput): ClientInput {
+  return {
+    id: deleted.id,
+    name: typed.name,
+    notes: typed.notes ?? deleted.notes,
+    payTiming: typed.payTiming === USUAL_TERMS.payTiming ? deleted.payTiming : typed.payTiming,
+    perStopMills: typed.perStopMills ?? deleted.perStopMills,
+    perHourMills: typed.perHourMills ?? deleted.perHourMills,
+    perDistanceMills: typed.perDistanceMills ?? deleted.perDistanceMills,
+    rateUnit: typed.perDistanceMills ? typed.rateUnit : deleted.rateUnit,
+  };
+}
+
 /** Returns its id: a new client with a deleted one's name is that client again. */
-async function save(
-  db: Db,
-  input: Pick<Client, "id" | "name" | "notes"> & Partial<ClientTerms>,
-): Promise<string> {
+async function save(db: Db, input: ClientInput): Promise<string> {
   const client = checked(RULES.client, input);
   const back = namesakeToBringBack(client, await db.select().from(clients), ({ deleted }) => deleted);
   checkNameIsFree(client, await list(db), "client");
-  const saved = { ...client, id: back?.id ?? client.id, notes: client.notes ?? back?.notes ?? null };
+  const saved = back ? broughtBack(back, client) : client;
   await db
     .insert(clients)
     .values({ ...saved, createdAt: Date.now() })

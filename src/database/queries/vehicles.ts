@@ -34,12 +34,24 @@ async function rereadOdometer(db: Db, vehicleId: string, unit: Unit): Promise<vo
   await refreshLastOdometer(db, vehicleId);
 }
 
+/** What was typed for another vehicle would be lost, and its readings taken in the old one's unit. */
+function broughtBack(archived: Vehicle, typed: VehicleInput): Vehicle {
+  const unlike = (["kind", "unit", "plate"] as const).find(
+    (key) => typed[key] && typed[key] !== archived[key],
+  );
+  if (!unlike) return { ...archived, archived: false };
+  throw new RuleError(
+    `An archived vehicle with another ${unlike} has this name. Choose another name, or bring that one back in Settings, Vehicles.`,
+    "name",
+  );
+}
+
 /** Returns its id: a new vehicle with an archived one's name brings that one back, as it was. */
 async function save(db: Db, input: VehicleInput): Promise<string> {
   const known = await list(db);
   const typed = checked(RULES.vehicle, input);
   const back = namesakeToBringBack(typed, known, ({ archived }) => archived);
-  const vehicle = back ? { ...back, archived: false } : typed;
+  const vehicle = back ? broughtBack(back, typed) : typed;
   const before = known.find(({ id }) => id === vehicle.id);
   checkNameIsFree(vehicle, known, "vehicle");
   if (vehicle.archived && (await findOpenMission(db))?.vehicleId === vehicle.id)
