@@ -109,20 +109,28 @@ test("a mileage rate is added, corrected and deleted, and stands beside the runn
   await type("Past this distance in a year", "40");
   await tap("Save rate");
   sees("Enter the lower rate, or clear its distance.");
+  await type("Lower rate", "2.5");
+  await tap("Save rate");
+  sees("The lower rate, 2.50, is not below 0.725.");
+  await tap("Go back");
   await type("Lower rate", "0.25");
   await tap("Save rate");
   sees("$31.50");
 
-  await tap(/^Mileage allowance/, /then \$0\.25 past 40 mi/, "Delete rate", "Delete");
+  await tap(/^Mileage allowance/, /Then \$0\.25 past 40 mi/, "Delete rate", "Delete");
   sees("Add your rate");
 });
 
-test("a first rate begins with the year in view", async () => {
+test("a first rate begins with the year in view, and one in cents is questioned", async () => {
   await app.launchWith(addYear, "/reports?from=2025-01-01&to=2025-12-31");
   await tap(/^Mileage allowance/);
   await type("Rate per mile", "0.70");
   await tap("Save rate");
   sees("$420.00");
+  await tap(/^Mileage allowance/, "Add a rate");
+  await type("Rate per mile", "72");
+  await tap("Save rate");
+  sees("72.00 is far from your other rate, 0.70.");
 });
 
 test("a statement is at the client's rates, and has notes only when asked", async () => {

@@ -5,13 +5,14 @@ import { editableRate } from "@/domain/clientRates";
 import { fields } from "@/domain/fields";
 import { editableNumber, formatNumber } from "@/domain/numberFormat";
 import { type MileageRate, VEHICLE_KINDS } from "@/domain/records";
-import { newestFirst, ratesFault } from "@/domain/report/allowance";
+import { doubtAboutRate, newestFirst, ratesFault } from "@/domain/report/allowance";
 import { formatDate, yearHolding } from "@/domain/report/period";
 import { cellText, figure } from "@/domain/report/table";
 import { UNIT_NAMES } from "@/domain/units";
 import { useVehicles } from "@/hooks/reads";
 import { useSettings, useWrite, type Work } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
+import { confirmDoubt } from "@/services/missionDoubts";
 import { closeSheet, openSheet } from "@/store/overlays";
 import { VEHICLE_OPTIONS, VEHICLES } from "../setup/vehicleKinds";
 import { DeleteButton } from "../shell/DeleteButton";
@@ -61,10 +62,11 @@ function RateForm({ rate, viewedDay, kinds }: RateProps & { kinds: MileageRate["
       lowerMills: rate?.lowerMills ? editableRate(rate.lowerMills) : "",
     },
     async save(values) {
-      const rates = [...others, { ...values, unit }];
+      const typed = { ...values, unit };
+      const rates = [...others, typed];
       const fault = ratesFault(rates);
       if (fault) throw fault;
-      await write(store(rates));
+      return (await confirmDoubt(doubtAboutRate(typed, others))) && write(store(rates));
     },
     onSaved: closeSheet,
   });
@@ -123,13 +125,13 @@ export function RatesSheet({ viewedDay }: { viewedDay: Day }) {
       {newestFirst(mileageRates).map((rate) => {
         const { from, vehicleKind, unit, rateMills, lowerMills, lowerAfter } = rate;
         const lower = lowerMills
-          ? `, then ${price(lowerMills)} past ${formatNumber(lowerAfter ?? 0)} ${unit}`
+          ? `Then ${price(lowerMills)} past ${formatNumber(lowerAfter ?? 0)} ${unit}\n`
           : "";
         return (
           <Row
             key={from + vehicleKind}
-            title={`${price(rateMills)} a ${UNIT_NAMES[unit].one}${lower}`}
-            detail={`${VEHICLES[vehicleKind].label}, from ${formatDate(from)}`}
+            title={`${price(rateMills)} a ${UNIT_NAMES[unit].one}`}
+            detail={`${lower}${VEHICLES[vehicleKind].label}, from ${formatDate(from)}`}
             icon={VEHICLES[vehicleKind].icon}
             onPress={() => openSheet(<RateSheet rate={rate} viewedDay={viewedDay} />)}
           />

@@ -1,5 +1,7 @@
 // The mileage allowance at the driver's own dated rates. The app knows no country's.
 import type { Day, DayRange } from "../calendar";
+import { formatRate } from "../clientRates";
+import type { Doubt } from "../doubts";
 import { RuleError } from "../errors";
 import { sumOf } from "../numberFormat";
 import type { MileageRate, MissionSummary, Settings, VehicleKind } from "../records";
@@ -46,6 +48,26 @@ export function ratesFault(rates: readonly MileageRate[]): RuleError | undefined
 
 export const newestFirst = (rates: readonly MileageRate[]): MileageRate[] =>
   [...rates].sort((one, other) => Date.parse(other.from) - Date.parse(one.from));
+
+/** A rate seldom moves this far in one step, but 75 for 0.75 is soon typed. */
+const LIKELY_FACTOR = 3;
+
+export function doubtAboutRate(rate: MileageRate, others: readonly MileageRate[]): Doubt | null {
+  const { rateMills, lowerMills } = rate;
+  const title = "Is the rate right?";
+  if (lowerMills !== null && lowerMills >= rateMills)
+    return {
+      title,
+      message: `The lower rate, ${formatRate(lowerMills)}, is not below ${formatRate(rateMills)}.`,
+    };
+  const [latest] = newestFirst(others.filter(({ vehicleKind }) => vehicleKind === rate.vehicleKind));
+  if (!latest || Math.max(rateMills / latest.rateMills, latest.rateMills / rateMills) <= LIKELY_FACTOR)
+    return null;
+  return {
+    title,
+    message: `${formatRate(rateMills)} is far from your other rate, ${formatRate(latest.rateMills)}.`,
+  };
+}
 
 function lineOf(rate: MileageRate, isLower: boolean, metres: number): AllowanceLine {
   const rateMills = (isLower ? rate.lowerMills : null) ?? rate.rateMills;
