@@ -32,8 +32,13 @@ jest.mock("@gorhom/bottom-sheet", () => require("../fakes/sheet").bottomSheet);
 fakeReactNative(require("react-native"));
 require("react-native").Keyboard.dismiss = require("../fakes/sheet").hideKeyboard;
 
-// React takes a stack trace for each element, and reads the clock, which the preset would record, for each too.
-Error.stackTraceLimit = 10;
+// React takes a stack trace for each element until it has this many, which was a tenth of a test's time.
+Object.defineProperty(
+  require("react").__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  "recentlyCreatedOwnerStacks",
+  { get: () => Infinity, set() {} },
+);
+// It reads the clock for each too, which the preset would record.
 performance.now = Date.now;
 
 afterEach(() => expect(console.error.mock.calls).toEqual([]));
