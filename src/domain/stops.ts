@@ -37,9 +37,8 @@ export const stopPlace = (stop: Pick<Stop, "markedLat" | "markedLng" | "lat" | "
 
 export const foundStopKey = ({ startAt }: FoundStop): string => `found ${startAt}`;
 
-/** The found stop that this one takes over. Found stops are in order. */
-export function foundStopOf(stop: Stop, found: readonly FoundStop[]): FoundStop | undefined {
-  const t = stopTime(stop);
+/** Found stops are in order. */
+function foundStopAt(t: number, found: readonly FoundStop[]): FoundStop | undefined {
   const next = found.findIndex(({ endAt }) => endAt > t);
   const [left, ahead] = next < 0 ? [found.at(-1)] : [found[next - 1], found[next]];
   if (ahead && ahead.startAt <= t) return ahead;
@@ -48,11 +47,21 @@ export function foundStopOf(stop: Stop, found: readonly FoundStop[]): FoundStop 
   return sinceMs <= TAP_MARGIN_MS.after ? left : undefined;
 }
 
+/** A stop that was tried again counts as added at its first try, so at the very place of its marking. */
+export const firstTryAt = (stop: Stop): number =>
+  stop.lat !== null && stop.lat === stop.markedLat && stop.lng === stop.markedLng
+    ? stop.arrivedAt
+    : stopTime(stop);
+
+/** The found stops that this one takes over, in order: two, if it was tried again. */
+export const visitsOf = (stop: Stop, found: readonly FoundStop[]): FoundStop[] =>
+  [...new Set([firstTryAt(stop), stopTime(stop)])].flatMap((t) => foundStopAt(t, found) ?? []);
+
 type Found = Pick<MissionDetail, "stops" | "foundStops" | "startAt" | "endAt">;
 
 /** The found stops that no stop has taken over. They count nowhere until the driver keeps them. */
 export function suggestedStops({ stops, foundStops, startAt, endAt }: Found): FoundStop[] {
-  const taken = new Set(stops.map((stop) => foundStopOf(stop, foundStops)));
+  const taken = new Set(stops.flatMap((stop) => visitsOf(stop, foundStops)));
   const isWithin = (found: FoundStop) => found.startAt >= startAt && found.startAt < (endAt ?? Infinity);
   return foundStops.filter((found) => !taken.has(found) && isWithin(found));
 }

@@ -135,6 +135,36 @@ describe("after four doors, with Done tapped only at the third", () => {
   });
 });
 
+test("a door that is tried twice is one stop, and one that was only planned has no arrival", async () => {
+  await onMission({ plusMode: true });
+  const [startAt, fixes] = [Date.now(), roundNorth(Date.now(), 4)];
+  const driveToDoor = (door) =>
+    app.drive(
+      fixes.splice(
+        0,
+        fixes.findIndex(({ t }) => t >= startAt + (2 * door - 1) * MINUTE + 10_000),
+      ),
+    );
+  await driveToDoor(1);
+  await tap("Failed: Stop 1", "No answer");
+  await driveToDoor(3);
+  await tap("Mark Stop 1 done");
+  await driveToDoor(4);
+  await tap("Add Stop", "Save stop");
+  await app.drive(fixes);
+  await tap("End Mission");
+  sees("1 more stop found");
+  await tap("Keep as done");
+  await app.type("End odometer", "1001.9");
+  await tap("Save mission", /Acme/);
+  seesNo(/stops? found/i);
+  const [retried, kept, planned] = await stops();
+  expect(retried.arrivedAt).toBeLessThan(startAt + 2 * MINUTE);
+  expect(retried.markedAt).toBeGreaterThan(startAt + 5 * MINUTE);
+  expect([kept.foundByGps, planned.status, planned.spentMs]).toEqual([true, "pending", null]);
+  expect((await stored()).atStopsMs / retried.spentMs).toBeCloseTo(4, 0);
+});
+
 test("a tap on a pin opens its stop, also on the full-screen map", async () => {
   await onMission({
     async prepare({ activity, routes }) {

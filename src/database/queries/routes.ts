@@ -1,11 +1,11 @@
 import { eq } from "drizzle-orm";
 import { type Span, workingSpans } from "@/domain/mission";
-import type { RouteFigures } from "@/domain/records";
-import type { RoutePoint } from "@/domain/route/fix";
+import type { RouteFigures, Stop } from "@/domain/records";
+import type { FoundStop, RoutePoint } from "@/domain/route/fix";
 import type { Route } from "@/domain/route/measure";
 import { packPoints, unpackPoints } from "@/domain/route/packing";
 import { standingWithin, summariseRoute } from "@/domain/route/summary";
-import { foundStopOf, spansAtStops } from "@/domain/stops";
+import { spansAtStops, visitsOf } from "@/domain/stops";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, routes } from "../schema";
@@ -35,21 +35,26 @@ async function get(db: Db, missionId: string): Promise<Route> {
   return { points: await points(db, missionId), outages: await listOutages(db, missionId) };
 }
 
+const timesOf = ({ startAt, endAt }: FoundStop) => ({ arrivedAt: startAt, spentMs: endAt - startAt });
+
 /** Gives each stop the arrival and time of the found stop that it takes over, and returns the time at stops. */
 async function timeStops(db: Db, missionId: string): Promise<Span[]> {
   const [stops, foundStops] = [await listStops(db, missionId), await listFoundStops(db, missionId)];
+  const timed: Pick<Stop, "arrivedAt" | "spentMs">[] = [];
   for (const stop of stops) {
-    const found = foundStopOf(stop, foundStops);
-    if (!found || (stop.arrivedAt === found.startAt && stop.spentMs === found.endAt - found.startAt))
-      continue;
-    Object.assign(stop, { arrivedAt: found.startAt, spentMs: found.endAt - found.startAt });
-    await db.rows("update stops set arrived_at = ?, spent_ms = ? where id = ?", [
-      stop.arrivedAt,
-      stop.spentMs,
-      stop.id,
-    ]);
+    const visits = visitsOf(stop, foundStops).map(timesOf);
+    const [first = stop] = visits;
+    timed.push(first, ...visits.slice(1));
+    // One that was never marked may have been added anywhere, as at the depot.
+    const wasThere = stop.markedAt !== null || stop.foundByGps;
+    if (wasThere && (stop.arrivedAt !== first.arrivedAt || stop.spentMs !== first.spentMs))
+      await db.rows("update stops set arrived_at = ?, spent_ms = ? where id = ?", [
+        first.arrivedAt,
+        first.spentMs,
+        stop.id,
+      ]);
   }
-  return spansAtStops(stops);
+  return spansAtStops(timed);
 }
 
 /** Packs the recording into one row, if that is still to do, and measures the route over these spans. */

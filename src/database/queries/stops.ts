@@ -1,7 +1,7 @@
 import { and, eq, ne } from "drizzle-orm";
 import { checked, RULES } from "@/domain/recordRules";
 import type { Coordinates, Stop, StopStatus } from "@/domain/records";
-import { stopTime, suggestedStops, UNMARKED } from "@/domain/stops";
+import { firstTryAt, suggestedStops, UNMARKED } from "@/domain/stops";
 import { defaultStopLabel } from "@/domain/timeline";
 import { insertRows, insertWithDefaults, selectRows } from "../bulkRows";
 import type { Db } from "../connection";
@@ -21,11 +21,11 @@ async function change(db: Db, id: string, values: Partial<Stop>): Promise<void> 
 
 /**
  * A correction, whether from done to failed or after the mission, keeps the marking's time and place. A failed stop
- * that is done after all was tried again: at a new time, but at the same door.
+ * that is done after all was tried again: at a new time, but at the same door, where it first arrived before.
  */
 async function marking(
   db: Db,
-  stop: Pick<Stop, "missionId" | "status">,
+  stop: Pick<Stop, "missionId" | "status"> & Partial<Stop>,
   status: StopStatus,
   markedAt: number,
 ): Promise<Partial<Stop>> {
@@ -33,7 +33,10 @@ async function marking(
   const marked = { status, reason: null };
   if ((await findOpenMission(db))?.id !== stop.missionId) return marked;
   if (status === "pending") return { ...marked, markedAt: null, markedLat: null, markedLng: null };
-  return stop.status === "done" ? marked : { ...marked, markedAt };
+  if (stop.status === "done") return marked;
+  const firstTry = stop.markedAt &&
+    stop.markedLat && { arrivedAt: stop.markedAt, lat: stop.markedLat, lng: stop.markedLng };
+  return { ...marked, ...(firstTry || null), markedAt };
 }
 
 async function markStop(db: Db, id: string, status: StopStatus, now = Date.now()): Promise<void> {
@@ -110,7 +113,7 @@ async function keepFoundStops(
   for (const { startAt, endAt, lat, lng } of suggestedStops({ ...mission, stops: ordered, foundStops })) {
     const id = ids.get(startAt);
     if (id === undefined) continue;
-    const later = ordered.findIndex((stop) => stopTime(stop) > startAt);
+    const later = ordered.findIndex((stop) => firstTryAt(stop) > startAt);
     ordered.splice(later < 0 ? ordered.length : later, 0, {
       ...{ ...UNMARKED, id, missionId, seq: 0, label: defaultStopLabel(0), note: null, status: "done" },
       ...{ lat, lng, arrivedAt: startAt, spentMs: endAt - startAt, foundByGps: true },
