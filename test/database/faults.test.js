@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { openRepository, SUBJECTS } from "@/database/repository";
 import { monthRange } from "@/domain/calendar";
 import { rootCause } from "@/domain/errors";
+import { UNMARKED } from "@/domain/stops";
 import { nodeSqlite } from "../../scripts/nodeSqlite";
 
 import {
@@ -81,6 +82,9 @@ const WRITES = {
   "activity.saveStop": { args: [stopOf({ id: "new" })] },
   "activity.locateStop": { args: ["stop", { lat: 1, lng: 2 }] },
   "activity.markStop": { args: ["stop", "done"] },
+  "activity.restoreMarking": {
+    args: [{ ...stopOf({ status: "failed" }), ...UNMARKED, lat: null, lng: null }],
+  },
   "activity.locateMarking": {
     args: ["stop", { lat: 1, lng: 2 }],
     first: ({ activity }) => activity.markStop("stop", "done"),

@@ -55,6 +55,11 @@ const WRITES = {
   "activity.saveStop": [ACTIVE, taps("Add Stop", "Save stop")],
   "activity.locateStop": [ACTIVE, failToFindPosition, () => withoutPosition("Add Stop", "Save stop")],
   "activity.markStop": [ACTIVE, taps("Mark Mill Rd done")],
+  "activity.restoreMarking": [
+    ACTIVE,
+    taps("Undo: Mill Rd"),
+    () => tap("Mark Mill Rd failed", "Mark Mill Rd done"),
+  ],
   "activity.locateMarking": [ACTIVE, failToFindPosition, () => withoutPosition("Done: Mill Rd")],
   "activity.clearPin": [ACTIVE, taps(/· Done/, "Clear its pin on the map"), () => tap("Done: Mill Rd")],
   "activity.keepFoundStops": [ACTIVE, taps("End Mission", "Keep as done"), driveRoundWithPlus],

@@ -62,6 +62,31 @@ test("Failed is saved at once, then takes a reason in one tap, with a note", asy
 });
 
 test.each([
+  ["Undo", "Undo: Stop 1"],
+  ["the tick again", "Undo done for Stop 1"],
+  ["the cross", "Mark Stop 1 failed"],
+])(
+  "a stray tick on a failed stop is taken back by %s, with its time, place and reason",
+  async (_, button) => {
+    await onMission();
+    await tap("Failed: Stop 1", "No access", "Done: Stop 2");
+    const before = await stops();
+    await app.skipTo(Date.now() + HOUR);
+    await tap("Mark Stop 1 done", button);
+    expect(await stops()).toEqual(before);
+    expect(app.button("Undo")).toBeDisabled();
+  },
+);
+
+test("Undo keeps a new stop that has been given a note", async () => {
+  await onMission();
+  await tap("Failed: Stop 1");
+  await app.type("Note (optional)", "Gate locked");
+  await tap("Save note", "Undo: Stop 1");
+  expect(await stops()).toMatchObject([{ status: "pending", note: "Gate locked" }]);
+});
+
+test.each([
   ["a poor fix", () => (phone.position = { lat: 41.91, lng: -87.7, accuracyM: 1500 })],
   [
     "a fix from half a minute ago",

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { View } from "react-native";
 import { newId } from "@/device/ids";
 import type { MissionDetail } from "@/domain/records";
@@ -6,6 +6,7 @@ import { stopAtHand } from "@/domain/stops";
 import { defaultStopLabel } from "@/domain/timeline";
 import { useAction } from "@/hooks/records";
 import { recordedPosition } from "@/services/recording/position";
+import { rememberMark, useLastMark } from "@/store/lastMark";
 import { openSheet } from "@/store/overlays";
 import { useRecorder } from "@/store/recorder";
 import type { Tone } from "@/theme/tokens";
@@ -63,8 +64,8 @@ export function StopButtons({ mission }: { mission: MissionDetail }) {
   const offerToResume = useOfferToResume();
   const atHand = useRecorder(() => stopAtHand(mission.stops, recordedPosition()));
   const label = atHand?.label ?? defaultStopLabel(mission.stops.length + 1);
-  const [last, setLast] = useState<{ id: string; isNew: boolean }>();
-  const undoable = mission.stops.find(({ id, status }) => id === last?.id && status !== "pending");
+  const { mark } = useLastMark();
+  const undoable = mission.stops.find(({ id, status }) => id === mark?.stopId && status === mark.status);
   const isSaving = useRef(false);
 
   async function finish(status: "done" | "failed") {
@@ -76,15 +77,19 @@ export function StopButtons({ mission }: { mission: MissionDetail }) {
       : act(({ activity }) => activity.saveStop({ ...stop, status, arrivedAt: Date.now() })));
     isSaving.current = false;
     if (!isSaved) return;
-    setLast({ id: stop.id, isNew: !atHand });
-    if (!atHand) pin(stop.id, "locateMarking");
+    if (!atHand) {
+      rememberMark({ stopId: stop.id, status, before: null });
+      pin(stop.id, "locateMarking");
+    }
     if (status === "failed") openSheet(<ReasonSheet stop={stop} />);
     offerToResume(mission.id);
   }
 
   function undo() {
     if (!undoable) return;
-    void (last?.isNew
+    // What the driver has typed for a stop outlives its mark.
+    const isBare = undoable.label === defaultStopLabel(undoable.seq) && undoable.note === null;
+    void (mark?.before === null && isBare
       ? act(({ activity }) => activity.removeStop(undoable.id))
       : markStop(undoable, "pending"));
   }

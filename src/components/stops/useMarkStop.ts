@@ -1,6 +1,7 @@
 import type { Stop, StopStatus } from "@/domain/records";
 import { useAction } from "@/hooks/records";
 import { currentPosition, WITHIN_M } from "@/services/recording/position";
+import { rememberMark, useLastMark } from "@/store/lastMark";
 
 /** Pins a stop once it is saved: a position can take seconds, or never come. */
 export function usePinStop(): (id: string, write: "locateStop" | "locateMarking") => void {
@@ -11,13 +12,21 @@ export function usePinStop(): (id: string, write: "locateStop" | "locateMarking"
     );
 }
 
-/** Resolves to whether it was saved. */
+/** Resolves to whether it was saved. Taking the last mark back restores the one before it. */
 export function useMarkStop(): (stop: Stop, status: StopStatus) => Promise<boolean> {
   const act = useAction();
   const pin = usePinStop();
-  return async ({ id, status: before }, status) => {
-    const isSaved = await act(({ activity }) => activity.markStop(id, status));
-    if (isSaved && before === "pending") pin(id, "locateMarking");
-    return isSaved;
+  return async (stop, status) => {
+    const { mark } = useLastMark.getState();
+    const earlier = mark?.stopId === stop.id && mark.status === stop.status ? mark.before : null;
+    const isTakenBack =
+      earlier && earlier.status !== "pending" && [earlier.status, "pending"].includes(status);
+    const isSaved = await act(({ activity }) =>
+      isTakenBack ? activity.restoreMarking(earlier) : activity.markStop(stop.id, status),
+    );
+    if (!isSaved) return false;
+    rememberMark(isTakenBack || status === "pending" ? null : { stopId: stop.id, status, before: stop });
+    if (stop.status === "pending") pin(stop.id, "locateMarking");
+    return true;
   };
 }

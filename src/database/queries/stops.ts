@@ -45,6 +45,12 @@ async function markStop(db: Db, id: string, status: StopStatus, now = Date.now()
   await change(db, id, await marking(db, stop, status, await missionNow(db, now)));
 }
 
+/** Gives a stop back the marking that it had, with its time, place and reason. */
+async function restoreMarking(db: Db, before: Stop): Promise<void> {
+  const { id, status, reason, arrivedAt, lat, lng, markedAt, markedLat, markedLng } = before;
+  await change(db, id, { status, reason, arrivedAt, lat, lng, markedAt, markedLat, markedLng });
+}
+
 /** Adds a stop at the end of the mission's list, or changes the one with that id. `arrivedAt` is the time now. */
 async function saveStop(db: Db, { arrivedAt: now, status, reason, ...input }: StopInput): Promise<void> {
   const { id, missionId, label, note } = checked(RULES.stop, input);
@@ -125,6 +131,7 @@ async function keepFoundStops(
 export const stopWrites = {
   saveStop,
   markStop,
+  restoreMarking,
   locateStop,
   locateMarking,
   clearPin,
