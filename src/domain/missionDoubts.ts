@@ -116,16 +116,20 @@ function doubtAboutLoss(draft: Draft, stored: MissionDetail, around: Surrounding
   };
 }
 
+export function doubtAboutBreak(mission: MissionDetail, { startAt, endAt }: Span): Doubt | null {
+  const stops = mission.stops.map(stopTime).filter((at) => at > startAt && at <= endAt).length;
+  if (stops === 0 && endAt - startAt <= LONGEST_BREAK_MS) return null;
+  const logged = stops > 0 ? `, though you logged ${countOf(stops, "stop")} in it` : "";
+  return {
+    title: "Was that all a break?",
+    message: `${timeOn(mission, startAt)}–${timeOn(mission, endAt)} counts as ${formatDuration(endAt - startAt)} hours off work${logged}.`,
+  };
+}
+
 function doubtAboutBreaks(ended: MissionDetail & Span): Doubt | null {
   for (const { startAt, endAt } of pausesWithin(ended)) {
-    const until = endAt ?? ended.endAt;
-    const stops = ended.stops.map(stopTime).filter((at) => at > startAt && at <= until).length;
-    if (stops === 0 && until - startAt <= LONGEST_BREAK_MS) continue;
-    const logged = stops > 0 ? `, though you logged ${countOf(stops, "stop")} in it` : "";
-    return {
-      title: "Was that all a break?",
-      message: `${timeOn(ended, startAt)}–${timeOn(ended, until)} counts as ${formatDuration(until - startAt)} hours off work${logged}. To correct it, go back and tap the break.`,
-    };
+    const doubt = doubtAboutBreak(ended, { startAt, endAt: endAt ?? ended.endAt });
+    if (doubt) return { ...doubt, message: `${doubt.message} To correct it, go back and tap the break.` };
   }
   return null;
 }

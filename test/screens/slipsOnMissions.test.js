@@ -69,6 +69,20 @@ describe("paused at 10:00 and forgotten until a stop at 17:00", () => {
   });
 });
 
+test("a finished mission's break is questioned when it is stretched over a stop", async () => {
+  const repository = await app.launchWith(async (records) => {
+    await addMission(records, { ...YESTERDAY, pause: ["2026-03-15 10:00", "2026-03-15 10:15"] });
+    await records.activity.saveStop(stopOf({ arrivedAt: at("2026-03-15 09:55") }));
+  }, "/mission/mission");
+  await app.scrollToEnd();
+  await tap(/^Break/);
+  await setTime("Paused time", "09:50");
+  await tap("Save break");
+  sees("09:50–10:15 counts as 0:25 hours off work, though you logged 1 stop in it.");
+  await tap("Yes, it's right");
+  expect((await repository.missions.detail("mission")).pausedMs).toBe(25 * MINUTE);
+});
+
 test("a corrected break stays inside its mission and clear of the others, and the route follows it", async () => {
   const repository = await app.launchWith(async (records) => {
     await records.missions.start(startOf({ startAt: at("2026-03-15 09:00") }));

@@ -2,10 +2,12 @@ import { useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 import { formatDuration } from "@/domain/calendar";
 import { timeOn, zoneOf } from "@/domain/missionClock";
-import type { Mission, Pause } from "@/domain/records";
+import { doubtAboutBreak } from "@/domain/missionDoubts";
+import type { MissionDetail, Pause } from "@/domain/records";
 import type { ShownPause } from "@/domain/timeline";
 import { useWrite, type Work } from "@/hooks/records";
 import { useEntryForm } from "@/hooks/useEntryForm";
+import { confirmDoubt } from "@/services/missionDoubts";
 import { closeSheet, openSheet } from "@/store/overlays";
 import { DeleteButton } from "../shell/DeleteButton";
 import { Button } from "../ui/Button";
@@ -17,7 +19,7 @@ import { FormSheet } from "../ui/Sheet";
 const schema = z.object({ startAt: z.number(), endAt: z.nullable(z.number()) });
 
 interface PauseProps {
-  mission: Mission;
+  mission: MissionDetail;
   pause: ShownPause;
 }
 
@@ -35,7 +37,12 @@ export function PauseSheet({ mission, pause }: PauseProps) {
   const { control, status, setValue } = useEntryForm({
     schema,
     initial: { startAt: pause.startAt, endAt: pause.endAt },
-    save: (values) => write(correctTo(values)),
+    async save({ startAt, endAt }) {
+      // A running mission's breaks are questioned when it ends.
+      const doubt =
+        mission.endAt !== null && endAt !== null ? doubtAboutBreak(mission, { startAt, endAt }) : null;
+      return (await confirmDoubt(doubt)) && write(correctTo({ startAt, endAt }));
+    },
     onSaved: closeSheet,
   });
   const zone = zoneOf(mission);
