@@ -146,7 +146,7 @@ describe("after four doors, with Done tapped only at the third", () => {
     await tap(/Acme/, "Go through");
     await app.press(screen.getAllByRole("checkbox")[0]);
     await tap("Keep 2 stops as done");
-    sees("1 more stop found");
+    seesNo(/stops? found/i);
     sees(/Done · 1 min · found by GPS/);
     expect((await stored()).atStopsMs / before.atStopsMs).toBeCloseTo(3, 1);
     await tap("Stop 1", "Edit stop", "Delete stop", "Delete");

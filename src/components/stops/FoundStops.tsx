@@ -29,11 +29,12 @@ const describe = (mission: MissionDetail, { startAt, endAt }: FoundStop) =>
 
 function useKeep(missionId: string) {
   const act = useAction();
-  return (found: readonly FoundStop[]) =>
+  return (found: readonly FoundStop[], dropped: readonly FoundStop[] = []) =>
     act(({ activity }) =>
       activity.keepFoundStops(
         missionId,
         found.map(({ startAt }) => ({ id: newId(), startAt })),
+        dropped.map(({ startAt }) => startAt),
       ),
     );
 }
@@ -49,7 +50,7 @@ function FoundSheet({ mission, found }: FoundProps) {
     <Sheet title="Found by GPS">
       <View>
         <Text variant="small" tone="soft" className="mb-1">
-          Arrival and time spent. Untick any that was no stop.
+          Arrival and time spent. Untick any that was no stop, and it is dropped.
         </Text>
         {found.map((stop) => {
           const isKept = !leftOut.includes(stop);
@@ -75,9 +76,8 @@ function FoundSheet({ mission, found }: FoundProps) {
       <Button
         kind="primary"
         large
-        label={`Keep ${countOf(kept.length, "stop")} as done`}
-        disabled={kept.length === 0}
-        onPress={async () => (await keep(kept)) && closeSheet()}
+        label={kept.length > 0 ? `Keep ${countOf(kept.length, "stop")} as done` : "Keep none"}
+        onPress={async () => (await keep(kept, leftOut)) && closeSheet()}
       />
     </Sheet>
   );

@@ -107,12 +107,15 @@ async function removeStop(db: Db, id: string): Promise<void> {
   );
 }
 
-/** Makes done stops of the found ones that began at these times, each in its place in the list. */
+/** Makes done stops of the found ones that began at these times, each in its place in the list, and forgets the dropped. */
 async function keepFoundStops(
   db: Db,
   missionId: string,
   kept: readonly { id: string; startAt: number }[],
+  dropped: readonly number[] = [],
 ): Promise<void> {
+  for (const startAt of dropped)
+    await db.rows("delete from found_stops where mission_id = ? and start_at = ?", [missionId, startAt]);
   const [ordered, foundStops] = [await listStops(db, missionId), await listFoundStops(db, missionId)];
   const mission = await requireMission(db, missionId);
   const ids = new Map(kept.map(({ id, startAt }) => [startAt, id]));
