@@ -17,6 +17,7 @@ import {
   moneyOf,
   openTestRepository,
   setUp,
+  stopOf,
 } from "../support/records";
 import { bringIn, planOf, workbookOf } from "../support/sheets";
 import { addWorkedExample } from "../support/workedExample";
@@ -335,6 +336,11 @@ test("readings in another unit than the vehicle's, or partly personal, give a di
   ]);
 });
 
+test("an end time alone gives no hours", async () => {
+  const plan = await planOf(repository, lines("Date,End time,Miles", "2026-03-02,17:00,5"));
+  expect([plan.missions.length, plan.durationMs]).toEqual([1, 0]);
+});
+
 test("a mission without times counts for distance and cash, and bends no hourly rate", async () => {
   await setUp(repository);
   await addMission(repository, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });
@@ -406,6 +412,10 @@ describe("our own files come back in with equal totals", () => {
       startOdometer: 1175.25,
       endOdometer: 2300,
     });
+    await source.activity.saveStop(
+      stopOf({ missionId: "4", status: "done", arrivedAt: at("2026-05-01 09:00") }),
+    );
+    await source.rows("update stops set spent_ms = 180000");
   });
 
   test.each([".", ","])("the mileage log, with %j before its decimals", async (decimal) => {

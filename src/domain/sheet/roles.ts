@@ -98,7 +98,7 @@ export const WORK = /^(business|work|geschaft|dienst|professionn?el)/;
 
 /** Figures that are worked out from others, counts, and what is no work at all. */
 const NOT_READ = any(
-  "per rate value deduction deductible reimburs[a-z]+ allowance net profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative ytd measured entered status",
+  "per rate value deduction deductible reimburs[a-z]+ allowance net profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative ytd measured entered status (?:minutes|time)_spent",
 );
 
 interface Clues {

@@ -51,8 +51,9 @@ function lengthMs(row: Row, role: "worked" | "pause"): { ms: number; isExact: bo
  */
 export function timesOf(row: Row, start: Moment & { day: Day }): Span & { pauses: Pause[] } {
   const end = momentIn(row, "endDate", "endTime");
-  // A workbook shows no time for midnight.
-  const startMinute = start.minute ?? (end.minute === undefined || row.has("startTime") ? undefined : 0);
+  // A workbook's date and time shows no time for midnight.
+  const startMinute =
+    start.minute ?? (end.minute === undefined || !end.day || row.has("startTime") ? undefined : 0);
   const endMinute =
     end.minute ??
     (end.day && start.minute && daysBetween(start.day, end.day) === 1 && !row.has("endTime") ? 0 : undefined);
