@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { RATES } from "@/domain/earned/rates";
 import { region, setRegion } from "@/domain/region";
 import { mileageLogCsv } from "@/domain/report/mileageLog";
@@ -137,6 +138,28 @@ test.each([
     0,
   ],
   ["names that say which", ["Date,Source,Amount", "2026-03-02,Tips,9", "2026-03-03,Parking,4"], 900, 400, 0],
+  [
+    "costs that sound like pay",
+    ["Date,Category,Amount", "2026-03-02,Car payment,310", "2026-03-03,Sales tax,40"],
+    0,
+    35_000,
+    0,
+  ],
+  [
+    "a cash book in German",
+    ["Datum;Kategorie;Art;Betrag", "2026-03-02;Wolt;Einnahme;90", "2026-03-03;Werkstatt;Ausgabe;4"],
+    9000,
+    400,
+    0,
+  ],
+  ["net beside gross", ["Datum;Einnahmen netto;Einnahmen brutto", "2026-03-02;100;119"], 11_900, 0, 0],
+  [
+    "whole amounts with a dash",
+    ["Datum;Einnahmen", "2026-03-02;130,- €", "2026-03-03;20,-", "2026-03-04;5-"],
+    15_000,
+    0,
+    1,
+  ],
   ["payouts", ["Date,Platform,Amount", "2026-03-02,Swift,200"], 20_000, 0, 0],
   [
     "debit and credit",
@@ -152,6 +175,21 @@ test.each([
     0,
     0,
   ],
+  [
+    "a total with a part of no known name",
+    ["Date,Base pay,Tips,Adjustment,Total pay", "2026-03-02,60,40,25,125"],
+    12_500,
+    0,
+    0,
+  ],
+  [
+    "a total of costs with such a part",
+    ["Date,Gas,Other,Total expenses", "2026-03-02,30,70,100"],
+    0,
+    10_000,
+    0,
+  ],
+  ["a bare total of apps and tips", ["Date,Swift,Nosh,Tips,Total", "2026-03-02,60,40,10,110"], 11_000, 0, 0],
   ["a total with only its tips", ["Date,Tips,Total earnings", "2026-03-02,10,60"], 6000, 0, 0],
   [
     "a total of named costs",
@@ -272,10 +310,15 @@ test.each([
   ["End Location", "Lab", "endPlace"],
   ["Mileage (mi)", "5", "distance"],
   ["Business Miles", "5", "workDistance"],
-  ["Personal miles", "5", "ignored"],
+  ["Personal miles", "5", "personalDistance"],
+  ["km dienstlich", "5", "workDistance"],
+  ["Personal expenses", "5", "ignored"],
   ["Mileage rate", "0.7", "ignored"],
   ["$/hr", "20", "ignored"],
   ["Deduction", "7", "ignored"],
+  ["Car Payment", "310", "expense"],
+  ["Arbeitsbeginn", "8.30", "startTime"],
+  ["Endstand", "84.290", "endOdometer"],
   ["Car wash", "7", "expense"],
   ["App", "Swift", "client"],
   ["Business purpose", "Parcel", "purpose"],
@@ -302,7 +345,7 @@ test("rows are held to the forms' rules, and what a form would question is point
       ",09:00,10:00,A,100,110,",
       "2026-03-07,09:00,10:00,A,100,110,12,50",
       "2026-03-08,09:00,10:00,A,100,110,=B2*2",
-      "2026-03-09,9:00,5:00,B,100,110,",
+      "2026-03-09,9:00,5:00 AM,B,100,110,",
       "2026-03-10,,,,0,0,0",
     ),
   );
@@ -333,6 +376,81 @@ test("readings in another unit than the vehicle's, or partly personal, give a di
   expect(await repository.missions.history()).toMatchObject([
     { endOdometer: null, distanceM: 30 * MILE },
     { startOdometer: null, distanceM: 40_000 },
+  ]);
+});
+
+test("a total with a date is left out, and a shop called Total is not", async () => {
+  const plan = await planOf(
+    repository,
+    lines(
+      "Date,App,Miles,Earnings",
+      "12/7/2025,Dash,60,$95.00",
+      "12/8/2025,Dash,40,$70.00",
+      "12/13/2025,Weekly total,100,$165.00",
+      "12/14/2025,Total Wine,50,$80.00",
+      "12/15/2025,Total Wine,50,$80.00",
+      "12/20/2025,Summe KW 51,100,$160.00",
+      "12/22/2025,Dash,10,$1020.00",
+      '12/27/2025,Summe KW 52,10,"$1,020.00"',
+      '12/31/2025,Zwischensumme,210,"$1,345.00"',
+    ),
+  );
+  expect([plan.missions.length, plan.incomeCents]).toEqual([5, 134_500]);
+  expect(plan.reasons).toEqual(
+    [4, 7, 9, 10].map((line) => `Line ${line}: It is the total of the rows above it.`),
+  );
+});
+
+test("a sheet that sums up the others is not read, unless it is the only one", async () => {
+  const sheet = (name) => ({
+    name,
+    rows: [
+      ["Datum", "km"],
+      ["2026-03-01", "40"],
+    ],
+  });
+  for (const names of [["März", "Jahresübersicht"], ["Summary"]])
+    expect((await planOf(repository, await workbookOf(names.map(sheet)))).distanceM).toBe(40_000);
+});
+
+test.each([
+  ["Start Odometer,End Odometer,Business Miles,Personal Miles", "100,180,80,", "180,400,,220"],
+  ["Start Odometer,End Odometer,Personal Miles", "100,200,20", "200,400,200"],
+  ["Total miles,Business miles,Personal miles", "100,80,20", "220,,220"],
+  ["Start,End,Business miles,Personal miles", "9:00,10:00,80,", "9:00,10:00,0,12"],
+  ["Category,Miles", "Delivery,80", "Personal,220"],
+  ["Fahrtart,Miles", "Betrieblich,80", "Privatfahrt,220"],
+])("personal driving stays out under %s", async (headers, work, personal) => {
+  const plan = await planOf(
+    repository,
+    lines(`Date,${headers}`, `2026-03-02,${work}`, `2026-03-03,${personal}`),
+  );
+  expect([plan.distanceM, plan.reasons]).toEqual([
+    expect.closeTo(80 * MILE),
+    [expect.stringMatching(/^Line 3: .*not.* work/)],
+  ]);
+});
+
+test.each([
+  [["11:00,2:00", "10:30,1:30", "9pm,1am"], 10],
+  [["11:00,02:00", "17:00,21:00"], 19],
+  [["11:00 AM,2:00 AM"], 15],
+  [["9:00 PM,1:00"], 4],
+])("the times %j come to %i hours", async (times, hours) => {
+  const rows = times.map((span, day) => `2026-02-0${day + 1},${span},5`);
+  expect((await planOf(repository, lines("Date,Start,End,Miles", ...rows))).durationMs).toBe(hours * HOUR);
+});
+
+test("a workbook's broken formula is named, not taken for a blank", async () => {
+  const rows = [
+    ["Date", "Miles", "Pay"],
+    ["2026-03-02", "40", { kind: "count", value: 777 }],
+  ];
+  const parts = unzipSync(await workbookOf([{ name: "Log", rows }]));
+  const path = "xl/worksheets/sheet1.xml";
+  parts[path] = strToU8(strFromU8(parts[path]).replace("><v>777<", ' t="e"><f>#REF!*2</f><v>#REF!<'));
+  expect((await planOf(repository, zipSync(parts))).reasons).toEqual([
+    expect.stringContaining("row 2: Pay is “#REF!”"),
   ]);
 });
 

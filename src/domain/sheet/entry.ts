@@ -3,11 +3,12 @@ import { type Day, dayAt, daysBetween } from "../calendar";
 import { type Doubt, doubtAboutDuration, doubtAboutReadings, doubtAboutTypedDistance } from "../doubts";
 import { RuleError } from "../errors";
 import { checkReadings, checkTimes, odometerDistanceM, type Readings, type Span, workedMs } from "../mission";
+import { sumOf } from "../numberFormat";
 import { checked, RULES } from "../recordRules";
 import type { Mission, Pause } from "../records";
 import { METRES_PER, type Unit } from "../units";
 import { distanceIn, readingIn, unitIn } from "./figures";
-import { DISTANCE_ROLES, PERSONAL, type Role, WORK, wordsOf } from "./roles";
+import { DISTANCE_ROLES, PERSONAL, PLAINLY_PERSONAL, type Role, WORK, wordsOf } from "./roles";
 import type { Row } from "./row";
 import { amountsOf, type MoneyContext, type RowAmount } from "./rowMoney";
 import { startOf, timesOf } from "./rowTimes";
@@ -35,6 +36,7 @@ export interface EntryContext extends MoneyContext {
   unit: Unit;
 }
 
+const ALL_PERSONAL = "Its distance is personal, not work.";
 const FARTHEST_AHEAD_DAYS = 31;
 /** A courier's own trip may be medical or a move, so these count only where nothing calls the row work. */
 const OTHER_DEDUCTIONS = /^(medical|charity|moving)$/;
@@ -47,6 +49,8 @@ function workPurposes(row: Row): string[] {
     if (!isYes && !/^(n|no|false|0)$/.test(words)) return words;
     return isYes === PERSONAL.test(wordsOf(header)) ? "personal" : "work";
   });
+  // A category is a source of money, but one of them may be "Personal".
+  said.push(...row.all("source", wordsOf).filter((words) => PLAINLY_PERSONAL.test(words)));
   const isWork = said.some((words) => WORK.test(words));
   const other = said.find((words) => PERSONAL.test(words) || (!isWork && OTHER_DEDUCTIONS.test(words)));
   if (other && !(isWork && said[0] !== other)) throw new RuleError(`It is marked “${other}”, not as work.`);
@@ -72,15 +76,22 @@ function mileageOf(row: Row): Pick<RowMission, keyof Readings | "unit" | "distan
   const readings = { startOdometer: start?.reading ?? null, endOdometer: end?.reading ?? null };
   const forWork = distances("workDistance");
   const parts = [...(forWork.length > 0 ? forWork : distances("distance")), ...distances("moreDistance")];
-  const distanceM = parts.reduce((sum, part) => sum + part.distanceM, 0);
+  const distanceM = sumOf(parts, (part) => part.distanceM);
+  const personalM = sumOf(distances("personalDistance"), (part) => part.distanceM);
 
   // Some trackers write 0 for a reading that they don't have.
   if (start && end && end.reading > 0) {
     checkReadings(readings);
     const byOdometerM = odometerDistanceM(readings, start.unit) ?? 0;
-    const isPartlyPersonal = forWork.length > 0 && byOdometerM - distanceM > METRES_PER[start.unit];
-    if (!isPartlyPersonal) return { ...readings, unit: start.unit, distanceM: byOdometerM };
+    const workM = forWork.length > 0 ? distanceM : byOdometerM - personalM;
+    const slackM = METRES_PER[start.unit];
+    if (personalM === 0 && byOdometerM - workM <= slackM)
+      return { ...readings, unit: start.unit, distanceM: byOdometerM };
+    if (personalM > 0 && workM < (forWork.length > 0 ? 1 : slackM)) throw new RuleError(ALL_PERSONAL);
+    return { startOdometer: start.reading || null, endOdometer: null, unit: start.unit, distanceM: workM };
   }
+  const isWholly = forWork.length === 0 && row.has("workDistance") && distanceM <= personalM;
+  if (personalM > 0 && (distanceM === 0 || isWholly)) throw new RuleError(ALL_PERSONAL);
   const unit = (start ?? parts[0])?.unit;
   return parts[0] && unit
     ? { startOdometer: start?.reading || null, endOdometer: null, unit, distanceM }

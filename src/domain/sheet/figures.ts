@@ -8,6 +8,8 @@ export type DecimalMark = "." | ",";
 
 const NOTHING = /^(?:[^\w\s]{0,2} ?[-–—]+ ?[^\w\s]?|n\/?a|none|null)?$/i;
 const NEGATIVE = /^([^\d(−–-]*)[-−–](.*)$|^(.*)-$|^([^\d(]*)\((.*)\)(\D*)$/;
+/** As in "130,- €". */
+const NO_CENTS = /[.,][-–—]+(?!\d)/;
 const UNIT_WORD = /(?:^|[^a-z])(?:(km|kms|kilomet[a-z]*)|mi|miles?)(?![a-z])/i;
 
 /** Blank, or a mark that says so. */
@@ -15,7 +17,7 @@ export const isNothing = (cell: Cell): boolean =>
   typeof cell === "string" && (cell === "" || NOTHING.test(cell));
 
 export const isNegative = (cell: Cell): boolean =>
-  typeof cell === "number" ? cell < 0 : /[1-9]/.test(cell) && NEGATIVE.test(cell);
+  typeof cell === "number" ? cell < 0 : /[1-9]/.test(cell) && NEGATIVE.test(cell.replace(NO_CENTS, ""));
 
 export function unitIn(cell: Cell | undefined): Unit | undefined {
   const found = typeof cell === "string" && UNIT_WORD.exec(cell);
@@ -34,6 +36,14 @@ export function markShownBy(cell: Cell): DecimalMark | "unclear" | undefined {
   return after?.length === 3 && /^[1-9]\d{0,2}$/.test(before ?? "") ? "unclear" : mark;
 }
 
+/** Unsigned and unchecked, to see whether figures add up. */
+export function roughSizeOf(cell: Cell | undefined = ""): number {
+  if (typeof cell === "number") return Math.abs(cell);
+  if (cell.length > MAX_TYPED_LENGTH || cell.startsWith("=")) return 0;
+  const [, whole = "", decimals = "0"] = /^(.*?)(?:[.,](\d\d?|\d{4,})\D*)?$/s.exec(cell) ?? [];
+  return Number(`${whole.replace(/\D/g, "")}.${decimals}`);
+}
+
 /** Unsigned, without a unit, and with a computed value's long decimals apart. */
 function digitsOf(cell: Cell, mark: DecimalMark): string | number {
   if (typeof cell === "number") return Math.abs(cell);
@@ -42,6 +52,7 @@ function digitsOf(cell: Cell, mark: DecimalMark): string | number {
     throw new RuleError("It is a formula without its value. Save the file as a workbook.");
   const text = cell
     .replace(/^'|^\+/, "")
+    .replace(NO_CENTS, "")
     .replace(NEGATIVE, "$1$2$3$4$5$6")
     .replace(/ ?(kms?|mi|miles?)\.?$/i, "");
   const [, whole = "", shown, decimals] = /^\D{0,3}([\d.,'’\s]*)([.,])(\d{3,})\D{0,4}$/.exec(text) ?? [];

@@ -1,6 +1,6 @@
 // A CSV file or a workbook as rows of cells.
 
-import { strFromU8, unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import Papa from "papaparse";
 import readWorkbook from "read-excel-file/universal";
 import type { ByteSource } from "../backup/reader";
@@ -121,9 +121,12 @@ function unpacked(bytes: Uint8Array): Uint8Array {
     },
   });
   const total = { rows: 0, cells: 0 };
-  for (const part of Object.values(parts)) {
-    const { rows, cells } = reachOf(strFromU8(part));
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = strFromU8(part);
+    const { rows, cells } = reachOf(xml);
     checkSize((total.rows += rows), (total.cells += cells));
+    // The reader would make a blank of "#REF!", and the row would come in without its amount.
+    if (xml.includes(' t="e"')) parts[name] = strToU8(xml.replace(/([<:]c [^>]*?\bt=")e"/g, '$1str"'));
   }
   return zipSync(parts, { level: 0 });
 }

@@ -3,7 +3,7 @@ import { region } from "../region";
 import type { Unit } from "../units";
 import { type DecimalMark, isNegative, isNothing, markShownBy, unitIn } from "./figures";
 import type { Cell } from "./grid";
-import { orderShownBy } from "./moments";
+import { momentOf, orderShownBy, saysHalfOfDay } from "./moments";
 import { DISTANCE_ROLES, MONEY_ROLES, NAMED_EXPENSE, type Role, wordsOf } from "./roles";
 import type { Table } from "./table";
 
@@ -22,6 +22,8 @@ export interface Column {
   header: string;
   role: Role;
   isDayFirst: boolean;
+  /** Whether any time in the table is past 12:59 without a PM. */
+  has24Hours: boolean;
   mark: DecimalMark;
   unit: Unit;
   /** Whether a minus marks an expense, as on a bank statement, rather than a refund. */
@@ -36,6 +38,7 @@ const MARKED_ROLES: readonly Role[] = [
   ...MONEY_ROLES,
   "distance",
   "workDistance",
+  "personalDistance",
   "moreDistance",
   "worked",
   "pause",
@@ -131,13 +134,17 @@ export function layOut(
   );
   const hasUnitColumn = roles.includes("distanceUnit") || roles.includes("odometerUnit");
   const unitEvidence = roles.map((role, index) => {
-    if (!DISTANCE_ROLES.includes(role)) return undefined;
+    if (!DISTANCE_ROLES.includes(role) && role !== "personalDistance") return undefined;
     const header = table.headers[index] ?? "";
     const shown = unitIn(wordsOf(header)) ?? unitIn(cellsOf[index]?.find((cell) => !isNothing(cell)));
     return { shown: new Set(shown && [shown]), unclear: hasUnitColumn ? undefined : header };
   });
   const units = settle(unitEvidence, answers.unit, (header) => (questions.unit ??= header));
 
+  const isOf24Hours = (cell: Cell) => !saysHalfOfDay(cell) && (momentOf(cell, true)?.minute ?? 0) >= 13 * 60;
+  const has24Hours = roles.some(
+    (role, index) => DAY_ROLES.includes(role) && role !== "date" && cellsOf[index]?.some(isOf24Hours),
+  );
   const sources = cellsOf[roles.includes("source") ? roles.indexOf("source") : roles.indexOf("notes")] ?? [];
   return roles.map((role, index) => ({
     index,
@@ -145,6 +152,7 @@ export function layOut(
     header: table.headers[index] ?? "",
     sourceName: sourceNamedBy(role, table.headers[index] ?? ""),
     isDayFirst: orders[index] ?? false,
+    has24Hours,
     mark: marks[index] ?? usualMark,
     unit: units[index] ?? answers.unit,
     isSigned: MONEY_ROLES.includes(role) && isSigned(role, cellsOf[index] ?? [], sources),

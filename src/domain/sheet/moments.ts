@@ -38,6 +38,8 @@ const TIME =
 
 const plain = (cell: Cell) => String(cell).toLowerCase().replace(/\s+/g, " ").replace(WEEKDAY, "");
 
+export const saysHalfOfDay = (cell: Cell): boolean => /\d ?[ap]\.? ?m?\.?(?![a-z])/i.test(String(cell));
+
 /** What a date says of the order: true for day first, false for month first, "unclear" if it could be either. */
 export function orderShownBy(cell: Cell): boolean | "unclear" | undefined {
   const [, first = 0, , second = 0] = YEAR_LAST.exec(plain(cell))?.map(Number) ?? [];

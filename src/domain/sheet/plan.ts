@@ -7,12 +7,12 @@ import { totalsOfMoney } from "../money";
 import { nameKey } from "../names";
 import { MONEY_KINDS, type Mission, type Pause, type Transaction } from "../records";
 import type { Unit } from "../units";
+import { isAside, totalRowsIn } from "./asides";
 import { type Entry, entryOf, type RowMission } from "./entry";
-import type { Cell } from "./grid";
 import { importIdAt } from "./importId";
 import { type Answers, layOut, type Questions } from "./layout";
 import { createParties, type Parties } from "./parties";
-import { type Role, wordsOf } from "./roles";
+import type { Role } from "./roles";
 import { type ColumnsByRole, rowOf } from "./row";
 import { isReadable, type Table } from "./table";
 
@@ -104,16 +104,6 @@ function matcher(keys: readonly string[]): (key: string) => boolean {
     if (count > 0) left.set(key, count - 1);
     return count > 0;
   };
-}
-
-/** A total, a footnote or the header again is no row of the table, and so is not listed as left out. */
-function isAside(cells: readonly Cell[], headers: readonly string[]): boolean {
-  const filled = cells.filter((cell) => cell !== "");
-  const isHeader = cells.every((cell, column) => cell === (headers[column] ?? ""));
-  const isTotal = filled
-    .slice(0, 2)
-    .some((cell) => /^(grand |sub ?)?(totals?|sum|summe|gesamt|average)\b/.test(wordsOf(cell)));
-  return isHeader || isTotal || (filled.length === 1 && /\p{L}{3}|^\W+$/u.test(String(filled[0])));
 }
 
 function createPlanner(known: Known, choices: SheetChoices, now: number) {
@@ -254,6 +244,7 @@ export async function planImport(
     ))
       (columns[column.role] ??= []).push(column);
 
+    const totalRows = totalRowsIn(table, roles);
     for (const [index, cells] of table.rows.entries()) {
       if (++done % ROWS_PER_STEP === 0) await onProgress(done / rowCount);
       const remark = (reason: string) => {
@@ -270,6 +261,10 @@ export async function planImport(
             "It has more cells than the header. A comma may be missing its quotation marks.",
           );
         const entry = entryOf(rowOf(cells, columns), context);
+        if (totalRows.has(index)) {
+          plan.leftOut.push(remark("It is the total of the rows above it."));
+          continue;
+        }
         add(entry);
         if (entry.doubt) plan.doubtful.push(remark(entry.doubt));
       } catch (error) {

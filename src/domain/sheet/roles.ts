@@ -1,5 +1,6 @@
 // What a column holds, guessed from its name and, where that leaves it open, from its cells.
-import { isNothing } from "./figures";
+import { sumOf } from "../numberFormat";
+import { isNothing, roughSizeOf } from "./figures";
 import type { Cell } from "./grid";
 import { momentOf } from "./moments";
 
@@ -19,6 +20,7 @@ export const ROLES = {
   odometerUnit: "Odometer's unit",
   distance: "Distance",
   workDistance: "Work part of the distance",
+  personalDistance: "Personal part of the distance",
   moreDistance: "Distance to add",
   distanceUnit: "Distance's unit",
   income: "Income",
@@ -44,6 +46,7 @@ export const DISTANCE_ROLES: readonly Role[] = [
 export const MONEY_ROLES: readonly Role[] = ["income", "tips", "expense", "amount"];
 /** Several columns may have these. Of any other role, the first column counts. */
 export const SHARED_ROLES: readonly Role[] = [
+  "personalDistance",
   "moreDistance",
   "income",
   "tips",
@@ -68,12 +71,14 @@ export const wordsOf = (cell: Cell): string =>
 const any = (words: string) => new RegExp(`\\b(?:${words.replace(/ /g, "|").replace(/_/g, " ")})\\b`);
 
 const START = any(
-  "start(?:ed|ing)? begin(?:ning|n)? from origin depart(?:ure|ed)? pick_?up clock_in time_in opening initial von anfang abfahrt debut inicio",
+  "start(?:ed|ing)? begin(?:ning|n)? from origin depart(?:ure|ed)? pick_?up clock_in time_in opening initial von anfang(?:sstand)? arbeitsbeginn abfahrt debut inicio",
 );
 const END = any(
-  "end(?:e|ed|ing)? stop(?:ped)? finish(?:ed)? to destination arriv(?:al|ed) drop_?off clock_out time_out closing final bis nach ziel ankunft fin arrivee",
+  "end(?:e|ed|ing)? stop(?:ped)? finish(?:ed)? to destination arriv(?:al|ed) drop_?off clock_out time_out closing final endstand arbeitsende bis nach ziel ankunft fin arrivee",
 );
-const ODOMETER = any("odo(?:meter)? readings? tacho(?:stand)? km_?stand kilometerstand compteur");
+const ODOMETER = any(
+  "odo(?:meter)? readings? tacho(?:stand)? km_?stand (?:kilometer|anfangs|end)stand compteur",
+);
 const DISTANCE = any(
   "distance dist miles? mi mileage kms? kilomet[a-z]+ strecke distanz entfernung distancia afstand",
 );
@@ -82,7 +87,7 @@ const TIME = any("time timestamp datetime at zeit uhrzeit heure hora");
 const PLACE = any("place location address city postcode zip ort adresse");
 const TOTAL = any("total sum gesamt summe");
 export const PLAIN_INCOME = any(
-  "income earn(?:ings?|ed)? revenue gross pay(?:out|ment)?s? paid fares? wages? sales credits? money_in received einnahmen? verdienst umsatz lohn revenus? gains? ingresos?",
+  "income earn(?:ings?|ed)? revenue gross pay(?:out|ment)?s? paid fares? wages? sales credits? money_in received einnahmen? verdienst vergutung umsatz lohn revenus? gains? ingresos?",
 );
 export const PLAIN_EXPENSE = any(
   "expenses? costs? out_of_pocket spen[dt] debits? money_out paid_out outgoings? ausgaben? kosten depenses? gastos?",
@@ -91,14 +96,17 @@ export const TIPS = any(
   "tips? gratuity bonus(?:es)? promo(?:tion)?s? incentives? surge boost peak quests? trinkgeld pourboires? propinas?",
 );
 export const NAMED_EXPENSE = any(
-  "fuel gas petrol diesel charging parking tolls? maintenance repairs? insurance phone fees? car_wash meals? supplies benzin tanken parken maut carburant essence peages?",
+  "fuel gas petrol diesel charging parking tolls? maintenance repairs? insurance phone fees? car_wash meals? supplies oil t[iy]res? tax(?:es)? interest loans? lease rent (?:car|auto|van|vehicle|card)_payments? benzin tank(?:en|kosten) parken parkgebuhr(?:en)? maut versicherung carburant essence peages?",
 );
 export const PERSONAL = /^(personal|private?|prive|commut|unclassified|uncategori[sz]ed|non business)/;
-export const WORK = /^(business|work|geschaft|dienst|professionn?el)/;
+/** Says so plainly enough for a column that holds other things too. */
+export const PLAINLY_PERSONAL = /^(personal|private?|privatfahrt|prive|commute|commuting)$/;
+const PERSONAL_PART = any("personal private? commut[a-z]+");
+export const WORK = /^(business|work|geschaft|dienst|betrieb|beruf|professionn?el)/;
 
 /** Figures that are worked out from others, counts, and what is no work at all. */
 const NOT_READ = any(
-  "per rate value deduction deductible reimburs[a-z]+ allowance net profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative ytd measured entered status (?:minutes|time)_spent",
+  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative ytd measured entered status (?:minutes|time)_spent",
 );
 
 interface Clues {
@@ -131,15 +139,18 @@ function roleAtEnd(side: "start" | "end", { name, mostly }: Clues): Role {
 }
 
 function roleOfDistance({ name }: Clues): Role {
-  if (PERSONAL.test(name) || any("personal private commut[a-z]+").test(name)) return "ignored";
-  if (any("business work").test(name)) return "workDistance";
+  if (PERSONAL.test(name) || PERSONAL_PART.test(name)) return "personalDistance";
+  if (any("business work dienstlich geschaftlich betrieblich beruflich").test(name)) return "workDistance";
   return any("dead deadhead empty extra additional return").test(name) ? "moreDistance" : "distance";
 }
+
+const KIND_WORD =
+  /^((income|earning|expense|credit|debit|revenu|depense|ingreso|gasto)s?|(einnahme|ausgabe)n?|in|out)$/;
 
 /** "Type" or "Category" may tell work from leisure, tell income from expense, or name a source. */
 function roleOfCategory({ name, mostly }: Clues): Role {
   if (mostly(says(PERSONAL, WORK))) return "purpose";
-  return mostly((cell) => /^(income|earnings?|expenses?|credit|debit|in|out)$/.test(wordsOf(cell)))
+  return mostly((cell) => KIND_WORD.test(wordsOf(cell)))
     ? "kind"
     : name === "type" || !name.endsWith("type") || PLAIN_EXPENSE.test(name)
       ? "source"
@@ -176,6 +187,7 @@ const GUESSES: [RegExp, Role | ((clues: Clues) => Role)][] = [
   [END, (clues) => roleAtEnd("end", clues)],
   [ODOMETER, "ignored"],
   [DISTANCE, roleOfDistance],
+  [PERSONAL_PART, "ignored"],
   [DATE, ({ name, mostly }) => (name === "date" || mostly(hasDay) ? "date" : "ignored")],
   [TIME, ({ name }) => (/^(time|timestamp|datetime|zeit|uhrzeit)$/.test(name) ? "startTime" : "ignored")],
   [TIPS, "tips"],
@@ -214,8 +226,12 @@ function roleOf(header: Cell, cells: readonly Cell[]): Role {
   const guess = GUESSES.find(([pattern]) => pattern.test(clues.name))?.[1] ?? "ignored";
   const role = typeof guess === "function" ? guess(clues) : guess;
   // Trackers have many names for this column, and a personal trip must never pass for work.
-  return role === "ignored" && clues.mostly(says(PERSONAL, WORK)) ? "purpose" : role;
+  const tellsPurpose = clues.mostly(says(PERSONAL, WORK)) || filled.some(says(PLAINLY_PERSONAL));
+  return role === "ignored" && tellsPurpose ? "purpose" : role;
 }
+
+/** Parts that were rounded may fall this short of their total. */
+const WHOLE_SHARE = 0.995;
 
 /** One role for each header. `sample` is the first rows under it. */
 export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]): Role[] {
@@ -229,6 +245,8 @@ export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]):
     roles.flatMap((role, column) => (wanted.includes(role) ? column : []));
   const isTotal = (column: number) => TOTAL.test(wordsOf(headers[column] ?? ""));
   const drop = (columns: number[]) => columns.forEach((column) => (roles[column] = "ignored"));
+  const sumIn = (columns: number[]) =>
+    sumOf(sample, (row) => sumOf(columns, (column) => roughSizeOf(row[column])));
 
   const dated = headers.findIndex(
     (_, column) => sample.filter((row) => hasDay(row[column] ?? "")).length * 2 > sample.length,
@@ -239,7 +257,10 @@ export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]):
   )
     roles[dated] = "date";
 
-  // A total beside its parts would count twice. The parts are kept if they include the main one.
+  // Beside tips and no other pay, a bare total is the pay with them.
+  if (columnsOf("tips").length > 0 && columnsOf("income").length === 0)
+    for (const column of columnsOf("amount").filter(isTotal)) roles[column] = "income";
+  // A total beside its parts would count twice. The parts are kept if they include the main one, and none is missing.
   for (const [main, extra] of [
     ["income", "tips"],
     ["expense", "expense"],
@@ -248,8 +269,9 @@ export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]):
       columnsOf(main).filter(isTotal),
       columnsOf(main).filter((column) => !isTotal(column)),
     ];
-    if (totals.length > 0)
-      drop(parts.length > 0 ? totals : columnsOf(extra).filter((column) => !isTotal(column)));
+    const allParts = columnsOf(main, extra).filter((column) => !isTotal(column));
+    const isShort = sumIn(allParts) < sumIn(totals.slice(-1)) * WHOLE_SHARE;
+    if (totals.length > 0) drop(parts.length > 0 && !isShort ? totals : allParts);
   }
   if (columnsOf("distance").some(isTotal))
     drop(columnsOf("distance", "moreDistance").filter((column) => !isTotal(column)));

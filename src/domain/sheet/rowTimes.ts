@@ -4,7 +4,7 @@ import type { Span } from "../mission";
 import { withWallTime } from "../missionClock";
 import type { Pause } from "../records";
 import { minutesIn } from "./figures";
-import { type Moment, readMoment } from "./moments";
+import { type Moment, readMoment, saysHalfOfDay } from "./moments";
 import type { Role } from "./roles";
 import type { Row } from "./row";
 
@@ -45,12 +45,28 @@ function lengthMs(row: Row, role: "worked" | "pause"): { ms: number; isExact: bo
   });
 }
 
+const HALF_DAY_MINUTES = 12 * 60;
+
+/** "11:00" to "2:00" is three hours, unless the table shows that it counts to 24. */
+function endOf(row: Row, start: Moment): Moment {
+  const end = momentIn(row, "endDate", "endTime");
+  const isBare = row.one("endTime", (cell, { has24Hours }) => !has24Hours && !saysHalfOfDay(cell));
+  if (!isBare || end.day || end.minute === undefined || start.minute === undefined) return end;
+  const later = end.minute + HALF_DAY_MINUTES;
+  return end.minute < start.minute &&
+    later > start.minute &&
+    end.minute >= 60 &&
+    end.minute < HALF_DAY_MINUTES
+    ? { minute: later }
+    : end;
+}
+
 /**
  * A row without a start and an end is a moment at midnight: it has no hours, so it bends no hourly rate.
  * A break's length is known but not its time, so it is put in the middle.
  */
 export function timesOf(row: Row, start: Moment & { day: Day }): Span & { pauses: Pause[] } {
-  const end = momentIn(row, "endDate", "endTime");
+  const end = endOf(row, start);
   // A workbook's date and time shows no time for midnight.
   const startMinute =
     start.minute ?? (end.minute === undefined || !end.day || row.has("startTime") ? undefined : 0);

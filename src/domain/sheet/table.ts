@@ -4,7 +4,7 @@ import { RuleError } from "../errors";
 import { unitIn } from "./figures";
 import { type Cell, type Grid, readGrids } from "./grid";
 import { momentOf } from "./moments";
-import { DISTANCE_ROLES, guessRoles, MONEY_ROLES, type Role } from "./roles";
+import { DISTANCE_ROLES, guessRoles, MONEY_ROLES, type Role, wordsOf } from "./roles";
 
 const HEADER_WITHIN_ROWS = 100;
 const SAMPLE_ROWS = 30;
@@ -54,6 +54,18 @@ function tableIn({ name, rows, lines }: Grid): Table | [] {
   return { name, headers, roles: header.roles, rows: rows.filter(isKept), lines: lines.filter(isKept) };
 }
 
+const SUMMARY_NAME =
+  /\b(summary|overview|totals?|dashboard|\w*ubersicht|zusammenfassung|\w*gesamt|resumen?)\b/;
+
+/** A sheet that sums up the others would count their work twice. The driver can still give its columns roles. */
+function withoutSummaries(tables: Table[]): Table[] {
+  const isSummary = ({ name }: Table) => SUMMARY_NAME.test(wordsOf(name ?? ""));
+  if (!tables.some((table) => !isSummary(table) && isReadable(table.roles))) return tables;
+  return tables.map((table) =>
+    isSummary(table) ? { ...table, roles: table.roles.map(() => "ignored") } : table,
+  );
+}
+
 /** One for each sheet that has dated rows under a header. */
 export async function readTables(file: ByteSource): Promise<Table[]> {
   const tables = (await readGrids(file, (rows) => findHeader(rows)?.score ?? 0)).flatMap(tableIn);
@@ -61,5 +73,5 @@ export async function readTables(file: ByteSource): Promise<Table[]> {
     throw new RuleError(
       "No table was found in the file. It needs a row of column names, and under it rows that each have a date with its year.",
     );
-  return tables;
+  return withoutSummaries(tables);
 }
