@@ -490,6 +490,27 @@ test("the same file twice adds nothing, though two equal rows in it are two reco
   expect((await planOf(repository, `${money}\n2026-03-02,Tolls,2`)).money).toHaveLength(1);
 });
 
+test("a sheet that has been filled in since adds its new amounts, and none twice", async () => {
+  const file = (...rows) => lines("Date,App,Start,End,Miles,Pay,Tips", ...rows);
+  const shift = (day, money) => `2026-03-0${day},Spark,11:00 AM,2:00 PM,40,${money}`;
+  await bringIn(
+    repository,
+    file(shift(2, "62,"), shift(3, ","), shift(4, "50,"), "2026-03-05,Spark,,,50,80,9"),
+  );
+  const plan = await bringIn(
+    repository,
+    file(shift(2, "62,15"), shift(3, "70,"), shift(4, "55,"), "2026-03-05,Spark,,,52,80,9"),
+  );
+  expect(plan.reasons).toEqual(["Line 4: It is already here with another amount, which stays as it is."]);
+  expect(plan.doubtful).toMatchObject([
+    { where: "Line 5", reason: expect.stringContaining("may repeat a mission") },
+  ]);
+  const incomes = async () => (await repository.missions.history()).map(({ incomeCents }) => incomeCents);
+  expect(await incomes()).toEqual([0, 8900, 5000, 7000, 7700]);
+  await repository.sheets.undo(plan.id);
+  expect(await incomes()).toEqual([8900, 5000, 0, 6200]);
+});
+
 test("an import is undone as a whole, also after a restore, and keeps what has come into use since", async () => {
   await setUp(repository);
   await addMission(repository, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });

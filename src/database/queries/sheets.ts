@@ -16,17 +16,17 @@ const ROWS_PER_STEP = 2048;
 
 async function known(db: Db): Promise<Known> {
   const { unit, currency } = await readSettings(db);
-  const { startAt, utcOffsetMin, durationMs, distanceM } = missions;
-  const { date, kind, amountCents } = transactions;
+  const { id, startAt, utcOffsetMin, durationMs, distanceM } = missions;
+  const { date, kind, amountCents, missionId } = transactions;
   return {
     unit,
     currency,
     clients: await db.select().from(clients).orderBy(clients.deleted),
     vehicles: await vehicleQueries.reads.list(db),
     sources: await sourceQueries.reads.list(db),
-    missions: await db.select({ startAt, utcOffsetMin, durationMs, distanceM }).from(missions),
+    missions: await db.select({ id, startAt, utcOffsetMin, durationMs, distanceM }).from(missions),
     money: await db
-      .select({ date, kind, amountCents, sourceName: sources.name })
+      .select({ date, kind, amountCents, missionId, sourceName: sources.name })
       .from(transactions)
       .innerJoin(sources, eq(sources.id, transactions.sourceId)),
   };

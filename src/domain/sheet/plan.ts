@@ -2,11 +2,11 @@
 import type { Day } from "../calendar";
 import { RuleError } from "../errors";
 import { missionTotals } from "../mission";
-import { clockBetween, type MissionClock, wallTimeAt } from "../missionClock";
+import { clockBetween, type MissionClock } from "../missionClock";
 import { totalsOfMoney } from "../money";
-import { nameKey } from "../names";
 import { MONEY_KINDS, type Mission, type Pause, type Transaction } from "../records";
 import type { Unit } from "../units";
+import { createMatcher, type KnownRecords } from "./alreadyHere";
 import { isAside, totalRowsIn } from "./asides";
 import { type Entry, entryOf, type RowMission } from "./entry";
 import { importIdAt } from "./importId";
@@ -14,6 +14,7 @@ import { type Answers, layOut, type Questions } from "./layout";
 import { createParties, type Parties } from "./parties";
 import type { Role } from "./roles";
 import { type ColumnsByRole, rowOf } from "./row";
+import type { RowAmount } from "./rowMoney";
 import { isReadable, type Table } from "./table";
 
 const ROWS_PER_STEP = 1000;
@@ -27,15 +28,10 @@ export interface SheetChoices extends Answers {
   vehicleName: string;
 }
 
-type KnownMission = Pick<Mission, "startAt" | "utcOffsetMin" | "durationMs" | "distanceM">;
-type KnownMoney = Pick<Transaction, "date" | "kind" | "amountCents"> & { sourceName: string };
-
 /** The driver's records, as far as a file is compared with them. */
-export interface Known extends Parties {
+export interface Known extends Parties, KnownRecords {
   unit: Unit;
   currency: string;
-  missions: KnownMission[];
-  money: KnownMoney[];
 }
 
 export type PlannedMission = MissionClock &
@@ -86,26 +82,6 @@ export interface Plan {
   lacks: { client: boolean; vehicle: boolean };
 }
 
-/** A mission is known by the minute it began or, without times, by its day and distance. */
-function missionKey({ startAt, utcOffsetMin, durationMs, distanceM }: KnownMission): string {
-  const { day, minute } = wallTimeAt(startAt, utcOffsetMin);
-  return `${day} ${minute} ${minute === 0 && durationMs === 0 ? Math.round(distanceM / 100) : ""}`;
-}
-
-const moneyKey = ({ date, kind, amountCents, sourceName }: KnownMoney) =>
-  `${date} ${kind} ${amountCents} ${nameKey(sourceName)}`;
-
-/** Each stored record answers for one row, so two equal rows of a file are two records. */
-function matcher(keys: readonly string[]): (key: string) => boolean {
-  const left = new Map<string, number>();
-  for (const key of keys) left.set(key, (left.get(key) ?? 0) + 1);
-  return (key) => {
-    const count = left.get(key) ?? 0;
-    if (count > 0) left.set(key, count - 1);
-    return count > 0;
-  };
-}
-
 function createPlanner(known: Known, choices: SheetChoices, now: number) {
   let serial = 0;
   const id = importIdAt(now);
@@ -123,20 +99,20 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     questions: {},
     lacks,
   };
-  const [hasMission, hasMoney] = [
-    matcher(known.missions.map(missionKey)),
-    matcher(known.money.map(moneyKey)),
-  ];
+  const here = createMatcher(known);
   const clientOfMoney = new Map<PlannedMoney, string>();
 
-  /** Null if it is here already. The function that it returns adds it. */
-  function prepareMission({ day, clientName, notes }: Entry, row: RowMission): (() => string) | null {
+  /** The id of the mission that is here already, or else a function that adds it. */
+  function prepareMission({ day, clientName, notes }: Entry, row: RowMission): string | (() => string) {
     const { startAt, endAt, pauses, startLabel, endLabel } = row;
     const { utcOffsetMin, clockChangeAt, clockShiftMin } = clockBetween(startAt, endAt);
-    if (
-      hasMission(missionKey({ startAt, utcOffsetMin, durationMs: endAt - startAt, distanceM: row.distanceM }))
-    )
-      return null;
+    const storedId = here.takeMission({
+      startAt,
+      utcOffsetMin,
+      durationMs: endAt - startAt,
+      distanceM: row.distanceM,
+    });
+    if (storedId) return storedId;
     const client = clients.prepare({ name: clientName ?? choices.clientName });
     const vehicle = vehicles.prepare({ name: row.vehicleName ?? choices.vehicleName, unit: row.unit });
     return () => {
@@ -178,17 +154,27 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     };
   }
 
-  /** Every check comes before anything is added, so a row that is left out leaves nothing behind. */
-  function add(entry: Entry): void {
+  /** Every check comes before anything is added, so a row that is left out leaves nothing behind. Returns any doubt. */
+  function add(entry: Entry): string | undefined {
     const { day: date, mission, clientName } = entry;
-    const addMission = mission && prepareMission(entry, mission);
-    const amounts = entry.amounts.filter((amount) => addMission || !hasMoney(moneyKey({ ...amount, date })));
-    if (mission ? !addMission : amounts.length === 0) throw new RuleError("It is already here.");
+    const prepared = mission && prepareMission(entry, mission);
+    const storedId = typeof prepared === "string" ? prepared : null;
+    const addMission = typeof prepared === "function" ? prepared : null;
+    const unknown = entry.amounts.filter((amount) => !here.takeMoney(amount, date));
+    const likeOf = (amount: RowAmount) => (storedId ? here.likeOn(storedId, amount) : undefined);
+    const amounts = unknown.filter((amount) => !likeOf(amount));
+    const isCorrected = unknown.some(
+      (amount) => (likeOf(amount) ?? amount).amountCents !== amount.amountCents,
+    );
+    const corrected = isCorrected
+      ? "It is already here with another amount, which stays as it is."
+      : undefined;
+    if (!addMission && amounts.length === 0) throw new RuleError(corrected ?? "It is already here.");
     const sourced = amounts.map(
       (amount) => [amount, sources.prepare({ name: amount.sourceName, kind: amount.kind })] as const,
     );
 
-    const missionId = addMission?.() ?? null;
+    const missionId = addMission?.() ?? storedId;
     for (const [{ kind, amountCents }, source] of sourced) {
       const note = mission ? null : entry.notes;
       const money = {
@@ -204,7 +190,12 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
       plan.money.push(money);
       if (!mission && clientName) clientOfMoney.set(money, clientName);
     }
-    if (plan.firstRows.length < SHOWN_ROWS) plan.firstRows.push(entry);
+    if (plan.firstRows.length < SHOWN_ROWS)
+      plan.firstRows.push({ ...entry, amounts, mission: addMission && mission });
+    if (!addMission) return corrected;
+    return unknown.length < entry.amounts.length
+      ? "Its money is already here, so it may repeat a mission."
+      : entry.doubt;
   }
 
   /** Money that names a client belongs to that client's one mission of the day, if the file has just one. */
@@ -265,8 +256,8 @@ export async function planImport(
           plan.leftOut.push(remark("It is the total of the rows above it."));
           continue;
         }
-        add(entry);
-        if (entry.doubt) plan.doubtful.push(remark(entry.doubt));
+        const doubt = add(entry);
+        if (doubt) plan.doubtful.push(remark(doubt));
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
         if (!isAside(cells, table.headers)) plan.leftOut.push(remark(error.message));
