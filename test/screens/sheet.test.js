@@ -2,6 +2,7 @@ import { filesOnPhone } from "../fakes/files";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
 import { addClient, addVehicle } from "../support/records";
+import { workbookOf } from "../support/sheets";
 
 const { button, choose, screen, sees, seesFigure, seesNo, tap } = app;
 
@@ -62,6 +63,21 @@ test("what the file leaves open is asked, with the phone's way chosen, and the p
   ]);
   await tap("Undo");
   expect(await repository.missions.history()).toEqual([]);
+});
+
+test("a column that is set on one sheet is set on all that are like it", async () => {
+  await app.launchWith(undefined, "/sheet");
+  const month = (name, day) => ({
+    name,
+    rows: [
+      ["Date", "Miles", "Palkka"],
+      [day, "12", "30"],
+    ],
+  });
+  phone.fileToPick = await workbookOf([month("Jan", "2026-01-05"), month("Feb", "2026-02-05")]);
+  await tap("Choose a file", "Change the columns", "Palkka: Not used");
+  await choose("Income");
+  seesFigure("Income: $60.00");
 });
 
 test("columns with unknown names are set by hand", async () => {

@@ -23,6 +23,8 @@ interface SheetColumnsProps {
 export function SheetColumns({ table, roles, needsHelp, onChange }: SheetColumnsProps) {
   const [isOpen, setOpen] = useState(needsHelp);
   const nameOf = (column: number) => table.headers[column] || `Column ${column + 1}`;
+  const exampleOf = (column: number) =>
+    String(table.rows.slice(0, 20).find((row) => row[column])?.[column] ?? "");
 
   function pick(column: number) {
     function choose(chosen: Role) {
@@ -43,7 +45,9 @@ export function SheetColumns({ table, roles, needsHelp, onChange }: SheetColumns
     );
   }
 
-  const unused = table.headers.filter((header, column) => header && roles[column] === "ignored");
+  const unused = roles.flatMap((role, column) =>
+    role === "ignored" && (table.headers[column] || exampleOf(column)) ? nameOf(column) : [],
+  );
   const caption = !isReadable(roles)
     ? "Not brought in: it needs a date, and a distance or an amount."
     : unused.length > 0
@@ -66,7 +70,7 @@ export function SheetColumns({ table, roles, needsHelp, onChange }: SheetColumns
                   {nameOf(column)}
                 </Text>
                 <Text variant="small" tone="soft" numberOfLines={1}>
-                  {String(table.rows.slice(0, 20).find((row) => row[column])?.[column] ?? "")}
+                  {exampleOf(column)}
                 </Text>
               </View>
               <Text

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import type { Remark, SheetChoices } from "@/domain/sheet/plan";
+import type { Role } from "@/domain/sheet/roles";
 import { isReadable, type Table } from "@/domain/sheet/table";
 import { useAction, useWrite } from "@/hooks/records";
 import { useSheetPlan } from "@/hooks/useSheetPlan";
@@ -43,6 +44,13 @@ export function SheetPreview({ opened, onClose }: { opened: OpenedSheet; onClose
   const [choices, setChoices] = useState(opened.choices);
   const { plan, isCurrent, ...planning } = useSheetPlan(tables, choices);
   const change = (chosen: Partial<SheetChoices>) => setChoices({ ...choices, ...chosen });
+  // A workbook often has one sheet a month, all alike.
+  function setRoles(number: number, roles: Role[]) {
+    const layoutOf = (index: number) => JSON.stringify([tables[index]?.headers, choices.roles[index]]);
+    const isAlike = (index: number) =>
+      index === number || (isReadable(roles) && layoutOf(index) === layoutOf(number));
+    change({ roles: choices.roles.map((other, index) => (isAlike(index) ? roles : other)) });
+  }
   const remarks = useMemo(
     () => [
       ...(plan?.doubtful ?? []).map((remark) => ({ ...remark, verdict: "brought in, but check it" })),
@@ -89,9 +97,7 @@ export function SheetPreview({ opened, onClose }: { opened: OpenedSheet; onClose
           table={table}
           roles={choices.roles[number] ?? []}
           needsHelp={!opened.choices.roles.some(isReadable)}
-          onChange={(roles) =>
-            change({ roles: choices.roles.map((other, index) => (index === number ? roles : other)) })
-          }
+          onChange={(roles) => setRoles(number, roles)}
         />
       ))}
     </>
