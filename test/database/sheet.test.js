@@ -511,6 +511,12 @@ test("a sheet that has been filled in since adds its new amounts, and none twice
   expect(await incomes()).toEqual([8900, 5000, 0, 6200]);
 });
 
+test("a second shift of a day keeps its pay, though it equals the first one's", async () => {
+  for (const times of ["8:00 AM,11:00 AM", "4:00 PM,7:00 PM"])
+    await bringIn(repository, lines("Date,Start,End,Miles,Pay", `2026-03-02,${times},40,72`));
+  expect(await repository.missions.history()).toMatchObject([{ incomeCents: 7200 }, { incomeCents: 7200 }]);
+});
+
 test("an import is undone as a whole, also after a restore, and keeps what has come into use since", async () => {
   await setUp(repository);
   await addMission(repository, { from: "2026-03-10 09:00", to: "2026-03-10 11:00" });

@@ -30,8 +30,12 @@ export function createMatcher({ missions, money }: KnownRecords) {
   return {
     /** The stored mission's id. */
     takeMission: (driven: Driven): string | undefined => missionsLeft.get(missionKey(driven))?.shift()?.id,
-    takeMoney: (amount: RowAmount, date: Day): boolean =>
-      moneyLeft.get(moneyKey(amount, date))?.pop() !== undefined,
+    /** `isOwn` says whether money on that mission can be this row's: two shifts of a day often pay the same. */
+    takeMoney(amount: RowAmount, date: Day, isOwn: (missionId: string) => boolean): boolean {
+      const left = moneyLeft.get(moneyKey(amount, date)) ?? [];
+      const index = left.findLastIndex(({ missionId }) => missionId === null || isOwn(missionId));
+      return index >= 0 && left.splice(index, 1).length > 0;
+    },
     /** Money of the stored mission that is this amount, though corrected or under another name. */
     likeOn: (missionId: string, { kind, amountCents, sourceName }: RowAmount): RowAmount | undefined =>
       byMission

@@ -160,7 +160,9 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     const prepared = mission && prepareMission(entry, mission);
     const storedId = typeof prepared === "string" ? prepared : null;
     const addMission = typeof prepared === "function" ? prepared : null;
-    const unknown = entry.amounts.filter((amount) => !here.takeMoney(amount, date));
+    const isTimed = mission !== null && mission.endAt > mission.startAt;
+    const isOwn = (missionId: string) => (storedId ? missionId === storedId : !isTimed);
+    const unknown = entry.amounts.filter((amount) => !here.takeMoney(amount, date, isOwn));
     const likeOf = (amount: RowAmount) => (storedId ? here.likeOn(storedId, amount) : undefined);
     const amounts = unknown.filter((amount) => !likeOf(amount));
     const isCorrected = unknown.some(
