@@ -391,7 +391,7 @@ test("a total with a date is left out, and a shop called Total is not", async ()
       "12/15/2025,Total Wine,50,$80.00",
       "12/20/2025,Summe KW 51,100,$160.00",
       "12/22/2025,Dash,10,$1020.00",
-      '12/27/2025,Summe KW 52,10,"$1,020.00"',
+      '12/27/2025,Weekly total,10,"$1,020.00"',
       '12/31/2025,Zwischensumme,210,"$1,345.00"',
     ),
   );

@@ -5,6 +5,7 @@ import { MONEY_ROLES, type Role } from "./roles";
 import type { Table } from "./table";
 
 const SAYS_TOTAL = /\b(?:(?:sub)?totals?|sum|\w*summe|\w*gesamt|average)\b/i;
+const MAY_BE_A_NAME = /^(?:total|sum|average)\b/i;
 const SUMMED: readonly Role[] = [...MONEY_ROLES, "distance", "workDistance"];
 /** For figures that were rounded row by row. */
 const SLACK = 0.005;
@@ -35,9 +36,10 @@ export function totalRowsIn({ rows }: Table, roles: readonly Role[]): Set<number
       if (totals.has(above)) continue;
       for (const figure of sums) figure.sum += roughSizeOf(rows[above]?.[figure.column]);
       if (sums.some(({ sum, total }) => sum > total * (1 + SLACK))) return false;
-      // Two equal rows are common, so one alone has a total only right after another of that name.
-      if (sums.every(({ sum, total }) => sum >= total * (1 - SLACK)))
-        return above < index - 1 || (totals.has(above - 1) && nameOf(above - 1) === nameOf(index));
+      if (sums.some(({ sum, total }) => sum < total * (1 - SLACK))) continue;
+      // Two equal rows are common, so what could be a name is one row's total only right after its like.
+      const isRepeat = totals.has(above - 1) && nameOf(above - 1) === nameOf(index);
+      return above < index - 1 || !MAY_BE_A_NAME.test(nameOf(index)) || isRepeat;
     }
     return false;
   }
