@@ -1,9 +1,14 @@
 import { doubtAboutReadings, doubtAboutStart } from "@/domain/doubts";
-import { changeFrom } from "@/domain/earned/rates";
+import { changeFrom, RATES } from "@/domain/earned/rates";
 import { compactNumber, moneyTick, valueAxis } from "@/domain/stats/axis";
 import { areAllLike, bestCell, strengthAmong } from "@/domain/stats/hourGrid";
 import { PALETTES } from "@/theme/tokens";
 import { HOUR } from "../support/records";
+
+test("a mission of a few seconds has no hourly rate", () => {
+  const rates = [4000, 60_000].map((durationMs) => RATES.perHour({ timedCents: 100, durationMs }));
+  expect(rates).toEqual([null, 6000]);
+});
 
 const covered = (miles, coveredShare = 1) => ({ gpsDistanceM: miles * 1609.344, coveredShare });
 

@@ -1,4 +1,5 @@
 // Sums of what missions earned, and the rates that follow. Rates are ratios of sums, never means of ratios.
+import { MINUTE_MS } from "../calendar";
 import { perDistance, perHour } from "../money";
 import { ratio } from "../numberFormat";
 import type { Unit } from "../units";
@@ -42,9 +43,10 @@ export function sumEarned(missions: readonly (Earning & Effort)[]): EarnedTotals
   return sum;
 }
 
-/** Null where the divisor is zero. */
+/** Null where the divisor is zero, or a time that shows as 0:00. */
 export const RATES = {
-  perHour: (totals: EarnedTotals) => perHour(totals.timedCents, totals.durationMs),
+  perHour: ({ timedCents, durationMs }: EarnedTotals) =>
+    durationMs < MINUTE_MS / 2 ? null : perHour(timedCents, durationMs),
   perDistance: (totals: EarnedTotals, unit: Unit) =>
     perDistance(totals.incomeCents - totals.expenseCents, totals.distanceM, unit),
   /** In metres. */
