@@ -1,8 +1,8 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { View } from "react-native";
 import { tapFeedback } from "@/device/haptics";
-import type { MissionDetail, MoneyKind } from "@/domain/records";
-
+import type { Mission, MoneyKind } from "@/domain/records";
 import { useIsNarrow } from "@/hooks/useWidth";
 import { openSheet } from "@/store/overlays";
 import { METRIC_TONES, type Tone } from "@/theme/tokens";
@@ -15,7 +15,7 @@ import { FlagIcon, type Icon, KeyRoundIcon, MapPinIcon, NotebookPenIcon } from "
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { NoteSheet } from "./NoteSheet";
-import { StopSheet } from "./StopSheet";
+import { AddStopSheet } from "./StopSheet";
 
 export const withFeedback = (action: () => unknown) => (): void => {
   tapFeedback();
@@ -60,13 +60,20 @@ function QuickAction({ label, icon, tone, onPress }: QuickActionProps) {
   );
 }
 
+interface QuickActionsProps {
+  mission: Pick<Mission, "id" | "day" | "clientId"> | null;
+  last: "vault" | "note";
+}
+
+/** A new stop changes nothing here, on either screen that has the row. */
+const isAlike = (one: QuickActionsProps, other: QuickActionsProps) =>
+  one.last === other.last &&
+  (["id", "day", "clientId"] as const).every((key) => one.mission?.[key] === other.mission?.[key]);
+
 /** The row under the driver's thumb. Its last button opens the vault, or adds a note to the mission. */
-export function QuickActions({ mission, last }: { mission: MissionDetail | null; last: "vault" | "note" }) {
+export const QuickActions = memo(function QuickActions({ mission, last }: QuickActionsProps) {
   const addMoney = (kind: MoneyKind) => openSheet(<QuickMoneySheet kind={kind} mission={mission} />);
-  const addStop = () =>
-    mission
-      ? openSheet(<StopSheet missionId={mission.id} nextSeq={(mission.stops.at(-1)?.seq ?? 0) + 1} />)
-      : router.navigate("/mission/start");
+  const addStop = () => (mission ? openSheet(<AddStopSheet />) : router.navigate("/mission/start"));
   return (
     <View className="flex-row gap-2">
       <QuickAction label="Add Stop" icon={MapPinIcon} tone="warning" onPress={addStop} />
@@ -99,4 +106,4 @@ export function QuickActions({ mission, last }: { mission: MissionDetail | null;
       )}
     </View>
   );
-}
+}, isAlike);

@@ -91,3 +91,8 @@ export function StopSheet({
     </FormSheet>
   );
 }
+
+export function AddStopSheet() {
+  const mission = useOpenMission();
+  return mission && <StopSheet missionId={mission.id} nextSeq={(mission.stops.at(-1)?.seq ?? 0) + 1} />;
+}
