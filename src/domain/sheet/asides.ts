@@ -1,18 +1,23 @@
-// Totals, footnotes and the header again are no rows of the table.
-import { roughSizeOf } from "./figures";
+// Totals, footnotes, the header again and a sheet that sums up the others are no records.
+import { sumOf } from "../numberFormat";
+import { areAboutEqual, roughSizeOf } from "./figures";
 import type { Cell } from "./grid";
-import { MONEY_ROLES, type Role } from "./roles";
+import { MONEY_ROLES, type Role, wordsOf } from "./roles";
 import type { Table } from "./table";
 
 const SAYS_TOTAL = /\b(?:(?:sub)?totals?|sum|\w*summe|\w*gesamt|average)\b/i;
-const MAY_BE_A_NAME = /^(?:total|sum|average)\b/i;
+/** What else a total's label may hold: "Weekly total", "Summe KW 50", "Total for March". */
+const PERIOD_WORDS =
+  /^\d{4}| \d+|\b(?:grand|sub|for|of|kw|wk|(?:week|month|year|dai|day|woche|monat|jahr|tag|jan|feb|mar|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]*)\b/g;
+const SUMMARY_NAME =
+  /\b(?:summary|overview|totals?|dashboard|\w*ubersicht|zusammenfassung|\w*gesamt|resumen?)\b/;
 const SUMMED: readonly Role[] = [...MONEY_ROLES, "distance", "workDistance"];
-/** For figures that were rounded row by row. */
-const SLACK = 0.005;
 /** Keeps the search short where every row says "total". */
 const MAX_ROWS_SUMMED = 1000;
 
 const saysTotal = (cell: Cell) => typeof cell === "string" && SAYS_TOTAL.test(cell);
+const labelsTotal = (cell: Cell) =>
+  saysTotal(cell) && wordsOf(cell).replace(SAYS_TOTAL, "").replace(PERIOD_WORDS, "").trim() === "";
 
 /** Of a row that can't be read: it is not even listed as left out. */
 export function isAside(cells: readonly Cell[], headers: readonly string[]): boolean {
@@ -26,7 +31,7 @@ export function isAside(cells: readonly Cell[], headers: readonly string[]): boo
 export function totalRowsIn({ rows }: Table, roles: readonly Role[]): Set<number> {
   const totals = new Set<number>();
   const columns = roles.flatMap((role, column) => (SUMMED.includes(role) ? column : []));
-  const nameOf = (index: number) => String(rows[index]?.find(saysTotal)).replace(/\d/g, "");
+  const nameOf = (index: number) => wordsOf(rows[index]?.find(labelsTotal) ?? "");
 
   function sumsUpRowsAbove(index: number): boolean {
     const sums = columns
@@ -35,14 +40,31 @@ export function totalRowsIn({ rows }: Table, roles: readonly Role[]): Set<number
     for (let above = index - 1; sums.length > 0 && above >= Math.max(0, index - MAX_ROWS_SUMMED); above--) {
       if (totals.has(above)) continue;
       for (const figure of sums) figure.sum += roughSizeOf(rows[above]?.[figure.column]);
-      if (sums.some(({ sum, total }) => sum > total * (1 + SLACK))) return false;
-      if (sums.some(({ sum, total }) => sum < total * (1 - SLACK))) continue;
-      // Two equal rows are common, so what could be a name is one row's total only right after its like.
-      const isRepeat = totals.has(above - 1) && nameOf(above - 1) === nameOf(index);
-      return above < index - 1 || !MAY_BE_A_NAME.test(nameOf(index)) || isRepeat;
+      const apart = sums.filter(({ sum, total }) => !areAboutEqual(sum, total));
+      if (apart.some(({ sum, total }) => sum > total)) return false;
+      // Two equal rows are common, so a bare "Total" sums one row only right after another total.
+      if (apart.length === 0) return above < index - 1 || nameOf(index) !== "total" || totals.has(above - 1);
     }
     return false;
   }
-  rows.forEach((cells, index) => cells.some(saysTotal) && sumsUpRowsAbove(index) && totals.add(index));
+  rows.forEach((cells, index) => cells.some(labelsTotal) && sumsUpRowsAbove(index) && totals.add(index));
   return totals;
+}
+
+/** By its name, and by a column that adds up to the other sheets' together. */
+export function isSummaryOf(others: readonly Table[], table: Table): boolean {
+  const sumIn = (sheet: Table, wanted: Role) => {
+    const columns = sheet.roles.flatMap((role, column) => (role === wanted ? column : []));
+    const rows = sheet.rows.filter((cells) => !cells.some(labelsTotal));
+    return sumOf(rows, (cells) => sumOf(columns, (column) => roughSizeOf(cells[column])));
+  };
+  return (
+    SUMMARY_NAME.test(wordsOf(table.name ?? "")) &&
+    SUMMED.some((role) =>
+      areAboutEqual(
+        sumOf(others, (other) => sumIn(other, role)),
+        sumIn(table, role),
+      ),
+    )
+  );
 }

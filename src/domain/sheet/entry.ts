@@ -3,12 +3,11 @@ import { type Day, dayAt, daysBetween } from "../calendar";
 import { type Doubt, doubtAboutDuration, doubtAboutReadings, doubtAboutTypedDistance } from "../doubts";
 import { RuleError } from "../errors";
 import { checkReadings, checkTimes, odometerDistanceM, type Readings, type Span, workedMs } from "../mission";
-import { sumOf } from "../numberFormat";
 import { checked, RULES } from "../recordRules";
 import type { Mission, Pause } from "../records";
 import { METRES_PER, type Unit } from "../units";
-import { distanceIn, readingIn, unitIn } from "./figures";
-import { DISTANCE_ROLES, PERSONAL, PLAINLY_PERSONAL, type Role, WORK, wordsOf } from "./roles";
+import { distanceIn, readingIn, roughSizeOf, unitIn } from "./figures";
+import { DISTANCE_ROLES, PERSONAL, type Role, WORK, wordsOf } from "./roles";
 import type { Row } from "./row";
 import { amountsOf, type MoneyContext, type RowAmount } from "./rowMoney";
 import { startOf, timesOf } from "./rowTimes";
@@ -36,7 +35,6 @@ export interface EntryContext extends MoneyContext {
   unit: Unit;
 }
 
-const ALL_PERSONAL = "Its distance is personal, not work.";
 const FARTHEST_AHEAD_DAYS = 31;
 /** A courier's own trip may be medical or a move, so these count only where nothing calls the row work. */
 const OTHER_DEDUCTIONS = /^(medical|charity|moving)$/;
@@ -50,7 +48,9 @@ function workPurposes(row: Row): string[] {
     return isYes === PERSONAL.test(wordsOf(header)) ? "personal" : "work";
   });
   // A category is a source of money, but one of them may be "Personal".
-  said.push(...row.all("source", wordsOf).filter((words) => PLAINLY_PERSONAL.test(words)));
+  said.push(
+    ...row.all("source", wordsOf).filter((words) => /^(personal|privatfahrt|commute|commuting)$/.test(words)),
+  );
   const isWork = said.some((words) => WORK.test(words));
   const other = said.find((words) => PERSONAL.test(words) || (!isWork && OTHER_DEDUCTIONS.test(words)));
   if (other && !(isWork && said[0] !== other)) throw new RuleError(`It is marked “${other}”, not as work.`);
@@ -76,26 +76,35 @@ function mileageOf(row: Row): Pick<RowMission, keyof Readings | "unit" | "distan
   const readings = { startOdometer: start?.reading ?? null, endOdometer: end?.reading ?? null };
   const forWork = distances("workDistance");
   const parts = [...(forWork.length > 0 ? forWork : distances("distance")), ...distances("moreDistance")];
-  const distanceM = sumOf(parts, (part) => part.distanceM);
-  const personalM = sumOf(distances("personalDistance"), (part) => part.distanceM);
+  const distanceM = parts.reduce((sum, part) => sum + part.distanceM, 0);
 
   // Some trackers write 0 for a reading that they don't have.
   if (start && end && end.reading > 0) {
     checkReadings(readings);
     const byOdometerM = odometerDistanceM(readings, start.unit) ?? 0;
-    const workM = forWork.length > 0 ? distanceM : byOdometerM - personalM;
-    const slackM = METRES_PER[start.unit];
-    if (personalM === 0 && byOdometerM - workM <= slackM)
-      return { ...readings, unit: start.unit, distanceM: byOdometerM };
-    if (personalM > 0 && workM < (forWork.length > 0 ? 1 : slackM)) throw new RuleError(ALL_PERSONAL);
-    return { startOdometer: start.reading || null, endOdometer: null, unit: start.unit, distanceM: workM };
+    const isPartlyPersonal = forWork.length > 0 && byOdometerM - distanceM > METRES_PER[start.unit];
+    if (!isPartlyPersonal) return { ...readings, unit: start.unit, distanceM: byOdometerM };
   }
-  const isWholly = forWork.length === 0 && row.has("workDistance") && distanceM <= personalM;
-  if (personalM > 0 && (distanceM === 0 || isWholly)) throw new RuleError(ALL_PERSONAL);
   const unit = (start ?? parts[0])?.unit;
   return parts[0] && unit
     ? { startOdometer: start?.reading || null, endOdometer: null, unit, distanceM }
     : null;
+}
+
+const hasSome = (row: Row, role: Role) => row.all(role, (cell) => roughSizeOf(cell)).some((size) => size > 0);
+
+/** Where the table has a column for the work part, a blank in it beside a personal part means none. */
+function isAllPersonal(row: Row): boolean {
+  const forWork = row.has("workDistance") ? (["workDistance"] as const) : DISTANCE_ROLES;
+  return hasSome(row, "personalDistance") && !forWork.some((role) => hasSome(row, role));
+}
+
+function doubtAboutRow(row: Row, mission: RowMission, hasMileage: boolean): string | undefined {
+  if (!hasMileage && DISTANCE_ROLES.some(row.has))
+    return "It has no distance, so it counts for its hours and money only.";
+  if (hasSome(row, "personalDistance") && !row.has("workDistance"))
+    return "It has a personal distance too, which was not taken off.";
+  return doubtAbout(mission)?.message;
 }
 
 const doubtAbout = (mission: RowMission): Doubt | null =>
@@ -110,13 +119,14 @@ export function entryOf(row: Row, context: EntryContext): Entry {
     throw new RuleError("Its date is in the future.");
   const amounts = amountsOf(row, context);
   const times = timesOf(row, start);
-  const isTimed = times.endAt > times.startAt;
-  const written = mileageOf(row);
+  const isPersonal = isAllPersonal(row);
+  if (isPersonal && amounts.length === 0) throw new RuleError("Its distance is personal, not work.");
+  const isTimed = !isPersonal && times.endAt > times.startAt;
+  const written = isPersonal ? null : mileageOf(row);
   // A day off is often a row of zeros.
   const mileage = written?.distanceM || isTimed ? written : null;
-  const hasMileageColumns = DISTANCE_ROLES.some(row.has);
   if (!mileage && amounts.length === 0)
-    throw new RuleError(hasMileageColumns ? "It has no distance." : "It has no amount.");
+    throw new RuleError(DISTANCE_ROLES.some(row.has) ? "It has no distance." : "It has no amount.");
 
   const { notes, startLabel, endLabel } = checked(RULES.mission, {
     notes: [...purposes, ...row.texts("notes")].join("\n"),
@@ -136,17 +146,12 @@ export function entryOf(row: Row, context: EntryContext): Entry {
   const mission = driven
     ? Object.assign(times, driven, { startLabel, endLabel, vehicleName: row.text("vehicle") })
     : null;
-  const doubt =
-    mission &&
-    (mileage || !hasMileageColumns
-      ? doubtAbout(mission)?.message
-      : "It has no distance, so it counts for its hours and money only.");
   return {
     day: start.day,
     clientName: row.text("client"),
     notes,
     mission,
     amounts,
-    doubt: doubt ?? undefined,
+    doubt: mission ? doubtAboutRow(row, mission, mileage !== null) : undefined,
   };
 }

@@ -44,6 +44,16 @@ export function roughSizeOf(cell: Cell | undefined = ""): number {
   return Number(`${whole.replace(/\D/g, "")}.${decimals}`);
 }
 
+/** Figures that were rounded row by row may be this far from their total. */
+const SLACK = 0.005;
+
+export const areAboutEqual = (sum: number, total: number): boolean =>
+  total > 0 && Math.abs(sum - total) <= total * SLACK;
+
+/** What a spreadsheet shows for a formula that failed. */
+export const isFormulaError = (cell: Cell): boolean =>
+  typeof cell === "string" && /^#(?:N\/A|[A-Z/0]+[!?])$/.test(cell);
+
 /** Unsigned, without a unit, and with a computed value's long decimals apart. */
 function digitsOf(cell: Cell, mark: DecimalMark): string | number {
   if (typeof cell === "number") return Math.abs(cell);

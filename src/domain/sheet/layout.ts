@@ -38,7 +38,6 @@ const MARKED_ROLES: readonly Role[] = [
   ...MONEY_ROLES,
   "distance",
   "workDistance",
-  "personalDistance",
   "moreDistance",
   "worked",
   "pause",
@@ -134,7 +133,7 @@ export function layOut(
   );
   const hasUnitColumn = roles.includes("distanceUnit") || roles.includes("odometerUnit");
   const unitEvidence = roles.map((role, index) => {
-    if (!DISTANCE_ROLES.includes(role) && role !== "personalDistance") return undefined;
+    if (!DISTANCE_ROLES.includes(role)) return undefined;
     const header = table.headers[index] ?? "";
     const shown = unitIn(wordsOf(header)) ?? unitIn(cellsOf[index]?.find((cell) => !isNothing(cell)));
     return { shown: new Set(shown && [shown]), unclear: hasUnitColumn ? undefined : header };

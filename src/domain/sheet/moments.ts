@@ -36,7 +36,12 @@ const NAME_SECOND = /^(\d\d?)(?:st|nd|rd|th|\.)?[ -/]?([^\d\s./-]{3,}?)\.?,?[ -/
 const TIME =
   /^(\d\d?)(?:[:.h]?(\d\d)(?::\d\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?m?\.?|h|uhr)?(?: ?(z|utc|gmt)?([+-]\d\d)?:?(\d\d)?| [a-z]{2,4})$/;
 
-const plain = (cell: Cell) => String(cell).toLowerCase().replace(/\s+/g, " ").replace(WEEKDAY, "");
+const plain = (cell: Cell) =>
+  String(cell)
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(WEEKDAY, "")
+    .replace(/([+-]\d{4}) utc$/, "$1");
 
 export const saysHalfOfDay = (cell: Cell): boolean => /\d ?[ap]\.? ?m?\.?(?![a-z])/i.test(String(cell));
 

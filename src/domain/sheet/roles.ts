@@ -1,8 +1,8 @@
 // What a column holds, guessed from its name and, where that leaves it open, from its cells.
-import { sumOf } from "../numberFormat";
-import { isNothing, roughSizeOf } from "./figures";
+import { isNothing } from "./figures";
 import type { Cell } from "./grid";
 import { momentOf } from "./moments";
+import { withoutDoubles } from "./totalColumns";
 
 export const ROLES = {
   date: "Date",
@@ -85,7 +85,6 @@ const DISTANCE = any(
 const DATE = any("date day datum tag jour fecha data");
 const TIME = any("time timestamp datetime at zeit uhrzeit heure hora");
 const PLACE = any("place location address city postcode zip ort adresse");
-const TOTAL = any("total sum gesamt summe");
 export const PLAIN_INCOME = any(
   "income earn(?:ings?|ed)? revenue gross pay(?:out|ment)?s? paid fares? wages? sales credits? money_in received einnahmen? verdienst vergutung umsatz lohn revenus? gains? ingresos?",
 );
@@ -96,17 +95,16 @@ export const TIPS = any(
   "tips? gratuity bonus(?:es)? promo(?:tion)?s? incentives? surge boost peak quests? trinkgeld pourboires? propinas?",
 );
 export const NAMED_EXPENSE = any(
-  "fuel gas petrol diesel charging parking tolls? maintenance repairs? insurance phone fees? car_wash meals? supplies oil t[iy]res? tax(?:es)? interest loans? lease rent (?:car|auto|van|vehicle|card)_payments? benzin tank(?:en|kosten) parken parkgebuhr(?:en)? maut versicherung carburant essence peages?",
+  "fuel gas petrol diesel charging parking tolls? maintenance repairs? insurance phone fees? car_wash meals? supplies (?:car|auto|van|vehicle|loan|lease)_payments? (?:sales|income|road)_tax card_interest benzin tank(?:en|kosten) parken parkgebuhr(?:en)? maut versicherung carburant essence peages?",
 );
-export const PERSONAL = /^(personal|private?|prive|commut|unclassified|uncategori[sz]ed|non business)/;
-/** Says so plainly enough for a column that holds other things too. */
-export const PLAINLY_PERSONAL = /^(personal|private?|privatfahrt|prive|commute|commuting)$/;
+export const PERSONAL =
+  /^(personal|private?|prive|commut|unclassified|unreviewed|uncategori[sz]ed|non business)/;
 const PERSONAL_PART = any("personal private? commut[a-z]+");
 export const WORK = /^(business|work|geschaft|dienst|betrieb|beruf|professionn?el)/;
 
 /** Figures that are worked out from others, counts, and what is no work at all. */
 const NOT_READ = any(
-  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative ytd measured entered status (?:minutes|time)_spent",
+  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative running_total total_(?:stops|orders|deliveries|packages|parcels|trips) ytd measured entered status (?:minutes|time)_spent",
 );
 
 interface Clues {
@@ -187,7 +185,7 @@ const GUESSES: [RegExp, Role | ((clues: Clues) => Role)][] = [
   [END, (clues) => roleAtEnd("end", clues)],
   [ODOMETER, "ignored"],
   [DISTANCE, roleOfDistance],
-  [PERSONAL_PART, "ignored"],
+  [PERSONAL_PART, ({ name }) => (PLAIN_INCOME.test(name) ? "income" : "ignored")],
   [DATE, ({ name, mostly }) => (name === "date" || mostly(hasDay) ? "date" : "ignored")],
   [TIME, ({ name }) => (/^(time|timestamp|datetime|zeit|uhrzeit)$/.test(name) ? "startTime" : "ignored")],
   [TIPS, "tips"],
@@ -226,12 +224,8 @@ function roleOf(header: Cell, cells: readonly Cell[]): Role {
   const guess = GUESSES.find(([pattern]) => pattern.test(clues.name))?.[1] ?? "ignored";
   const role = typeof guess === "function" ? guess(clues) : guess;
   // Trackers have many names for this column, and a personal trip must never pass for work.
-  const tellsPurpose = clues.mostly(says(PERSONAL, WORK)) || filled.some(says(PLAINLY_PERSONAL));
-  return role === "ignored" && tellsPurpose ? "purpose" : role;
+  return role === "ignored" && clues.mostly(says(PERSONAL, WORK)) ? "purpose" : role;
 }
-
-/** Parts that were rounded may fall this short of their total. */
-const WHOLE_SHARE = 0.995;
 
 /** One role for each header. `sample` is the first rows under it. */
 export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]): Role[] {
@@ -241,45 +235,16 @@ export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]):
       sample.map((row) => row[column] ?? ""),
     ),
   );
-  const columnsOf = (...wanted: Role[]) =>
-    roles.flatMap((role, column) => (wanted.includes(role) ? column : []));
-  const isTotal = (column: number) => TOTAL.test(wordsOf(headers[column] ?? ""));
-  const drop = (columns: number[]) => columns.forEach((column) => (roles[column] = "ignored"));
-  const sumIn = (columns: number[]) =>
-    sumOf(sample, (row) => sumOf(columns, (column) => roughSizeOf(row[column])));
-
   const dated = headers.findIndex(
     (_, column) => sample.filter((row) => hasDay(row[column] ?? "")).length * 2 > sample.length,
   );
   if (
-    columnsOf("date", "startTime").length === 0 &&
+    !roles.some((role) => role === "date" || role === "startTime") &&
     ["ignored", "endDate", "endTime"].includes(roles[dated] ?? "")
   )
     roles[dated] = "date";
 
-  // Beside tips and no other pay, a bare total is the pay with them.
-  if (columnsOf("tips").length > 0 && columnsOf("income").length === 0)
-    for (const column of columnsOf("amount").filter(isTotal)) roles[column] = "income";
-  // A total beside its parts would count twice. The parts are kept if they include the main one, and none is missing.
-  for (const [main, extra] of [
-    ["income", "tips"],
-    ["expense", "expense"],
-  ] as const) {
-    const [totals, parts] = [
-      columnsOf(main).filter(isTotal),
-      columnsOf(main).filter((column) => !isTotal(column)),
-    ];
-    const allParts = columnsOf(main, extra).filter((column) => !isTotal(column));
-    const isShort = sumIn(allParts) < sumIn(totals.slice(-1)) * WHOLE_SHARE;
-    if (totals.length > 0) drop(parts.length > 0 && !isShort ? totals : allParts);
-  }
-  if (columnsOf("distance").some(isTotal))
-    drop(columnsOf("distance", "moreDistance").filter((column) => !isTotal(column)));
-  // Beside a distance or other money, a bare total is worked out from those.
-  const hasOthers = columnsOf(...DISTANCE_ROLES, "income", "expense").length > 0;
-  if (hasOthers || columnsOf("amount").some((column) => !isTotal(column)))
-    drop(columnsOf("amount").filter(isTotal));
-  return roles.map((role, column) =>
-    SHARED_ROLES.includes(role) || roles.indexOf(role) === column ? role : "ignored",
+  return withoutDoubles(roles, headers.map(wordsOf), sample).map((role, column, kept) =>
+    SHARED_ROLES.includes(role) || kept.indexOf(role) === column ? role : "ignored",
   );
 }

@@ -1,9 +1,9 @@
 // One row's cells, by role. A cell that can't be read is refused with its column's name.
 import { RuleError } from "../errors";
-import { isNothing } from "./figures";
+import { isFormulaError, isNothing } from "./figures";
 import type { Cell } from "./grid";
 import type { Column } from "./layout";
-import type { Role } from "./roles";
+import { MONEY_ROLES, type Role } from "./roles";
 
 export type ColumnsByRole = Partial<Record<Role, Column[]>>;
 
@@ -18,7 +18,9 @@ export function rowOf(cells: readonly Cell[], columns: ColumnsByRole) {
     for (const column of columns[role] ?? []) {
       const cell = cells[column.index] ?? "";
       try {
-        if (!isNothing(cell)) values.push(read(cell, column));
+        // Any other column has a stand-in, or its own reason for being missed.
+        if (isFormulaError(cell) && MONEY_ROLES.includes(role)) throw new RuleError("Its formula failed.");
+        if (!isNothing(cell) && !isFormulaError(cell)) values.push(read(cell, column));
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
         throw new RuleError(

@@ -47,16 +47,15 @@ function lengthMs(row: Row, role: "worked" | "pause"): { ms: number; isExact: bo
 
 const HALF_DAY_MINUTES = 12 * 60;
 
-/** "11:00" to "2:00" is three hours, unless the table shows that it counts to 24. */
+/** "11:00" to "2:00" is three hours, unless the table counts to 24 or the hours worked are more. */
 function endOf(row: Row, start: Moment): Moment {
   const end = momentIn(row, "endDate", "endTime");
   const isBare = row.one("endTime", (cell, { has24Hours }) => !has24Hours && !saysHalfOfDay(cell));
   if (!isBare || end.day || end.minute === undefined || start.minute === undefined) return end;
   const later = end.minute + HALF_DAY_MINUTES;
-  return end.minute < start.minute &&
-    later > start.minute &&
-    end.minute >= 60 &&
-    end.minute < HALF_DAY_MINUTES
+  const isAfternoon =
+    end.minute >= 60 && end.minute < Math.min(start.minute, HALF_DAY_MINUTES) && later > start.minute;
+  return isAfternoon && (lengthMs(row, "worked")?.ms ?? 0) < (later - start.minute + 60) * MINUTE_MS
     ? { minute: later }
     : end;
 }

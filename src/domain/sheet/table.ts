@@ -1,10 +1,11 @@
 // Finds the table in a grid: its header, below any title or summary, and what its columns hold.
 import type { ByteSource } from "../backup/reader";
 import { RuleError } from "../errors";
+import { isSummaryOf } from "./asides";
 import { unitIn } from "./figures";
 import { type Cell, type Grid, readGrids } from "./grid";
 import { momentOf } from "./moments";
-import { DISTANCE_ROLES, guessRoles, MONEY_ROLES, type Role, wordsOf } from "./roles";
+import { DISTANCE_ROLES, guessRoles, MONEY_ROLES, type Role } from "./roles";
 
 const HEADER_WITHIN_ROWS = 100;
 const SAMPLE_ROWS = 30;
@@ -54,15 +55,16 @@ function tableIn({ name, rows, lines }: Grid): Table | [] {
   return { name, headers, roles: header.roles, rows: rows.filter(isKept), lines: lines.filter(isKept) };
 }
 
-const SUMMARY_NAME =
-  /\b(summary|overview|totals?|dashboard|\w*ubersicht|zusammenfassung|\w*gesamt|resumen?)\b/;
-
-/** A sheet that sums up the others would count their work twice. The driver can still give its columns roles. */
+/** A summary would count the other sheets' work twice. The driver can still give its columns roles. */
 function withoutSummaries(tables: Table[]): Table[] {
-  const isSummary = ({ name }: Table) => SUMMARY_NAME.test(wordsOf(name ?? ""));
-  if (!tables.some((table) => !isSummary(table) && isReadable(table.roles))) return tables;
+  const summary = tables.find((table) =>
+    isSummaryOf(
+      tables.filter((other) => other !== table),
+      table,
+    ),
+  );
   return tables.map((table) =>
-    isSummary(table) ? { ...table, roles: table.roles.map(() => "ignored") } : table,
+    table === summary ? { ...table, roles: table.roles.map(() => "ignored") } : table,
   );
 }
 
