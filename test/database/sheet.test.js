@@ -165,7 +165,7 @@ test.each([
   ["pay before taxes", ["Date,Earnings before taxes", "2026-03-02,100"], 10_000, 0, 0],
   [
     "a bank's sums given twice",
-    ["Date,Amount,Money out,Money in", "2026-03-02,300,,300", "2026-03-03,-40,-40,"],
+    ["Date,Amount,Local amount,Money out,Money in", "2026-03-02,300,300,,300", "2026-03-03,-40,-40,-40,"],
     30_000,
     4000,
     0,
@@ -176,6 +176,13 @@ test.each([
     7000,
     0,
     1,
+  ],
+  [
+    "a total that holds an allowance",
+    ["Date,Parking,Mileage cost,Total cost", "2026-03-02,5,35,40"],
+    0,
+    500,
+    0,
   ],
   ["payouts", ["Date,Platform,Amount", "2026-03-02,Swift,200"], 20_000, 0, 0],
   [

@@ -5,7 +5,7 @@ import type { Cell } from "./grid";
 import { MONEY_ROLES, type Role, wordsOf } from "./roles";
 import type { Table } from "./table";
 
-const SAYS_TOTAL = /\b(?:(?:sub)?totals?|sum|\w*summe|\w*gesamt|average)\b/i;
+const SAYS_TOTAL = /\b(?:(?:sub)?totals?|sum|\w*summe|\w*gesamt)\b/i;
 /** What else a total's label may hold: "Weekly total", "Summe KW 50", "Total for March". */
 const PERIOD_WORDS =
   /^\d{4}| \d+|\b(?:grand|sub|for|of|kw|wk|(?:week|month|year|dai|day|woche|monat|jahr|tag|jan|feb|mar|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]*)\b/g;
@@ -24,7 +24,11 @@ export function isAside(cells: readonly Cell[], headers: readonly string[]): boo
   const filled = cells.filter((cell) => cell !== "");
   const isHeader = cells.every((cell, column) => cell === (headers[column] ?? ""));
   const isFootnote = filled.length === 1 && /\p{L}{3}|^\W+$/u.test(String(filled[0]));
-  return isHeader || isFootnote || filled.slice(0, 2).some(saysTotal);
+  return (
+    isHeader ||
+    isFootnote ||
+    filled.slice(0, 2).some((cell) => saysTotal(cell) || /^average/i.test(String(cell)))
+  );
 }
 
 /** A total may have a date, and a shop or a filling station may be called Total, so its figures must add up too. */

@@ -104,7 +104,7 @@ export const WORK = /^(business|work|geschaft|dienst|betrieb|beruf|professionn?e
 
 /** Figures that are worked out from others, counts, and what is no work at all. */
 const NOT_READ = any(
-  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative running_total total_(?:stops|orders|deliveries|packages|parcels|trips) ytd measured entered status (?:minutes|time)_spent",
+  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative mileage_costs? running_total total_(?:stops|orders|deliveries|packages|parcels|trips) ytd measured entered status (?:minutes|time)_spent",
 );
 
 interface Clues {

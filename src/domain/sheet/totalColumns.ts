@@ -5,7 +5,7 @@ import type { Cell } from "./grid";
 import type { Role } from "./roles";
 
 const TOTAL = /\b(?:total|sum|gesamt|summe)\b/;
-const ALLOWANCE = /\b(?:rate|value|allowance|deduction|reimburs)/;
+const ALLOWANCE = /\b(?:rate|value|allowance|deduction|reimburs|mileage cost)/;
 const BARE_TOTAL = /^(?:total|sum|gesamt|summe)(?: amount)?$/;
 
 /** The roles with one of the two left unused. `sample` is the first rows under the columns' `names`. */
@@ -47,6 +47,7 @@ export function withoutDoubles(
   if (distances.length + named.length > 0 || columnsOf("amount").some(isPart))
     drop(columnsOf("amount").filter(isTotal));
   // A bank may give each sum twice: signed, and as money in or out.
-  if (named.length > 1 && areAboutEqual(sumIn(columnsOf("amount")), sumIn(named))) drop(columnsOf("amount"));
+  if (named.length > 1)
+    drop(columnsOf("amount").filter((column) => areAboutEqual(sumIn([column]), sumIn(named))));
   return roles;
 }
