@@ -37,6 +37,9 @@ export const stopPlace = (stop: Pick<Stop, "markedLat" | "markedLng" | "lat" | "
 
 export const foundStopKey = ({ startAt }: FoundStop): string => `found ${startAt}`;
 
+/** A found stop that was dropped leaves one of no length, since the recorder may work the route out again. */
+const isDropMark = ({ startAt, endAt }: FoundStop) => endAt === startAt;
+
 /** Found stops are in order. */
 function foundStopAt(t: number, found: readonly FoundStop[]): FoundStop | undefined {
   const next = found.findIndex(({ endAt }) => endAt > t);
@@ -54,13 +57,20 @@ export const firstTryAt = (stop: Stop): number =>
     : stopTime(stop);
 
 /** The found stops that this one takes over, in order: two, if it was tried again. */
-export const visitsOf = (stop: Stop, found: readonly FoundStop[]): FoundStop[] =>
-  [...new Set([firstTryAt(stop), stopTime(stop)])].flatMap((t) => foundStopAt(t, found) ?? []);
+export function visitsOf(stop: Stop, found: readonly FoundStop[]): FoundStop[] {
+  return [...new Set([firstTryAt(stop), stopTime(stop)])].flatMap((t) => foundStopAt(t, found) ?? []);
+}
+
+export const withoutDropped = (found: readonly FoundStop[]): FoundStop[] => {
+  const marks = found.filter(isDropMark).map(({ startAt }) => startAt);
+  return found.filter(({ startAt, endAt }) => !marks.some((at) => at >= startAt && at <= endAt));
+};
 
 type Found = Pick<MissionDetail, "stops" | "foundStops" | "startAt" | "endAt">;
 
 /** The found stops that no stop has taken over. They count nowhere until the driver keeps them. */
-export function suggestedStops({ stops, foundStops, startAt, endAt }: Found): FoundStop[] {
+export function suggestedStops({ stops, startAt, endAt, ...mission }: Found): FoundStop[] {
+  const foundStops = withoutDropped(mission.foundStops);
   const taken = new Set(stops.flatMap((stop) => visitsOf(stop, foundStops)));
   const isWithin = (found: FoundStop) => found.startAt >= startAt && found.startAt < (endAt ?? Infinity);
   return foundStops.filter((found) => !taken.has(found) && isWithin(found));

@@ -153,6 +153,19 @@ describe("after four doors, with Done tapped only at the third", () => {
     expect((await stored()).atStopsMs / before.atStopsMs).toBeCloseTo(2, 1);
   });
 
+  test("one that is dropped stays away when the route is worked out again", async () => {
+    await driveRound(true);
+    await tap("End Mission", "Go through");
+    for (const box of screen.getAllByRole("checkbox")) await app.press(box);
+    await tap("Keep none", "Edit mission");
+    await app.pickDate("Start time", Date.now() - HOUR);
+    await tap("Save");
+    await app.type("End odometer", "1001.9");
+    await tap("Save mission", /Acme/);
+    sees("Activity");
+    seesNo(/stops? found/i);
+  });
+
   test("without Plus, none is suggested", async () => {
     await driveRound(false);
     await tap("End Mission");

@@ -130,7 +130,7 @@ async function addToRoute(
   const tracked = trackChunks(checkpoint, reopened, arrived, course);
   const owned = <Row>(rows: Row[]) => rows.map((row) => ({ ...row, missionId }));
   await insertRows(db, routeChunks, owned(tracked.chunks));
-  await db.rows("delete from found_stops where mission_id = ? and start_at >= ?", [
+  await db.rows("delete from found_stops where mission_id = ? and start_at >= ? and end_at > start_at", [
     missionId,
     tracked.foundFrom,
   ]);
@@ -199,7 +199,7 @@ async function progressOf(db: Db, recording: Recording): Promise<RouteProgress> 
   const outages = doubted.length > 0 ? await listOutages(db, missionId, trusted?.t) : [];
   finishTracking(tracker, { spans: [], outages, isOnFoot });
   const [[foundUntil] = []] = await db.rows(
-    "select end_at from found_stops where mission_id = ? order by start_at desc limit 1",
+    "select end_at from found_stops where mission_id = ? and end_at > start_at order by start_at desc limit 1",
     [missionId],
   );
   return {

@@ -5,7 +5,7 @@ import type { FoundStop, RoutePoint } from "@/domain/route/fix";
 import type { Route } from "@/domain/route/measure";
 import { packPoints, unpackPoints } from "@/domain/route/packing";
 import { standingWithin, summariseRoute } from "@/domain/route/summary";
-import { spansAtStops, visitsOf } from "@/domain/stops";
+import { spansAtStops, visitsOf, withoutDropped } from "@/domain/stops";
 import { selectRows } from "../bulkRows";
 import type { Db } from "../connection";
 import { missions, routes } from "../schema";
@@ -39,7 +39,10 @@ const timesOf = ({ startAt, endAt }: FoundStop) => ({ arrivedAt: startAt, spentM
 
 /** Gives each stop the arrival and time of the found stop that it takes over, and returns the time at stops. */
 async function timeStops(db: Db, missionId: string): Promise<Span[]> {
-  const [stops, foundStops] = [await listStops(db, missionId), await listFoundStops(db, missionId)];
+  const [stops, foundStops] = [
+    await listStops(db, missionId),
+    withoutDropped(await listFoundStops(db, missionId)),
+  ];
   const timed: Pick<Stop, "arrivedAt" | "spentMs">[] = [];
   for (const stop of stops) {
     const visits = visitsOf(stop, foundStops).map(timesOf);

@@ -107,15 +107,18 @@ async function removeStop(db: Db, id: string): Promise<void> {
   );
 }
 
-/** Makes done stops of the found ones that began at these times, each in its place in the list, and forgets the dropped. */
+// The mark lies in the middle, so that it holds if the stop is found again a little earlier or later.
+const DROP_FOUND = `update found_stops set start_at = (start_at + end_at) / 2, end_at = (start_at + end_at) / 2
+  where mission_id = ? and start_at = ?`;
+
+/** Makes done stops of the found ones that began at these times, each in its place in the list, and marks the dropped. */
 async function keepFoundStops(
   db: Db,
   missionId: string,
   kept: readonly { id: string; startAt: number }[],
   dropped: readonly number[] = [],
 ): Promise<void> {
-  for (const startAt of dropped)
-    await db.rows("delete from found_stops where mission_id = ? and start_at = ?", [missionId, startAt]);
+  for (const startAt of dropped) await db.rows(DROP_FOUND, [missionId, startAt]);
   const [ordered, foundStops] = [await listStops(db, missionId), await listFoundStops(db, missionId)];
   const mission = await requireMission(db, missionId);
   const ids = new Map(kept.map(({ id, startAt }) => [startAt, id]));
