@@ -62,21 +62,20 @@ test("Failed is saved at once, then takes a reason in one tap, with a note", asy
 });
 
 test.each([
-  ["Undo", "Undo: Stop 1"],
-  ["the tick again", "Undo done for Stop 1"],
-  ["the cross", "Mark Stop 1 failed"],
-])(
-  "a stray tick on a failed stop is taken back by %s, with its time, place and reason",
-  async (_, button) => {
-    await onMission();
-    await tap("Failed: Stop 1", "No access", "Done: Stop 2");
-    const before = await stops();
-    await app.skipTo(Date.now() + HOUR);
-    await tap("Mark Stop 1 done", button);
-    expect(await stops()).toEqual(before);
-    expect(app.button("Undo")).toBeDisabled();
-  },
-);
+  ["Mark Stop 1 done", "Undo: Stop 1"],
+  ["Mark Stop 1 done", "Undo done for Stop 1"],
+  ["Mark Stop 1 done", "Mark Stop 1 failed"],
+  ["Undo failed for Stop 1", "Undo: Stop 1"],
+  ["Undo failed for Stop 1", "Mark Stop 1 failed"],
+])("a stray %j is taken back by %j, with its time, place and reason", async (slip, button) => {
+  await onMission();
+  await tap("Failed: Stop 1", "No access", "Done: Stop 2");
+  const before = await stops();
+  await app.skipTo(Date.now() + HOUR);
+  await tap(slip, button);
+  expect(await stops()).toEqual(before);
+  expect(app.button("Undo")).toBeDisabled();
+});
 
 test("Undo keeps a new stop that has been given a note", async () => {
   await onMission();

@@ -85,13 +85,14 @@ export function StopButtons({ mission }: { mission: MissionDetail }) {
     offerToResume(mission.id);
   }
 
-  function undo() {
+  async function undo() {
     if (!undoable) return;
     // What the driver has typed for a stop outlives its mark.
     const isBare = undoable.label === defaultStopLabel(undoable.seq) && undoable.note === null;
-    void (mark?.before === null && isBare
+    const isUndone = await (mark?.before === null && isBare
       ? act(({ activity }) => activity.removeStop(undoable.id))
       : markStop(undoable, "pending"));
+    if (isUndone) rememberMark(null);
   }
 
   return (

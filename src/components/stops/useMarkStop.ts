@@ -25,8 +25,8 @@ export function useMarkStop(): (stop: Stop, status: StopStatus) => Promise<boole
       isTakenBack ? activity.restoreMarking(earlier) : activity.markStop(stop.id, status),
     );
     if (!isSaved) return false;
-    rememberMark(isTakenBack || status === "pending" ? null : { stopId: stop.id, status, before: stop });
-    if (stop.status === "pending") pin(stop.id, "locateMarking");
+    rememberMark(isTakenBack ? null : { stopId: stop.id, status, before: stop });
+    if (stop.status === "pending" && !isTakenBack) pin(stop.id, "locateMarking");
     return true;
   };
 }
