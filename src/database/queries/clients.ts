@@ -17,17 +17,19 @@ function list(db: Db): Promise<Client[]> {
 
 type ClientInput = Pick<Client, "id" | "name" | "notes"> & Partial<ClientTerms>;
 
-/** The form didn't show what the deleted client had, so a blank in it changes nothing. */
+/** The form didn't show what the deleted client had. Its rates stay unless any is typed: a mix would bill both. */
 function broughtBack(deleted: Client, typed: ClientInput): ClientInput {
+  const hasRates = typed.perStopMills ?? typed.perHourMills ?? typed.perDistanceMills;
+  const {
+    perStopMills = null,
+    perHourMills = null,
+    perDistanceMills = null,
+    rateUnit,
+  } = hasRates ? typed : deleted;
   return {
-    id: deleted.id,
-    name: typed.name,
-    notes: typed.notes ?? deleted.notes,
+    ...{ id: deleted.id, name: typed.name, notes: typed.notes ?? deleted.notes },
     payTiming: typed.payTiming === USUAL_TERMS.payTiming ? deleted.payTiming : typed.payTiming,
-    perStopMills: typed.perStopMills ?? deleted.perStopMills,
-    perHourMills: typed.perHourMills ?? deleted.perHourMills,
-    perDistanceMills: typed.perDistanceMills ?? deleted.perDistanceMills,
-    rateUnit: typed.perDistanceMills ? typed.rateUnit : deleted.rateUnit,
+    ...{ perStopMills, perHourMills, perDistanceMills, rateUnit },
   };
 }
 

@@ -37,9 +37,9 @@ async function rereadOdometer(db: Db, vehicleId: string, unit: Unit): Promise<vo
 /** What was typed for another vehicle would be lost, and its readings taken in the old one's unit. */
 function broughtBack(archived: Vehicle, typed: VehicleInput): Vehicle {
   const unlike = (["kind", "unit", "plate"] as const).find(
-    (key) => typed[key] && typed[key] !== archived[key],
+    (key) => typed[key] && archived[key] && typed[key] !== archived[key],
   );
-  if (!unlike) return { ...archived, archived: false };
+  if (!unlike) return { ...archived, plate: archived.plate ?? typed.plate ?? null, archived: false };
   throw new RuleError(
     `An archived vehicle with another ${unlike} has this name. Choose another name, or bring that one back in Settings, Vehicles.`,
     "name",
