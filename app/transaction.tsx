@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { TransactionForm } from "@/components/money/TransactionForm";
+import { factsBefore } from "@/domain/earned/proposal";
 import { usePayFacts } from "@/hooks/reads";
 import { useRead } from "@/hooks/records";
 
@@ -11,5 +12,7 @@ export default function TransactionScreen() {
     const mission = await (missionId ? missions.detail(missionId) : missions.openRow());
     return { mission, edited: await transactions.get(id), sources: await sources.choices(mission?.clientId) };
   });
-  return loaded && facts && <TransactionForm {...loaded} facts={facts} isGuess={!id && !missionId} />;
+  if (!loaded || !facts) return null;
+  const known = loaded.edited ? factsBefore(facts, loaded.edited.date) : facts;
+  return <TransactionForm {...loaded} facts={known} isGuess={!id && !missionId} />;
 }

@@ -68,6 +68,27 @@ test("the proposal follows the source, can be changed, and refuses days out of o
   expect((await rowsOf(repository, "2027-01"))[0]).toMatchObject({ amountCents: 7000, coversFrom: null });
 });
 
+test("an edited payout is offered its own days again, and a link opens on its mission's day", async () => {
+  const repository = await launchOnPayday("/money");
+  await tap(
+    "Previous month",
+    "For Dash, Dec 21–27",
+    /^Pays for/,
+    "No particular days",
+    "Say which days it pays for",
+  );
+  seesFigure("Pays for: Dash · 2 missions, Dec 21–27");
+
+  await addClient(repository, "Nosh");
+  await addMission(repository, { clientId: "Nosh", from: "2027-01-04 06:00", to: "2027-01-04 08:00" });
+  await repository.sources.save({ id: "nosh", kind: "income", name: "Nosh", archived: false });
+  await app.relaunch();
+  await tap("Add Income");
+  await choose("Nosh");
+  await tap("Pays for: Nosh · mission of Jan 4");
+  seesFigure("Pays for: Nosh · 1 mission, Jan 4");
+});
+
 test("another client under the same source gets its own unpaid days, unless days were set", async () => {
   await launchAt("2026-12-16 09:00", async (records) => {
     await addClient(records, "Eats");

@@ -175,6 +175,12 @@ function usualCover(kind: MoneyKind, facts: PayFacts, source: SourceChoice, date
   return { ...coverOf(days, client), missionId: null };
 }
 
+/** An entry that is edited is not the payout before itself. */
+export const factsBefore = (facts: PayFacts, day: Day): PayFacts => ({
+  ...facts,
+  incomes: facts.incomes.filter(({ date }) => date < day),
+});
+
 /** What the driver has set, or a wish for some range of days, or null for whatever is proposed. */
 export type CoverChoice = PaysFor | { wantsDays: true; clientId?: string } | null;
 
@@ -199,6 +205,11 @@ export function coverInForce(
   const offered = awaited && awaited.clientId === clientId ? coverOf(awaited, clientId) : NO_COVER;
   const proposed = proposal?.paysFor ?? { ...offered, missionId: null };
   if (!cover) return proposed;
-  const days = coveredDays(proposed) ? proposed : usualCover(kind, facts, source, date);
+  const linked = facts.missions.find(({ id }) => id === proposed.missionId);
+  const ofItsDay = linked && {
+    ...coverOf({ from: linked.day, to: linked.day }, linked.clientId),
+    missionId: null,
+  };
+  const days = coveredDays(proposed) ? proposed : (ofItsDay ?? usualCover(kind, facts, source, date));
   return { ...days, coversClientId: cover.clientId ?? days.coversClientId };
 }
