@@ -127,10 +127,10 @@ test("a first rate begins with the year in view, and one in cents is questioned"
   await type("Rate per mile", "0.70");
   await tap("Save rate");
   sees("$420.00");
-  await tap(/^Mileage allowance/, "Add a rate");
+  await tap(/^Mileage allowance/, /^\$0\.70 a mile/);
   await type("Rate per mile", "72");
   await tap("Save rate");
-  sees("72.00 is far from your other rate, 0.70.");
+  sees("72.00 is far from your latest rate, 0.70.");
 });
 
 test("a statement is at the client's rates, and has notes only when asked", async () => {

@@ -66,7 +66,7 @@ function RateForm({ rate, viewedDay, kinds }: RateProps & { kinds: MileageRate["
       const rates = [...others, typed];
       const fault = ratesFault(rates);
       if (fault) throw fault;
-      return (await confirmDoubt(doubtAboutRate(typed, others))) && write(store(rates));
+      return (await confirmDoubt(doubtAboutRate(typed, mileageRates))) && write(store(rates));
     },
     onSaved: closeSheet,
   });

@@ -52,7 +52,7 @@ export const newestFirst = (rates: readonly MileageRate[]): MileageRate[] =>
 /** A rate seldom moves this far in one step, but 75 for 0.75 is soon typed. */
 const LIKELY_FACTOR = 3;
 
-export function doubtAboutRate(rate: MileageRate, others: readonly MileageRate[]): Doubt | null {
+export function doubtAboutRate(rate: MileageRate, stored: readonly MileageRate[]): Doubt | null {
   const { rateMills, lowerMills } = rate;
   const title = "Is the rate right?";
   if (lowerMills !== null && lowerMills >= rateMills)
@@ -60,12 +60,12 @@ export function doubtAboutRate(rate: MileageRate, others: readonly MileageRate[]
       title,
       message: `The lower rate, ${formatRate(lowerMills)}, is not below ${formatRate(rateMills)}.`,
     };
-  const [latest] = newestFirst(others.filter(({ vehicleKind }) => vehicleKind === rate.vehicleKind));
+  const [latest] = newestFirst(stored.filter(({ vehicleKind }) => vehicleKind === rate.vehicleKind));
   if (!latest || Math.max(rateMills / latest.rateMills, latest.rateMills / rateMills) <= LIKELY_FACTOR)
     return null;
   return {
     title,
-    message: `${formatRate(rateMills)} is far from your other rate, ${formatRate(latest.rateMills)}.`,
+    message: `${formatRate(rateMills)} is far from your latest rate, ${formatRate(latest.rateMills)}.`,
   };
 }
 
