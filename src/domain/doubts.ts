@@ -8,17 +8,15 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from "./calendar";
-import { BIG_JUMP_UNITS, type KnownReading, odometerDistance, type Readings, workedMs } from "./mission";
-import { dayOn, timeOn } from "./missionClock";
+import { BIG_JUMP_UNITS, type KnownReading, odometerDistance, type Readings } from "./mission";
+import { timeOn } from "./missionClock";
 import { formatNumber } from "./numberFormat";
-import type { MissionDetail, MissionSummary } from "./records";
+import type { MissionSummary } from "./records";
 import { formatDistance, formatReading, inUnit, type Unit } from "./units";
 
 export const WELL_COVERED_SHARE = 0.9;
 /** Any longer, and the driver probably forgot to end it or picked the wrong day. */
-const LONGEST_DAY_MS = 16 * HOUR_MS;
-/** Idle for this long, and through this hour of the night, the driver was probably asleep. */
-const ASLEEP = { idleMs: 4 * HOUR_MS, atMs: 4 * HOUR_MS };
+export const LONGEST_DAY_MS = 16 * HOUR_MS;
 const MISMATCH = { share: 0.1, units: 2 };
 const USUAL_DAYS = { back: 366, ahead: 31 };
 
@@ -85,17 +83,6 @@ export function doubtAboutDuration(durationMs: number, { mayBeShort = false } = 
     title: isLong ? "That long?" : "That short?",
     message: `The mission would count as ${formatDuration(durationMs)} hours of work. Check its start and end.`,
   };
-}
-
-/** Of a running mission. One with no activity at all may be a night shift on which nothing is logged. */
-export function looksForgotten(mission: MissionDetail, lastActivityAt: number, now: number): boolean {
-  const workedSince = (startAt: number) => workedMs({ startAt, endAt: now }, mission.pauses);
-  const nightOf = (instant: number) => dayOn(mission, instant - ASLEEP.atMs);
-  const hasSlept = workedSince(lastActivityAt) > ASLEEP.idleMs && nightOf(lastActivityAt) !== nightOf(now);
-  return (
-    workedSince(mission.startAt) > LONGEST_DAY_MS ||
-    (hasSlept && lastActivityAt - mission.startAt >= MINUTE_MS)
-  );
 }
 
 export function doubtAboutDay(day: Day, today: Day): Doubt | null {

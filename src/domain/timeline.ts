@@ -1,9 +1,5 @@
-import { MINUTE_MS } from "./calendar";
 import type { ActivityNote, MissionDetail, NamedTransaction, Pause, Stop } from "./records";
-import type { FoundStop, RoutePoint } from "./route/fix";
-import { GAP_MS } from "./route/gaps";
-import { haversineM } from "./route/geometry";
-import { MIN_STEP_M } from "./route/measure";
+import type { FoundStop } from "./route/fix";
 import { foundStopKey, stopTime } from "./stops";
 
 export const defaultStopLabel = (seq: number): string => `Stop ${seq}`;
@@ -30,20 +26,6 @@ export function pausesWithin(mission: Pick<MissionDetail, "startAt" | "endAt" | 
       startAt: Math.max(pause.startAt, startAt),
       endAt: pause.endAt === null ? null : Math.min(pause.endAt, endAt),
     }));
-}
-
-/** When the driver last logged anything, took a break or drove, rounded up to the minute: a likely end. */
-export function lastActivityAt(mission: MissionDetail, points: readonly RoutePoint[], now: number): number {
-  const lastMove = points.findLast((point, index) => {
-    const before = points[index - 1];
-    // Opening the app somewhere else, hours later, is no drive.
-    return before && point.t - before.t <= GAP_MS && haversineM(before, point) >= MIN_STEP_M;
-  });
-  const times = timelineOf(mission).map((entry) =>
-    entry.type === "pause" ? (entry.pause.endAt ?? entry.at) : entry.at,
-  );
-  const latest = Math.max(mission.startAt, lastMove?.t ?? -Infinity, ...times);
-  return Math.min(Math.ceil(latest / MINUTE_MS) * MINUTE_MS, Math.max(now, mission.startAt));
 }
 
 /** Everything that happened on a mission, oldest first. */

@@ -132,8 +132,9 @@ test.each([
   ["a day with one early stop", "08:00", "2026-03-16 08:10", "2026-03-16 18:00", false],
 ])("End Mission asks if it was forgotten: %s", async (_, start, stopAt, now, isAsked) => {
   jest.setSystemTime(at(now));
-  await app.launchWith(async ({ missions, activity }) => {
+  await app.launchWith(async ({ missions, activity, transactions }) => {
     await missions.start(startOf({ startAt: at(`2026-03-16 ${start}`) }));
+    await transactions.save(moneyOf(500, "2026-03-16", { missionId: "mission" }));
     if (stopAt) await activity.saveStop(stopOf({ arrivedAt: at(stopAt) }));
   }, "/mission/end");
   sees("End odometer");

@@ -2,15 +2,16 @@ import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod/mini";
-import { looksForgotten, WELL_COVERED_SHARE } from "@/domain/doubts";
+import { WELL_COVERED_SHARE } from "@/domain/doubts";
 import { fields } from "@/domain/fields";
+import { likelyEnd } from "@/domain/likelyEnd";
 import { hasOdometer, mileageOf, suggestedReading } from "@/domain/mission";
 import { zoneOf } from "@/domain/missionClock";
 import { editableNumber, formatShare } from "@/domain/numberFormat";
 import type { MissionDetail } from "@/domain/records";
 import { measureWork, type Route } from "@/domain/route/measure";
 import type { SourceChoices } from "@/domain/sourceChoices";
-import { lastActivityAt, pausesWithin } from "@/domain/timeline";
+import { pausesWithin } from "@/domain/timeline";
 import { formatReading, toMetres } from "@/domain/units";
 import { goHome } from "@/hooks/navigation";
 import { useRepository, useWrite } from "@/hooks/records";
@@ -136,9 +137,9 @@ export function EndForm({ mission, route, sources }: EndFormProps) {
   };
   const earlierEnd = {
     label: "Set an earlier end time",
-    onPress: () => setValue("endAt", lastActivityAt(mission, route.points, Math.max(now, Date.now()))),
+    onPress: () => setValue("endAt", likelyEnd(mission, route.points, Math.max(now, Date.now())).at),
   };
-  const isForgotten = looksForgotten(mission, lastActivityAt(mission, route.points, now), now);
+  const { isForgotten } = likelyEnd(mission, route.points, now);
   const endTime = endAt !== null && (
     <FormInstant control={control} name="endAt" label="End" zone={zoneOf(mission)} />
   );
