@@ -4,6 +4,7 @@ import { groupedBy } from "../lists";
 import { wallTimeAt } from "../missionClock";
 import { nameKey, sameName } from "../names";
 import type { Mission, Transaction } from "../records";
+import type { Entry } from "./entry";
 import type { RowAmount } from "./rowMoney";
 
 type Driven = Pick<Mission, "startAt" | "utcOffsetMin" | "durationMs" | "distanceM">;
@@ -27,22 +28,32 @@ export function createMatcher({ missions, money }: KnownRecords) {
   const missionsLeft = groupedBy(missions, missionKey);
   const moneyLeft = groupedBy(money, (entry) => moneyKey(entry, entry.date));
   const byMission = groupedBy(money, ({ missionId }) => missionId ?? "");
-  return {
-    /** The stored mission's id. */
-    takeMission: (driven: Driven): string | undefined => missionsLeft.get(missionKey(driven))?.shift()?.id,
-    /** `isOwn` says whether money on that mission can be this row's: two shifts of a day often pay the same. */
-    takeMoney(amount: RowAmount, date: Day, isOwn: (missionId: string) => boolean): boolean {
-      const left = moneyLeft.get(moneyKey(amount, date)) ?? [];
-      const index = left.findLastIndex(({ missionId }) => missionId === null || isOwn(missionId));
-      return index >= 0 && left.splice(index, 1).length > 0;
-    },
-    /** Money of the stored mission that is this amount, though corrected or under another name. */
-    likeOn: (missionId: string, { kind, amountCents, sourceName }: RowAmount): RowAmount | undefined =>
-      byMission
-        .get(missionId)
-        ?.find(
-          (own) =>
-            own.kind === kind && (own.amountCents === amountCents || sameName(own.sourceName, sourceName)),
-        ),
-  };
+
+  function takeMoney(amount: RowAmount, date: Day, isOwn: (missionId: string) => boolean): boolean {
+    const left = moneyLeft.get(moneyKey(amount, date)) ?? [];
+    const index = left.findLastIndex(({ missionId }) => missionId === null || isOwn(missionId));
+    return index >= 0 && left.splice(index, 1).length > 0;
+  }
+
+  /** The row's amounts that are not here. `isCorrected` if its stored mission has one of them with another sum. */
+  function missingAmounts({ day, mission, amounts }: Entry, storedId: string | null) {
+    // Two shifts of a day often pay the same, so a new one with times is not matched with another's money.
+    const isTimed = mission !== null && mission.endAt > mission.startAt;
+    const isOwn = (missionId: string) => (storedId ? missionId === storedId : !isTimed);
+    const unknown = amounts.filter((amount) => !takeMoney(amount, day, isOwn));
+    const onMission = (storedId && byMission.get(storedId)) || [];
+    const isLike = (one: RowAmount, other: RowAmount) =>
+      one.kind === other.kind &&
+      (one.amountCents === other.amountCents || sameName(one.sourceName, other.sourceName));
+    const likeOf = (amount: RowAmount) => onMission.find((own) => isLike(own, amount));
+    return {
+      amounts: unknown.filter((amount) => !likeOf(amount)),
+      isCorrected: unknown.some((amount) => (likeOf(amount) ?? amount).amountCents !== amount.amountCents),
+    };
+  }
+
+  /** The stored mission's id. */
+  const takeMission = (driven: Driven): string | undefined =>
+    missionsLeft.get(missionKey(driven))?.shift()?.id;
+  return { takeMission, missingAmounts };
 }

@@ -14,7 +14,6 @@ import { type Answers, layOut, type Questions } from "./layout";
 import { createParties, type Parties } from "./parties";
 import type { Role } from "./roles";
 import { type ColumnsByRole, rowOf } from "./row";
-import type { RowAmount } from "./rowMoney";
 import { isReadable, type Table } from "./table";
 
 const ROWS_PER_STEP = 1000;
@@ -160,14 +159,7 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     const prepared = mission && prepareMission(entry, mission);
     const storedId = typeof prepared === "string" ? prepared : null;
     const addMission = typeof prepared === "function" ? prepared : null;
-    const isTimed = mission !== null && mission.endAt > mission.startAt;
-    const isOwn = (missionId: string) => (storedId ? missionId === storedId : !isTimed);
-    const unknown = entry.amounts.filter((amount) => !here.takeMoney(amount, date, isOwn));
-    const likeOf = (amount: RowAmount) => (storedId ? here.likeOn(storedId, amount) : undefined);
-    const amounts = unknown.filter((amount) => !likeOf(amount));
-    const isCorrected = unknown.some(
-      (amount) => (likeOf(amount) ?? amount).amountCents !== amount.amountCents,
-    );
+    const { amounts, isCorrected } = here.missingAmounts(entry, storedId);
     const corrected = isCorrected
       ? "It is already here with another amount, which stays as it is."
       : undefined;
@@ -195,7 +187,7 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     if (plan.firstRows.length < SHOWN_ROWS)
       plan.firstRows.push({ ...entry, amounts, mission: addMission && mission });
     if (!addMission) return corrected;
-    return unknown.length < entry.amounts.length
+    return amounts.length < entry.amounts.length
       ? "Its money is already here, so it may repeat a mission."
       : entry.doubt;
   }
