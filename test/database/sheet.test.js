@@ -490,6 +490,22 @@ test("a workbook's broken formula is named, not taken for a blank", async () => 
   ]);
 });
 
+test("weekly pay with its days is earned by that client's missions of those days", async () => {
+  await bringIn(
+    repository,
+    lines("Week Start,Week End,Pay Date,Company,Amount", "11/24/2025,11/30/2025,12/05/2025,Loop,$90"),
+  );
+  await bringIn(
+    repository,
+    lines("Date,Start,End,Company,Miles", "11/25/2025,9:00,12:00,Loop,40", "11/26/2025,9:00,12:00,Swift,40"),
+  );
+  expect(await repository.missions.history()).toMatchObject([
+    { clientName: "Swift", earning: { payoutCents: 0, untiedCents: 0 } },
+    { clientName: "Loop", earning: { payoutCents: 9000 } },
+  ]);
+  expect((await repository.stats.cash("2025-12")).totals.incomeCents).toBe(9000);
+});
+
 test("an end time alone gives no hours", async () => {
   const plan = await planOf(repository, lines("Date,End time,Miles", "2026-03-02,17:00,5"));
   expect([plan.missions.length, plan.durationMs]).toEqual([1, 0]);

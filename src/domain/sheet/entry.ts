@@ -1,5 +1,5 @@
 // What one row stands for: a mission, money, or both. It throws the reason if the row must be left out.
-import { type Day, dayAt, daysBetween } from "../calendar";
+import { type Day, dayAt, type DayRange, daysBetween } from "../calendar";
 import { type Doubt, doubtAboutDuration, doubtAboutReadings, doubtAboutTypedDistance } from "../doubts";
 import { RuleError } from "../errors";
 import { checkReadings, checkTimes, odometerDistanceM, type Readings, type Span, workedMs } from "../mission";
@@ -10,7 +10,7 @@ import { distanceIn, readingIn, roughSizeOf, unitIn } from "./figures";
 import { DISTANCE_ROLES, PERSONAL, type Role, WORK, wordsOf } from "./roles";
 import type { Row } from "./row";
 import { amountsOf, type MoneyContext, type RowAmount } from "./rowMoney";
-import { startOf, timesOf } from "./rowTimes";
+import { paidDaysOf, startOf, timesOf } from "./rowTimes";
 
 export interface RowMission extends Span, Readings, Pick<Mission, "startLabel" | "endLabel"> {
   pauses: Pause[];
@@ -28,6 +28,8 @@ export interface Entry {
   /** What a form would have asked about. */
   doubt: string | undefined;
   amounts: RowAmount[];
+  /** For income with no mission. */
+  paidDays: DayRange | null;
 }
 
 export interface EntryContext extends MoneyContext {
@@ -152,6 +154,7 @@ export function entryOf(row: Row, context: EntryContext): Entry {
     notes,
     mission,
     amounts,
+    paidDays: mission ? null : paidDaysOf(row),
     doubt: mission ? doubtAboutRow(row, mission, mileage !== null) : undefined,
   };
 }

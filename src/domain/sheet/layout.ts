@@ -32,7 +32,7 @@ export interface Column {
   sourceName: string | undefined;
 }
 
-const DAY_ROLES: readonly Role[] = ["date", "startTime", "endDate", "endTime"];
+const DAY_ROLES: readonly Role[] = ["date", "startTime", "endDate", "endTime", "paysFrom", "paysTo"];
 /** An odometer's three digits after a mark are always thousands, so it asks nothing. */
 const MARKED_ROLES: readonly Role[] = [
   ...MONEY_ROLES,
@@ -142,7 +142,7 @@ export function layOut(
 
   const isOf24Hours = (cell: Cell) => !saysHalfOfDay(cell) && (momentOf(cell, true)?.minute ?? 0) >= 13 * 60;
   const has24Hours = roles.some(
-    (role, index) => DAY_ROLES.includes(role) && role !== "date" && cellsOf[index]?.some(isOf24Hours),
+    (role, index) => (role === "startTime" || role === "endTime") && cellsOf[index]?.some(isOf24Hours),
   );
   const sources = cellsOf[roles.includes("source") ? roles.indexOf("source") : roles.indexOf("notes")] ?? [];
   return roles.map((role, index) => ({

@@ -1,10 +1,11 @@
 // All that a file would add, and each row that it would not. Nothing is written here.
 import type { Day } from "../calendar";
+import { coverOf, NO_COVER } from "../earned/cover";
 import { RuleError } from "../errors";
 import { missionTotals } from "../mission";
 import { clockBetween, type MissionClock } from "../missionClock";
 import { totalsOfMoney } from "../money";
-import { MONEY_KINDS, type Mission, type Pause, type Transaction } from "../records";
+import { type Cover, MONEY_KINDS, type Mission, type Pause, type Transaction } from "../records";
 import type { Unit } from "../units";
 import { createMatcher, type KnownRecords } from "./alreadyHere";
 import { isAside, totalRowsIn } from "./asides";
@@ -57,7 +58,7 @@ export type PlannedMission = MissionClock &
 
 export type PlannedMoney = Pick<
   Transaction,
-  "id" | "kind" | "amountCents" | "date" | "sourceId" | "missionId" | "note" | "createdAt"
+  "id" | "kind" | "amountCents" | "date" | "sourceId" | "missionId" | "note" | "createdAt" | keyof Cover
 >;
 
 export interface Remark {
@@ -155,7 +156,7 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
 
   /** Every check comes before anything is added, so a row that is left out leaves nothing behind. Returns any doubt. */
   function add(entry: Entry): string | undefined {
-    const { day: date, mission, clientName } = entry;
+    const { day: date, mission, clientName, paidDays } = entry;
     const prepared = mission && prepareMission(entry, mission);
     const storedId = typeof prepared === "string" ? prepared : null;
     const addMission = typeof prepared === "function" ? prepared : null;
@@ -167,10 +168,12 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
     const sourced = amounts.map(
       (amount) => [amount, sources.prepare({ name: amount.sourceName, kind: amount.kind })] as const,
     );
+    const payer = paidDays && clientName ? clients.prepare({ name: clientName }) : undefined;
 
     const missionId = addMission?.() ?? storedId;
     for (const [{ kind, amountCents }, source] of sourced) {
       const note = mission ? null : entry.notes;
+      const isPayout = paidDays && kind === "income";
       const money = {
         id: newId(),
         kind,
@@ -180,9 +183,10 @@ function createPlanner(known: Known, choices: SheetChoices, now: number) {
         missionId,
         note,
         createdAt: now,
+        ...(isPayout ? coverOf(paidDays, payer?.().id) : NO_COVER),
       };
       plan.money.push(money);
-      if (!mission && clientName) clientOfMoney.set(money, clientName);
+      if (!mission && !isPayout && clientName) clientOfMoney.set(money, clientName);
     }
     if (plan.firstRows.length < SHOWN_ROWS)
       plan.firstRows.push({ ...entry, amounts, mission: addMission && mission });

@@ -27,6 +27,8 @@ export const ROLES = {
   tips: "Tips or bonus",
   expense: "Expense",
   amount: "Amount, income or expense",
+  paysFrom: "First day that it pays for",
+  paysTo: "Last day that it pays for",
   kind: "Says income or expense",
   source: "Source or category",
   purpose: "Purpose: work or personal",
@@ -104,7 +106,7 @@ export const WORK = /^(business|work|geschaft|dienst|betrieb|beruf|professionn?e
 
 /** Figures that are worked out from others, counts, and what is no work at all. */
 const NOT_READ = any(
-  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month week weekday zone cumulative mileage_costs? running_total total_(?:stops|orders|deliveries|packages|parcels|trips) ytd measured entered status (?:minutes|time)_spent",
+  "per rate value deduction deductible reimburs[a-z]+ allowance net netto profit balance percent avg average mpg tax vat id no number count list lat(?:itude)? l(?:o?ng|ongitude) method card account currency price gallons? lit(?:re|er)s? volume year month weekday zone cumulative mileage_costs? running_total total_(?:stops|orders|deliveries|packages|parcels|trips) ytd measured entered status (?:minutes|time)_spent",
 );
 
 interface Clues {
@@ -172,6 +174,11 @@ const GUESSES: [RegExp, Role | ((clues: Clues) => Role)][] = [
     ),
     "notes",
   ],
+  [
+    any("week period"),
+    ({ name, mostly }) =>
+      !mostly(hasDay) ? "ignored" : START.test(name) ? "paysFrom" : END.test(name) ? "paysTo" : "ignored",
+  ],
   [NOT_READ, "ignored"],
   [any("purpose reason zweck motif"), "purpose"],
   [/^(business|work|personal|private|use)$/, "purpose"],
@@ -235,6 +242,11 @@ export function guessRoles(headers: readonly Cell[], sample: readonly Cell[][]):
       sample.map((row) => row[column] ?? ""),
     ),
   );
+  // Without a day of payment beside them, a week's days only date its row.
+  if (!(["date", "paysFrom", "paysTo"] as const).every((role) => roles.includes(role)))
+    roles.forEach(
+      (role, column) => (role === "paysFrom" || role === "paysTo") && (roles[column] = "ignored"),
+    );
   const dated = headers.findIndex(
     (_, column) => sample.filter((row) => hasDay(row[column] ?? "")).length * 2 > sample.length,
   );

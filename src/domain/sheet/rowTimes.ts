@@ -1,4 +1,5 @@
-import { type Day, daysBetween, MINUTE_MS, noonOf, shiftDay, utcOffsetAt } from "../calendar";
+import { type Day, type DayRange, daysBetween, MINUTE_MS, noonOf, shiftDay, utcOffsetAt } from "../calendar";
+import { coverFault, coverOf } from "../earned/cover";
 import { RuleError } from "../errors";
 import type { Span } from "../mission";
 import { withWallTime } from "../missionClock";
@@ -33,6 +34,17 @@ export function startOf(row: Row): Moment & { day: Day } {
   const { day, minute } = momentIn(row, "date", "startTime");
   if (!day) throw new RuleError("It has no date.");
   return { day, minute };
+}
+
+/** The days that a payout is for. */
+export function paidDaysOf(row: Row): DayRange | null {
+  const [from, to] = (["paysFrom", "paysTo"] as const).map((role) =>
+    row.one(role, (cell, column) => readMoment(cell, column.isDayFirst).day),
+  );
+  if (!from || !to) return null;
+  const fault = coverFault({ ...coverOf({ from, to }), kind: "income", missionId: null });
+  if (fault) throw new RuleError(fault);
+  return { from, to };
 }
 
 function lengthMs(row: Row, role: "worked" | "pause"): { ms: number; isExact: boolean } | undefined {
