@@ -4,6 +4,7 @@ import { filesOnPhone } from "../fakes/files";
 import { phone } from "../fakes/phone";
 import * as app from "../support/app";
 import { addMission, at, driveNorth, moneyOf, startOf, stopOf } from "../support/records";
+import { bringIn } from "../support/sheets";
 import { addWeeklyPayExample } from "../support/weeklyPayExample";
 import { addWorkedExample } from "../support/workedExample";
 
@@ -404,4 +405,15 @@ test("the sample has work today, a weekly payer and a bill due, and runs a missi
   seesNo(/Recording|can't be saved/);
   expect(await repository.backup.counts()).toMatchObject({ missions: 0, transactions: 0 });
   expect([phone.prompts, await repository.routes.progress()]).toEqual([[], null]);
+});
+
+test("missions without times are named where the hourly rate leaves them out", async () => {
+  await app.launchWith(async (records) => {
+    await records.settings.update({ plusMode: true });
+    await bringIn(records, "Date,Start,End,Miles,Pay\n2026-03-02,9:00,11:00,20,50\n2026-03-03,,,40,900");
+  }, "/stats");
+  for (const view of ["Efficiency", "Clients"]) {
+    await app.choose(view);
+    sees(/The hourly rate leaves out 1 mission without times\.$/);
+  }
 });

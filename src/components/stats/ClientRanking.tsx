@@ -11,7 +11,7 @@ import { type Format, useFormat } from "@/hooks/useFormat";
 import { clientTone, METRIC_TONES, type Tone } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { openRecords } from "../earned/openRecords";
-import { awaitingText } from "../earned/wording";
+import { awaitingText, untimedText } from "../earned/wording";
 import { CARD, TitledCard } from "../ui/Card";
 import { Segments } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
@@ -100,7 +100,7 @@ interface ClientCardProps {
 
 function ClientCard({ client, period, rank, facts }: ClientCardProps) {
   const title = client.name + (client.deleted ? " (deleted)" : "");
-  const { missionCount, awaitingCount } = client;
+  const { missionCount, untimedCount, awaitingCount } = client;
   const counts = [
     missionCount > 0 && countOf(missionCount, "mission"),
     awaitingCount > 0 && awaitingText(awaitingCount),
@@ -122,7 +122,7 @@ function ClientCard({ client, period, rank, facts }: ClientCardProps) {
           </View>
         )}
         <View className="min-w-0 flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={4}>
             {title}
           </Text>
           <Text variant="small" tone="soft">
@@ -136,6 +136,11 @@ function ClientCard({ client, period, rank, facts }: ClientCardProps) {
         )}
       </View>
       {rank && <RankBar {...rank} tone={clientTone(client.clientNumber)} />}
+      {untimedCount > 0 && (
+        <Text variant="small" tone="soft">
+          {`${untimedText(untimedCount)}.`}
+        </Text>
+      )}
       {missionCount > 0 && (
         <View className="flex-row flex-wrap gap-y-2">
           {facts.map(({ shortName, of, text }) => (

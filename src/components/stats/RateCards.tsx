@@ -17,7 +17,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { METRIC_TONES } from "@/theme/tokens";
 import { usePalette } from "@/theme/usePalette";
 import { openRecords } from "../earned/openRecords";
-import { awaitingText, earnedInWords } from "../earned/wording";
+import { awaitingText, earnedInWords, untimedText } from "../earned/wording";
 import { Tiles, TitledCard } from "../ui/Card";
 import { Segments } from "../ui/Choices";
 import { Figure } from "../ui/Figure";
@@ -113,6 +113,7 @@ export function Rates({
           cashParts[index] && !isEmpty(cashParts[index]),
         ),
       );
+  const untimed = totals.untimedCount > 0 ? ` ${untimedText(totals.untimedCount)}.` : "";
   const reaches = [
     { value: false, label: "By day" },
     { value: true, label: `12 ${kind}s` },
@@ -121,7 +122,7 @@ export function Rates({
     <>
       <TitledCard
         title="What does an hour bring?"
-        caption={`Earned after costs${before ? `, against ${periodName(before.key)}` : ""}.`}
+        caption={`Earned after costs${before ? `, against ${periodName(before.key)}` : ""}.${untimed}`}
       >
         <RatePicker totals={totals} before={before} chosen={rate} onChoose={setRate} />
         {kind !== "year" && (

@@ -13,6 +13,7 @@ export interface EarnedTotals extends Effort {
   expenseCents: number;
   /** What the missions that have times earned. */
   timedCents: number;
+  untimedCount: number;
   awaitingCount: number;
 }
 
@@ -24,6 +25,7 @@ export function sumEarned(missions: readonly (Earning & Effort)[]): EarnedTotals
     incomeCents: 0,
     expenseCents: 0,
     timedCents: 0,
+    untimedCount: 0,
     awaitingCount: 0,
   };
   for (const mission of missions) {
@@ -39,6 +41,7 @@ export function sumEarned(missions: readonly (Earning & Effort)[]): EarnedTotals
     sum.incomeCents += income;
     sum.expenseCents += costs;
     if (mission.durationMs > 0) sum.timedCents += income - costs;
+    else sum.untimedCount++;
   }
   return sum;
 }
