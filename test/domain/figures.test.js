@@ -1,7 +1,7 @@
 import { doubtAboutReadings, doubtAboutStart } from "@/domain/doubts";
 import { changeFrom, RATES } from "@/domain/earned/rates";
 import { compactNumber, moneyTick, valueAxis } from "@/domain/stats/axis";
-import { areAllLike, bestCell, strengthAmong } from "@/domain/stats/hourGrid";
+import { bestCells, strengthAmong } from "@/domain/stats/hourGrid";
 import { PALETTES } from "@/theme/tokens";
 import { HOUR } from "../support/records";
 
@@ -113,7 +113,7 @@ test("a smaller loss is a rise, and a change from nothing has no value", () => {
 test("a cell with little time behind it is never the best", () => {
   const lucky = { hourOfWeek: 1, durationMs: HOUR, value: 90_000 };
   const steady = { hourOfWeek: 2, durationMs: 3 * HOUR, value: 6000 };
-  expect([bestCell([lucky, steady]), bestCell([lucky])]).toEqual([steady, undefined]);
+  expect([bestCells([lucky, steady]).best, bestCells([lucky]).best]).toEqual([[steady], []]);
 });
 
 test.each([
@@ -124,7 +124,7 @@ test.each([
   [[6000], false],
 ])("hours that bring %j are all alike: %s", (values, areAlike) => {
   const cells = values.map((value, hourOfWeek) => ({ hourOfWeek, durationMs: 3 * HOUR, value }));
-  expect(areAllLike(bestCell(cells), [...cells, { durationMs: HOUR, value: -9000 }])).toBe(areAlike);
+  expect(bestCells([...cells, { durationMs: HOUR, value: -9000 }]).best.length === 0).toBe(areAlike);
 });
 
 function luminance(hex) {

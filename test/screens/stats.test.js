@@ -327,6 +327,19 @@ test("shifts with the same hours have no best hour", async () => {
   sees("No hour stands out: about $20.00 per hour in each.");
 });
 
+test("the hours of the best shift are named together", async () => {
+  await openStats(async (repository) => {
+    await addWorkedExample(repository);
+    for (const [date, cents] of Object.entries({ "06": 6000, 13: 6000, "07": 3000, 14: 3000 })) {
+      const day = `2026-04-${date}`;
+      await addMission(repository, { id: day, clientId: "A", from: `${day} 09:00`, to: `${day} 12:00` });
+      await repository.transactions.save(moneyOf(cents, day, { missionId: day }));
+    }
+  });
+  await choose("Efficiency");
+  sees("Best: Mon 09:00 and 2 more ringed hours, about $20.00 per hour.");
+});
+
 test("income that names no work stops the ranking and the best hour, until it is tied to a client", async () => {
   await openStats(async (repository) => {
     await addApril(repository);

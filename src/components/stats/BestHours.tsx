@@ -1,9 +1,9 @@
 import { useState } from "react";
 import type { Efficiency } from "@/database/queries/stats";
 import { HOUR_MS } from "@/domain/calendar";
-import { formatShare } from "@/domain/numberFormat";
+import { countOf, formatShare } from "@/domain/numberFormat";
 import type { Grid } from "@/domain/stats/efficiency";
-import { areAllLike, bestCell, cellName, cellRate, ENOUGH_MS } from "@/domain/stats/hourGrid";
+import { bestCells, cellName, cellRate, ENOUGH_MS } from "@/domain/stats/hourGrid";
 import { kindOf, type Period, periodRange } from "@/domain/stats/period";
 import { useFormat } from "@/hooks/useFormat";
 import { openRecords } from "../earned/openRecords";
@@ -36,12 +36,12 @@ export function BestHours({ period, hours }: { period: Period; hours: Efficiency
   const range = periodRange(period);
   const cells = hours[grid];
   const mayNameBest = grid === "stops" || basis.isSound;
-  const top = mayNameBest ? bestCell(cells) : undefined;
-  const best = top && areAllLike(top, cells) ? undefined : top;
+  const { top, best } = bestCells(mayNameBest ? cells : []);
 
   function verdict(): string {
-    if (best)
-      return `${grid === "pay" ? "Best" : "Busiest"}: ${cellName(best.hourOfWeek)}, about ${measure.text(cellRate(best))} per hour.`;
+    const ties = best.length > 1 ? ` and ${countOf(best.length - 1, "more ringed hour")}` : "";
+    if (top && best.length > 0)
+      return `${grid === "pay" ? "Best" : "Busiest"}: ${cellName(top.hourOfWeek)}${ties}, about ${measure.text(cellRate(top))} per hour.`;
     if (top) return `No hour stands out: about ${measure.text(cellRate(top))} per hour in each.`;
     if (!mayNameBest) return "No best hour can be named by pay.";
     if (cells.length === 0) return NOTHING_YET[grid];
@@ -71,7 +71,8 @@ export function BestHours({ period, hours }: { period: Period; hours: Efficiency
             summary={`${measure.name} by weekday and hour. ${verdict()}`}
           />
           <Text variant="small" tone="soft">
-            {`Stronger colour is more. Dashed cells have under ${ENOUGH_MS / HOUR_MS} hours behind them.`}
+            {cells.some(({ value }) => value > 0) && "Stronger colour is more. "}
+            {`Dashed cells have under ${ENOUGH_MS / HOUR_MS} hours behind them.`}
             {grid === "pay" && basis.leftOutShare > 0 && " Missions paid by the lump are left out."}
           </Text>
         </>

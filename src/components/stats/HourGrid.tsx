@@ -66,7 +66,7 @@ function Callout({
 
 interface HourGridProps {
   cells: readonly HourCell[];
-  best: HourCell | undefined;
+  best: readonly HourCell[];
   measure: GridMeasure;
   records: RecordsFilter;
   summary: string;
@@ -125,7 +125,7 @@ export function HourGrid({ cells, best, measure, records, summary }: HourGridPro
           const rate = cellRate(cell);
           const isSolid = cell.durationMs >= ENOUGH_MS;
           const { x, y } = cornerOf(cell);
-          const outline = cell === selected ? palette.ink : cell === best ? palette.gain : undefined;
+          const outline = cell === selected ? palette.ink : best.includes(cell) ? palette.gain : undefined;
           return (
             <Fragment key={cell.hourOfWeek}>
               <Rect

@@ -80,13 +80,13 @@ export function hourGrid<Mission extends GridMission>(
 
 const solid = (cells: readonly HourCell[]) => cells.filter(({ durationMs }) => durationMs >= ENOUGH_MS);
 
-export const bestCell = (cells: readonly HourCell[]): HourCell | undefined =>
-  solid(cells).sort((one, other) => cellRate(other) - cellRate(one))[0];
-
-/** Whether there are others beside the best, and all as good: as when every shift has the same hours. */
-export function areAllLike(best: HourCell, cells: readonly HourCell[]): boolean {
-  const least = cellRate(best) - Math.abs(cellRate(best)) * ALIKE_WITHIN;
-  return solid(cells).length > 1 && solid(cells).every((cell) => cellRate(cell) >= least);
+/** The best, and those about as good: pay is spread evenly, so a shift's hours tie. None if all tie. */
+export function bestCells(cells: readonly HourCell[]): { top: HourCell | undefined; best: HourCell[] } {
+  const ranked = solid(cells).sort((one, other) => cellRate(other) - cellRate(one));
+  const [top] = ranked;
+  const least = top ? cellRate(top) - Math.abs(cellRate(top)) * ALIKE_WITHIN : 0;
+  const best = ranked.filter((cell) => cellRate(cell) >= least);
+  return { top, best: best.length > 1 && best.length === ranked.length ? [] : best };
 }
 
 /** How strongly a rate is shaded among these cells, from 0 to 1. */
