@@ -13,6 +13,6 @@ export default function TransactionScreen() {
     return { mission, edited: await transactions.get(id), sources: await sources.choices(mission?.clientId) };
   });
   if (!loaded || !facts) return null;
-  const known = loaded.edited ? factsBefore(facts, loaded.edited.date) : facts;
+  const known = loaded.edited ? factsBefore(facts, loaded.edited) : facts;
   return <TransactionForm {...loaded} facts={known} isGuess={!id && !missionId} />;
 }

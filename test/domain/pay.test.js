@@ -1,7 +1,7 @@
 import { dueAfter } from "@/domain/bills";
 import { chargesAt, chargeText, USUAL_TERMS } from "@/domain/clientRates";
 import { NO_COVER } from "@/domain/earned/cover";
-import { proposePay } from "@/domain/earned/proposal";
+import { factsBefore, proposePay } from "@/domain/earned/proposal";
 import { splitCents } from "@/domain/earned/shares";
 import { readRateMills } from "@/domain/typedNumber";
 import { HOUR, MINUTE } from "../support/records";
@@ -130,4 +130,12 @@ test.each([
   const paid = missions.map((mission) => ({ ...mission, paidBy: ["pay"] }));
   expect(proposePay({ ...facts, missions: paid }, { id: "pay", name: "dash" }, day(today))).toBeNull();
   expect(proposePay(facts, { id: "tips", name: "Tips" }, day(today))).toBeNull();
+});
+
+test("an edited payout follows the others up to its day, and not itself", () => {
+  const incomes = [payout(35, 28, 34), payout(29, 28, 28), payout(29, 21, 27)].map((each, id) => ({
+    ...each,
+    id,
+  }));
+  expect(factsBefore({ incomes }, incomes[1]).incomes).toEqual([incomes[2]]);
 });

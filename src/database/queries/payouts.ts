@@ -96,7 +96,7 @@ async function countCovered(db: Db, { from, to }: DayRange, clientId: string | n
   return Number((await db.rows(COVERED, [from, to, clientId]))[0]?.[0]);
 }
 
-const UNLINKED_INCOME = `select source_id, date, covers_from, covers_to, covers_client_id from transactions
+const UNLINKED_INCOME = `select id, source_id, date, covers_from, covers_to, covers_client_id from transactions
   where date >= ? and +kind = 'income' and +mission_id is null order by date desc`;
 const MISSIONS_AND_PAYERS = `select id, day, client_id, (select json_group_array(source_id) from transactions
     where mission_id = missions.id and kind = 'income')
@@ -105,6 +105,7 @@ const MISSIONS_AND_PAYERS = `select id, day, client_id, (select json_group_array
 async function facts(db: Db, today: Day): Promise<PayFacts> {
   const from = shiftDay(today, -PROPOSAL_REACH_DAYS);
   const incomes = (await db.rows(UNLINKED_INCOME, [from])) as [
+    string,
     string,
     Day,
     Day | null,
@@ -118,7 +119,8 @@ async function facts(db: Db, today: Day): Promise<PayFacts> {
   ][];
   return {
     clients: clients.map(([id, name]) => ({ id, name })),
-    incomes: incomes.map(([sourceId, date, coversFrom, coversTo, coversClientId]) => ({
+    incomes: incomes.map(([id, sourceId, date, coversFrom, coversTo, coversClientId]) => ({
+      id,
       sourceId,
       date,
       coversFrom,

@@ -26,7 +26,7 @@ const payWeek = (day: Day) => weekRange(day, 0);
 export interface PayFacts {
   clients: Pick<Client, "id" | "name">[];
   /** Those linked to no mission, newest first. */
-  incomes: (Cover & Pick<Transaction, "sourceId" | "date">)[];
+  incomes: (Cover & Pick<Transaction, "id" | "sourceId" | "date">)[];
   /** Finished, oldest first, each with the sources of its linked income. */
   missions: { id: string; day: Day; clientId: string; paidBy: string[] }[];
   extraSourceIds: string[];
@@ -176,9 +176,9 @@ function usualCover(kind: MoneyKind, facts: PayFacts, source: SourceChoice, date
 }
 
 /** An entry that is edited is not the payout before itself. */
-export const factsBefore = (facts: PayFacts, day: Day): PayFacts => ({
+export const factsBefore = (facts: PayFacts, edited: Pick<Transaction, "id" | "date">): PayFacts => ({
   ...facts,
-  incomes: facts.incomes.filter(({ date }) => date < day),
+  incomes: facts.incomes.filter(({ id, date }) => id !== edited.id && date <= edited.date),
 });
 
 /** What the driver has set, or a wish for some range of days, or null for whatever is proposed. */
