@@ -12,7 +12,7 @@ import { timelineOf } from "./timeline";
 
 /** Idle for this long, and through this hour of the night, the driver was probably asleep. */
 const ASLEEP = { idleMs: 4 * HOUR_MS, atMs: 4 * HOUR_MS };
-/** Money and notes this recent may be yesterday's, entered just before ending it. */
+/** Money, notes and pauses this recent may be the tidying up of yesterday's mission. */
 const CATCHING_UP_MS = HOUR_MS;
 
 /** When the driver last logged anything, took a break or drove, rounded up to the minute: a likely end. */
@@ -38,6 +38,7 @@ export function likelyEnd(
   const nightOf = (instant: number) => dayOn(mission, instant - ASLEEP.atMs);
   const earlier = {
     ...mission,
+    pauses: mission.pauses.filter(({ startAt }) => startAt < now - CATCHING_UP_MS),
     transactions: mission.transactions.filter(({ createdAt }) => createdAt < now - CATCHING_UP_MS),
     activityNotes: mission.activityNotes.filter(({ writtenAt }) => writtenAt < now - CATCHING_UP_MS),
   };

@@ -135,6 +135,7 @@ test.each([
   await app.launchWith(async ({ missions, activity, transactions }) => {
     await missions.start(startOf({ startAt: at(`2026-03-16 ${start}`) }));
     await transactions.save(moneyOf(500, "2026-03-16", { missionId: "mission" }));
+    await missions.pause("mission", Date.now() - MINUTE);
     if (stopAt) await activity.saveStop(stopOf({ arrivedAt: at(stopAt) }));
   }, "/mission/end");
   sees("End odometer");
