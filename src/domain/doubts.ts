@@ -52,7 +52,7 @@ export function doubtAboutStart(reading: number, last: KnownReading, unit: Unit)
 export function doubtAboutEnd(reading: number, next: KnownReading, unit: Unit): Doubt | null {
   if (next.reading - reading > BIG_JUMP_UNITS) return bigJump(reading, next.reading, unit);
   if (reading <= next.reading) return null;
-  const message = `This vehicle's next mission, on ${formatDay(next.day)}, began at ${formatReading(next.reading, unit)}, and you entered ${formatReading(reading, unit)}.`;
+  const message = `This vehicle's next mission, on ${formatDay(next.day)}, began at ${formatReading(next.reading, unit)}, and you entered ${formatReading(reading, unit)}. Unless you correct one of them, ${formatNumber(reading - next.reading, 1)} ${unit} may count twice.`;
   return { title: "Higher than next time?", message };
 }
 

@@ -284,7 +284,7 @@ test("a past mission's readings are compared with the missions before and after 
     [
       "1040",
       "1800",
-      "This vehicle's next mission, on Sun, Mar 15, began at 1,080 mi, and you entered 1,800 mi.",
+      "This vehicle's next mission, on Sun, Mar 15, began at 1,080 mi, and you entered 1,800 mi. Unless you correct one of them, 720.0 mi may count twice.",
     ],
   ]) {
     await type("Start odometer", start);
