@@ -11,6 +11,7 @@ import {
   setUp,
   startOf,
   stopOf,
+  vehicleOf,
 } from "../support/records";
 
 let repository, missions;
@@ -173,4 +174,14 @@ test("History pages through every mission once, newest first, even with equal st
   expect(seen.map(({ startAt }) => startAt)).toEqual(
     seen.map(({ startAt }) => startAt).sort((one, other) => other - one),
   );
+});
+
+test("correcting the only vehicle's unit corrects the unit that is shown, and one of two vehicles doesn't", async () => {
+  const records = await setUp(await openTestRepository());
+  await addMission(records, { from: "2026-03-02 09:00", to: "2026-03-02 11:00" });
+  await records.vehicles.save(vehicleOf("Van", { unit: "km" }));
+  expect((await records.settings.get()).unit).toBe("km");
+  await records.vehicles.save(vehicleOf("Car", { unit: "km" }));
+  await records.vehicles.save(vehicleOf("Van", { unit: "mi" }));
+  expect((await records.settings.get()).unit).toBe("km");
 });

@@ -41,7 +41,7 @@ export function VehicleSheet({ vehicle, onSaved }: { vehicle?: Vehicle; onSaved?
     },
     async save(values) {
       if (vehicle?.lastOdometerDay && values.unit !== vehicle.unit) {
-        const message = `Every past reading of this vehicle will count as ${UNIT_NAMES[values.unit].many}, which changes its mileage. To change only how distances are shown, use Settings.`;
+        const message = `Every past reading of this vehicle will count as ${UNIT_NAMES[values.unit].many}, which changes its mileage. Distances that you typed stay as they are. To change only how distances are shown, use Settings.`;
         if (!(await confirm({ title: "Change the odometer's unit?", message, label: "Change unit" })))
           return false;
       }

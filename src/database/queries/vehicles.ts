@@ -61,8 +61,9 @@ async function save(db: Db, input: VehicleInput): Promise<string> {
   if (vehicle.unit === before?.unit) return vehicle.id;
 
   if (before) await rereadOdometer(db, vehicle.id, vehicle.unit);
-  const isFirst = known.every((other) => other === before) && (await unused(db)).length === 1;
-  if (isFirst) await updateSettings(db, { unit: vehicle.unit });
+  // The only vehicle set the unit that distances are shown in, so its correction is theirs too.
+  const isOnly = known.every((other) => other === before) && hasOdometer(vehicle.kind ?? "car");
+  if (isOnly) await updateSettings(db, { unit: vehicle.unit });
   return vehicle.id;
 }
 
