@@ -3,6 +3,7 @@ import { chargesAt, chargeText, USUAL_TERMS } from "@/domain/clientRates";
 import { NO_COVER } from "@/domain/earned/cover";
 import { factsBefore, proposePay } from "@/domain/earned/proposal";
 import { splitCents } from "@/domain/earned/shares";
+import { soundsLikeRunningCost } from "@/domain/earned/sourceNames";
 import { readRateMills } from "@/domain/typedNumber";
 import { HOUR, MINUTE } from "../support/records";
 
@@ -41,6 +42,11 @@ test.each([
     distanceM: 135_020,
   });
   expect([lines.map((line) => chargeText(line, terms.rateUnit)), totalCents]).toEqual([texts, cents]);
+});
+
+test("fuel starts as a running cost in the languages that a sheet is read in", () => {
+  const names = ["Fuel", "Tanken", "Carburant", "Gasolina", "Parking", "Parken"];
+  expect(names.filter(soundsLikeRunningCost)).toEqual(names.slice(0, 4));
 });
 
 test("a rate takes three decimals and no more", () => {
