@@ -5,6 +5,8 @@ import type { Cell } from "./grid";
 import { MONEY_ROLES, type Role, wordsOf } from "./roles";
 import type { Table } from "./table";
 
+/** Every cell meets this one, and Hermes is slow at the next. */
+const MAY_SAY_TOTAL = /total|sum|gesamt/i;
 const SAYS_TOTAL = /\b(?:(?:sub)?totals?|sum|\w*summe|\w*gesamt)\b/i;
 /** What else a total's label may hold: "Weekly total", "Summe KW 50", "Total for March". */
 const PERIOD_WORDS =
@@ -15,7 +17,8 @@ const SUMMED: readonly Role[] = [...MONEY_ROLES, "distance", "workDistance"];
 /** Keeps the search short where every row says "total". */
 const MAX_ROWS_SUMMED = 1000;
 
-const saysTotal = (cell: Cell) => typeof cell === "string" && SAYS_TOTAL.test(cell);
+const saysTotal = (cell: Cell) =>
+  typeof cell === "string" && MAY_SAY_TOTAL.test(cell) && SAYS_TOTAL.test(cell);
 const labelsTotal = (cell: Cell) =>
   saysTotal(cell) && wordsOf(cell).replace(SAYS_TOTAL, "").replace(PERIOD_WORDS, "").trim() === "";
 

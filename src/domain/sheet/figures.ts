@@ -52,7 +52,7 @@ export const areAboutEqual = (sum: number, total: number): boolean =>
 
 /** What a spreadsheet shows for a formula that failed. */
 export const isFormulaError = (cell: Cell): boolean =>
-  typeof cell === "string" && /^#(?:N\/A|[A-Z/0]+[!?])$/.test(cell);
+  typeof cell === "string" && cell.startsWith("#") && /^#(?:N\/A|[A-Z/0]+[!?])$/.test(cell);
 
 /** Unsigned, without a unit, and with a computed value's long decimals apart. */
 function digitsOf(cell: Cell, mark: DecimalMark): string | number {

@@ -34,14 +34,9 @@ const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)/;
 const NAME_FIRST = /^([^\d\s.]{3,})\.?[ -](\d\d?)(?:st|nd|rd|th)?,?[ -](\d{4}|\d\d)(?![\d:])/;
 const NAME_SECOND = /^(\d\d?)(?:st|nd|rd|th|\.)?[ -/]?([^\d\s./-]{3,}?)\.?,?[ -/](\d{4}|\d\d)(?![\d:])/;
 const TIME =
-  /^(\d\d?)(?:[:.h]?(\d\d)(?::\d\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?m?\.?|h|uhr)?(?: ?(z|utc|gmt)?([+-]\d\d)?:?(\d\d)?| [a-z]{2,4})$/;
+  /^(\d\d?)(?:[:.h]?(\d\d)(?::\d\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?m?\.?|h|uhr)?(?: ?(z|utc|gmt)?([+-]\d\d)?:?(\d\d)?(?: utc)?| [a-z]{2,4})$/;
 
-const plain = (cell: Cell) =>
-  String(cell)
-    .toLowerCase()
-    .replace(/\s+/g, " ")
-    .replace(WEEKDAY, "")
-    .replace(/([+-]\d{4}) utc$/, "$1");
+const plain = (cell: Cell) => String(cell).toLowerCase().replace(/\s+/g, " ").replace(WEEKDAY, "");
 
 export const saysHalfOfDay = (cell: Cell): boolean => /\d ?[ap]\.? ?m?\.?(?![a-z])/i.test(String(cell));
 
