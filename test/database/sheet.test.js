@@ -184,6 +184,7 @@ test.each([
     500,
     0,
   ],
+  ["an unreadable sum from a shop so named", ["Date,Client,Pay", "2026-03-02,Dim Sum House,lots"], 0, 0, 1],
   ["payouts", ["Date,Platform,Amount", "2026-03-02,Swift,200"], 20_000, 0, 0],
   [
     "debit and credit",

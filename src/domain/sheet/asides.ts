@@ -11,6 +11,7 @@ const SAYS_TOTAL = /\b(?:(?:sub)?totals?|sum|\w*summe|\w*gesamt)\b/i;
 /** What else a total's label may hold: "Weekly total", "Summe KW 50", "Total for March". */
 const PERIOD_WORDS =
   /^\d{4}| \d+|\b(?:grand|sub|for|of|kw|wk|(?:week|month|year|dai|day|woche|monat|jahr|tag|jan|feb|mar|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]*)\b/g;
+const BEGINS_AS_TOTAL = /^(?:grand |sub ?)?(?:totals?|sum|summe|gesamt|average)\b/;
 const SUMMARY_NAME =
   /\b(?:summary|overview|totals?|dashboard|\w*ubersicht|zusammenfassung|\w*gesamt|resumen?)\b/;
 const SUMMED: readonly Role[] = [...MONEY_ROLES, "distance", "workDistance"];
@@ -30,7 +31,7 @@ export function isAside(cells: readonly Cell[], headers: readonly string[]): boo
   return (
     isHeader ||
     isFootnote ||
-    filled.slice(0, 2).some((cell) => saysTotal(cell) || /^average/i.test(String(cell)))
+    filled.slice(0, 2).some((cell) => labelsTotal(cell) || BEGINS_AS_TOTAL.test(wordsOf(cell)))
   );
 }
 
