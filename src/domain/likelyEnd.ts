@@ -15,17 +15,21 @@ const ASLEEP = { idleMs: 4 * HOUR_MS, atMs: 4 * HOUR_MS };
 /** Money, notes and pauses this recent may be the tidying up of yesterday's mission. */
 const CATCHING_UP_MS = HOUR_MS;
 
-/** When the driver last logged anything, took a break or drove, rounded up to the minute: a likely end. */
-function lastActivityAt(mission: MissionDetail, points: readonly RoutePoint[], now: number): number {
+function lastMoveAt(points: readonly RoutePoint[]): number {
   const lastMove = points.findLast((point, index) => {
     const before = points[index - 1];
     // Opening the app somewhere else, hours later, is no drive.
     return before && point.t - before.t <= GAP_MS && haversineM(before, point) >= MIN_STEP_M;
   });
+  return lastMove?.t ?? -Infinity;
+}
+
+/** When the driver last logged anything, took a break or drove, rounded up to the minute: a likely end. */
+function lastActivityAt(mission: MissionDetail, movedAt: number, now: number): number {
   const times = timelineOf(mission).map((entry) =>
     entry.type === "pause" ? (entry.pause.endAt ?? entry.at) : entry.at,
   );
-  const latest = Math.max(mission.startAt, lastMove?.t ?? -Infinity, ...times);
+  const latest = Math.max(mission.startAt, movedAt, ...times);
   return Math.min(Math.ceil(latest / MINUTE_MS) * MINUTE_MS, Math.max(now, mission.startAt));
 }
 
@@ -42,13 +46,14 @@ export function likelyEnd(
     transactions: mission.transactions.filter(({ createdAt }) => createdAt < now - CATCHING_UP_MS),
     activityNotes: mission.activityNotes.filter(({ writtenAt }) => writtenAt < now - CATCHING_UP_MS),
   };
-  const idleSince = lastActivityAt(earlier, points, now);
+  const movedAt = lastMoveAt(points);
+  const idleSince = lastActivityAt(earlier, movedAt, now);
   // With no activity at all, it may be a night shift on which nothing is logged.
   const wasActive = idleSince - mission.startAt >= MINUTE_MS;
   if (wasActive && workedSince(idleSince) > ASLEEP.idleMs && nightOf(idleSince) !== nightOf(now))
     return { at: idleSince, isForgotten: true };
   return {
-    at: lastActivityAt(mission, points, now),
+    at: lastActivityAt(mission, movedAt, now),
     isForgotten: workedSince(mission.startAt) > LONGEST_DAY_MS,
   };
 }
