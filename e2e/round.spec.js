@@ -79,6 +79,8 @@ test("a round: one tap or none for each stop, and a map that stays readable", as
   await expect(map.locator('circle[r="7"]').last()).toBeInViewport();
   await look("zoomed");
   await driver.tap("Show the whole route");
+  // A forced click waits for nothing, and the map has only just been redrawn.
+  await driver.rests();
   await map.locator("text", { hasText: /^20$/ }).click({ force: true });
   await driver.sees("No answer");
 });
