@@ -11,6 +11,9 @@ export const USUAL_TERMS: ClientTerms = {
   rateUnit: "mi",
 };
 
+export const hasRates = ({ perStopMills, perHourMills, perDistanceMills }: Partial<ClientRates>): boolean =>
+  typeof (perStopMills ?? perHourMills ?? perDistanceMills) === "number";
+
 export interface RatedWork {
   doneStops: number;
   durationMs: number;

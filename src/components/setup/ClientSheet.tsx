@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import * as z from "zod/mini";
-import { editableRate, USUAL_TERMS } from "@/domain/clientRates";
+import { editableRate, hasRates, USUAL_TERMS } from "@/domain/clientRates";
 import { fields } from "@/domain/fields";
 import { type Client, PAY_TIMINGS } from "@/domain/records";
 import { UNIT_NAMES } from "@/domain/units";
@@ -30,9 +30,7 @@ export function ClientSheet({ client, isForRates, onSaved }: ClientSheetProps) {
   const { currency, unit } = useFormat();
   const terms = client ?? USUAL_TERMS;
   const rateUnit = terms.perDistanceMills === null ? unit : terms.rateUnit;
-  const [showsTerms, setShowsTerms] = useState(
-    isForRates || (terms.perStopMills ?? terms.perHourMills ?? terms.perDistanceMills) !== null,
-  );
+  const [showsTerms, setShowsTerms] = useState(isForRates || hasRates(terms));
   const isPaidLater = useRead(["paysLater", id], ({ payouts }) => payouts.paysLater(id));
   const rate = fields.optionalRateMills(currency);
   const { control, status } = useEntryForm({

@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { USUAL_TERMS } from "@/domain/clientRates";
+import { hasRates, USUAL_TERMS } from "@/domain/clientRates";
 import { RuleError } from "@/domain/errors";
 import { checkNameIsFree, namesakeToBringBack } from "@/domain/names";
 import { checked, RULES } from "@/domain/recordRules";
@@ -19,13 +19,12 @@ type ClientInput = Pick<Client, "id" | "name" | "notes"> & Partial<ClientTerms>;
 
 /** The form didn't show what the deleted client had. Its rates stay unless any is typed: a mix would bill both. */
 function broughtBack(deleted: Client, typed: ClientInput): ClientInput {
-  const hasRates = typed.perStopMills ?? typed.perHourMills ?? typed.perDistanceMills;
   const {
     perStopMills = null,
     perHourMills = null,
     perDistanceMills = null,
     rateUnit,
-  } = hasRates ? typed : deleted;
+  } = hasRates(typed) ? typed : deleted;
   return {
     ...{ id: deleted.id, name: typed.name, notes: typed.notes ?? deleted.notes },
     payTiming: typed.payTiming === USUAL_TERMS.payTiming ? deleted.payTiming : typed.payTiming,
